@@ -1,0 +1,24 @@
+export const FONT_FAMILIES = {
+  medium: "Roboto_500Medium",
+  bold: "Roboto_700Bold",
+} as const;
+
+export type FontWeightName = keyof typeof FONT_FAMILIES;
+
+export const TEXT_VARIANTS = {
+  display: { fontFamily: FONT_FAMILIES.bold, fontSize: 36, letterSpacing: -0.5 },
+  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 22 },
+  numeral: { fontFamily: FONT_FAMILIES.bold, fontSize: 20 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18 },
+  label: { fontFamily: FONT_FAMILIES.bold, fontSize: 16 },
+  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 16 },
+  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 14 },
+  overline: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 12,
+    letterSpacing: 0.8,
+    textTransform: "uppercase",
+  },
+} as const;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -1,0 +1,60 @@
+/** V-speeds in knots. */
+export interface VSpeeds {
+  vs0: number;
+  vs1: number;
+  vfe: number;
+  vno: number;
+  vne: number;
+}
+
+export interface AircraftProfile extends VSpeeds {
+  id: string;
+  name: string;
+  registration: string | null;
+  cylinderCount: number;
+  /** ISO 8601. */
+  createdAt: string;
+  /** ISO 8601. */
+  updatedAt: string;
+}
+
+/** Pressures in psi, temperatures in °C. A null maximum means that the engine has no such limit. */
+export interface EngineLimits {
+  profileId: string;
+  rpmRedline: number;
+  oilPressMin: number;
+  oilPressGreenLo: number;
+  oilPressGreenHi: number;
+  oilPressMax: number;
+  oilTempMin: number;
+  oilTempGreenLo: number;
+  oilTempGreenHi: number;
+  oilTempMax: number;
+  coolantMax: number | null;
+  egtMax: number | null;
+  chtMax: number | null;
+}
+
+export interface FuelTank {
+  id: string;
+  profileId: string;
+  name: string;
+  /** Usable fuel in litres; null until it is entered. */
+  capacity: number | null;
+  /** Zero-based index into `EngineSample.tankLevels`. */
+  order: number;
+}
+
+/** A profile with its dependent records. `tanks` is sorted by `order`. */
+export interface Aircraft {
+  profile: AircraftProfile;
+  limits: EngineLimits | null;
+  tanks: readonly FuelTank[];
+}
+
+export type ProfileInput = Omit<AircraftProfile, "id" | "createdAt" | "updatedAt">;
+
+export type LimitsInput = Omit<EngineLimits, "profileId">;
+
+/** `id` is null for a tank that has not been stored yet. The array index becomes `order`. */
+export type TankInput = Pick<FuelTank, "name" | "capacity"> & { id: string | null };

@@ -1,0 +1,58 @@
+import type { AttitudeStatus, MountOffset } from "@/types/attitude";
+import type { Unsubscribe } from "@/types/subscription";
+
+/**
+ * The latest motion and GPS values. Times are `Clock.getMonotonicMs` values.
+ * A source repeats old values with their old times; the consumer expires them.
+ */
+export interface FlightSample {
+  time: number;
+  source: "device" | "demo";
+
+  /** Arrival of the latest motion reading; null before the first. */
+  motionTimeMs: number | null;
+  attitudeStatus: AttitudeStatus;
+  pitchDeg: number;
+  rollDeg: number;
+  /** Filtered; positive when the ball is right of centre. */
+  slipG: number;
+  /** Filtered; 1 in level flight. */
+  loadFactorG: number;
+
+  /** Arrival of the latest GPS fix; null before the first. */
+  fixTimeMs: number | null;
+  groundSpeedKt: number | null;
+  /** True track. */
+  trackDeg: number | null;
+  /** Above mean sea level. */
+  altitudeFt: number | null;
+  verticalSpeedFpm: number | null;
+  gpsAccuracyM: number | null;
+  verticalAccuracyM: number | null;
+  /** East positive: magnetic track = true track - variation. */
+  magneticVariationDeg: number;
+}
+
+export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "servicesOff";
+
+export interface FlightSourceListener {
+  onSample: (sample: FlightSample) => void;
+  onLocationAccess: (access: LocationAccess) => void;
+}
+
+export interface FlightSource {
+  /** Starts the sensors or the generator; unsubscribing stops them. */
+  subscribe: (listener: FlightSourceListener) => Unsubscribe;
+}
+
+export type MountMeasurement =
+  | { status: "measured"; offset: MountOffset }
+  | { status: "moving" | "noMotionData" };
+
+export interface DeviceFlightSource extends FlightSource {
+  setMountOffset: (offset: MountOffset) => void;
+  /** Returns the offset at which the current device pose reads level, without applying it. */
+  measureMountOffset: () => MountMeasurement;
+  /** Shows the system prompt and applies the answer to a running subscription. Never rejects. */
+  requestLocationPermission: () => Promise<void>;
+}

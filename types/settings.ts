@@ -1,0 +1,37 @@
+export type SpeedUnit = "kt" | "mph";
+export type TemperatureUnit = "celsius" | "fahrenheit";
+export type PressureUnit = "psi" | "bar";
+export type VolumeUnit = "litre" | "usGallon";
+export type Unit = SpeedUnit | TemperatureUnit | PressureUnit | VolumeUnit;
+
+export type ThemeName = "dark" | "day";
+export type TrackReference = "magnetic" | "true";
+export type SensorSourceName = "none" | "module";
+
+export interface DisplayUnits {
+  speedUnit: SpeedUnit;
+  temperatureUnit: TemperatureUnit;
+  pressureUnit: PressureUnit;
+  volumeUnit: VolumeUnit;
+}
+
+export interface AppSettings extends DisplayUnits {
+  activeProfileId: string | null;
+  theme: ThemeName;
+  demoMode: boolean;
+  sensorSource: SensorSourceName;
+  /** Degrees. */
+  attitudeOffsetPitch: number;
+  /** Degrees. */
+  attitudeOffsetRoll: number;
+  /** ISO 8601. */
+  disclaimerAcceptedAt: string | null;
+  trackReference: TrackReference;
+  /** Null while the altitude bug is off. */
+  altitudeBugFt: number | null;
+}
+
+export interface CourseState {
+  /** Integer from 0 to 359, in the selected track reference. */
+  courseDeg: number;
+}

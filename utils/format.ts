@@ -1,0 +1,27 @@
+import { roundBearing } from "@/utils/angles";
+
+export const MISSING_VALUE = "—";
+export const MINUS_SIGN = "−";
+
+/** Formats with a typographic minus sign, which a value that rounds to zero never gets. */
+export function formatNumber(value: number | null, decimalCount = 0): string {
+  "worklet";
+  if (value === null || !Number.isFinite(value)) {
+    return MISSING_VALUE;
+  }
+  const magnitude = Math.abs(value).toFixed(decimalCount);
+  return value < 0 && Number(magnitude) > 0 ? MINUS_SIGN + magnitude : magnitude;
+}
+
+/** As `formatNumber`, with a plus sign before a positive result. */
+export function formatSignedNumber(value: number | null, decimalCount = 0): string {
+  "worklet";
+  const text = formatNumber(value, decimalCount);
+  return Number(text) > 0 ? `+${text}` : text;
+}
+
+/** Formats as three digits, from "000" to "359". */
+export function formatBearing(bearingDeg: number): string {
+  "worklet";
+  return String(roundBearing(bearingDeg)).padStart(3, "0");
+}

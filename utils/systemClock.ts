@@ -1,0 +1,6 @@
+import type { Clock } from "@/types/services";
+
+export const systemClock: Clock = {
+  getMonotonicMs: () => performance.now(),
+  getEpochMs: () => Date.now(),
+};

@@ -1,0 +1,33 @@
+import type { Unit } from "@/types/settings";
+
+export const STANDARD_GRAVITY_MPS2 = 9.806_65;
+export const METRES_PER_FOOT = 0.3048;
+export const MPS_PER_KNOT = 1852 / 3600;
+
+/** display value = stored value × `factor` + `offset`. Stored units are kt, °C, psi and litres. */
+interface UnitDefinition {
+  symbol: string;
+  factor: number;
+  offset: number;
+  /** Decimal count of an instrument readout. */
+  decimalCount: number;
+}
+
+export const UNITS: Record<Unit, UnitDefinition> = {
+  kt: { symbol: "kt", factor: 1, offset: 0, decimalCount: 0 },
+  mph: { symbol: "MPH", factor: 1.150_78, offset: 0, decimalCount: 0 },
+  celsius: { symbol: "°C", factor: 1, offset: 0, decimalCount: 0 },
+  fahrenheit: { symbol: "°F", factor: 1.8, offset: 32, decimalCount: 0 },
+  psi: { symbol: "psi", factor: 1, offset: 0, decimalCount: 0 },
+  bar: { symbol: "bar", factor: 0.068_947_572_9, offset: 0, decimalCount: 1 },
+  litre: { symbol: "L", factor: 1, offset: 0, decimalCount: 1 },
+  usGallon: { symbol: "US gal", factor: 1 / 3.785_411_784, offset: 0, decimalCount: 1 },
+};
+
+export function convertToDisplayUnit(storedValue: number, unit: Unit): number {
+  return storedValue * UNITS[unit].factor + UNITS[unit].offset;
+}
+
+export function convertToStoredUnit(displayValue: number, unit: Unit): number {
+  return (displayValue - UNITS[unit].offset) / UNITS[unit].factor;
+}
