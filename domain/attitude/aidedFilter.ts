@@ -1,0 +1,146 @@
+import {
+  createAlignedFilter,
+  INITIAL_GYRO_BIAS_SIGMA_RAD_PER_S,
+  INITIAL_TILT_SIGMA_RAD,
+} from "@/domain/attitude/alignment";
+import { createGravityAiding } from "@/domain/attitude/gravityAiding";
+import type { ImuStep } from "@/domain/attitude/imuMonitor";
+import type { FilterHealth } from "@/domain/attitude/integrityMonitor";
+import {
+  addUncertainty,
+  calculateSigma,
+  resetUncertainty,
+  rotateBlockCovariance,
+} from "@/domain/attitude/kalmanFilter";
+import { type Navigation, startNavigation } from "@/domain/attitude/navigation";
+import {
+  EMPTY_INTERVAL,
+  integrateImuStep,
+  propagateCovariance,
+} from "@/domain/attitude/propagation";
+import { GPS_TIMEOUT_S, MIN_NAVIGATION_SPEED_MPS } from "@/domain/attitude/sampleValidation";
+import {
+  composeRotations,
+  invertRotation,
+  rotateVector,
+  scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
+} from "@/domain/attitude/vectorMath";
+import type { GpsMeasurement, Quaternion } from "@/types/attitude";
+import { convertToRadians } from "@/utils/angles";
+
+/** The covariance is the expensive part, and changes little in this time. */
+const CORRECTION_INTERVAL_S = 0.25;
+/** Half of the speed that starts navigation, so that slow taxiing does not alternate the modes. */
+const STOPPED_SPEED_MPS = MIN_NAVIGATION_SPEED_MPS / 2;
+/** The tilt error that gravity aiding acquires while the aircraft starts to roll. */
+const GROUND_START_TILT_SIGMA_RAD = convertToRadians(1);
+
+export interface AidedFilter {
+  /** Returns the filter's health after a step that corrects it, and null after any other step. */
+  addStep: (step: ImuStep, fix: GpsMeasurement | null) => FilterHealth | null;
+  /** Maps body axes, with the mount yaw removed, to earth axes. */
+  getAttitude: () => Quaternion;
+  getCovariance: () => number[][];
+  rotateBodyAxes: (rotation: Quaternion) => void;
+}
+
+/**
+ * Runs one Kalman filter from its alignment on, and selects its aiding: navigation while the
+ * velocity is known and above walking speed, otherwise gravity.
+ */
+export function createAidedFilter(initialAttitude: Quaternion): AidedFilter {
+  const filter = createAlignedFilter(initialAttitude);
+  let gravityAiding = createGravityAiding(filter);
+  let navigation: Navigation | null = null;
+  let interval = EMPTY_INTERVAL;
+  let pendingFix: GpsMeasurement | null = null;
+  let lastSlowFixTimeS = Number.NEGATIVE_INFINITY;
+
+  function isKnownSlow(timeS: number): boolean {
+    return timeS - lastSlowFixTimeS < GPS_TIMEOUT_S;
+  }
+
+  function applyFix(fix: GpsMeasurement, step: ImuStep): FilterHealth["fixResult"] {
+    if (navigation) {
+      const isConsistent = navigation.applyFix(fix, step.timeS);
+      if (isConsistent && fix.speedMps < STOPPED_SPEED_MPS) {
+        navigation = null;
+        lastSlowFixTimeS = step.timeS;
+      }
+      return isConsistent ? "consistent" : "inconsistent";
+    }
+    if (fix.speedMps < MIN_NAVIGATION_SPEED_MPS) {
+      lastSlowFixTimeS = step.timeS;
+      return "slow";
+    }
+    // Gravity aiding has taken every acceleration so far for a tilt or a gyro bias.
+    addUncertainty(
+      filter,
+      isKnownSlow(step.timeS)
+        ? { tilt: GROUND_START_TILT_SIGMA_RAD }
+        : { tilt: INITIAL_TILT_SIGMA_RAD, gyroBias: INITIAL_GYRO_BIAS_SIGMA_RAD_PER_S }
+    );
+    navigation = startNavigation(filter, fix, step);
+    gravityAiding = createGravityAiding(filter);
+    return "first";
+  }
+
+  function applyConstraints(timeS: number): void {
+    if (navigation && !navigation.hasExpired(timeS)) {
+      navigation.applyConstraints(interval, timeS);
+      return;
+    }
+    navigation = null;
+    // Nothing observes these states without navigation, so they would grow without bound.
+    filter.state.velocityMps = ZERO_VECTOR;
+    resetUncertainty(filter, { heading: 0, velocity: 0, altitude: 0 });
+    gravityAiding.correctFilter(interval, isKnownSlow(timeS));
+  }
+
+  return {
+    addStep(step, fix) {
+      const previousVelocityMps = filter.state.velocityMps;
+      interval = integrateImuStep(filter.state, interval, step);
+      const velocityChangeMps = subtractVectors(filter.state.velocityMps, previousVelocityMps);
+      navigation?.addAcceleration(
+        step.timeS,
+        step.durationS,
+        scaleVector(velocityChangeMps, 1 / step.durationS)
+      );
+      pendingFix = fix ?? pendingFix;
+      if (interval.durationS < CORRECTION_INTERVAL_S) {
+        return null;
+      }
+
+      propagateCovariance(filter, interval);
+      const fixResult = pendingFix && applyFix(pendingFix, step);
+      applyConstraints(step.timeS);
+      interval = EMPTY_INTERVAL;
+      pendingFix = null;
+      return {
+        fixResult,
+        tiltSigmaRad: calculateSigma(filter, "tilt"),
+        gravityDisagreementS: gravityAiding.getDisagreementS(),
+        // Some devices report a constant rate at rest, so a constant gyro is a fault only in motion.
+        isGyroStuck: navigation !== null && step.gyro.isStuck,
+        isAccelerometerStuck: navigation !== null && step.accelerometer.isStuck,
+      };
+    },
+    getAttitude: () =>
+      navigation
+        ? composeRotations(filter.state.attitude, navigation.getYawRemoval())
+        : filter.state.attitude,
+    getCovariance: () => filter.covariance.to2DArray(),
+    rotateBodyAxes(rotation) {
+      const { state } = filter;
+      state.attitude = composeRotations(state.attitude, invertRotation(rotation));
+      state.gyroBiasRadPerS = rotateVector(rotation, state.gyroBiasRadPerS);
+      state.accelerometerBiasMps2 = rotateVector(rotation, state.accelerometerBiasMps2);
+      rotateBlockCovariance(filter, "gyroBias", rotation);
+      rotateBlockCovariance(filter, "accelerometerBias", rotation);
+      navigation?.rotateBodyAxes(rotation);
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { isTurning } from "@/domain/attitude/alignment";
+import type { ImuStep } from "@/domain/attitude/imuMonitor";
+import {
+  GPS_TIMEOUT_S,
+  MIN_NAVIGATION_SPEED_MPS,
+  validateFix,
+} from "@/domain/attitude/sampleValidation";
+import type { GpsMeasurement } from "@/types/attitude";
+
+/** A fix stamped further than this from the IMU clock is out of order. */
+const MAX_CLOCK_OFFSET_S = 1;
+/** The noise model and the integrity counts assume about 1 Hz, so faster fixes are decimated. */
+const MIN_FIX_INTERVAL_S = 0.6;
+
+export interface FixBuffer {
+  addFix: (fix: GpsMeasurement) => void;
+  /** Removes the buffered fix, and returns it if it is usable at `step`. */
+  takeFix: (step: ImuStep) => GpsMeasurement | null;
+  /** Returns the latest usable fix, unless it has timed out at `timeS`. */
+  getRecentFix: (timeS: number) => GpsMeasurement | null;
+}
+
+/** A receiver that has lost its satellites may repeat its last velocity, which no turn does. */
+function isFrozenFix(fix: GpsMeasurement, previousFix: GpsMeasurement, step: ImuStep): boolean {
+  return (
+    fix.speedMps >= MIN_NAVIGATION_SPEED_MPS &&
+    fix.speedMps === previousFix.speedMps &&
+    fix.trueTrackDeg === previousFix.trueTrackDeg &&
+    isTurning(step)
+  );
+}
+
+/** Holds the latest fix until the next IMU step, and drops those that carry no new velocity. */
+export function createFixBuffer(): FixBuffer {
+  let bufferedFix: GpsMeasurement | null = null;
+  let previousFix: GpsMeasurement | null = null;
+
+  return {
+    addFix(fix) {
+      bufferedFix = validateFix(fix) ?? bufferedFix;
+    },
+    takeFix(step) {
+      const fix = bufferedFix;
+      bufferedFix = null;
+      if (!fix || Math.abs(step.timeS - fix.timeS) > MAX_CLOCK_OFFSET_S) {
+        return null;
+      }
+      if (
+        previousFix &&
+        (Math.abs(fix.timeS - previousFix.timeS) < MIN_FIX_INTERVAL_S ||
+          isFrozenFix(fix, previousFix, step))
+      ) {
+        return null;
+      }
+      previousFix = fix;
+      return fix;
+    },
+    getRecentFix: (timeS) =>
+      previousFix && Math.abs(timeS - previousFix.timeS) < GPS_TIMEOUT_S ? previousFix : null,
+  };
+}
