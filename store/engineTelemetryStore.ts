@@ -1,0 +1,79 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { type EngineAlerts, NO_ALERTS, updateEngineAlerts } from "@/domain/engine/alerts";
+import { type EngineReadings, MISSING_READINGS, sanitizeReadings } from "@/domain/engine/readings";
+import type { DisplayedAircraftStore } from "@/store/displayedAircraftStore";
+import type { EngineSource } from "@/types/engine";
+import type { Clock } from "@/types/services";
+import type { Unsubscribe } from "@/types/subscription";
+
+const ENGINE_DATA_TIMEOUT_MS = 3000;
+
+export interface EngineTelemetryState {
+  /** False before the first sample and after the timeout, when every reading is missing. */
+  hasData: boolean;
+  readings: EngineReadings;
+  /** An alert outlasts the timeout, because a silent sensor does not show that the fault has ended. */
+  alerts: EngineAlerts;
+  /** Disconnecting clears the readings and the alerts. */
+  connectSource: (source: EngineSource) => Unsubscribe;
+}
+
+export type EngineTelemetryStore = StoreApi<EngineTelemetryState>;
+
+interface EngineTelemetryOptions {
+  clock: Clock;
+  displayedAircraft: DisplayedAircraftStore;
+  triggerHapticPulse: () => void;
+}
+
+const EMPTY_TELEMETRY = { hasData: false, readings: MISSING_READINGS, alerts: NO_ALERTS };
+
+export function createEngineTelemetryStore({
+  clock,
+  displayedAircraft,
+  triggerHapticPulse,
+}: EngineTelemetryOptions): EngineTelemetryStore {
+  const store = createStore<EngineTelemetryState>(() => ({ ...EMPTY_TELEMETRY, connectSource }));
+
+  function applyReadings({
+    hasData,
+    readings,
+  }: Pick<EngineTelemetryState, "hasData" | "readings">) {
+    const { aircraft } = displayedAircraft.getState();
+    const previousAlerts = store.getState().alerts;
+    const alerts =
+      aircraft === null
+        ? NO_ALERTS
+        : updateEngineAlerts(previousAlerts, readings, aircraft, clock.getMonotonicMs());
+    store.setState({ hasData, readings, alerts });
+    if (alerts.rpm.level === "warning" && previousAlerts.rpm.level !== "warning") {
+      triggerHapticPulse();
+    }
+  }
+
+  function connectSource(source: EngineSource): Unsubscribe {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = source.subscribe((sample) => {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(
+        () => applyReadings({ hasData: false, readings: MISSING_READINGS }),
+        ENGINE_DATA_TIMEOUT_MS
+      );
+      applyReadings({ hasData: true, readings: sanitizeReadings(sample) });
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeoutId);
+      store.setState(EMPTY_TELEMETRY);
+    };
+  }
+
+  // Alerts refer to the previous limits and tank order. The next sample raises those that still apply.
+  displayedAircraft.subscribe(({ aircraft }, { aircraft: previousAircraft }) => {
+    if (aircraft !== previousAircraft) {
+      store.setState({ alerts: NO_ALERTS });
+    }
+  });
+
+  return store;
+}
