@@ -1,0 +1,58 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
+import { Location, LocationProfile } from "expo-location/next";
+import {
+  addOrientationChangeListener,
+  getOrientationAsync,
+  Orientation,
+} from "expo-screen-orientation";
+import { DeviceMotion } from "expo-sensors";
+import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
+import { Platform } from "react-native";
+import { appLifecycle } from "@/device/appLifecycle";
+import { enterFullScreen } from "@/device/fullScreen";
+import { triggerHapticPulse } from "@/device/haptics";
+import { ignoreRejection } from "@/device/ignoreRejection";
+import { loadFonts } from "@/device/loadFonts";
+import { createLocationSensor } from "@/device/locationSensor";
+import { createMotionSensor } from "@/device/motionSensor";
+import { NativePager } from "@/device/NativePager";
+import { acquireWakeLock } from "@/device/wakeLock";
+import { createDeviceFlightSource } from "@/sources/device/deviceFlightSource";
+import { noneEngineSource } from "@/sources/noneEngineSource";
+import type { AppServices } from "@/types/services";
+import { MISSING_VALUE } from "@/utils/format";
+import { systemClock } from "@/utils/systemClock";
+
+/** Call before the first render: it also holds the splash screen until `hideSplashScreen`. */
+export function createDeviceServices(): AppServices {
+  ignoreRejection(preventAutoHideAsync());
+
+  return {
+    appVersion: Constants.expoConfig?.version ?? MISSING_VALUE,
+    clock: systemClock,
+    lifecycle: appLifecycle,
+    storage: AsyncStorage,
+    flightSource: createDeviceFlightSource({
+      clock: systemClock,
+      lifecycle: appLifecycle,
+      locationSensor: createLocationSensor({ Location, LocationProfile }),
+      motionSensor: createMotionSensor(Platform.OS === "ios" ? "ios" : "android", DeviceMotion, {
+        Orientation,
+        getOrientationAsync,
+        addOrientationChangeListener,
+      }),
+    }),
+    engineModuleSource: noneEngineSource,
+    Pager: NativePager,
+    loadFonts,
+    createUuid: randomUUID,
+    acquireWakeLock,
+    triggerHapticPulse,
+    openSystemSettings: () => ignoreRejection(openSettings()),
+    enterFullScreen,
+    hideSplashScreen,
+  };
+}

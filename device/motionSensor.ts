@@ -1,0 +1,107 @@
+import { convertMotionPayload, type MotionPayload } from "@/device/motionPayload";
+import type {
+  MotionReading,
+  MotionSensor,
+  ScreenRotationDeg,
+  SensorPlatform,
+} from "@/types/sensors";
+
+interface ModuleSubscription {
+  remove: () => void;
+}
+
+/** The part of expo-sensors' `DeviceMotion` that the adapter uses. */
+export interface MotionModule {
+  isAvailableAsync: () => Promise<boolean>;
+  setUpdateInterval: (intervalMs: number) => void;
+  addListener: (listener: (payload: MotionPayload) => void) => ModuleSubscription;
+}
+
+type OrientationName = "PORTRAIT_UP" | "PORTRAIT_DOWN" | "LANDSCAPE_LEFT" | "LANDSCAPE_RIGHT";
+
+export interface OrientationEvent {
+  orientationInfo: { orientation: number };
+}
+
+/** The part of expo-screen-orientation that the adapter uses. */
+export interface OrientationModule {
+  Orientation: Record<OrientationName, number>;
+  getOrientationAsync: () => Promise<number>;
+  addOrientationChangeListener: (listener: (event: OrientationEvent) => void) => ModuleSubscription;
+}
+
+const IOS_UPDATE_INTERVAL_MS = 1000 / 60;
+/** Android emits on the first display frame after the interval, so 16 ms would skip frames. */
+const ANDROID_UPDATE_INTERVAL_MS = 10;
+
+function createConvertingSensor(
+  motionModule: MotionModule,
+  updateIntervalMs: number,
+  convertPayload: (payload: MotionPayload) => MotionReading | null
+): MotionSensor {
+  return {
+    checkAvailability: () => motionModule.isAvailableAsync(),
+    subscribe(onReading) {
+      motionModule.setUpdateInterval(updateIntervalMs);
+      const subscription = motionModule.addListener((payload) => {
+        const reading = convertPayload(payload);
+        if (reading) {
+          onReading(reading);
+        }
+      });
+      return () => subscription.remove();
+    },
+  };
+}
+
+/** The payload's `orientation` is the physical pose on iOS, which can differ from the picture's. */
+function createIosMotionSensor(
+  motionModule: MotionModule,
+  orientationModule: OrientationModule
+): MotionSensor {
+  const { Orientation } = orientationModule;
+  const rotationByOrientation = new Map<number, ScreenRotationDeg>([
+    [Orientation.PORTRAIT_UP, 0],
+    [Orientation.LANDSCAPE_RIGHT, 90],
+    [Orientation.PORTRAIT_DOWN, 180],
+    [Orientation.LANDSCAPE_LEFT, -90],
+  ]);
+  // Outlives a subscription, because the module reports UNKNOWN until the next screen rotation.
+  let screenRotationDeg: ScreenRotationDeg | null = null;
+
+  function applyOrientation(orientation: number) {
+    screenRotationDeg = rotationByOrientation.get(orientation) ?? screenRotationDeg;
+  }
+
+  const sensor = createConvertingSensor(motionModule, IOS_UPDATE_INTERVAL_MS, (payload) =>
+    screenRotationDeg === null ? null : convertMotionPayload(payload, "ios", screenRotationDeg)
+  );
+
+  return {
+    ...sensor,
+    subscribe(onReading) {
+      const orientationSubscription = orientationModule.addOrientationChangeListener((event) =>
+        applyOrientation(event.orientationInfo.orientation)
+      );
+      orientationModule.getOrientationAsync().then(applyOrientation);
+      const unsubscribeFromMotion = sensor.subscribe(onReading);
+      return () => {
+        unsubscribeFromMotion();
+        orientationSubscription.remove();
+      };
+    },
+  };
+}
+
+export function createMotionSensor(
+  platform: SensorPlatform,
+  motionModule: MotionModule,
+  orientationModule: OrientationModule
+): MotionSensor {
+  if (platform === "ios") {
+    return createIosMotionSensor(motionModule, orientationModule);
+  }
+  return createConvertingSensor(motionModule, ANDROID_UPDATE_INTERVAL_MS, (payload) =>
+    convertMotionPayload(payload, "android", payload.orientation)
+  );
+}

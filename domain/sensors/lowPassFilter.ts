@@ -1,0 +1,35 @@
+import { vec3 } from "gl-matrix";
+import type { Quaternion, Vector3 } from "@/types/attitude";
+
+/** Returns the weight of a new input in a first-order low-pass filter, for any sample rate. */
+export function calculateSmoothingWeight(stepS: number, timeConstantS: number): number {
+  return 1 - Math.exp(-stepS / timeConstantS);
+}
+
+export interface VectorLowPassFilter {
+  /** Updated in place. */
+  output: Vector3;
+  addInput: (input: Vector3, stepS: number) => void;
+  rotateAxes: (rotation: Quaternion) => void;
+}
+
+/** Two first-order stages, which reject far more vibration than one stage with the same lag. */
+export function createVectorLowPassFilter(
+  stageTimeConstantS: number,
+  initialOutput: Vector3
+): VectorLowPassFilter {
+  const firstStage: [number, number, number] = [...initialOutput];
+  const output: [number, number, number] = [...initialOutput];
+  return {
+    output,
+    addInput(input, stepS) {
+      const weight = calculateSmoothingWeight(stepS, stageTimeConstantS);
+      vec3.lerp(firstStage, firstStage, input, weight);
+      vec3.lerp(output, output, firstStage, weight);
+    },
+    rotateAxes(rotation) {
+      vec3.transformQuat(firstStage, firstStage, rotation);
+      vec3.transformQuat(output, output, rotation);
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
+import { createFixPipeline, NO_GPS_VALUES } from "@/sources/device/fixPipeline";
+import {
+  type LocationSupervisor,
+  startLocationSupervisor,
+} from "@/sources/device/locationSupervisor";
+import {
+  createMotionPipeline,
+  type MotionPipeline,
+  NO_MOTION_VALUES,
+} from "@/sources/device/motionPipeline";
+import type { AttitudeEstimator, MountOffset } from "@/types/attitude";
+import type { DeviceFlightSource, FlightSourceListener } from "@/types/flight";
+import type { LocationSensor, MotionSensor } from "@/types/sensors";
+import type { AppLifecycle, Clock } from "@/types/services";
+
+export interface DeviceFlightSourceDependencies {
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  locationSensor: LocationSensor;
+  motionSensor: MotionSensor;
+  createEstimator?: () => AttitudeEstimator;
+}
+
+interface SensorSubscription {
+  motionPipeline: MotionPipeline;
+  locationSupervisor: LocationSupervisor;
+  dispose: () => void;
+}
+
+function subscribeToSensors(
+  { clock, lifecycle, locationSensor, motionSensor }: DeviceFlightSourceDependencies,
+  motionPipeline: MotionPipeline,
+  listener: FlightSourceListener
+): SensorSubscription {
+  const fixPipeline = createFixPipeline();
+  let motionValues = NO_MOTION_VALUES;
+  let gpsValues = NO_GPS_VALUES;
+  let isDisposed = false;
+
+  function emitSample(nowMs: number) {
+    listener.onSample({ time: nowMs, source: "device", ...motionValues, ...gpsValues });
+  }
+
+  const unsubscribeFromMotion = motionSensor.subscribe((reading) => {
+    const nowMs = clock.getMonotonicMs();
+    const values = motionPipeline.addReading(reading, nowMs);
+    if (values) {
+      motionValues = values;
+      emitSample(nowMs);
+    }
+  });
+
+  motionSensor.checkAvailability().then((isAvailable) => {
+    if (!(isAvailable || isDisposed)) {
+      motionValues = { ...NO_MOTION_VALUES, attitudeStatus: "failed" };
+      emitSample(clock.getMonotonicMs());
+    }
+  });
+
+  const locationSupervisor = startLocationSupervisor(locationSensor, {
+    onAccess(access) {
+      if (access !== "granted") {
+        gpsValues = NO_GPS_VALUES;
+      }
+      listener.onLocationAccess(access);
+    },
+    onFix(fix) {
+      const nowMs = clock.getMonotonicMs();
+      const { values, measurement } = fixPipeline.addFix(fix, nowMs);
+      if (measurement) {
+        motionPipeline.addGpsMeasurement(measurement, nowMs);
+      }
+      gpsValues = values;
+      emitSample(nowMs);
+    },
+  });
+
+  const unsubscribeFromLifecycle = lifecycle.subscribe((state) => {
+    if (state === "active") {
+      locationSupervisor.refreshWatch();
+    }
+  });
+
+  return {
+    motionPipeline,
+    locationSupervisor,
+    dispose() {
+      isDisposed = true;
+      unsubscribeFromLifecycle();
+      unsubscribeFromMotion();
+      locationSupervisor.dispose();
+    },
+  };
+}
+
+/** Each subscription has its own estimator and filters, so no state spans a pause. */
+export function createDeviceFlightSource(
+  dependencies: DeviceFlightSourceDependencies
+): DeviceFlightSource {
+  const { clock, locationSensor, createEstimator = createAttitudeEstimator } = dependencies;
+  const subscriptions = new Set<SensorSubscription>();
+  let mountOffset: MountOffset = { pitchDeg: 0, rollDeg: 0 };
+
+  return {
+    subscribe(listener) {
+      const motionPipeline = createMotionPipeline(createEstimator(), mountOffset);
+      const subscription = subscribeToSensors(dependencies, motionPipeline, listener);
+      subscriptions.add(subscription);
+      return () => {
+        subscriptions.delete(subscription);
+        subscription.dispose();
+      };
+    },
+
+    setMountOffset(offset) {
+      mountOffset = offset;
+      for (const { motionPipeline } of subscriptions) {
+        motionPipeline.setMountOffset(offset);
+      }
+    },
+
+    measureMountOffset() {
+      const [subscription] = subscriptions;
+      return subscription
+        ? subscription.motionPipeline.measureMountOffset(clock.getMonotonicMs())
+        : { status: "noMotionData" };
+    },
+
+    async requestLocationPermission() {
+      // After a failed prompt, the refresh reports the unchanged access.
+      await locationSensor.requestPermission().catch(() => undefined);
+      await Promise.all(
+        [...subscriptions].map(({ locationSupervisor }) => locationSupervisor.refreshWatch())
+      );
+    },
+  };
+}

@@ -1,0 +1,137 @@
+import {
+  calculateAxesChange,
+  calculateDownVector,
+  calculateMountOffset,
+  createMountRotation,
+  rotateVector,
+} from "@/domain/attitude/mount";
+import { createMotionFilter } from "@/domain/sensors/motionFilter";
+import type {
+  AttitudeEstimator,
+  GpsMeasurement,
+  ImuSample,
+  MountOffset,
+  Quaternion,
+} from "@/types/attitude";
+import type { FlightSample, MountMeasurement } from "@/types/flight";
+import type { MotionReading } from "@/types/sensors";
+
+const MOTION_TIMEOUT_MS = 1000;
+const MAX_LEVELLING_RATE_DEG_PER_S = 2;
+/** Uninterrupted data that the rate filter needs before it can show that the device is still. */
+const FILTER_SETTLING_TIME_MS = 1000;
+
+export type MotionValues = Pick<
+  FlightSample,
+  "motionTimeMs" | "attitudeStatus" | "pitchDeg" | "rollDeg" | "slipG" | "loadFactorG"
+>;
+
+export const NO_MOTION_VALUES: MotionValues = {
+  motionTimeMs: null,
+  attitudeStatus: "aligning",
+  pitchDeg: 0,
+  rollDeg: 0,
+  slipG: 0,
+  loadFactorG: 1,
+};
+
+/** Each `nowMs` is a `Clock.getMonotonicMs` value. */
+export interface MotionPipeline {
+  /** Returns null for a reading that is not later than the previous one. */
+  addReading: (reading: MotionReading, nowMs: number) => MotionValues | null;
+  addGpsMeasurement: (measurement: Omit<GpsMeasurement, "timeS">, nowMs: number) => void;
+  setMountOffset: (offset: MountOffset) => void;
+  measureMountOffset: (nowMs: number) => MountMeasurement;
+}
+
+/** Rotates readings into aircraft axes and passes them to `estimator` and the motion filter. */
+export function createMotionPipeline(
+  estimator: AttitudeEstimator,
+  initialOffset: MountOffset
+): MotionPipeline {
+  const filter = createMotionFilter();
+  let mount = createMountRotation(initialOffset);
+  let previousReading: MotionReading | null = null;
+  let arrivalTimeMs = Number.NEGATIVE_INFINITY;
+  let settledTimeMs = Number.POSITIVE_INFINITY;
+
+  function isExpired(nowMs: number): boolean {
+    return nowMs - arrivalTimeMs >= MOTION_TIMEOUT_MS;
+  }
+
+  function rotateAxes(rotation: Quaternion) {
+    estimator.rotateBodyAxes(rotation);
+    filter.rotateAxes(rotation);
+  }
+
+  return {
+    addReading(reading, nowMs) {
+      const isFirstReading = previousReading === null;
+      const { timeS, screenRotationDeg } = previousReading ?? reading;
+      previousReading = reading;
+      // The offset describes the upright picture in the mount, so a screen rotation leaves it valid.
+      if (reading.screenRotationDeg !== screenRotationDeg) {
+        rotateAxes(
+          calculateAxesChange(mount, mount, reading.screenRotationDeg - screenRotationDeg)
+        );
+      }
+      const stepS = reading.timeS - timeS;
+      if (stepS <= 0 && !isFirstReading) {
+        return null;
+      }
+
+      if (isExpired(nowMs)) {
+        settledTimeMs = nowMs + FILTER_SETTLING_TIME_MS;
+      }
+      arrivalTimeMs = nowMs;
+
+      const sample: ImuSample = {
+        timeS: reading.timeS,
+        angularRateRadPerS: rotateVector(reading.angularRateRadPerS, mount),
+        specificForceMps2: rotateVector(reading.specificForceMps2, mount),
+      };
+      estimator.addImuSample(sample);
+      filter.addSample(sample, stepS);
+      const estimate = estimator.getEstimate();
+      return {
+        motionTimeMs: nowMs,
+        attitudeStatus: estimate.status,
+        pitchDeg: estimate.pitchDeg,
+        rollDeg: estimate.rollDeg,
+        slipG: filter.getSlipG(),
+        loadFactorG: filter.getLoadFactorG(),
+      };
+    },
+
+    addGpsMeasurement(measurement, nowMs) {
+      // Only a recent reading relates the monotonic clock to the sensor's clock.
+      if (previousReading && !isExpired(nowMs)) {
+        const timeS = previousReading.timeS + (nowMs - arrivalTimeMs) / 1000;
+        estimator.addGpsMeasurement({ ...measurement, timeS });
+      }
+    },
+
+    setMountOffset(offset) {
+      const nextMount = createMountRotation(offset);
+      const hasChanged = nextMount.some((component, index) => component !== mount[index]);
+      if (previousReading && hasChanged) {
+        rotateAxes(calculateAxesChange(mount, nextMount, 0));
+      }
+      mount = nextMount;
+    },
+
+    measureMountOffset(nowMs) {
+      if (isExpired(nowMs) || arrivalTimeMs < settledTimeMs) {
+        return { status: "noMotionData" };
+      }
+      if (filter.getAngularSpeedDegPerS() > MAX_LEVELLING_RATE_DEG_PER_S) {
+        return { status: "moving" };
+      }
+      // A wrong offset can be the reason that there is no estimate, so levelling works without one.
+      const estimate = estimator.getEstimate();
+      const hasEstimate = estimate.status === "aided" || estimate.status === "unaided";
+      const down = hasEstimate ? calculateDownVector(estimate) : filter.getApparentDown();
+      return { status: "measured", offset: calculateMountOffset(down, mount) };
+    },
+  };
+}
