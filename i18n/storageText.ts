@@ -1,0 +1,36 @@
+const MAX_LISTED_NAME_COUNT = 3;
+
+function formatNameList(names: readonly string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT);
+  const omittedCount = names.length - listedNames.length;
+  const lastName = omittedCount > 0 ? `${omittedCount} more` : listedNames.pop();
+  return listedNames.length > 0 ? `${listedNames.join(", ")} and ${lastName}` : `${lastName}`;
+}
+
+export const STORAGE_TEXT = {
+  recordNames: {
+    settings: "your settings",
+    course: "your course",
+    profiles: "your aircraft",
+    formatProfileCount: (profileCount: number) => `${profileCount} of your aircraft`,
+    formatLimits: (aircraftName: string) => `the engine limits of ${aircraftName}`,
+    formatTanks: (aircraftName: string) => `the tanks of ${aircraftName}`,
+  },
+  formatReadFailure: (recordNames: readonly string[]) =>
+    `Could not read ${formatNameList(recordNames)}. Check your setup before you fly.`,
+  writeFailures: {
+    settings: "Could not save your settings. The change lasts until you close KitGlass.",
+    course: "Could not save the course. It stays set until you close KitGlass.",
+    profile: "Could not save the aircraft. Check this device's free space and try again.",
+    duplicate: "Could not duplicate the aircraft. Check this device's free space and try again.",
+    delete: "Could not delete the aircraft. Nothing was changed.",
+    limits: "Could not save the engine limits. Check this device's free space and try again.",
+    tanks: "Could not save the tanks. Check this device's free space and try again.",
+  },
+  profilesStillUnreadable:
+    "Could not save, because your other aircraft cannot be read. Restart KitGlass and try again.",
+  profileMissing: "This aircraft has been deleted.",
+  formatProfileLimit: (maxProfileCount: number) =>
+    `KitGlass holds up to ${maxProfileCount} aircraft. Delete one to add another.`,
+  formatCopySuffix: (copyNumber: number) => (copyNumber === 1 ? " copy" : ` copy ${copyNumber}`),
+} as const;

@@ -1,0 +1,11 @@
+export const SETTINGS_KEY = "settings";
+export const COURSE_KEY = "course";
+export const PROFILES_KEY = "profiles";
+
+export function getLimitsKey(profileId: string): string {
+  return `limits:${profileId}`;
+}
+
+export function getTanksKey(profileId: string): string {
+  return `tanks:${profileId}`;
+}
