@@ -9,7 +9,7 @@ import { MPS_PER_KNOT } from "@/utils/units";
 
 const ORIGIN: Vector3 = [0, 0, 0];
 const INITIAL_UPTIME_S = 5000;
-const OSHKOSH_GEOID_HEIGHT_M = -36.2;
+const OSHKOSH_GEOID_HEIGHT_M = -36.4;
 
 /** How the simulated device is installed in the aircraft. */
 export interface Installation {

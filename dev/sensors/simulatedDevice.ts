@@ -20,6 +20,7 @@ import {
   createMotionPayload,
   type Installation,
 } from "@/dev/sensors/rawPayloads";
+import { addEngineVibration } from "@/dev/sensors/vibration";
 import { createLocationSensor } from "@/device/locationSensor";
 import { createMotionSensor } from "@/device/motionSensor";
 import { createDeviceFlightSource } from "@/sources/device/deviceFlightSource";
@@ -27,6 +28,8 @@ import type { DeviceFlightSource, LocationAccess } from "@/types/flight";
 import type { AppServices } from "@/types/services";
 
 export const FRAME_RATE_HZ = 60;
+/** A fix is delivered 0.4 s after its measurement. */
+const GPS_LATENCY_FRAME_COUNT = 24;
 
 export type SimulationServices = Pick<AppServices, "clock" | "lifecycle">;
 
@@ -69,6 +72,7 @@ export function createSimulatedDevice(
   );
   const startEpochMs = clock.getEpochMs();
   let state = createInitialFlightState(profile);
+  let fixState = state;
   let frameCount = 0;
 
   return {
@@ -85,10 +89,13 @@ export function createSimulatedDevice(
       state = advanceFlightState(state, profile, 1 / FRAME_RATE_HZ);
       frameCount += 1;
       if (hasMotionSensor) {
-        motionModule.emitPayload(createMotionPayload(state, installation));
+        motionModule.emitPayload(createMotionPayload(addEngineVibration(state), installation));
+      }
+      if ((frameCount + GPS_LATENCY_FRAME_COUNT) % FRAME_RATE_HZ === 0) {
+        fixState = state;
       }
       if (hasGpsFix && frameCount % FRAME_RATE_HZ === 0) {
-        locationModule.emitPosition(createLocationPayload(state, platform, startEpochMs));
+        locationModule.emitPosition(createLocationPayload(fixState, platform, startEpochMs));
       }
     },
     getFlightState: () => state,

@@ -1,31 +1,21 @@
-import { quat, vec3 } from "gl-matrix";
+import {
+  composeRotations,
+  createRotation,
+  invertRotation,
+  rotateVectorInversely,
+} from "@/domain/attitude/vectorMath";
 import type { AttitudeEstimate, MountOffset, Quaternion, Vector3 } from "@/types/attitude";
 import { convertToDegrees, convertToRadians } from "@/utils/angles";
-
-// Results go into plain arrays, because gl-matrix allocates single-precision ones.
-function createIdentityRotation(): [number, number, number, number] {
-  return [0, 0, 0, 1];
-}
-
-function invertRotation([x, y, z, w]: Quaternion): Quaternion {
-  return [-x, -y, -z, w];
-}
-
-export function rotateVector(vector: Vector3, rotation: Quaternion): Vector3 {
-  const result: [number, number, number] = [0, 0, 0];
-  vec3.transformQuat(result, vector, rotation);
-  return result;
-}
 
 /**
  * Returns the rotation from screen axes to aircraft axes, Rx(roll)·Ry(pitch). Unlike the usual
  * Euler order, this one is not singular for a device that lies flat.
  */
 export function createMountRotation(offset: MountOffset): Quaternion {
-  const rotation = createIdentityRotation();
-  quat.rotateX(rotation, rotation, convertToRadians(offset.rollDeg));
-  quat.rotateY(rotation, rotation, convertToRadians(offset.pitchDeg));
-  return rotation;
+  return composeRotations(
+    createRotation([convertToRadians(offset.rollDeg), 0, 0]),
+    createRotation([0, convertToRadians(offset.pitchDeg), 0])
+  );
 }
 
 /** Returns the unit gravity vector in aircraft axes. */
@@ -44,7 +34,7 @@ export function calculateDownVector(attitude: Omit<AttitudeEstimate, "status">):
  * axes that `currentMount` defines.
  */
 export function calculateMountOffset(down: Vector3, currentMount: Quaternion): MountOffset {
-  const [x, y, z] = rotateVector(down, invertRotation(currentMount));
+  const [x, y, z] = rotateVectorInversely(currentMount, down);
   return {
     pitchDeg: convertToDegrees(Math.atan2(-x, z)),
     rollDeg: convertToDegrees(Math.atan2(y, Math.hypot(x, z))),
@@ -57,8 +47,6 @@ export function calculateAxesChange(
   nextMount: Quaternion,
   screenRotationChangeDeg: number
 ): Quaternion {
-  const rotation = createIdentityRotation();
-  quat.rotateX(rotation, nextMount, -convertToRadians(screenRotationChangeDeg));
-  quat.multiply(rotation, rotation, invertRotation(previousMount));
-  return rotation;
+  const screenChange = createRotation([-convertToRadians(screenRotationChangeDeg), 0, 0]);
+  return composeRotations(nextMount, composeRotations(screenChange, invertRotation(previousMount)));
 }

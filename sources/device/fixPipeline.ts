@@ -1,3 +1,4 @@
+import { exceedsGpsErrorLimit } from "@/domain/flight/dataQuality";
 import { calculateMagneticVariationDeg } from "@/domain/sensors/magneticVariation";
 import { calculateSeaLevelAltitudeM } from "@/domain/sensors/seaLevelAltitude";
 import { createVerticalSpeedFilter } from "@/domain/sensors/verticalSpeed";
@@ -5,8 +6,6 @@ import type { GpsMeasurement } from "@/types/attitude";
 import type { FlightSample } from "@/types/flight";
 import type { LocationFix } from "@/types/sensors";
 import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
-
-const MAX_GPS_ERROR_M = 50;
 
 export type GpsValues = Pick<
   FlightSample,
@@ -52,7 +51,7 @@ export function createFixPipeline(): FixPipeline {
     return verticalSpeedFilter.addAltitude({
       timeS,
       altitudeFt,
-      isAccurate: errorM <= MAX_GPS_ERROR_M,
+      isAccurate: !exceedsGpsErrorLimit(errorM),
     });
   }
 

@@ -3,8 +3,8 @@ import {
   calculateDownVector,
   calculateMountOffset,
   createMountRotation,
-  rotateVector,
 } from "@/domain/attitude/mount";
+import { rotateVector } from "@/domain/attitude/vectorMath";
 import { createMotionFilter } from "@/domain/sensors/motionFilter";
 import type {
   AttitudeEstimator,
@@ -18,8 +18,8 @@ import type { MotionReading } from "@/types/sensors";
 
 const MOTION_TIMEOUT_MS = 1000;
 const MAX_LEVELLING_RATE_DEG_PER_S = 2;
-/** Uninterrupted data that the rate filter needs before it can show that the device is still. */
-const FILTER_SETTLING_TIME_MS = 1000;
+/** The motion filter is within 1% of a constant input after this much uninterrupted data. */
+const FILTER_SETTLING_TIME_MS = 2000;
 
 export type MotionValues = Pick<
   FlightSample,
@@ -87,8 +87,8 @@ export function createMotionPipeline(
 
       const sample: ImuSample = {
         timeS: reading.timeS,
-        angularRateRadPerS: rotateVector(reading.angularRateRadPerS, mount),
-        specificForceMps2: rotateVector(reading.specificForceMps2, mount),
+        angularRateRadPerS: rotateVector(mount, reading.angularRateRadPerS),
+        specificForceMps2: rotateVector(mount, reading.specificForceMps2),
       };
       estimator.addImuSample(sample);
       filter.addSample(sample, stepS);

@@ -1,0 +1,107 @@
+import { subscribeToSimulatedDevice } from "@/__tests__/support/subscribeToSimulatedDevice";
+import { createTurnProfile } from "@/dev/sensors/flightProfiles";
+
+function findPeakError(samples, field, expected) {
+  return Math.max(...samples.map((sample) => Math.abs(sample[field] - expected)));
+}
+
+function getAttitudeErrorDeg({ samples }, expected) {
+  const { rollDeg, pitchDeg } = samples.at(-1);
+  return Math.hypot(rollDeg - expected.rollDeg, pitchDeg - expected.pitchDeg);
+}
+
+function levelDevice({ flightSource }) {
+  flightSource.setMountOffset(flightSource.measureMountOffset().offset);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each(["ios", "android"])("on %s", (platform) => {
+  test("holds a coordinated 30° turn for 60 s, with the ball centred at 1.155 g", async () => {
+    const device = await subscribeToSimulatedDevice({ platform, profile: createTurnProfile(30) });
+    device.advanceFlight(15);
+    const turnStartIndex = device.samples.length;
+
+    device.advanceFlight(60);
+
+    const turnSamples = device.samples.slice(turnStartIndex);
+    expect(findPeakError(turnSamples, "rollDeg", 30)).toBeLessThan(3);
+    expect(findPeakError(turnSamples, "slipG", 0)).toBeLessThan(0.01);
+    expect(findPeakError(turnSamples, "loadFactorG", 1.155)).toBeLessThan(0.01);
+    expect(turnSamples.at(-1).attitudeStatus).toBe("aided");
+  });
+
+  test.each([0, 90, 180, -90])(
+    "reads a 20° left bank at screen rotation %d°",
+    async (screenRotationDeg) => {
+      const profile = createTurnProfile(-20);
+      const device = await subscribeToSimulatedDevice({ platform, screenRotationDeg, profile });
+
+      device.advanceFlight(20);
+
+      expect(getAttitudeErrorDeg(device, { rollDeg: -20, pitchDeg: 0 })).toBeLessThan(1);
+    }
+  );
+
+  test("follows a hand-held device with no GPS", async () => {
+    const profile = (timeS) => {
+      const wave = Math.sin((Math.max(timeS - 5, 0) * Math.PI) / 2);
+      return { speedKt: 0, rollDeg: 40 * wave, pitchDeg: 15 * wave };
+    };
+    const device = await subscribeToSimulatedDevice({ platform, profile, hasGpsFix: false });
+
+    device.advanceFlight(10);
+
+    expect(getAttitudeErrorDeg(device, { rollDeg: 40, pitchDeg: 15 })).toBeLessThan(2);
+  });
+});
+
+describe.each([
+  ["reclined 30°", { pitchDeg: -30, rollDeg: 0 }],
+  ["flat and leaning 3° sideways", { pitchDeg: -90, rollDeg: 3 }],
+])("a device that is %s", (_description, mountPose) => {
+  test("measures its pose as the mount offset", async () => {
+    const device = await subscribeToSimulatedDevice({ mountPose });
+
+    device.advanceFlight(8);
+
+    expect(device.flightSource.measureMountOffset().offset).toEqual({
+      pitchDeg: expect.closeTo(mountPose.pitchDeg, 1),
+      rollDeg: expect.closeTo(mountPose.rollDeg, 1),
+    });
+  });
+
+  test("reads level on the first sample after levelling", async () => {
+    const device = await subscribeToSimulatedDevice({ mountPose });
+    device.advanceFlight(8);
+
+    levelDevice(device);
+    device.emitFrame();
+
+    expect(device.samples.at(-1)).toMatchObject({
+      pitchDeg: expect.closeTo(0, 1),
+      rollDeg: expect.closeTo(0, 1),
+      slipG: expect.closeTo(0),
+      loadFactorG: expect.closeTo(1),
+    });
+  });
+
+  test("reads a 30° bank with no pitch after levelling", async () => {
+    const device = await subscribeToSimulatedDevice({ mountPose, profile: createTurnProfile(30) });
+    device.advanceFlight(8);
+
+    levelDevice(device);
+    device.advanceFlight(20);
+
+    expect(getAttitudeErrorDeg(device, { rollDeg: 30, pitchDeg: 0 })).toBeLessThan(1);
+  });
+});
+
+test.each([true, false])("refuses to level in a turn when hasGpsFix is %s", async (hasGpsFix) => {
+  const device = await subscribeToSimulatedDevice({ hasGpsFix, profile: createTurnProfile(15) });
+
+  device.advanceFlight(20);
+
+  expect(device.flightSource.measureMountOffset()).toEqual({ status: "moving" });
+});

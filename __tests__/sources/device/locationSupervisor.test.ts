@@ -1,0 +1,145 @@
+import { createPosition } from "@/__tests__/support/sensorFixtures";
+import { createFakeLocationModule } from "@/dev/sensors/fakeLocationModule";
+import { createLocationSensor } from "@/device/locationSensor";
+import { startLocationSupervisor } from "@/sources/device/locationSupervisor";
+
+async function startSupervisor(access = "granted") {
+  const locationModule = createFakeLocationModule(access);
+  const watchPosition = jest.spyOn(locationModule.Location, "watchPosition");
+  const accesses: string[] = [];
+  const fixTimesMs: number[] = [];
+  const supervisor = startLocationSupervisor(createLocationSensor(locationModule), {
+    onAccess: (nextAccess) => accesses.push(nextAccess),
+    onFix: (fix) => fixTimesMs.push(fix.epochMs),
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  function emitPositions(...timestamps) {
+    for (const timestamp of timestamps) {
+      locationModule.emitPosition(createPosition({ timestamp }));
+    }
+  }
+  return { supervisor, locationModule, watchPosition, accesses, fixTimesMs, emitPositions };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ["the first fix, which can be cached", [1000, 9000], [9000]],
+  ["a cached fix that is delivered twice", [1000, 1000], []],
+  ["a repeated timestamp", [1000, 2000, 2000, 3000], [2000, 3000]],
+  ["two alternating old fixes", [1000, 2000, 1000, 2000], [2000]],
+  ["only one fix when the clock steps backwards", [8000, 9000, 1000, 2000], [9000, 2000]],
+])("ignores %s", async (_description, timestamps, expected) => {
+  const { emitPositions, fixTimesMs } = await startSupervisor();
+
+  emitPositions(...timestamps);
+
+  expect(fixTimesMs).toEqual(expected);
+});
+
+test("ignores the first fix of a replacement watch", async () => {
+  const { supervisor, emitPositions, fixTimesMs } = await startSupervisor();
+  emitPositions(1000);
+
+  await supervisor.refreshWatch();
+  emitPositions(2000, 3000);
+
+  expect(fixTimesMs).toEqual([3000]);
+});
+
+test.each(["undetermined", "denied", "approximate", "servicesOff"])(
+  "reports %s and starts no watch",
+  async (access) => {
+    const { accesses, watchPosition } = await startSupervisor(access);
+
+    expect(accesses).toEqual([access]);
+    expect(watchPosition).not.toHaveBeenCalled();
+  }
+);
+
+test("delivers fixes again 2 s after a watch error", async () => {
+  const { locationModule, emitPositions, fixTimesMs } = await startSupervisor();
+
+  locationModule.failWatches();
+  await jest.advanceTimersByTimeAsync(2000);
+  emitPositions(1000, 2000);
+
+  expect(fixTimesMs).toEqual([2000]);
+});
+
+test("replaces a watch that is silent for 10 s", async () => {
+  const { locationModule, watchPosition } = await startSupervisor();
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(watchPosition).toHaveBeenCalledTimes(2);
+  expect(locationModule.getWatchCount()).toBe(1);
+});
+
+test("starts the replacement watch before it stops the old one", async () => {
+  const { supervisor, watchPosition } = await startSupervisor();
+  const disposeOldWatch = jest.spyOn(watchPosition.mock.results[0].value, "dispose");
+
+  await supervisor.refreshWatch();
+
+  expect(watchPosition.mock.invocationCallOrder[1]).toBeLessThan(
+    disposeOldWatch.mock.invocationCallOrder[0]
+  );
+});
+
+test("keeps a watch that delivers fixes", async () => {
+  const { emitPositions, watchPosition } = await startSupervisor();
+
+  for (let timeMs = 0; timeMs < 30_000; timeMs += 1000) {
+    emitPositions(timeMs);
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  expect(watchPosition).toHaveBeenCalledTimes(1);
+});
+
+test("notices that services were switched off, with no lifecycle event", async () => {
+  const { locationModule, accesses } = await startSupervisor();
+
+  locationModule.setAccess("servicesOff");
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(accesses).toEqual(["granted", "servicesOff"]);
+  expect(locationModule.getWatchCount()).toBe(0);
+});
+
+test("notices that services were switched on, with no lifecycle event", async () => {
+  const { locationModule, accesses } = await startSupervisor("servicesOff");
+
+  locationModule.setAccess("granted");
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(accesses).toEqual(["servicesOff", "granted"]);
+  expect(locationModule.getWatchCount()).toBe(1);
+});
+
+test.each(["watchPosition", "getForegroundPermissions"])("retries when %s throws", async (name) => {
+  const { supervisor, locationModule } = await startSupervisor("denied");
+  locationModule.setAccess("granted");
+  jest.spyOn(locationModule.Location, name).mockImplementationOnce(() => {
+    throw new Error(`${name} failed`);
+  });
+
+  await supervisor.refreshWatch();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(locationModule.getWatchCount()).toBe(1);
+});
+
+test("starts nothing when disposed during an access check", async () => {
+  const { supervisor, locationModule } = await startSupervisor();
+
+  const refresh = supervisor.refreshWatch();
+  supervisor.dispose();
+  await refresh;
+
+  expect(locationModule.getWatchCount()).toBe(0);
+  expect(jest.getTimerCount()).toBe(0);
+});
