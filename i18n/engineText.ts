@@ -1,4 +1,24 @@
 export const ENGINE_TEXT = {
+  titles: {
+    rpm: "RPM",
+    oilPress: "OIL PRESS",
+    oilTemp: "OIL TEMP",
+    coolant: "COOLANT",
+    fuelFlow: "FUEL FLOW",
+    egt: "EGT",
+    cht: "CHT",
+    fuel: "FUEL",
+    fuelTotal: "TOTAL",
+    endurance: "ENDURANCE",
+  },
+  formatOilTitle: (unitSymbol: string) => `OIL ${unitSymbol}`,
+  formatRedline: (rpm: number) => `redline ${rpm}`,
+  formatMaximum: (value: string, unitSymbol: string) => `max ${value} ${unitSymbol}`,
+  formatFlowSymbol: (volumeSymbol: string) => `${volumeSymbol}/h`,
+  shortVolumeSymbols: { litre: "L", usGallon: "gal" },
+  low: "LOW",
+  high: "HIGH",
+
   warnings: {
     oilPressLow: "OIL PRESS LOW",
     oilPressHigh: "OIL PRESS HIGH",
@@ -10,4 +30,47 @@ export const ENGINE_TEXT = {
     tanks: "FUEL LOW",
   },
   formatTankWarning: (tankName: string) => `${tankName.toUpperCase()} FUEL LOW`,
+
+  noAircraftDetail: "The gauges take their bands, cylinders and tanks from your aircraft.",
+  noData: {
+    title: "No engine data",
+    noSource: "No sensor source is selected. Use your panel gauges.",
+    silentModule: "The module sends nothing. Use your panel gauges.",
+    noLimits: "Engine limits are not set either.",
+  },
+  noLimits: {
+    title: "Engine limits not set",
+    detail: "Without them, only low fuel raises an alert.",
+  },
+  noTanks: "No tanks yet",
+  addTanks: "Add tanks",
+  setCapacity: "set capacity",
+  formatSetCapacityLabel: (tankName: string) => `${tankName}: set capacity`,
+  setLimits: "Set limits",
+  sensorSource: "Sensor source",
+  startDemo: "Start demo",
+
+  spoken: {
+    labels: {
+      rpm: "RPM",
+      oilPress: "Oil pressure",
+      oilTemp: "Oil temperature",
+      coolant: "Coolant temperature",
+      fuelFlow: "Fuel flow",
+      egt: "Exhaust gas temperature",
+      cht: "Cylinder head temperature",
+      fuelTotal: "Total fuel",
+      endurance: "Endurance",
+    },
+    formatTankLabel: (tankName: string) => `${tankName} tank`,
+    formatCylinder: (cylinderNumber: number, value: string) =>
+      `cylinder ${cylinderNumber}: ${value}`,
+    enduranceUnit: "hours",
+    missing: "no data",
+    hottest: "hottest",
+    caution: "caution",
+    warning: "warning",
+    low: "low",
+    high: "high",
+  },
 } as const;

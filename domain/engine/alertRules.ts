@@ -2,7 +2,7 @@ import { LOW_FUEL_PERCENT } from "@/domain/engine/fuel";
 import type { EngineLimits } from "@/types/aircraft";
 
 /** The position of a value relative to its limits and its green band. */
-export type LimitZone = "belowLimit" | "outsideGreen" | "green" | "aboveLimit";
+export type LimitZone = "belowLimit" | "belowGreen" | "green" | "aboveGreen" | "aboveLimit";
 
 export type AlertRule = (value: number) => LimitZone;
 
@@ -25,7 +25,10 @@ function createBandRule(
     if (value > maximum) {
       return "aboveLimit";
     }
-    return value < greenLow || value > greenHigh ? "outsideGreen" : "green";
+    if (value < greenLow) {
+      return "belowGreen";
+    }
+    return value > greenHigh ? "aboveGreen" : "green";
   };
 }
 

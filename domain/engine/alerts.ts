@@ -9,7 +9,7 @@ export type AlertLevel = "normal" | "caution" | "warning";
 
 export interface Alert {
   level: AlertLevel;
-  /** Whether the latest warning was for a value below its limit. */
+  /** Whether the value that raised the alert was too low rather than too high. */
   isLow: boolean;
   /** Start of the uninterrupted readings inside the limits; null after any other reading. */
   insideLimitsSinceMs: number | null;
@@ -27,7 +27,7 @@ export interface EngineAlerts {
   tanks: readonly Alert[];
 }
 
-const NO_ALERT: Alert = {
+export const NO_ALERT: Alert = {
   level: "normal",
   isLow: false,
   insideLimitsSinceMs: null,
@@ -68,9 +68,10 @@ function updateAlert(
   if (alert.level === "warning" && timeMs - insideLimitsSinceMs < ALERT_CLEAR_DELAY_MS) {
     return timedAlert;
   }
-  const isCaution =
-    insideGreenSinceMs === null ||
-    (alert.level !== "normal" && timeMs - insideGreenSinceMs < ALERT_CLEAR_DELAY_MS);
+  if (insideGreenSinceMs === null) {
+    return { ...timedAlert, level: "caution", isLow: zone === "belowGreen" };
+  }
+  const isCaution = alert.level !== "normal" && timeMs - insideGreenSinceMs < ALERT_CLEAR_DELAY_MS;
   return { ...timedAlert, level: isCaution ? "caution" : "normal" };
 }
 

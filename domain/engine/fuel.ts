@@ -18,6 +18,14 @@ export function calculateFuelPercent(
   return Number(clampToRange((levelL / capacityL) * 100, 0, 100).toFixed(PERCENT_DECIMAL_COUNT));
 }
 
+/** Limits a level to the capacity, so that a sender that reads high cannot add endurance. */
+export function calculateUsableFuelL(
+  levelL: number | null,
+  capacityL: number | null
+): number | null {
+  return levelL === null || capacityL === null ? levelL : Math.min(levelL, capacityL);
+}
+
 /** Returns null unless every tank has a level, because a partial sum would pass for the total. */
 export function calculateTotalFuelL(levelsL: readonly (number | null)[]): number | null {
   if (levelsL.length === 0 || !levelsL.every((levelL) => levelL !== null)) {

@@ -1,0 +1,43 @@
+import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+
+/** Half of a 1.25 Hz cycle. */
+const FLASH_PHASE_DURATION_MS = 400;
+
+/** Follows the system setting while the app runs; Reanimated's hook reads it only at launch. */
+function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      "reduceMotionChanged",
+      setIsMotionReduced
+    );
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+}
+
+/** Alternates while `shouldFlash`, unless the system asks for reduced motion. Otherwise it is true. */
+export function useFlashPhase(shouldFlash: boolean): SharedValue<boolean> {
+  const isFlashOn = useSharedValue(true);
+  const isMotionReduced = useIsMotionReduced();
+
+  useEffect(() => {
+    if (!shouldFlash || isMotionReduced) {
+      return;
+    }
+    let isOn = true;
+    const intervalId = setInterval(() => {
+      isOn = !isOn;
+      isFlashOn.set(isOn);
+    }, FLASH_PHASE_DURATION_MS);
+    return () => {
+      clearInterval(intervalId);
+      isFlashOn.set(true);
+    };
+  }, [shouldFlash, isMotionReduced, isFlashOn]);
+
+  return isFlashOn;
+}

@@ -1,0 +1,46 @@
+import type { ScreenState } from "@/e2e/screenshots/screenState";
+
+const ENGINE_PAGE_INDEX = 1;
+
+const PANEL_SCENARIOS = [
+  "engine-normal",
+  "engine-caution",
+  "engine-low-fuel",
+  "engine-all-warnings",
+  "engine-missing-values",
+  "engine-no-data",
+  "engine-new-aircraft",
+  "engine-no-aircraft",
+  "engine-no-limits",
+  "engine-no-tanks",
+  "engine-set-capacity",
+  "engine-lycoming",
+  "engine-one-cylinder",
+  "engine-long-names",
+  "engine-eight-cylinders",
+  "engine-demo",
+];
+
+export const ENGINE_STATES: ScreenState[] = [
+  ...PANEL_SCENARIOS.map((scenario) => ({
+    name: scenario,
+    scenario,
+    pageIndex: ENGINE_PAGE_INDEX,
+  })),
+  {
+    name: "engine-flash-off",
+    scenario: "engine-all-warnings",
+    pageIndex: ENGINE_PAGE_INDEX,
+    elapsedMs: 2000,
+  },
+  {
+    name: "engine-data-lost",
+    scenario: "engine-data-lost",
+    pageIndex: ENGINE_PAGE_INDEX,
+    elapsedMs: 5500,
+  },
+  { name: "engine-strip-normal", scenario: "engine-normal" },
+  { name: "engine-strip-low-fuel", scenario: "engine-low-fuel" },
+  { name: "engine-strip-all-warnings", scenario: "engine-all-warnings" },
+  { name: "engine-strip-four-tanks", scenario: "engine-eight-cylinders" },
+];
