@@ -1,59 +1,78 @@
 import { StyleSheet, View } from "react-native";
 import { CORNER_RADII, OUTLINE_WIDTH } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
-import {
-  type BandKind,
-  calculateBarFraction,
-  type PreviewBands,
-} from "@/domain/aircraft/previewBands";
+import type { BandKind, BandPreview } from "@/domain/aircraft/previewBands";
 import { usePalette } from "@/hooks/usePalette";
 
-const BAND_COLORS: Record<BandKind, ColorName> = {
+export const BAND_BAR_COLORS: Record<BandKind | "limit" | "mark", ColorName> = {
   normal: "normalBand",
   caution: "cautionBand",
   flap: "flapBand",
+  limit: "warningBand",
+  mark: "primaryText",
 };
 
-/** A horizontal track with colour bands and limit lines. */
-export function BandBar({ preview }: { preview: PreviewBands }) {
+const LINE_WIDTH = 4;
+/** How far a line extends beyond the track, above and below. */
+const LINE_OVERHANG = 5;
+
+interface BandBarProps {
+  preview: BandPreview;
+  trackHeight?: number;
+}
+
+/** A horizontal track with colour bands and limit lines. The flap band runs beneath the track. */
+export function BandBar({ preview, trackHeight = 10 }: BandBarProps) {
   const palette = usePalette();
-  const calculatePercent = (value: number) => 100 * calculateBarFraction(preview, value);
+  const trackFrame = { top: LINE_OVERHANG, height: trackHeight };
+  const flapFrame = {
+    bottom: 0,
+    height: LINE_OVERHANG + trackHeight / 4,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: palette.overlayBackground,
+  };
   return (
-    <View aria-hidden style={styles.bar}>
-      <View style={[styles.band, styles.track, { backgroundColor: palette.gaugeTrack }]} />
+    <View aria-hidden style={{ height: trackHeight + 2 * LINE_OVERHANG }}>
+      <View style={[styles.track, trackFrame, { backgroundColor: palette.gaugeTrack }]} />
       {preview.bands.map(({ kind, from, to }) => (
         <View
-          key={`${kind}:${from}`}
+          key={from.key}
           style={[
-            kind === "flap" ? styles.flapBand : styles.band,
+            styles.band,
+            kind === "flap" ? [styles.flapBand, flapFrame] : trackFrame,
             {
-              left: `${calculatePercent(from)}%`,
-              right: `${100 - calculatePercent(to)}%`,
-              backgroundColor: palette[BAND_COLORS[kind]],
-              borderColor: palette.primaryText,
+              left: `${from.percent}%`,
+              right: `${100 - to.percent}%`,
+              backgroundColor: palette[BAND_BAR_COLORS[kind]],
             },
           ]}
         />
       ))}
-      {preview.points
-        .filter(({ kind }) => kind === "limit")
-        .map(({ value }) => (
+      {preview.points.map(({ key, kind, percent }) =>
+        kind === "limit" || kind === "mark" ? (
           <View
-            key={value}
+            key={key}
             style={[
               styles.line,
-              { left: `${calculatePercent(value)}%`, backgroundColor: palette.warningBand },
+              { left: `${percent}%`, backgroundColor: palette[BAND_BAR_COLORS[kind]] },
             ]}
           />
-        ))}
+        ) : null
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 20 },
-  band: { position: "absolute", top: 4, height: 10 },
-  track: { left: 0, right: 0, borderRadius: CORNER_RADII.marker },
-  flapBand: { position: "absolute", top: 15, height: 5, borderWidth: OUTLINE_WIDTH },
-  line: { position: "absolute", top: 0, width: 4, height: 18, marginLeft: -2, borderRadius: 1 },
+  track: { position: "absolute", left: 0, right: 0, borderRadius: CORNER_RADII.marker },
+  band: { position: "absolute" },
+  flapBand: { zIndex: 1 },
+  line: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: LINE_WIDTH,
+    marginLeft: -LINE_WIDTH / 2,
+    borderRadius: OUTLINE_WIDTH,
+  },
 });

@@ -7,7 +7,14 @@ const COMPARATORS = {
   above: (value: number, bound: number) => value > bound,
 };
 
-export type Relation = keyof typeof COMPARATORS;
+type Relation = keyof typeof COMPARATORS;
+
+const INVERSE_RELATIONS: Record<Relation, Relation> = {
+  below: "above",
+  atOrBelow: "atOrAbove",
+  atOrAbove: "atOrBelow",
+  above: "below",
+};
 
 /** `field` must have `relation` to `boundField`. A violation is reported on `field`. */
 export interface OrderRule<Field extends string> {
@@ -32,6 +39,15 @@ export const LIMIT_ORDER_RULES: readonly OrderRule<keyof LimitsInput>[] = [
   { field: "oilTempMin", relation: "below", boundField: "oilTempGreenLo" },
   { field: "oilTempMax", relation: "above", boundField: "oilTempGreenHi" },
 ];
+
+/** Returns the equivalent rule that reports a violation on `boundField`. */
+export function invertOrderRule<Field extends string>(rule: OrderRule<Field>): OrderRule<Field> {
+  return {
+    field: rule.boundField,
+    relation: INVERSE_RELATIONS[rule.relation],
+    boundField: rule.field,
+  };
+}
 
 /**
  * Returns the violated rules, each with the value of its `boundField`. A rule is skipped when either

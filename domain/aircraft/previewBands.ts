@@ -1,65 +1,106 @@
-import type { VSpeeds } from "@/types/aircraft";
+import type { LimitsInput, VSpeeds } from "@/types/aircraft";
 
 export type BandKind = "normal" | "caution" | "flap";
 
-interface PreviewBand {
-  kind: BandKind;
-  from: number;
-  to: number;
+/** A `limit` is a red line, a `mark` a neutral line, and an edge only the end of a band. */
+export type PointKind = "limit" | "mark" | "edge" | "flapEdge";
+
+/** Describes a bar by the fields that bound its bands and position its points. */
+interface BarDefinition<Key extends string> {
+  bands: readonly { kind: BandKind; fromKey: Key; toKey: Key }[];
+  points: readonly { kind: PointKind; key: Key }[];
 }
 
-/** A `limit` is a red line, a `mark` a neutral line, and an `edge` the end of a band. */
-interface PreviewPoint {
-  kind: "limit" | "mark" | "edge" | "flapEdge";
+export interface PreviewPoint {
+  key: string;
+  kind: PointKind;
+  /** In the stored unit. */
   value: number;
+  /** Position along the bar, from 0 to 100. */
+  percent: number;
 }
 
-/** The bands and points of one bar, in stored units. */
-export interface PreviewBands {
-  bands: PreviewBand[];
+export interface BandPreview {
+  bands: { kind: BandKind; from: PreviewPoint; to: PreviewPoint }[];
   points: PreviewPoint[];
 }
 
-/** The share of the bar left free before the lowest point and after the highest. */
-const END_MARGIN_FRACTION = 0.08;
+export const SPEED_BAR: BarDefinition<keyof VSpeeds> = {
+  bands: [
+    { kind: "flap", fromKey: "vs0", toKey: "vfe" },
+    { kind: "normal", fromKey: "vs1", toKey: "vno" },
+    { kind: "caution", fromKey: "vno", toKey: "vne" },
+  ],
+  points: [
+    { kind: "limit", key: "vne" },
+    { kind: "edge", key: "vs1" },
+    { kind: "edge", key: "vno" },
+    { kind: "flapEdge", key: "vs0" },
+    { kind: "flapEdge", key: "vfe" },
+  ],
+};
 
-/** Drops each band and point that lacks a value, so that an incomplete form still has a preview. */
-function selectCompleteParts(
-  bands: Partial<PreviewBand>[],
-  points: Partial<PreviewPoint>[]
-): PreviewBands {
+function createOilBar(
+  prefix: "oilPress" | "oilTemp",
+  minimumKind: PointKind
+): BarDefinition<keyof LimitsInput> {
   return {
-    bands: bands.filter(
-      (band): band is PreviewBand => band.from !== undefined && band.to !== undefined
-    ),
-    points: points.filter((point): point is PreviewPoint => point.value !== undefined),
+    bands: [
+      { kind: "caution", fromKey: `${prefix}Min`, toKey: `${prefix}GreenLo` },
+      { kind: "normal", fromKey: `${prefix}GreenLo`, toKey: `${prefix}GreenHi` },
+      { kind: "caution", fromKey: `${prefix}GreenHi`, toKey: `${prefix}Max` },
+    ],
+    points: [
+      { kind: "limit", key: `${prefix}Max` },
+      { kind: minimumKind, key: `${prefix}Min` },
+      { kind: "edge", key: `${prefix}GreenLo` },
+      { kind: "edge", key: `${prefix}GreenHi` },
+    ],
   };
 }
 
-export function buildSpeedPreview({ vs0, vs1, vfe, vno, vne }: Partial<VSpeeds>): PreviewBands {
-  return selectCompleteParts(
-    [
-      { kind: "flap", from: vs0, to: vfe },
-      { kind: "normal", from: vs1, to: vno },
-      { kind: "caution", from: vno, to: vne },
-    ],
-    [
-      { kind: "flapEdge", value: vs0 },
-      { kind: "flapEdge", value: vfe },
-      { kind: "edge", value: vs1 },
-      { kind: "edge", value: vno },
-      { kind: "limit", value: vne },
-    ]
-  );
+export const OIL_PRESSURE_BAR = createOilBar("oilPress", "limit");
+/** Cold oil is a caution and never a warning, so the minimum is not a red line. */
+export const OIL_TEMPERATURE_BAR = createOilBar("oilTemp", "mark");
+
+/** The part of the bar left free before the lowest point and after the highest. */
+const END_MARGIN_PERCENT = 7;
+
+/** Omits each band and point that lacks a value, so that an incomplete form still has a preview. */
+export function buildBandPreview<Key extends string>(
+  definition: BarDefinition<Key>,
+  values: Partial<Record<NoInfer<Key>, number>>
+): BandPreview {
+  const knownPoints = definition.points.flatMap((point) => {
+    const value: number | undefined = values[point.key];
+    return value === undefined ? [] : [{ ...point, value }];
+  });
+  const minimum = Math.min(...knownPoints.map(({ value }) => value));
+  const span = Math.max(...knownPoints.map(({ value }) => value)) - minimum;
+  const points = knownPoints.map((point) => {
+    const fraction = span === 0 ? 0.5 : (point.value - minimum) / span;
+    return { ...point, percent: END_MARGIN_PERCENT + fraction * (100 - 2 * END_MARGIN_PERCENT) };
+  });
+  const bands = definition.bands.flatMap(({ kind, fromKey, toKey }) => {
+    const from = points.find(({ key }) => key === fromKey);
+    const to = points.find(({ key }) => key === toKey);
+    return from && to ? [{ kind, from, to }] : [];
+  });
+  return { bands, points };
 }
 
-/** Returns the position of `value` along the bar, from 0 to 1. A single point is centred. */
-export function calculateBarFraction({ points }: PreviewBands, value: number): number {
-  const values = points.map((point) => point.value);
-  const minimum = Math.min(...values);
-  const span = Math.max(...values) - minimum;
-  if (span === 0) {
-    return 0.5;
+/** Keeps points at least `minSpacingPercent` apart; of two that collide, the earlier one stays. */
+export function selectSpacedPoints(
+  points: readonly PreviewPoint[],
+  minSpacingPercent: number
+): PreviewPoint[] {
+  const selectedPoints: PreviewPoint[] = [];
+  for (const point of points) {
+    if (
+      selectedPoints.every(({ percent }) => Math.abs(percent - point.percent) >= minSpacingPercent)
+    ) {
+      selectedPoints.push(point);
+    }
   }
-  return END_MARGIN_FRACTION + ((value - minimum) / span) * (1 - 2 * END_MARGIN_FRACTION);
+  return selectedPoints;
 }

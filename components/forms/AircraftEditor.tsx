@@ -1,0 +1,94 @@
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { CylinderCountField } from "@/components/forms/CylinderCountField";
+import { EditorScreen } from "@/components/forms/EditorScreen";
+import { FieldGrid } from "@/components/forms/FieldGrid";
+import { FieldRow } from "@/components/forms/FieldRow";
+import { FormSection } from "@/components/forms/FormSection";
+import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
+import { SpeedLegend } from "@/components/forms/SpeedLegend";
+import { formatUnitHint } from "@/components/forms/unitHint";
+import { useEditorForm } from "@/components/forms/useEditorForm";
+import { useFormLayout } from "@/components/forms/useFormLayout";
+import { createAircraftForm } from "@/domain/aircraft/aircraftForm";
+import { buildBandPreview, SPEED_BAR } from "@/domain/aircraft/previewBands";
+import { useAircraft } from "@/hooks/useAircraft";
+import { useDisplayUnits } from "@/hooks/usePreferences";
+import { AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
+import type { AircraftProfile } from "@/types/aircraft";
+
+const SIDE_BY_SIDE_MIN_WIDTH = 600;
+const SINGLE_SPEED_ROW_MIN_WIDTH = 760;
+
+/** Edits `profile`, or creates a profile if it is null. */
+export function AircraftEditor({ profile }: { profile: AircraftProfile | null }) {
+  const createProfile = useAircraft((state) => state.createProfile);
+  const updateProfile = useAircraft((state) => state.updateProfile);
+  const { speedUnit } = useDisplayUnits();
+  const { isTablet, isNarrow, scaledWidth, sectionGap } = useFormLayout();
+
+  const definition = createAircraftForm(profile, speedUnit);
+  const { identityFields, speedFields, readValidSpeeds } = definition;
+  const form = useEditorForm(definition);
+  const speeds = useWatch({ control: form.control, compute: readValidSpeeds });
+  const preview = buildBandPreview(SPEED_BAR, speeds);
+
+  const isSideBySide = !isTablet && scaledWidth >= SIDE_BY_SIDE_MIN_WIDTH;
+  const hasSingleSpeedRow = isTablet && scaledWidth >= SINGLE_SPEED_ROW_MIN_WIDTH;
+  const wrappedColumnCount = isNarrow ? 2 : 3;
+  const bandBar = <LabelledBandBar hasFlapLabels preview={preview} unit={speedUnit} />;
+
+  return (
+    <EditorScreen
+      fields={[...identityFields, ...speedFields]}
+      form={form}
+      onSave={(input) => (profile ? updateProfile(profile.id, input) : createProfile(input))}
+      title={profile ? TEXT.editTitle : TEXT.createTitle}
+    >
+      <View style={[isSideBySide && styles.columns, { gap: sectionGap }]}>
+        <FormSection
+          icon="airplane-outline"
+          style={isSideBySide && styles.identityColumn}
+          title={TEXT.identityHeading}
+        >
+          {isSideBySide || isNarrow ? (
+            <>
+              <FieldGrid columnCount={1} fields={identityFields} />
+              <CylinderCountField />
+            </>
+          ) : (
+            <FieldRow
+              fields={identityFields}
+              trailing={<CylinderCountField style={styles.inlineCylinders} />}
+            />
+          )}
+        </FormSection>
+        <FormSection
+          hint={formatUnitHint(speedUnit)}
+          icon="speedometer-outline"
+          style={isSideBySide && styles.speedsColumn}
+          title={TEXT.speedsHeading}
+        >
+          <FieldGrid
+            columnCount={hasSingleSpeedRow ? speedFields.length : wrappedColumnCount}
+            fields={speedFields}
+          />
+          {isTablet ? null : bandBar}
+        </FormSection>
+      </View>
+      {isTablet ? (
+        <FormSection icon="eye-outline" title={TEXT.previewHeading}>
+          {bandBar}
+          <SpeedLegend preview={preview} unit={speedUnit} />
+        </FormSection>
+      ) : null}
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row" },
+  identityColumn: { width: "31%" },
+  speedsColumn: { flex: 1, justifyContent: "space-between" },
+  inlineCylinders: { width: 192 },
+});

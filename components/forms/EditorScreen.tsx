@@ -1,0 +1,145 @@
+import { type ReactNode, useRef } from "react";
+import {
+  type FieldErrors,
+  type FieldValues,
+  FormProvider,
+  get,
+  type UseFormReturn,
+  useFormContext,
+  useFormState,
+} from "react-hook-form";
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { EditorContext } from "@/components/forms/editorContext";
+import { KeyboardControls } from "@/components/forms/KeyboardControls";
+import { useEditorExit } from "@/components/forms/useEditorExit";
+import { useFieldNavigation } from "@/components/forms/useFieldNavigation";
+import { useFormLayout } from "@/components/forms/useFormLayout";
+import { useLiveValidation } from "@/components/forms/useLiveValidation";
+import { type RowRef, useRowReveal } from "@/components/forms/useRowReveal";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import type { FormField } from "@/domain/aircraft/formFields";
+import { EDITOR_TEXT } from "@/i18n/formText";
+
+/** With less height than this above the keyboard, only the edited row fits. */
+const MULTI_ROW_MIN_HEIGHT = 200;
+
+interface EditorScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Every input, in reading order. */
+  fields: readonly FormField[];
+  /** Resolves to false if the write failed; the editor then stays open with its values. */
+  onSave: (output: Output) => Promise<boolean>;
+  children: ReactNode;
+}
+
+function EditorFrame<Values extends FieldValues, Output>({
+  title,
+  form,
+  fields,
+  onSave,
+  children,
+}: EditorScreenProps<Values, Output>) {
+  const { setFocus } = useFormContext();
+  const { isDirty } = useFormState();
+  const { sectionGap, contentPadding } = useFormLayout();
+  const { isConfirming, requestClose, forceClose, cancelClose } = useEditorExit(isDirty);
+  const { scrollViewRef, contentRef, scrollViewProps, visibleHeight, trackRow, revealTrackedRow } =
+    useRowReveal();
+  const navigation = useFieldNavigation(fields);
+  const validateFilledFields = useLiveValidation(fields);
+  // A ref, because a second tap can arrive before a state change has rendered.
+  const isSaveLockedRef = useRef(false);
+
+  async function saveOutput(output: Output) {
+    if (isSaveLockedRef.current) {
+      return;
+    }
+    isSaveLockedRef.current = true;
+    if (await onSave(output)) {
+      Keyboard.dismiss();
+      forceClose();
+    } else {
+      isSaveLockedRef.current = false;
+    }
+  }
+
+  function focusFirstError(errors: FieldErrors) {
+    const invalidField = fields.find(({ path }) => get(errors, path));
+    if (invalidField) {
+      setFocus(invalidField.path);
+      // A field that already has the focus emits no focus event, and may be scrolled out of view.
+      revealTrackedRow();
+    }
+  }
+
+  const isolatedField = visibleHeight < MULTI_ROW_MIN_HEIGHT ? navigation.activeField : undefined;
+  const editor = {
+    isolatedPath: isolatedField?.path ?? null,
+    lastFieldPath: fields.at(-1)?.path,
+    onFieldFocus(path: string, rowRef: RowRef) {
+      navigation.startEditing(path);
+      trackRow(rowRef);
+    },
+    onFieldBlur() {
+      trackRow(null);
+      validateFilledFields();
+    },
+    onFieldSubmit: () => navigation.moveFocus(1),
+    onRowLayout: revealTrackedRow,
+  };
+
+  return (
+    // Padding serves Android too: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenHeader onBack={requestClose} title={isolatedField?.name ?? title}>
+        {navigation.activeField ? <KeyboardControls navigation={navigation} /> : null}
+        <ActionButton
+          label={EDITOR_TEXT.save}
+          onPress={() => form.handleSubmit(saveOutput, focusFirstError)()}
+          style={styles.saveButton}
+          variant="primary"
+        />
+      </ScreenHeader>
+      <ScrollView
+        {...scrollViewProps}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        ref={scrollViewRef}
+        testID="editor-scroll-view"
+      >
+        <View collapsable={false} ref={contentRef} style={[contentPadding, { gap: sectionGap }]}>
+          <EditorContext value={editor}>{children}</EditorContext>
+        </View>
+      </ScrollView>
+      {isConfirming ? (
+        <ConfirmDialog
+          cancelLabel={EDITOR_TEXT.keepEditing}
+          confirmLabel={EDITOR_TEXT.discard}
+          detail={EDITOR_TEXT.discardDetail}
+          onCancel={cancelClose}
+          onConfirm={forceClose}
+          title={EDITOR_TEXT.discardTitle}
+        />
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The frame that all editors share: header, Save, keyboard handling and the discard question. */
+export function EditorScreen<Values extends FieldValues, Output>(
+  props: EditorScreenProps<Values, Output>
+) {
+  return (
+    <FormProvider {...props.form}>
+      <EditorFrame {...props} />
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  saveButton: { minWidth: 112 },
+});

@@ -1,0 +1,133 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, TextInput, View } from "react-native";
+import { useEditorContext } from "@/components/forms/editorContext";
+import { INPUT_KIND_PROPS } from "@/components/forms/inputKindProps";
+import { useFormLayout } from "@/components/forms/useFormLayout";
+import type { RowRef } from "@/components/forms/useRowReveal";
+import { AppText } from "@/components/ui/AppText";
+import { CORNER_RADII, GAPS, OUTLINE_WIDTH } from "@/constants/layout";
+import { TEXT_VARIANTS } from "@/constants/typography";
+import { getUnitSymbol } from "@/domain/aircraft/fieldUnits";
+import type { FormField } from "@/domain/aircraft/formFields";
+import { usePalette } from "@/hooks/usePalette";
+import { usePreferences } from "@/hooks/usePreferences";
+
+/** The content of an empty input: its error, or else its placeholder. */
+function EmptyInputText({
+  errorMessage,
+  placeholder,
+}: {
+  errorMessage?: string;
+  placeholder?: string;
+}) {
+  const hasError = errorMessage !== undefined;
+  return (
+    <AppText
+      color={hasError ? "warningText" : "staleText"}
+      numberOfLines={1}
+      role={hasError ? "alert" : undefined}
+      style={styles.emptyText}
+      variant="caption"
+    >
+      {errorMessage ?? placeholder}
+    </AppText>
+  );
+}
+
+/** A text input with its unit, bound to `field.path` of the surrounding form. */
+export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef }) {
+  const { path, name, inputKind, unit, placeholder } = field;
+  const palette = usePalette();
+  const theme = usePreferences((state) => state.settings.theme);
+  const { controlHeight } = useFormLayout();
+  const { lastFieldPath, onFieldFocus, onFieldBlur, onFieldSubmit } = useEditorContext();
+  const {
+    field: { ref: registerInput, value, onChange },
+    fieldState: { error },
+  } = useController({ name: path });
+  const [isFocused, setIsFocused] = useState(false);
+  const [unitWidth, setUnitWidth] = useState(0);
+
+  const unitSymbol = unit && getUnitSymbol(unit);
+  const validColor = isFocused ? palette.accent : palette.outline;
+  const borderColor = error ? palette.warningBand : validColor;
+
+  return (
+    <View>
+      <TextInput
+        accessibilityHint={error?.message ?? unitSymbol}
+        aria-label={name}
+        autoComplete="off"
+        autoCorrect={false}
+        cursorColor={palette.accent}
+        disableFullscreenUI
+        keyboardAppearance={theme === "dark" ? "dark" : "light"}
+        onBlur={() => {
+          setIsFocused(false);
+          onFieldBlur();
+        }}
+        onChangeText={onChange}
+        onFocus={() => {
+          setIsFocused(true);
+          onFieldFocus(path, rowRef);
+        }}
+        onSubmitEditing={onFieldSubmit}
+        ref={registerInput}
+        returnKeyType={path === lastFieldPath ? "done" : "next"}
+        spellCheck={false}
+        style={[
+          styles.input,
+          {
+            minHeight: controlHeight,
+            paddingRight: GAPS.md + unitWidth,
+            color: palette.primaryText,
+            backgroundColor: palette.screen,
+            borderColor,
+            outlineColor: borderColor,
+            outlineWidth: isFocused ? OUTLINE_WIDTH : 0,
+          },
+        ]}
+        submitBehavior="submit"
+        value={value}
+        {...INPUT_KIND_PROPS[inputKind]}
+      />
+      <View style={styles.overlay}>
+        {value === "" ? (
+          <EmptyInputText errorMessage={error?.message} placeholder={placeholder} />
+        ) : null}
+        {unitSymbol ? (
+          <AppText
+            aria-hidden
+            color="secondaryText"
+            onLayout={({ nativeEvent }) => setUnitWidth(nativeEvent.layout.width)}
+            variant="caption"
+          >
+            {unitSymbol}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...TEXT_VARIANTS.numeral,
+    paddingLeft: GAPS.md,
+    paddingVertical: GAPS.xs,
+    borderRadius: CORNER_RADII.control,
+    borderWidth: OUTLINE_WIDTH,
+    outlineStyle: "solid",
+  },
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingHorizontal: GAPS.md,
+    pointerEvents: "none",
+  },
+  emptyText: { flex: 1, marginLeft: GAPS.xs },
+});

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from "react-native";
+import { FieldButton } from "@/components/forms/FieldButton";
+import { FieldRow } from "@/components/forms/FieldRow";
+import { useFormLayout } from "@/components/forms/useFormLayout";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { CORNER_RADII, GAPS } from "@/constants/layout";
+import type { FormField } from "@/domain/aircraft/formFields";
+import { MIN_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
+import { TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
+
+function ChannelBadge({ channel }: { channel: number }) {
+  const { controlHeight } = useFormLayout();
+  return (
+    <Panel
+      accessible
+      aria-label={TEXT.formatChannel(channel)}
+      border="accentPanel"
+      fill="accentPanel"
+      style={[styles.badge, { minHeight: controlHeight }]}
+    >
+      <AppText color="accent" variant="label">
+        {TEXT.formatShortChannel(channel)}
+      </AppText>
+    </Panel>
+  );
+}
+
+interface TankRowProps {
+  index: number;
+  tankCount: number;
+  fields: readonly FormField[];
+  onMove: (targetIndex: number) => void;
+  onDelete: () => void;
+}
+
+export function TankRow({ index, tankCount, fields, onMove, onDelete }: TankRowProps) {
+  const { isNarrow } = useFormLayout();
+  const channel = index + 1;
+  const actions = (
+    <View style={styles.actions}>
+      <FieldButton
+        accessibilityLabel={TEXT.formatMoveUp(channel)}
+        icon="arrow-up"
+        isDisabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <FieldButton
+        accessibilityLabel={TEXT.formatMoveDown(channel)}
+        icon="arrow-down"
+        isDisabled={index === tankCount - 1}
+        onPress={() => onMove(index + 1)}
+      />
+      <FieldButton
+        accessibilityLabel={TEXT.formatDelete(channel)}
+        color="warningText"
+        icon="trash-outline"
+        isDisabled={tankCount <= MIN_TANK_COUNT}
+        onPress={onDelete}
+      />
+    </View>
+  );
+  return (
+    <>
+      <FieldRow
+        fields={fields}
+        hasLabels={index === 0}
+        leading={<ChannelBadge channel={channel} />}
+        trailing={isNarrow ? null : actions}
+      />
+      {isNarrow ? actions : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    justifyContent: "center",
+    paddingHorizontal: GAPS.sm,
+    borderRadius: CORNER_RADII.control,
+  },
+  actions: { flexDirection: "row", justifyContent: "flex-end", gap: GAPS.xs },
+});

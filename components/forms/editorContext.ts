@@ -1,0 +1,22 @@
+import { createContext, use } from "react";
+import type { RowRef } from "@/components/forms/useRowReveal";
+
+interface EditorContextValue {
+  /** The path of the edited field while the keyboard leaves room for one row only; else null. */
+  isolatedPath: string | null;
+  lastFieldPath: string | undefined;
+  onFieldFocus: (path: string, rowRef: RowRef) => void;
+  onFieldBlur: () => void;
+  onFieldSubmit: () => void;
+  onRowLayout: () => void;
+}
+
+export const EditorContext = createContext<EditorContextValue | null>(null);
+
+export function useEditorContext(): EditorContextValue {
+  const editor = use(EditorContext);
+  if (editor === null) {
+    throw new Error("useEditorContext requires an EditorScreen ancestor");
+  }
+  return editor;
+}

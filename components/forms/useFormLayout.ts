@@ -1,0 +1,34 @@
+import { useWindowDimensions } from "react-native";
+import { GAPS } from "@/constants/layout";
+import { useViewport } from "@/hooks/useViewport";
+
+const MAX_CONTENT_WIDTH = 1080;
+const NARROW_MAX_WIDTH = 520;
+
+/** Returns the spacing of an editor, whose content is centred inside the safe area. */
+export function useFormLayout() {
+  const { width, insets, isTablet } = useViewport();
+  const { fontScale } = useWindowDimensions();
+  const sectionGap = isTablet ? GAPS.xl : GAPS.md;
+  const sideMargin = Math.max(
+    sectionGap,
+    insets.left,
+    insets.right,
+    (width - MAX_CONTENT_WIDTH) / 2
+  );
+  const scaledWidth = (width - 2 * sideMargin) / fontScale;
+  return {
+    isTablet,
+    /** The content width divided by the system font scale, so that large text gets fewer columns. */
+    scaledWidth,
+    isNarrow: scaledWidth <= NARROW_MAX_WIDTH,
+    sectionGap,
+    fieldGap: isTablet ? GAPS.lg : GAPS.md,
+    controlHeight: isTablet ? 56 : 48,
+    contentPadding: {
+      paddingHorizontal: sideMargin,
+      paddingTop: sectionGap,
+      paddingBottom: Math.max(sectionGap, insets.bottom),
+    },
+  };
+}

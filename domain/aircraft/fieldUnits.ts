@@ -1,0 +1,54 @@
+import { formatDecimalInput, MAX_DECIMAL_COUNT } from "@/domain/aircraft/decimalInput";
+import type { Unit } from "@/types/settings";
+import { MINUS_SIGN } from "@/utils/format";
+import { convertToDisplayUnit, convertToStoredUnit, UNITS } from "@/utils/units";
+
+export type FieldUnit = Unit | "rpm";
+
+/** Rounding to this count removes floating-point error, so that 266 °F is exactly 130 °C. */
+const EXACT_DECIMAL_COUNT = 8;
+const NO_BREAK_SPACE = "\u00A0";
+
+function removeFloatError(value: number): number {
+  return Number(value.toFixed(EXACT_DECIMAL_COUNT));
+}
+
+function convertToFieldUnit(storedValue: number, unit: FieldUnit): number {
+  return unit === "rpm" ? storedValue : convertToDisplayUnit(storedValue, unit);
+}
+
+export function convertFromFieldUnit(typedValue: number, unit: FieldUnit): number {
+  return unit === "rpm" ? typedValue : removeFloatError(convertToStoredUnit(typedValue, unit));
+}
+
+export function getUnitSymbol(unit: FieldUnit): string {
+  return unit === "rpm" ? "RPM" : UNITS[unit].symbol;
+}
+
+/** Returns the text of an input that holds `storedValue`. */
+export function formatFieldValue(storedValue: number | null | undefined, unit: FieldUnit): string {
+  return typeof storedValue === "number"
+    ? formatDecimalInput(convertToFieldUnit(storedValue, unit))
+    : "";
+}
+
+/** As `formatFieldValue`, with a typographic minus sign, for text that is not editable. */
+export function formatFieldLabel(storedValue: number, unit: FieldUnit): string {
+  return formatFieldValue(storedValue, unit).replace("-", MINUS_SIGN);
+}
+
+export function formatQuantity(storedValue: number, unit: FieldUnit): string {
+  return formatFieldLabel(storedValue, unit) + NO_BREAK_SPACE + getUnitSymbol(unit);
+}
+
+/** As `formatQuantity`, with `roundInward` so that typing the quoted bound is within the range. */
+export function formatRangeBound(
+  storedBound: number,
+  unit: FieldUnit,
+  roundInward: (value: number) => number
+): string {
+  const scale = 10 ** MAX_DECIMAL_COUNT;
+  const bound =
+    roundInward(removeFloatError(convertToFieldUnit(storedBound, unit) * scale)) / scale;
+  return formatQuantity(convertFromFieldUnit(bound, unit), unit);
+}

@@ -1,0 +1,72 @@
+import type { z } from "zod";
+import { formatFieldValue, formatQuantity } from "@/domain/aircraft/fieldUnits";
+import {
+  type NumberField,
+  parseNumberField,
+  unwrapFieldResult,
+} from "@/domain/aircraft/formFields";
+import { findOrderViolations, invertOrderRule, type OrderRule } from "@/domain/aircraft/orderRules";
+import { FIELD_ERROR_TEXT } from "@/i18n/formText";
+
+type NumberValues<Key extends string> = Partial<Record<Key, number | null>>;
+
+function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  mapValue: (value: Value, key: Key) => Result
+): Record<Key, Result> {
+  const keys = Object.keys(record) as Key[];
+  return Object.fromEntries(keys.map((key) => [key, mapValue(record[key], key)])) as Record<
+    Key,
+    Result
+  >;
+}
+
+/** Binds the number fields of one record to their `orderRules` and their `storedValues`. */
+export function createNumberFieldGroup<Key extends string>(
+  fields: Record<Key, NumberField>,
+  orderRules: readonly OrderRule<Key>[],
+  storedValues: NumberValues<NoInfer<Key>>
+) {
+  /** Siblings are included so that two fields that read the same also compare as equal. */
+  function getStoredValuesInUnitOf(key: Key) {
+    const siblingValues = mapValues(fields, ({ unit }, siblingKey) =>
+      unit === fields[key].unit ? storedValues[siblingKey] : undefined
+    );
+    return [storedValues[key], ...Object.values<number | null | undefined>(siblingValues)];
+  }
+
+  function parseFields(texts: Record<Key, string>) {
+    const results = mapValues(fields, (field, key) =>
+      parseNumberField(texts[key], field, getStoredValuesInUnitOf(key))
+    );
+    const values = mapValues(results, ({ value }) => value);
+    // The stored record is valid, so of two conflicting fields the unchanged one is not at fault.
+    const rules = orderRules.map((rule) =>
+      values[rule.field] === storedValues[rule.field] ? invertOrderRule(rule) : rule
+    );
+    for (const { field, relation, boundField, bound } of findOrderViolations(values, rules)) {
+      const { name, unit } = fields[field];
+      results[field] = {
+        errorMessage: FIELD_ERROR_TEXT.formatOrder(
+          name,
+          relation,
+          fields[boundField].label,
+          formatQuantity(bound, unit)
+        ),
+      };
+    }
+    return results;
+  }
+
+  return {
+    defaultTexts: mapValues(fields, ({ unit }, key) => formatFieldValue(storedValues[key], unit)),
+    /** Returns the values in stored units; a blank or invalid field is undefined. */
+    readValidValues: (texts: Record<Key, string>) =>
+      mapValues(parseFields(texts), ({ value }) => value ?? undefined),
+    /** Returns the values in stored units, and adds each error to `context`. */
+    validateTexts: (texts: Record<Key, string>, context: z.RefinementCtx) =>
+      mapValues(parseFields(texts), (result, key) =>
+        unwrapFieldResult(result, fields[key], context)
+      ),
+  };
+}
