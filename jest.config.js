@@ -32,6 +32,7 @@ module.exports = {
         "react-native-gesture-handler/jestSetup.js",
         "@shopify/react-native-skia/jestSetup.js",
       ],
+      setupFilesAfterEnv: ["<rootDir>/__tests__/support/setupRendered.js"],
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     },
   ],

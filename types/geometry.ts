@@ -9,3 +9,16 @@ export interface Size {
 }
 
 export interface Rect extends Point, Size {}
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** The window and its safe-area insets, in points. */
+export interface Viewport extends Size {
+  insets: Insets;
+  isTablet: boolean;
+}

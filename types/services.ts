@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode, Ref } from "react";
 import type { EngineSource } from "@/types/engine";
 import type { DeviceFlightSource } from "@/types/flight";
+import type { InstrumentTypefaces } from "@/types/fonts";
 import type { Unsubscribe } from "@/types/subscription";
 
 export interface Clock {
@@ -46,6 +47,8 @@ export interface AppServices {
   flightSource: DeviceFlightSource;
   engineModuleSource: EngineSource;
   Pager: ComponentType<PagerProps>;
+  /** Registers the text and icon fonts, and returns the typefaces that Skia draws with. */
+  loadFonts: () => Promise<InstrumentTypefaces>;
   createUuid: () => string;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => Unsubscribe;

@@ -25,3 +25,11 @@ export function formatBearing(bearingDeg: number): string {
   "worklet";
   return String(roundBearing(bearingDeg)).padStart(3, "0");
 }
+
+/** Formats whole seconds as H:MM:SS. */
+export function formatElapsedTime(durationS: number): string {
+  "worklet";
+  const minutes = String(Math.floor(durationS / 60) % 60).padStart(2, "0");
+  const seconds = String(durationS % 60).padStart(2, "0");
+  return `${Math.floor(durationS / 3600)}:${minutes}:${seconds}`;
+}

@@ -1,0 +1,5 @@
+process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-06-01T12:00:00Z") });
+});

@@ -1,0 +1,58 @@
+import type { FlightLayout } from "@/components/flight/flightLayout";
+import { type BannerAction, InstrumentBanner } from "@/components/ui/InstrumentBanner";
+import { useAppContext } from "@/hooks/useAppContext";
+import { usePreferences } from "@/hooks/usePreferences";
+import { FLIGHT_TEXT } from "@/i18n/flightText";
+import type { LocationAccess } from "@/types/flight";
+import { getAbsoluteStyle } from "@/utils/geometry";
+
+/** Why GPS is not in use. With access `granted`, the receiver is still searching. */
+export type BannerReason = LocationAccess | "demo";
+
+interface FlightBannerProps {
+  layout: FlightLayout;
+  reason: BannerReason;
+  onCloseDemoBanner: () => void;
+}
+
+export function FlightBanner({ layout, reason, onCloseDemoBanner }: FlightBannerProps) {
+  const { flightSource, openSystemSettings } = useAppContext().services;
+  const updateSettings = usePreferences((state) => state.updateSettings);
+
+  const openSettings: BannerAction = {
+    label: FLIGHT_TEXT.openSystemSettings,
+    variant: "primary",
+    onPress: openSystemSettings,
+  };
+  const actionsByReason: Record<BannerReason, BannerAction[]> = {
+    granted: [],
+    undetermined: [
+      {
+        label: FLIGHT_TEXT.allowLocation,
+        variant: "primary",
+        onPress: flightSource.requestLocationPermission,
+      },
+    ],
+    denied: [openSettings],
+    approximate: [openSettings],
+    servicesOff: [openSettings],
+    demo: [
+      { label: FLIGHT_TEXT.keepDemo, variant: "secondary", onPress: onCloseDemoBanner },
+      {
+        label: FLIGHT_TEXT.exitDemo,
+        variant: "primary",
+        onPress: () => updateSettings({ demoMode: false }),
+      },
+    ],
+  };
+
+  return (
+    <InstrumentBanner
+      {...FLIGHT_TEXT.banners[reason]}
+      actions={actionsByReason[reason]}
+      border={reason === "granted" ? "outline" : "cautionBand"}
+      scale={layout.scale}
+      style={getAbsoluteStyle(layout.banner, layout.scale)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { StyleSheet } from "react-native";
+import type { FlightLayout } from "@/components/flight/flightLayout";
+import { PillButton } from "@/components/flight/PillButton";
+import { StatusPill } from "@/components/flight/StatusPill";
+import { InstrumentText } from "@/components/ui/InstrumentText";
+import { Panel } from "@/components/ui/Panel";
+import { useEngineAlertText } from "@/hooks/useEngineTelemetry";
+import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { usePager } from "@/hooks/usePager";
+import { FLIGHT_TEXT, SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
+import { getAbsoluteStyle } from "@/utils/geometry";
+
+const ATTITUDE_FLAG_COLORS = {
+  aligning: { fill: "overlayBackground", border: "overlayCaution", title: "overlayCaution" },
+  failed: { fill: "warningFill", border: "textOnWarning", title: "textOnWarning" },
+} as const;
+
+/** Stands where the horizon would be. */
+function AttitudeFlag({ layout, status }: { layout: FlightLayout; status: "aligning" | "failed" }) {
+  const { center, scale } = layout;
+  const colors = ATTITUDE_FLAG_COLORS[status];
+  const { title, detail } = FLIGHT_TEXT.attitudeFlags[status];
+  const rect = { x: center.x - 96, y: center.y - 32, width: 192, height: 64 };
+  return (
+    <Panel
+      border={colors.border}
+      fill={colors.fill}
+      role="alert"
+      style={[getAbsoluteStyle(rect, scale), styles.flag]}
+    >
+      <InstrumentText color={colors.title} size={26 * scale}>
+        {title}
+      </InstrumentText>
+      <InstrumentText color="overlayText" size={13 * scale} weight="medium">
+        {detail}
+      </InstrumentText>
+    </Panel>
+  );
+}
+
+export function FlightFlags({ layout }: { layout: FlightLayout }) {
+  const { scale } = layout;
+  const { showPage } = usePager();
+  const engineAlertText = useEngineAlertText();
+  const attitudeStatus = useFlightTelemetry((state) => state.readings.attitudeStatus);
+  const hasDriftWarning = useFlightTelemetry((state) => state.readings.hasDriftWarning);
+  const driftWarningRect = engineAlertText === null ? layout.cornerFlag : layout.centerFlag;
+
+  return (
+    <>
+      {(attitudeStatus === "aligning" || attitudeStatus === "failed") && (
+        <AttitudeFlag layout={layout} status={attitudeStatus} />
+      )}
+      {hasDriftWarning ? (
+        <StatusPill
+          scale={scale}
+          style={getAbsoluteStyle(driftWarningRect, scale)}
+          text={FLIGHT_TEXT.driftWarning}
+          tone="caution"
+        />
+      ) : null}
+      {engineAlertText !== null && (
+        <PillButton
+          hint={SPOKEN_FLIGHT_TEXT.hints.engineAlert}
+          onPress={() => showPage("engine")}
+          scale={scale}
+          style={getAbsoluteStyle(layout.cornerFlag, scale)}
+          text={engineAlertText}
+          tone="warning"
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  flag: { alignItems: "center", justifyContent: "center" },
+});

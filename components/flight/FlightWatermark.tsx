@@ -1,0 +1,25 @@
+import { StyleSheet, View } from "react-native";
+import type { FlightLayout } from "@/components/flight/flightLayout";
+import { DemoWatermark } from "@/components/ui/DemoWatermark";
+import { getTurnDirection } from "@/domain/flight/guidance";
+import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { getAbsoluteStyle } from "@/utils/geometry";
+
+/** Puts the demo watermark in the turn cue slot that is not in use. */
+export function FlightWatermark({ layout }: { layout: FlightLayout }) {
+  const { scale, turnCues } = layout;
+  const isCueOnLeft = useFlightTelemetry(
+    (state) => getTurnDirection(state.readings.courseDeviationDeg ?? 0) === "left"
+  );
+  return (
+    <View
+      style={[getAbsoluteStyle(isCueOnLeft ? turnCues.right : turnCues.left, scale), styles.slot]}
+    >
+      <DemoWatermark color="overlayText" size={31 * scale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { alignItems: "center", justifyContent: "flex-end", pointerEvents: "none" },
+});

@@ -1,0 +1,27 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import type { FlightScene } from "@/components/flight/flightScene";
+import { drawAltitudeTape } from "@/components/flight/instruments/altitudeTape";
+import { drawAttitudeIndicator } from "@/components/flight/instruments/attitudeIndicator";
+import { drawHeadingStrip } from "@/components/flight/instruments/headingStrip";
+import { drawBottomReadouts, drawGMeter } from "@/components/flight/instruments/numericReadouts";
+import { drawSpeedTape } from "@/components/flight/instruments/speedTape";
+import { drawTurnCue } from "@/components/flight/instruments/turnCue";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+
+export function drawFlightDisplay(
+  painter: Painter,
+  scene: FlightScene,
+  readings: FlightReadings
+): void {
+  drawAttitudeIndicator(painter, scene, readings);
+  drawSpeedTape(painter, scene, readings);
+  drawAltitudeTape(painter, scene.layout.altitudeTape, readings);
+  drawTurnCue(painter, scene.layout.turnCues, readings.courseDeviationDeg);
+  drawGMeter(painter, scene.layout.gMeter, readings);
+  drawBottomReadouts(painter, scene, readings);
+  if (!scene.hasBanner) {
+    drawHeadingStrip(painter, scene, readings);
+  }
+}

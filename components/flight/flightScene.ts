@@ -1,0 +1,43 @@
+import type { DrawingTools } from "@/components/drawing/drawingTools";
+import type { FlightLayout } from "@/components/flight/flightLayout";
+import {
+  type AttitudeArtwork,
+  recordAttitudeArtwork,
+} from "@/components/flight/instruments/attitudeArtwork";
+import { type BandPreview, buildBandPreview, SPEED_BAR } from "@/domain/aircraft/previewBands";
+import type { VSpeeds } from "@/types/aircraft";
+import type { SpeedUnit, TrackReference } from "@/types/settings";
+import { UNITS } from "@/utils/units";
+
+interface FlightSceneOptions {
+  layout: FlightLayout;
+  speeds: VSpeeds;
+  speedUnit: SpeedUnit;
+  trackReference: TrackReference;
+  /** A banner replaces the heading strip. */
+  hasBanner: boolean;
+}
+
+/** The inputs of the flight display that do not change with a sample. */
+export interface FlightScene
+  extends Pick<FlightSceneOptions, "layout" | "trackReference" | "hasBanner"> {
+  artwork: AttitudeArtwork;
+  /** In knots. */
+  speedBands: BandPreview;
+  speedUnitLabel: string;
+  /** Display units per knot. */
+  speedFactor: number;
+}
+
+export function createFlightScene(tools: DrawingTools, options: FlightSceneOptions): FlightScene {
+  const { layout, speeds, speedUnit, trackReference, hasBanner } = options;
+  return {
+    layout,
+    trackReference,
+    hasBanner,
+    artwork: recordAttitudeArtwork(tools, layout),
+    speedBands: buildBandPreview(SPEED_BAR, speeds),
+    speedUnitLabel: UNITS[speedUnit].symbol.toUpperCase(),
+    speedFactor: UNITS[speedUnit].factor,
+  };
+}

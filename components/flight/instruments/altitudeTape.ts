@@ -1,0 +1,131 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import { measureTextWidth } from "@/components/drawing/text";
+import { TAPE_HEADER_HEIGHT, VSI_WIDTH } from "@/components/flight/flightLayout";
+import {
+  drawReadoutBox,
+  drawReadoutDigits,
+  drawReadoutText,
+  type ReadoutBox,
+} from "@/components/flight/instruments/rollingReadout";
+import { BUG_HALF_WIDTH, drawSelectionBug } from "@/components/flight/instruments/selectionBug";
+import {
+  drawTapeFrame,
+  drawTapeHeaderText,
+  drawTapeMarks,
+  getTapeWindow,
+  getTapeY,
+  type TapeScale,
+} from "@/components/flight/instruments/tape";
+import { drawVerticalSpeedIndicator } from "@/components/flight/instruments/verticalSpeedIndicator";
+import type { ColorName } from "@/constants/palettes";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+import { INSTRUMENT_TEXT } from "@/i18n/flightText";
+import type { Rect } from "@/types/geometry";
+import { formatNumber, MISSING_VALUE } from "@/utils/format";
+import { clampToRange } from "@/utils/numbers";
+
+export const ALTITUDE_UNITS_PER_FOOT = 0.44;
+const HEADER_BUG_SCALE = 0.55;
+
+function drawBugSetting(painter: Painter, tape: Rect, bugFt: number, color: ColorName) {
+  const text = formatNumber(bugFt);
+  drawTapeHeaderText(painter, tape, text, { align: "right", inset: 8, color });
+  const iconX = tape.x + tape.width - 16 - measureTextWidth(painter, text, { size: 14 });
+  painter.canvas.save();
+  painter.canvas.translate(iconX, tape.y + TAPE_HEADER_HEIGHT / 2);
+  painter.canvas.scale(HEADER_BUG_SCALE, HEADER_BUG_SCALE);
+  drawSelectionBug(painter, { x: 0, y: 0 }, -90, color);
+  painter.canvas.restore();
+}
+
+function drawFrameAndHeader(
+  painter: Painter,
+  tape: Rect,
+  { altitudeBugFt, altitudeDeviation }: FlightReadings
+) {
+  if (altitudeDeviation === null) {
+    drawTapeFrame(painter, tape, "overlayBackground");
+    drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.altitude, {
+      align: "left",
+      inset: 9,
+      color: "overlayText",
+    });
+    drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.feet, {
+      align: "left",
+      inset: 71,
+      color: "overlaySecondaryText",
+    });
+  } else {
+    const cueText = INSTRUMENT_TEXT.altitudeDeviations[altitudeDeviation];
+    drawTapeFrame(painter, tape, "overlayCaution");
+    drawTapeHeaderText(painter, tape, cueText, {
+      align: "left",
+      inset: 9,
+      color: "overlayBackground",
+    });
+  }
+  if (altitudeBugFt === null) {
+    drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.verticalSpeed, {
+      align: "right",
+      inset: 9,
+      color: "overlayText",
+    });
+  } else {
+    drawBugSetting(
+      painter,
+      tape,
+      altitudeBugFt,
+      altitudeDeviation === null ? "overlayAccent" : "overlayBackground"
+    );
+  }
+}
+
+function drawAltitudeBug(painter: Painter, scale: TapeScale, bugFt: number) {
+  const { window } = scale;
+  const y = clampToRange(
+    getTapeY(scale, bugFt),
+    window.y + BUG_HALF_WIDTH,
+    window.y + window.height - BUG_HALF_WIDTH - 4
+  );
+  drawSelectionBug(painter, { x: window.x, y }, -90, "accent");
+}
+
+export function drawAltitudeTape(painter: Painter, tape: Rect, readings: FlightReadings): void {
+  const { altitudeFt, isAltitudeReliable } = readings;
+  const window = { ...getTapeWindow(tape), width: tape.width - VSI_WIDTH };
+  const vsiRect = { ...window, x: window.x + window.width, width: VSI_WIDTH };
+  const box: ReadoutBox = {
+    left: window.x + 10,
+    right: window.x + window.width - 2,
+    centerY: window.y + window.height / 2,
+    pointerSide: "left",
+    step: 10,
+    digitCount: 2,
+    drumDigitSize: 27,
+  };
+  const digitColor = isAltitudeReliable ? "overlayText" : "overlayStaleText";
+
+  drawFrameAndHeader(painter, tape, readings);
+  drawVerticalSpeedIndicator(painter, vsiRect, readings.verticalSpeedFpm, isAltitudeReliable);
+  if (altitudeFt === null) {
+    drawReadoutBox(painter, box, digitColor);
+    drawReadoutText(painter, box, MISSING_VALUE, digitColor);
+    return;
+  }
+  const scale = { window, value: altitudeFt, unitsPerValue: ALTITUDE_UNITS_PER_FOOT };
+  drawTapeMarks(painter, scale, {
+    minimumValue: Number.NEGATIVE_INFINITY,
+    tickStep: 20,
+    labelStep: 100,
+    tickX: window.x,
+    direction: 1,
+    color: isAltitudeReliable ? "primaryText" : "staleText",
+  });
+  drawReadoutBox(painter, box, readings.altitudeDeviation === null ? digitColor : "overlayCaution");
+  drawReadoutDigits(painter, box, altitudeFt, digitColor);
+  if (readings.altitudeBugFt !== null) {
+    drawAltitudeBug(painter, scale, readings.altitudeBugFt);
+  }
+}

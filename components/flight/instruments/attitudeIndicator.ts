@@ -1,0 +1,125 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import {
+  clipToRect,
+  drawCircle,
+  drawLine,
+  drawPictureAt,
+  drawPolygon,
+  drawRect,
+} from "@/components/drawing/shapes";
+import type { FlightLayout } from "@/components/flight/flightLayout";
+import type { FlightScene } from "@/components/flight/flightScene";
+import { drawPitchLadder, getUnitsPerPitchDeg } from "@/components/flight/instruments/pitchLadder";
+import { isAttitudeUsable } from "@/domain/flight/dataQuality";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+import { calculateSlipDeflection } from "@/domain/flight/guidance";
+import type { Rect } from "@/types/geometry";
+import { convertToRadians } from "@/utils/angles";
+import { getPointOnCircle, getRectCenter } from "@/utils/geometry";
+import { clampToRange } from "@/utils/numbers";
+
+const ORIGIN = { x: 0, y: 0 };
+/** Depth of the sky or ground that stays visible at any pitch. */
+const MIN_VISIBLE_STRIP = 26;
+
+/** Returns how far from the centre the sky-ground boundary may move before it leaves the display. */
+function calculateMaxHorizonOffset(
+  { horizon, attitude, center }: FlightLayout,
+  readings: FlightReadings
+): number {
+  const rollRad = convertToRadians(readings.rollDeg);
+  const movesDown = readings.pitchDeg * Math.cos(rollRad) > 0;
+  const verticalRoom = movesDown ? horizon.height - center.y : center.y;
+  const horizontalRoom = attitude.x + attitude.width - center.x;
+  return (
+    Math.hypot(Math.sin(rollRad) * horizontalRoom, Math.cos(rollRad) * verticalRoom) -
+    MIN_VISIBLE_STRIP
+  );
+}
+
+function drawStandardRateMarks(painter: Painter, radius: number, bankDeg: number) {
+  for (const angleDeg of [-bankDeg, bankDeg]) {
+    const triangle = [
+      getPointOnCircle(ORIGIN, radius + 1, angleDeg),
+      getPointOnCircle(ORIGIN, radius + 13, angleDeg - 2.2),
+      getPointOnCircle(ORIGIN, radius + 13, angleDeg + 2.2),
+    ];
+    drawPolygon(painter, triangle, { color: "overlayNormal" });
+  }
+}
+
+function drawHorizon(painter: Painter, { layout, artwork }: FlightScene, readings: FlightReadings) {
+  const { canvas } = painter;
+  const horizonY = readings.pitchDeg * getUnitsPerPitchDeg(layout);
+  const maxOffset = calculateMaxHorizonOffset(layout, readings);
+  const extent = layout.size.width + layout.size.height;
+
+  canvas.save();
+  clipToRect(painter, layout.horizon);
+  canvas.translate(layout.center.x, layout.center.y);
+  canvas.rotate(-readings.rollDeg, 0, 0);
+  drawPictureAt(painter, artwork.skyAndGround, {
+    x: 0,
+    y: clampToRange(horizonY, -maxOffset, maxOffset),
+  });
+  // The line keeps to zero pitch even when the colours are held on screen.
+  drawLine(
+    painter,
+    { x: -extent, y: horizonY },
+    { x: extent, y: horizonY },
+    { color: "overlayText", strokeWidth: 2 }
+  );
+  drawPitchLadder(painter, layout, readings.pitchDeg, readings.rollDeg);
+  canvas.drawPicture(artwork.rollScale);
+  if (readings.standardRateBankDeg !== null) {
+    drawStandardRateMarks(painter, layout.rollArcRadius, readings.standardRateBankDeg);
+  }
+  canvas.restore();
+}
+
+function drawSlipIndicator(painter: Painter, rect: Rect, slipG: number) {
+  const center = getRectCenter(rect);
+  const cornerRadius = rect.height / 2;
+  drawRect(painter, rect, { color: "overlayBackground", opacity: 0.6, cornerRadius });
+  drawRect(painter, rect, { color: "overlayOutline", strokeWidth: 1, cornerRadius });
+  for (const x of [center.x - 11.5, center.x + 11.5]) {
+    drawLine(
+      painter,
+      { x, y: rect.y },
+      { x, y: rect.y + rect.height },
+      { color: "overlayText", strokeWidth: 1.5 }
+    );
+  }
+  const ballX = center.x + calculateSlipDeflection(slipG) * (rect.width / 2 - cornerRadius);
+  drawCircle(painter, { x: ballX, y: center.y }, 8.5, { color: "overlayText" });
+}
+
+function drawFailureCross(painter: Painter, { center, attitude, turnCues }: FlightLayout) {
+  const halfWidth = Math.min(attitude.x + attitude.width - center.x - 24, 200);
+  const halfHeight = Math.min(turnCues.left.y + turnCues.left.height - center.y - 8, halfWidth);
+  for (const side of [-1, 1]) {
+    const start = { x: center.x - side * halfWidth, y: center.y - halfHeight };
+    const end = { x: center.x + side * halfWidth, y: center.y + halfHeight };
+    drawLine(painter, start, end, { color: "warningBand", strokeWidth: 7 });
+  }
+}
+
+export function drawAttitudeIndicator(
+  painter: Painter,
+  scene: FlightScene,
+  readings: FlightReadings
+): void {
+  const { layout } = scene;
+  if (isAttitudeUsable(readings.attitudeStatus)) {
+    drawHorizon(painter, scene, readings);
+    drawPictureAt(painter, scene.artwork.aircraftSymbol, layout.center);
+    drawSlipIndicator(painter, layout.slipIndicator, readings.slipG);
+    return;
+  }
+  drawRect(painter, layout.horizon, { color: "raisedPanel" });
+  if (readings.attitudeStatus === "failed") {
+    drawFailureCross(painter, layout);
+  }
+}

@@ -1,0 +1,119 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import { drawCircle, drawPolygon, drawRect } from "@/components/drawing/shapes";
+import { drawText } from "@/components/drawing/text";
+import type { FlightScene } from "@/components/flight/flightScene";
+import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
+import { BUG_HALF_WIDTH, drawSelectionBug } from "@/components/flight/instruments/selectionBug";
+import type { ColorName } from "@/constants/palettes";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+import { calculateCdiDeflection, calculateCourseDeviation } from "@/domain/flight/guidance";
+import { CARDINAL_LETTERS, INSTRUMENT_TEXT } from "@/i18n/flightText";
+import { normalizeBearing } from "@/utils/angles";
+import { formatBearing, MISSING_VALUE } from "@/utils/format";
+import { clampToRange } from "@/utils/numbers";
+
+export const STRIP_UNITS_PER_DEG = 5;
+export const CDI_HALF_WIDTH = 96;
+const TICK_STEP_DEG = 5;
+const LABEL_HALF_WIDTH = 15;
+const BOX = { halfWidth: 60, top: 10, bottom: 43 };
+const TEXT_Y = (BOX.top + BOX.bottom) / 2;
+const CDI_Y = 54;
+
+// The functions below draw with the origin at the centre of the strip's top edge.
+
+function drawCompassScale(painter: Painter, halfWidth: number, trackDeg: number, color: ColorName) {
+  const rangeDeg = halfWidth / STRIP_UNITS_PER_DEG;
+  const firstDeg = Math.ceil((trackDeg - rangeDeg) / TICK_STEP_DEG) * TICK_STEP_DEG;
+  for (let markDeg = firstDeg; markDeg <= trackDeg + rangeDeg; markDeg += TICK_STEP_DEG) {
+    const x = (markDeg - trackDeg) * STRIP_UNITS_PER_DEG;
+    const edgeDistance = halfWidth - Math.abs(x);
+    const isLabelled = markDeg % 10 === 0;
+    const tick = { x: x - 0.9, y: 0, width: 1.8, height: isLabelled ? 12 : 7 };
+    drawRect(painter, tick, { color, opacity: calculateFadeOpacity(edgeDistance) });
+
+    const opacity = calculateFadeOpacity(
+      Math.min(edgeDistance + 8, Math.abs(x) - BOX.halfWidth) - LABEL_HALF_WIDTH
+    );
+    if (isLabelled && opacity > 0) {
+      const letter = CARDINAL_LETTERS[normalizeBearing(markDeg)];
+      const font = letter === undefined ? ({ size: 17, weight: "medium" } as const) : { size: 22 };
+      drawText(
+        painter,
+        letter ?? formatBearing(markDeg),
+        { x, y: TEXT_Y },
+        { ...font, color, opacity }
+      );
+    }
+  }
+}
+
+function drawTrackBox(
+  painter: Painter,
+  trackDeg: number | null,
+  referenceLetter: string,
+  color: ColorName
+) {
+  const outline = [
+    { x: 0, y: 3 },
+    { x: 7, y: BOX.top },
+    { x: BOX.halfWidth, y: BOX.top },
+    { x: BOX.halfWidth, y: BOX.bottom },
+    { x: -BOX.halfWidth, y: BOX.bottom },
+    { x: -BOX.halfWidth, y: BOX.top },
+    { x: -7, y: BOX.top },
+  ];
+  const captionStyle = { size: 12, color: "overlaySecondaryText" } as const;
+  const trackText = trackDeg === null ? MISSING_VALUE : `${formatBearing(trackDeg)}°`;
+  drawPolygon(painter, outline, { color: "overlayBackground" }, { color, strokeWidth: 1.5 });
+  drawText(painter, INSTRUMENT_TEXT.track, { x: -42, y: TEXT_Y }, captionStyle);
+  drawText(painter, trackText, { x: 7, y: TEXT_Y }, { size: 28, color });
+  drawText(painter, referenceLetter, { x: 48, y: TEXT_Y }, captionStyle);
+}
+
+function drawCdi(painter: Painter, deviationDeg: number | null) {
+  const color = deviationDeg === null ? "outline" : "primaryText";
+  for (const deflection of [-1, -0.5, 0.5, 1]) {
+    drawCircle(painter, { x: deflection * CDI_HALF_WIDTH, y: CDI_Y }, 3.5, {
+      color,
+      strokeWidth: 1.5,
+    });
+  }
+  drawRect(painter, { x: -0.75, y: CDI_Y - 7, width: 1.5, height: 14 }, { color });
+  if (deviationDeg !== null) {
+    const x = calculateCdiDeflection(deviationDeg) * CDI_HALF_WIDTH;
+    const needle = [
+      { x: x - 11, y: CDI_Y },
+      { x, y: CDI_Y - 9 },
+      { x: x + 11, y: CDI_Y },
+      { x, y: CDI_Y + 9 },
+    ];
+    drawPolygon(painter, needle, { color: "guidance" });
+  }
+}
+
+export function drawHeadingStrip(
+  painter: Painter,
+  scene: FlightScene,
+  readings: FlightReadings
+): void {
+  const { trackDeg, courseDeviationDeg } = readings;
+  const strip = scene.layout.headingStrip;
+  const halfWidth = strip.width / 2;
+  const isReliable = courseDeviationDeg !== null;
+
+  painter.canvas.save();
+  painter.canvas.translate(strip.x + halfWidth, strip.y);
+  if (trackDeg !== null) {
+    drawCompassScale(painter, halfWidth, trackDeg, isReliable ? "primaryText" : "staleText");
+    const bugX = calculateCourseDeviation(readings.courseDeg, trackDeg) * STRIP_UNITS_PER_DEG;
+    const maxBugX = halfWidth - BUG_HALF_WIDTH;
+    drawSelectionBug(painter, { x: clampToRange(bugX, -maxBugX, maxBugX), y: 0 }, 0, "accent");
+  }
+  const referenceLetter = INSTRUMENT_TEXT.referenceLetters[scene.trackReference];
+  drawTrackBox(painter, trackDeg, referenceLetter, isReliable ? "overlayText" : "overlayStaleText");
+  drawCdi(painter, courseDeviationDeg);
+  painter.canvas.restore();
+}

@@ -1,0 +1,99 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import { drawLine, drawRect } from "@/components/drawing/shapes";
+import { type CanvasTextStyle, drawText } from "@/components/drawing/text";
+import type { FlightScene } from "@/components/flight/flightScene";
+import { CORNER_RADII } from "@/constants/layout";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+import { INSTRUMENT_TEXT } from "@/i18n/flightText";
+import type { Point, Rect } from "@/types/geometry";
+import { formatBearing, formatElapsedTime, formatNumber, formatSignedNumber } from "@/utils/format";
+import { getRectCenter } from "@/utils/geometry";
+
+function drawCaptionedValue(
+  painter: Painter,
+  { x, y }: Point,
+  { caption, value }: { caption: string; value: string },
+  style: CanvasTextStyle
+) {
+  drawText(
+    painter,
+    caption,
+    { x, y: y + 13 },
+    { size: 12, color: "secondaryText", align: style.align }
+  );
+  drawText(painter, value, { x, y: y + 34 }, style);
+}
+
+function drawCourseButton(
+  painter: Painter,
+  { layout, trackReference }: FlightScene,
+  courseDeg: number
+) {
+  const rect = layout.courseButton;
+  const cornerRadius = CORNER_RADII.control;
+  const caption = `${INSTRUMENT_TEXT.course} · ${INSTRUMENT_TEXT.referenceLetters[trackReference]}`;
+  drawRect(painter, rect, { color: "accentPanel", cornerRadius });
+  drawRect(painter, rect, { color: "accent", strokeWidth: 1, cornerRadius });
+  drawCaptionedValue(
+    painter,
+    { x: rect.x + 12, y: rect.y },
+    { caption, value: `${formatBearing(courseDeg)}°` },
+    { size: 27, color: "accent", align: "left" }
+  );
+  const tip = { x: rect.x + rect.width - 13, y: rect.y + rect.height / 2 };
+  for (const side of [-1, 1]) {
+    drawLine(
+      painter,
+      { x: tip.x + 0.7, y: tip.y - side * 0.7 },
+      { x: tip.x - 7, y: tip.y + side * 7 },
+      { color: "accent", strokeWidth: 2 }
+    );
+  }
+}
+
+/** Draws the band under the horizon, with the course, flight time and vertical speed. */
+export function drawBottomReadouts(
+  painter: Painter,
+  scene: FlightScene,
+  readings: FlightReadings
+): void {
+  const { horizon, flightTime, verticalSpeed } = scene.layout;
+  drawRect(painter, { ...horizon, y: horizon.height, height: 1 }, { color: "outline" });
+  drawCourseButton(painter, scene, readings.courseDeg);
+  if (readings.flightTimeS !== null) {
+    drawCaptionedValue(
+      painter,
+      flightTime,
+      { caption: INSTRUMENT_TEXT.flightTime, value: formatElapsedTime(readings.flightTimeS) },
+      { size: 18, color: readings.isTimerRunning ? "primaryText" : "secondaryText", align: "left" }
+    );
+  }
+  drawCaptionedValue(
+    painter,
+    { x: verticalSpeed.x + verticalSpeed.width - 2, y: verticalSpeed.y },
+    {
+      caption: INSTRUMENT_TEXT.verticalSpeedWithUnit,
+      value: formatSignedNumber(readings.verticalSpeedFpm),
+    },
+    { size: 24, color: readings.isAltitudeReliable ? "primaryText" : "staleText", align: "right" }
+  );
+}
+
+export function drawGMeter(
+  painter: Painter,
+  rect: Rect,
+  { loadFactorG, peakLoadFactorG }: FlightReadings
+): void {
+  if (peakLoadFactorG === null) {
+    return;
+  }
+  const { x } = getRectCenter(rect);
+  const currentText = `${formatNumber(loadFactorG, 1)} ${INSTRUMENT_TEXT.loadFactorUnit}`;
+  const peakText = `${INSTRUMENT_TEXT.loadFactorPeak} ${formatNumber(peakLoadFactorG, 1)}`;
+  drawRect(painter, rect, { color: "overlayBackground", cornerRadius: 8 });
+  drawRect(painter, rect, { color: "overlayOutline", strokeWidth: 1, cornerRadius: 8 });
+  drawText(painter, currentText, { x, y: rect.y + 14 }, { size: 20, color: "overlayText" });
+  drawText(painter, peakText, { x, y: rect.y + 32 }, { size: 12, color: "overlaySecondaryText" });
+}

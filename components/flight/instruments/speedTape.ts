@@ -1,0 +1,161 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import { clipToRect, drawRect } from "@/components/drawing/shapes";
+import type { FlightScene } from "@/components/flight/flightScene";
+import {
+  drawReadoutBox,
+  drawReadoutDigits,
+  drawReadoutText,
+  type ReadoutBox,
+} from "@/components/flight/instruments/rollingReadout";
+import {
+  drawTapeFrame,
+  drawTapeHeaderText,
+  drawTapeMarks,
+  getTapeWindow,
+  getTapeY,
+  type TapeScale,
+} from "@/components/flight/instruments/tape";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+import { INSTRUMENT_TEXT } from "@/i18n/flightText";
+import type { Rect } from "@/types/geometry";
+import { MISSING_VALUE } from "@/utils/format";
+import { clampToRange } from "@/utils/numbers";
+
+/** Speed from the readout to either end of the tape. */
+export const SPEED_TAPE_RANGE_KT = 43;
+const MIN_VISIBLE_TREND_KT = 2;
+const TICK_INSET = 17;
+const RED_LINE_WIDTH = 31;
+/** `inset` is the distance of a band's left side from the tape's right edge. */
+const BAND_STYLES = {
+  flap: { color: "flapBand", inset: 16, width: 5 },
+  normal: { color: "normalBand", inset: 10, width: 8 },
+  caution: { color: "cautionBand", inset: 10, width: 8 },
+} as const;
+
+function drawSpeedBands(
+  painter: Painter,
+  scale: TapeScale,
+  { speedBands, speedFactor }: FlightScene
+) {
+  const { window } = scale;
+  const right = window.x + window.width;
+  painter.canvas.save();
+  clipToRect(painter, { ...window, height: window.height - 3 });
+  for (const band of speedBands.bands) {
+    const { color, inset, width } = BAND_STYLES[band.kind];
+    const y = getTapeY(scale, band.to.value * speedFactor);
+    const rect = {
+      x: right - inset,
+      y,
+      width,
+      height: getTapeY(scale, band.from.value * speedFactor) - y,
+    };
+    if (band.kind === "flap") {
+      // The outline keeps the white band visible on the day theme's white tape.
+      drawRect(painter, rect, { color: "overlayBackground", strokeWidth: 2 });
+    }
+    drawRect(painter, rect, { color });
+  }
+  for (const point of speedBands.points) {
+    if (point.kind === "limit") {
+      const y = getTapeY(scale, point.value * speedFactor) - 2.5;
+      drawRect(
+        painter,
+        { x: right - RED_LINE_WIDTH, y, width: RED_LINE_WIDTH - 2, height: 5 },
+        { color: "warningBand" }
+      );
+    }
+  }
+  painter.canvas.restore();
+}
+
+function drawSpeedTrend(painter: Painter, scale: TapeScale, trend: number) {
+  const { window } = scale;
+  const startY = getTapeY(scale, scale.value);
+  const endY = clampToRange(
+    getTapeY(scale, scale.value + trend),
+    window.y,
+    window.y + window.height
+  );
+  const rect = {
+    x: window.x + window.width + 2,
+    y: Math.min(startY, endY),
+    width: 5,
+    height: Math.abs(endY - startY),
+  };
+  drawRect(painter, rect, { color: "overlayBackground", strokeWidth: 2 });
+  drawRect(painter, rect, { color: "overlayGuidance" });
+}
+
+function drawSpeedReadout(
+  painter: Painter,
+  window: Rect,
+  speed: number | null,
+  isReliable: boolean
+) {
+  const box: ReadoutBox = {
+    left: window.x + 1,
+    right: window.x + window.width - 20,
+    centerY: window.y + window.height / 2,
+    pointerSide: "right",
+    step: 1,
+    digitCount: 1,
+    drumDigitSize: 37,
+  };
+  const color = isReliable ? "overlayText" : "overlayStaleText";
+  drawReadoutBox(painter, box, color);
+  if (speed === null) {
+    drawReadoutText(painter, box, MISSING_VALUE, color);
+  } else if (speed === 0) {
+    drawReadoutText(painter, box, INSTRUMENT_TEXT.unresolvedSpeed, color);
+  } else {
+    drawReadoutDigits(painter, box, speed, color);
+  }
+}
+
+export function drawSpeedTape(
+  painter: Painter,
+  scene: FlightScene,
+  readings: FlightReadings
+): void {
+  const { layout, speedFactor } = scene;
+  const tape = layout.speedTape;
+  const window = getTapeWindow(tape);
+  const speed = readings.groundSpeedKt === null ? null : readings.groundSpeedKt * speedFactor;
+  const isReliable = readings.gpsQuality === "good";
+
+  drawTapeFrame(painter, tape, "overlayBackground");
+  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.groundSpeed, {
+    align: "left",
+    inset: 9,
+    color: "overlayText",
+  });
+  drawTapeHeaderText(painter, tape, scene.speedUnitLabel, {
+    align: "right",
+    inset: 9,
+    color: "overlayAccent",
+  });
+  if (speed !== null) {
+    const scale = {
+      window,
+      value: speed,
+      unitsPerValue: window.height / 2 / (SPEED_TAPE_RANGE_KT * speedFactor),
+    };
+    drawTapeMarks(painter, scale, {
+      minimumValue: 0,
+      tickStep: 5,
+      labelStep: 10,
+      tickX: window.x + window.width - TICK_INSET,
+      direction: -1,
+      color: isReliable ? "primaryText" : "staleText",
+    });
+    drawSpeedBands(painter, scale, scene);
+    if (Math.abs(readings.speedTrendKt) >= MIN_VISIBLE_TREND_KT) {
+      drawSpeedTrend(painter, scale, readings.speedTrendKt * speedFactor);
+    }
+  }
+  drawSpeedReadout(painter, window, speed, isReliable);
+}

@@ -1,0 +1,42 @@
+import { calculateFlightLayout } from "@/components/flight/flightLayout";
+import { GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT } from "@/constants/layout";
+import { useViewport } from "@/hooks/useViewport";
+import { getAbsoluteStyle } from "@/utils/geometry";
+
+const MAX_PANEL_SIZE = { width: 480, height: 336 };
+const PANEL_PADDING = 10;
+const KEY_COLUMN_WIDTH = 138;
+const KEY_GAP = 6;
+
+/** Returns the measurements, in points, of a selector that fits between the speed and altitude tapes. */
+export function useSelectorLayout() {
+  const viewport = useViewport();
+  const { scale, size, attitude } = calculateFlightLayout(viewport, false);
+  const usableHeight =
+    size.height - (viewport.insets.bottom + PAGE_DOTS_HEIGHT) / scale - attitude.y;
+  const width = Math.min(MAX_PANEL_SIZE.width, attitude.width - 2 * GAPS.sm);
+  const height = Math.min(MAX_PANEL_SIZE.height, usableHeight);
+  // On a phone the panel is taller than the horizon and also covers the heading strip.
+  const containerHeight = height <= attitude.height ? attitude.height : usableHeight;
+  const rect = {
+    x: attitude.x + (attitude.width - width) / 2,
+    y: attitude.y + (containerHeight - height) / 2,
+    width,
+    height,
+  };
+  const contentSide =
+    Math.min(width - KEY_COLUMN_WIDTH - PANEL_PADDING, height) -
+    2 * (PANEL_PADDING + OUTLINE_WIDTH);
+  return {
+    scale,
+    panelStyle: {
+      ...getAbsoluteStyle(rect, scale),
+      padding: PANEL_PADDING * scale,
+      gap: PANEL_PADDING * scale,
+    },
+    keyColumnStyle: { width: KEY_COLUMN_WIDTH * scale, gap: KEY_GAP * scale },
+    keyGap: KEY_GAP * scale,
+    /** Side of the largest square beside the key column. */
+    contentSide: contentSide * scale,
+  };
+}

@@ -1,0 +1,98 @@
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { EnginePage } from "@/components/engine/EnginePage";
+import { FlightPage } from "@/components/flight/FlightPage";
+import { AltitudeBugSelector } from "@/components/selectors/AltitudeBugSelector";
+import { CourseSelector } from "@/components/selectors/CourseSelector";
+import { SettingsPage } from "@/components/settings/SettingsPage";
+import { CrashBoundary } from "@/components/shell/CrashBoundary";
+import { PageDots } from "@/components/shell/PageDots";
+import { useAppContext } from "@/hooks/useAppContext";
+import { PAGE_NAMES, type PageName, PagerContext } from "@/hooks/usePager";
+import { COMMON_TEXT } from "@/i18n/commonText";
+import type { PagerHandle } from "@/types/services";
+
+interface PagerPageProps {
+  page: PageName;
+  accessiblePage: PageName | null;
+  children: ReactNode;
+}
+
+function PagerPage({ page, accessiblePage, children }: PagerPageProps) {
+  return (
+    <View
+      aria-hidden={page !== accessiblePage}
+      collapsable={false}
+      style={styles.page}
+      testID={`${page}-page`}
+    >
+      <CrashBoundary
+        detail={COMMON_TEXT.crash.pageDetail}
+        title={COMMON_TEXT.crash.formatPageTitle(COMMON_TEXT.pages[page])}
+      >
+        {children}
+      </CrashBoundary>
+    </View>
+  );
+}
+
+export function MainPager({ initialPage }: { initialPage: PageName }) {
+  const { Pager, acquireWakeLock } = useAppContext().services;
+  const pagerRef = useRef<PagerHandle>(null);
+  const isFocused = useIsFocused();
+  const [currentPage, setCurrentPage] = useState(initialPage);
+  const [isScrolling, setIsScrolling] = useState(false);
+  const [openSelector, setOpenSelector] = useState<"course" | "altitudeBug" | null>(null);
+
+  const needsWakeLock = isFocused && currentPage !== "settings";
+  useEffect(
+    () => (needsWakeLock ? acquireWakeLock() : undefined),
+    [needsWakeLock, acquireWakeLock]
+  );
+
+  function showPage(page: PageName) {
+    pagerRef.current?.setPage(PAGE_NAMES.indexOf(page));
+  }
+
+  function closeSelector() {
+    setOpenSelector(null);
+  }
+
+  // A page that slides in must already be live, or it would show the values it had when it left.
+  const exposedPages = isScrolling ? PAGE_NAMES : [currentPage];
+  const accessiblePage = openSelector === null ? currentPage : null;
+
+  return (
+    <PagerContext value={{ visiblePages: isFocused ? exposedPages : [], showPage }}>
+      <Pager
+        initialPageIndex={PAGE_NAMES.indexOf(initialPage)}
+        isPagingEnabled={openSelector === null}
+        onPageSelected={(pageIndex) => setCurrentPage(PAGE_NAMES[pageIndex] ?? currentPage)}
+        onScrollingChange={setIsScrolling}
+        ref={pagerRef}
+      >
+        <PagerPage accessiblePage={accessiblePage} key="flight" page="flight">
+          <FlightPage
+            onOpenAltitudeBug={() => setOpenSelector("altitudeBug")}
+            onOpenCourse={() => setOpenSelector("course")}
+          />
+        </PagerPage>
+        <PagerPage accessiblePage={accessiblePage} key="engine" page="engine">
+          <EnginePage />
+        </PagerPage>
+        <PagerPage accessiblePage={accessiblePage} key="settings" page="settings">
+          <SettingsPage />
+        </PagerPage>
+      </Pager>
+      <PageDots currentPage={currentPage} />
+      {/* The selectors stay outside the pager, where a drag on the dial cannot turn the page. */}
+      {openSelector === "course" && <CourseSelector onClose={closeSelector} />}
+      {openSelector === "altitudeBug" && <AltitudeBugSelector onClose={closeSelector} />}
+    </PagerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: "100%", height: "100%", overflow: "hidden" },
+});

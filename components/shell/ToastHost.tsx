@@ -1,0 +1,92 @@
+import { createToastHook } from "@gluestack-ui/toast";
+import { type PropsWithChildren, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { GAPS, TOUCH_TARGETS } from "@/constants/layout";
+import { useAppContext } from "@/hooks/useAppContext";
+import type { ToastMessage } from "@/types/toast";
+
+const TOAST_DURATION_MS = 6000;
+
+/** gluestack requires two animation wrappers; this one shows the toast without motion. */
+function StaticWrapper({ children }: PropsWithChildren) {
+  return children;
+}
+
+const useGluestackToast = createToastHook(StaticWrapper, StaticWrapper);
+
+function ToastContent({ message, onDismiss }: { message: ToastMessage; onDismiss: () => void }) {
+  const { kind, text, action } = message;
+  const isError = kind === "error";
+  return (
+    <Panel
+      border={isError ? "warningText" : "accent"}
+      fill="raisedPanel"
+      role="alert"
+      style={[styles.toast, action === undefined && styles.passive]}
+    >
+      <AppIcon
+        color={isError ? "warningText" : "accent"}
+        name={isError ? "alert-circle" : "information-circle"}
+      />
+      <AppText style={styles.text} variant="caption">
+        {text}
+      </AppText>
+      {action ? (
+        <ActionButton
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.action}
+          variant="primary"
+        />
+      ) : null}
+    </Panel>
+  );
+}
+
+/** Shows the toast store's message at the top of the screen, clear of the keyboard and the tapes. */
+export function ToastHost() {
+  const { message, dismissToast } = useStore(useAppContext().stores.toast);
+  const { show, close } = useGluestackToast();
+
+  useEffect(() => {
+    if (message === null) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const toastId = show({
+      placement: "top",
+      duration: null,
+      render: () => <ToastContent message={message} onDismiss={dismissToast} />,
+    });
+    const timeoutId = setTimeout(dismissToast, TOAST_DURATION_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      close(toastId);
+    };
+  }, [message, dismissToast, show, close]);
+
+  return null;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: 340,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAPS.sm,
+    marginTop: GAPS.sm,
+    padding: GAPS.xs,
+    paddingLeft: GAPS.md,
+  },
+  passive: { pointerEvents: "none" },
+  text: { flexShrink: 1, paddingVertical: GAPS.sm, paddingRight: GAPS.sm },
+  action: { minHeight: TOUCH_TARGETS.inFlight },
+});

@@ -1,0 +1,83 @@
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { AppIcon, type IconName } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { DISABLED_STYLE, PRESSED_STYLE } from "@/constants/controlStates";
+import { CORNER_RADII, GAPS, OUTLINE_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
+import type { ColorName } from "@/constants/palettes";
+import { usePalette } from "@/hooks/usePalette";
+
+export type ButtonVariant = "primary" | "secondary" | "outlined" | "destructive";
+
+export const BUTTON_COLORS: Record<
+  ButtonVariant,
+  Record<"fill" | "border" | "text" | "icon", ColorName>
+> = {
+  primary: { fill: "accent", border: "accent", text: "textOnAccent", icon: "textOnAccent" },
+  secondary: { fill: "raisedPanel", border: "outline", text: "primaryText", icon: "accent" },
+  outlined: { fill: "screen", border: "outline", text: "accent", icon: "accent" },
+  destructive: {
+    fill: "warningFill",
+    border: "warningFill",
+    text: "textOnWarning",
+    icon: "textOnWarning",
+  },
+};
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = "secondary",
+  icon,
+  isDisabled = false,
+  accessibilityLabel,
+  style,
+}: ActionButtonProps) {
+  const palette = usePalette();
+  const colors = BUTTON_COLORS[variant];
+  return (
+    <Pressable
+      aria-label={accessibilityLabel ?? label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      role="button"
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: palette[colors.fill], borderColor: palette[colors.border] },
+        pressed && PRESSED_STYLE,
+        isDisabled && DISABLED_STYLE,
+        style,
+      ]}
+    >
+      {icon ? <AppIcon color={colors.icon} name={icon} size={20} /> : null}
+      <AppText color={colors.text} style={styles.label} variant="label">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGETS.standard,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.lg,
+    paddingVertical: GAPS.xs,
+    borderRadius: CORNER_RADII.control,
+    borderWidth: OUTLINE_WIDTH,
+  },
+  label: { flexShrink: 1, textAlign: "center" },
+});

@@ -1,0 +1,50 @@
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { AppIcon, type IconName } from "@/components/ui/AppIcon";
+import { DISABLED_STYLE, PRESSED_STYLE } from "@/constants/controlStates";
+import { CORNER_RADII, TOUCH_TARGETS } from "@/constants/layout";
+import type { ColorName } from "@/constants/palettes";
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: () => void;
+  color?: ColorName;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color = "primaryText",
+  isDisabled = false,
+  style,
+}: IconButtonProps) {
+  return (
+    <Pressable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      role="button"
+      style={({ pressed }) => [
+        styles.button,
+        pressed && PRESSED_STYLE,
+        isDisabled && DISABLED_STYLE,
+        style,
+      ]}
+    >
+      <AppIcon color={color} name={icon} size={24} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGETS.standard,
+    height: TOUCH_TARGETS.standard,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CORNER_RADII.control,
+  },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { DemoWatermark } from "@/components/ui/DemoWatermark";
+import { IconButton } from "@/components/ui/IconButton";
+import { GAPS, OUTLINE_WIDTH } from "@/constants/layout";
+import { usePalette } from "@/hooks/usePalette";
+import { useViewport } from "@/hooks/useViewport";
+import { COMMON_TEXT } from "@/i18n/commonText";
+
+interface ScreenHeaderProps {
+  title: string;
+  onBack: () => void;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
+  const palette = usePalette();
+  const { insets } = useViewport();
+  return (
+    <View
+      style={[
+        styles.header,
+        {
+          borderColor: palette.outline,
+          paddingTop: insets.top + GAPS.sm,
+          paddingLeft: Math.max(insets.left, GAPS.md),
+          paddingRight: Math.max(insets.right, GAPS.md),
+        },
+      ]}
+    >
+      <IconButton accessibilityLabel={COMMON_TEXT.back} icon="arrow-back" onPress={onBack} />
+      <AppText numberOfLines={1} role="heading" style={styles.title} variant="title">
+        {title}
+      </AppText>
+      <DemoWatermark size={22} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAPS.sm,
+    paddingBottom: GAPS.sm,
+    borderBottomWidth: OUTLINE_WIDTH,
+  },
+  title: { flex: 1 },
+});

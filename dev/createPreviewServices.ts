@@ -1,0 +1,53 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import appConfig from "@/app.json";
+import { createMemoryStorage } from "@/dev/memoryStorage";
+import { ScrollPager } from "@/dev/ScrollPager";
+import type { Scenario } from "@/dev/scenarios/scenario";
+import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
+import { createStorageEntries } from "@/dev/storedData";
+import { appLifecycle } from "@/device/appLifecycle";
+import { loadFonts } from "@/device/loadFonts";
+import { noneEngineSource } from "@/sources/noneEngineSource";
+import type { AppServices, KeyValueStorage } from "@/types/services";
+import type { ThemeName } from "@/types/settings";
+import { systemClock } from "@/utils/systemClock";
+
+function ignoreCall(): void {
+  // A browser has no equivalent of this device capability.
+}
+
+/** A scenario with `storedData` stays in memory, so that it never changes the preview's own data. */
+function createScenarioStorage(
+  { storedData, rejectsWrites }: Scenario,
+  theme: ThemeName
+): KeyValueStorage {
+  if (storedData === undefined) {
+    return AsyncStorage;
+  }
+  const storage = createMemoryStorage(
+    createStorageEntries({ ...storedData, settings: { theme, ...storedData.settings } })
+  );
+  storage.shouldReject = (operation) => rejectsWrites === true && operation !== "get";
+  return storage;
+}
+
+export function createPreviewServices(scenario: Scenario, theme: ThemeName): AppServices {
+  const environment = { clock: systemClock, lifecycle: appLifecycle };
+  return {
+    ...environment,
+    appVersion: appConfig.expo.version,
+    storage: createScenarioStorage(scenario, theme),
+    flightSource: createSimulatedFlightSource(environment),
+    engineModuleSource: noneEngineSource,
+    Pager: ScrollPager,
+    loadFonts,
+    createUuid: randomUUID,
+    acquireWakeLock: () => ignoreCall,
+    triggerHapticPulse: ignoreCall,
+    openSystemSettings: ignoreCall,
+    enterFullScreen: ignoreCall,
+    hideSplashScreen: ignoreCall,
+    ...scenario.createServices?.(environment),
+  };
+}

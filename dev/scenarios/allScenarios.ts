@@ -1,0 +1,12 @@
+import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
+import { FLIGHT_SCENARIOS } from "@/dev/scenarios/flightScenarios";
+import { FORM_SCENARIOS } from "@/dev/scenarios/formScenarios";
+import type { Scenario } from "@/dev/scenarios/scenario";
+import { SETTINGS_SCENARIOS } from "@/dev/scenarios/settingsScenarios";
+
+export const SCENARIOS: Record<string, Scenario> = {
+  ...FLIGHT_SCENARIOS,
+  ...ENGINE_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+  ...FORM_SCENARIOS,
+};

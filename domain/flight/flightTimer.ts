@@ -1,0 +1,51 @@
+const TAKEOFF_SPEED_KT = 30;
+const TAKEOFF_DELAY_MS = 5000;
+const LANDING_SPEED_KT = 10;
+const LANDING_DELAY_MS = 30_000;
+
+/** Times are wall-clock, because the monotonic clock can pause while the device sleeps. */
+export interface FlightTimer {
+  startEpochMs: number | null;
+  stopEpochMs: number | null;
+  /** Since when the speed has met the condition for the next start or stop. */
+  conditionEpochMs: number | null;
+}
+
+export const INITIAL_FLIGHT_TIMER: FlightTimer = {
+  startEpochMs: null,
+  stopEpochMs: null,
+  conditionEpochMs: null,
+};
+
+export function isTimerRunning(timer: FlightTimer): boolean {
+  return timer.startEpochMs !== null && timer.stopEpochMs === null;
+}
+
+/** `speedKt` is null without a good fix, which neither starts nor stops the timer. */
+export function updateFlightTimer(
+  timer: FlightTimer,
+  speedKt: number | null,
+  epochMs: number
+): FlightTimer {
+  const isRunning = isTimerRunning(timer);
+  const isConditionMet =
+    speedKt !== null && (isRunning ? speedKt < LANDING_SPEED_KT : speedKt > TAKEOFF_SPEED_KT);
+  if (!isConditionMet) {
+    return { ...timer, conditionEpochMs: null };
+  }
+  const conditionEpochMs = timer.conditionEpochMs ?? epochMs;
+  if (epochMs - conditionEpochMs < (isRunning ? LANDING_DELAY_MS : TAKEOFF_DELAY_MS)) {
+    return { ...timer, conditionEpochMs };
+  }
+  return isRunning
+    ? { ...timer, stopEpochMs: epochMs, conditionEpochMs: null }
+    : { ...INITIAL_FLIGHT_TIMER, startEpochMs: epochMs };
+}
+
+/** Returns the whole seconds of the current or last flight; null before the first take-off. */
+export function getFlightTimeS(timer: FlightTimer, epochMs: number): number | null {
+  if (timer.startEpochMs === null) {
+    return null;
+  }
+  return Math.max(0, Math.floor(((timer.stopEpochMs ?? epochMs) - timer.startEpochMs) / 1000));
+}

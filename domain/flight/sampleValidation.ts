@@ -1,0 +1,39 @@
+import type { FlightSample } from "@/types/flight";
+import { filterToRange } from "@/utils/numbers";
+
+const MAX_GROUND_SPEED_KT = 800;
+const MIN_ALTITUDE_FT = -9000;
+const MAX_ALTITUDE_FT = 99_000;
+const MAX_VERTICAL_SPEED_FPM = 30_000;
+const MAX_LOAD_FACTOR_G = 20;
+
+function hasValidMotion({ pitchDeg, rollDeg, slipG, loadFactorG }: FlightSample): boolean {
+  return (
+    Math.abs(pitchDeg) <= 90 &&
+    Math.abs(rollDeg) <= 180 &&
+    Math.abs(slipG) <= MAX_LOAD_FACTOR_G &&
+    Math.abs(loadFactorG) <= MAX_LOAD_FACTOR_G
+  );
+}
+
+/** Turns each non-finite or impossible value into a missing one, or into a failed attitude. */
+export function sanitizeFlightSample(sample: FlightSample): FlightSample {
+  const variationDeg = filterToRange(sample.magneticVariationDeg, -180, 180);
+  return {
+    ...sample,
+    attitudeStatus: hasValidMotion(sample) ? sample.attitudeStatus : "failed",
+    motionTimeMs: filterToRange(sample.motionTimeMs, -Number.MAX_VALUE, Number.MAX_VALUE),
+    fixTimeMs: filterToRange(sample.fixTimeMs, -Number.MAX_VALUE, Number.MAX_VALUE),
+    groundSpeedKt: filterToRange(sample.groundSpeedKt, 0, MAX_GROUND_SPEED_KT),
+    trackDeg: variationDeg === null ? null : filterToRange(sample.trackDeg, 0, 360),
+    altitudeFt: filterToRange(sample.altitudeFt, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT),
+    verticalSpeedFpm: filterToRange(
+      sample.verticalSpeedFpm,
+      -MAX_VERTICAL_SPEED_FPM,
+      MAX_VERTICAL_SPEED_FPM
+    ),
+    gpsAccuracyM: filterToRange(sample.gpsAccuracyM, 0, Number.POSITIVE_INFINITY),
+    verticalAccuracyM: filterToRange(sample.verticalAccuracyM, 0, Number.POSITIVE_INFINITY),
+    magneticVariationDeg: variationDeg ?? 0,
+  };
+}

@@ -1,0 +1,92 @@
+import { expect } from "@playwright/test";
+import { test } from "@/e2e/previewTest";
+import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
+import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
+import { FORM_STATES } from "@/e2e/screenshots/formStates";
+import { SETTINGS_STATES } from "@/e2e/screenshots/settingsStates";
+
+const STATES = [...FLIGHT_STATES, ...ENGINE_STATES, ...SETTINGS_STATES, ...FORM_STATES];
+const START_TIME = new Date("2027-06-01T12:00:00Z");
+const CLOCK_STEP_MS = 500;
+const BOTH_THEMES = ["dark", "day"];
+
+const WINDOWS = [
+  { name: "small", width: 667, height: 375, themes: BOTH_THEMES },
+  {
+    name: "phone",
+    width: 852,
+    height: 393,
+    themes: BOTH_THEMES,
+    insets: { left: 59, right: 59, bottom: 21 },
+  },
+  { name: "tablet", width: 1180, height: 820, themes: BOTH_THEMES, insets: { bottom: 20 } },
+  { name: "portrait", width: 820, height: 1180, themes: ["dark"] },
+  { name: "square", width: 700, height: 700, themes: ["day"] },
+  { name: "large-text", width: 667, height: 375, themes: ["dark"], textScale: 1.3 },
+];
+
+/** A browser has no system text size, so this enlarges the text that follows it on a device. */
+function scaleText(textScale) {
+  const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input")].filter(
+    (element) =>
+      !element.closest(
+        "[data-testid=flight-page], [data-testid=engine-page], [data-testid=selector]"
+      )
+  );
+  const fontSizes = elements.map((element) =>
+    Number.parseFloat(getComputedStyle(element).fontSize)
+  );
+  for (const [index, element] of elements.entries()) {
+    element.style.fontSize = `${fontSizes[index] * textScale}px`;
+  }
+}
+
+async function advanceClock(page, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+    await page.clock.fastForward(CLOCK_STEP_MS);
+  }
+}
+
+async function openState(page, state, theme) {
+  await page.clock.install({ time: START_TIME.getTime() - 60_000 });
+  await page.clock.pauseAt(START_TIME);
+  // Without its socket, a development server cannot reload the page during a capture.
+  await page.routeWebSocket(/./, () => undefined);
+  await page.goto(`${state.path ?? "/"}?scenario=${state.scenario}&theme=${theme}`);
+  await page.locator("[role=button]").first().waitFor({ state: "attached" });
+  if (state.pageIndex) {
+    await page.getByTestId("pager").evaluate((pager, pageIndex) => {
+      pager.scrollTo(pageIndex * pager.clientWidth, 0);
+      return new Promise((resolve) => pager.addEventListener("scroll", () => resolve()));
+    }, state.pageIndex);
+  }
+  await advanceClock(page, state.elapsedMs ?? 1500);
+  await state.prepare?.(page);
+  await page.clock.runFor(100);
+}
+
+for (const { name: windowName, width, height, themes, insets = {}, textScale } of WINDOWS) {
+  test.describe(() => {
+    test.use({
+      viewport: { width, height },
+      deviceScaleFactor: height < 600 ? 2 : 1,
+      timezoneId: "UTC",
+    });
+
+    for (const state of STATES) {
+      for (const theme of themes) {
+        const fileName = `${state.name}.${windowName}.${theme}.png`;
+        test(fileName, async ({ page }) => {
+          const session = await page.context().newCDPSession(page);
+          await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+          await openState(page, state, theme);
+          if (textScale) {
+            await page.evaluate(scaleText, textScale);
+          }
+          await page.screenshot({ path: `screenshots/${fileName}`, animations: "disabled" });
+          await expect(page.locator("#root")).not.toContainText(/NaN|undefined/);
+        });
+      }
+    }
+  });
+}

@@ -1,0 +1,67 @@
+import type { ScreenState } from "@/e2e/screenshots/screenState";
+
+const STATIC_SCENARIOS = [
+  "no-aircraft",
+  "aligning",
+  "no-sensors",
+  "taxi",
+  "poor-accuracy",
+  "stale-fix",
+  "steep-turn",
+  "inverted",
+  "vertical-climb",
+  "dive",
+  "below-sea-level",
+  "high-altitude",
+  "altitude-bug",
+  "altitude-deviation",
+];
+const SETTLING_SCENARIOS = [
+  "climbing-turn",
+  "searching",
+  "permission-undetermined",
+  "permission-denied",
+  "approximate-location",
+  "location-services-off",
+  "no-motion-sensor",
+];
+
+function tapButtons(...names) {
+  return async (page) => {
+    for (const name of names) {
+      await page.getByRole("button", { name, exact: true }).tap();
+      await page.clock.runFor(50);
+    }
+  };
+}
+
+function holdAttitudeIndicator(durationMs) {
+  return async (page) => {
+    await page.getByRole("img", { name: "Attitude" }).hover();
+    await page.mouse.down();
+    await page.clock.runFor(durationMs);
+  };
+}
+
+export const FLIGHT_STATES: ScreenState[] = [
+  ...STATIC_SCENARIOS.map((scenario) => ({ name: `flight-${scenario}`, scenario })),
+  ...SETTLING_SCENARIOS.map((scenario) => ({
+    name: `flight-${scenario}`,
+    scenario,
+    elapsedMs: 4000,
+  })),
+  { name: "flight-on-course", scenario: "on-course", elapsedMs: 12_000 },
+  { name: "flight-demo-at-launch", scenario: "demo" },
+  { name: "flight-demo", scenario: "demo", elapsedMs: 8000, prepare: tapButtons("Keep demo") },
+  { name: "flight-level-progress", scenario: "taxi", prepare: holdAttitudeIndicator(700) },
+  { name: "flight-level-toast", scenario: "taxi", prepare: holdAttitudeIndicator(1300) },
+  { name: "selector-course", scenario: "climbing-turn", prepare: tapButtons("Track") },
+  {
+    name: "selector-keypad-error",
+    scenario: "climbing-turn",
+    prepare: tapButtons("Track", "Type", "4", "2", "0"),
+  },
+  { name: "selector-altitude", scenario: "high-altitude", prepare: tapButtons("GPS altitude") },
+  { name: "selector-altitude-off", scenario: "stale-fix", prepare: tapButtons("GPS altitude") },
+  { name: "crash", scenario: "startup-failure" },
+];

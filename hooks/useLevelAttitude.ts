@@ -1,0 +1,43 @@
+import { useAppContext } from "@/hooks/useAppContext";
+import { useShowToast } from "@/hooks/useShowToast";
+import { FLIGHT_TEXT } from "@/i18n/flightText";
+import type { MountOffset } from "@/types/attitude";
+
+/** Returns the two actions that change the mount offset. Each reports its result in a toast. */
+export function useLevelAttitude() {
+  const { services, stores } = useAppContext();
+  const showToast = useShowToast();
+
+  function saveMountOffset(offset: MountOffset, confirmation: string) {
+    const { settings, updateSettings } = stores.preferences.getState();
+    const { attitudeOffsetPitch, attitudeOffsetRoll } = settings;
+    showToast({
+      kind: "info",
+      text: confirmation,
+      action: {
+        label: FLIGHT_TEXT.level.undo,
+        onPress: () => updateSettings({ attitudeOffsetPitch, attitudeOffsetRoll }),
+      },
+    });
+    updateSettings({ attitudeOffsetPitch: offset.pitchDeg, attitudeOffsetRoll: offset.rollDeg });
+  }
+
+  function levelAttitude() {
+    if (stores.preferences.getState().settings.demoMode) {
+      showToast({ kind: "error", text: FLIGHT_TEXT.level.refusals.demo });
+      return;
+    }
+    const measurement = services.flightSource.measureMountOffset();
+    if (measurement.status === "measured") {
+      saveMountOffset(measurement.offset, FLIGHT_TEXT.level.levelled);
+    } else {
+      showToast({ kind: "error", text: FLIGHT_TEXT.level.refusals[measurement.status] });
+    }
+  }
+
+  function resetAttitude() {
+    saveMountOffset({ pitchDeg: 0, rollDeg: 0 }, FLIGHT_TEXT.level.reset);
+  }
+
+  return { levelAttitude, resetAttitude };
+}

@@ -1,0 +1,103 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import {
+  createFlightMonitor,
+  type FlightMonitor,
+  updateFlightMonitor,
+} from "@/domain/flight/flightMonitor";
+import { deriveFlightReadings, type FlightReadings } from "@/domain/flight/flightReadings";
+import { sanitizeFlightSample } from "@/domain/flight/sampleValidation";
+import type { PreferencesStore } from "@/store/preferencesStore";
+import type { FlightSample, FlightSource, LocationAccess } from "@/types/flight";
+import type { AppServices } from "@/types/services";
+import type { Unsubscribe } from "@/types/subscription";
+
+/** While no samples arrive, timeouts and interpolation advance at this interval. */
+const IDLE_UPDATE_INTERVAL_MS = 100;
+
+interface SourceOutput {
+  sample: FlightSample | null;
+  locationAccess: LocationAccess;
+}
+
+export interface FlightTelemetryState extends SourceOutput {
+  readings: FlightReadings;
+  /** Subscribes to `source`. Unsubscribing clears its data. */
+  connectSource: (source: FlightSource) => Unsubscribe;
+}
+
+export type FlightTelemetryStore = StoreApi<FlightTelemetryState>;
+
+/** Access counts as granted until the source reports otherwise, so no banner flashes at launch. */
+const EMPTY_OUTPUT: SourceOutput = { sample: null, locationAccess: "granted" };
+
+export function createFlightTelemetryStore({
+  clock,
+  preferences,
+  triggerHapticPulse,
+}: Pick<AppServices, "clock" | "triggerHapticPulse"> & {
+  preferences: PreferencesStore;
+}): FlightTelemetryStore {
+  const suspendedMonitors = new Map<FlightSource, FlightMonitor>();
+  let monitor = createFlightMonitor(clock.getMonotonicMs());
+  let lastUpdateMs = clock.getMonotonicMs();
+
+  function advanceMonitor({ sample, locationAccess }: SourceOutput) {
+    const { settings, courseDeg } = preferences.getState();
+    const nowMs = clock.getMonotonicMs();
+    const input = {
+      sample,
+      locationAccess,
+      settings,
+      courseDeg,
+      nowMs,
+      epochMs: clock.getEpochMs(),
+    };
+    const previousPhase = monitor.altitudeAlert.phase;
+    monitor = updateFlightMonitor(monitor, input);
+    lastUpdateMs = nowMs;
+    if (previousPhase === "captured" && monitor.altitudeAlert.phase === "deviating") {
+      triggerHapticPulse();
+    }
+    return { sample, locationAccess, readings: deriveFlightReadings(monitor, input) };
+  }
+
+  function publishReadings(changes: Partial<SourceOutput>) {
+    store.setState((state) => advanceMonitor({ ...state, ...changes }));
+  }
+
+  function resetMonitor(suspendedMonitor?: FlightMonitor) {
+    monitor = createFlightMonitor(clock.getMonotonicMs(), suspendedMonitor);
+    publishReadings(EMPTY_OUTPUT);
+  }
+
+  function connectSource(source: FlightSource): Unsubscribe {
+    resetMonitor(suspendedMonitors.get(source));
+    const unsubscribeSource = source.subscribe({
+      onSample: (sample) => publishReadings({ sample: sanitizeFlightSample(sample) }),
+      onLocationAccess: (locationAccess) => publishReadings({ locationAccess }),
+    });
+    const unsubscribePreferences = preferences.subscribe(() => publishReadings({}));
+    const intervalId = setInterval(() => {
+      if (clock.getMonotonicMs() - lastUpdateMs >= IDLE_UPDATE_INTERVAL_MS / 2) {
+        publishReadings({});
+      }
+    }, IDLE_UPDATE_INTERVAL_MS);
+
+    return () => {
+      clearInterval(intervalId);
+      unsubscribePreferences();
+      unsubscribeSource();
+      // A real flight continues after the background or the demo; each demo starts a new one.
+      if (store.getState().sample?.source !== "demo") {
+        suspendedMonitors.set(source, monitor);
+      }
+      resetMonitor();
+    };
+  }
+
+  const store = createStore<FlightTelemetryState>(() => ({
+    ...advanceMonitor(EMPTY_OUTPUT),
+    connectSource,
+  }));
+  return store;
+}

@@ -1,0 +1,82 @@
+import { createDemoSources } from "@/sources/demoSources";
+import { noneEngineSource } from "@/sources/noneEngineSource";
+import type { AppStores } from "@/store/appStores";
+import type { AppServices } from "@/types/services";
+import type { Unsubscribe } from "@/types/subscription";
+
+type SourceServices = Pick<
+  AppServices,
+  "clock" | "lifecycle" | "flightSource" | "engineModuleSource"
+>;
+
+/** Returns a setter that keeps at most one source connected and ignores an unchanged one. */
+function createSourceSwitch<Source>(connectSource: (source: Source) => Unsubscribe) {
+  let currentSource: Source | null = null;
+  let disconnectSource: Unsubscribe | null = null;
+  return (source: Source | null) => {
+    if (source === currentSource) {
+      return;
+    }
+    disconnectSource?.();
+    currentSource = source;
+    disconnectSource = source === null ? null : connectSource(source);
+  };
+}
+
+/**
+ * Keeps the telemetry stores connected to the sources that the settings select.
+ * No source runs before the notice is accepted or while the app is in the background.
+ */
+export function startSourceSelection(stores: AppStores, services: SourceServices): Unsubscribe {
+  const { clock, lifecycle, flightSource, engineModuleSource } = services;
+  const demoSources = createDemoSources({
+    clock,
+    getAircraft: () => stores.displayedAircraft.getState().aircraft,
+  });
+  const setFlightSource = createSourceSwitch(stores.flightTelemetry.getState().connectSource);
+  const setEngineSource = createSourceSwitch(stores.engineTelemetry.getState().connectSource);
+
+  function disconnectSources() {
+    setFlightSource(null);
+    setEngineSource(null);
+  }
+
+  function selectSources() {
+    const { disclaimerAcceptedAt, demoMode, sensorSource } = stores.preferences.getState().settings;
+    if (disclaimerAcceptedAt === null || lifecycle.getState() === "background") {
+      disconnectSources();
+    } else if (demoMode) {
+      setFlightSource(demoSources.flightSource);
+      setEngineSource(demoSources.engineSource);
+    } else {
+      setFlightSource(flightSource);
+      setEngineSource(sensorSource === "module" ? engineModuleSource : noneEngineSource);
+    }
+  }
+
+  function applyMountOffset() {
+    const { attitudeOffsetPitch, attitudeOffsetRoll } = stores.preferences.getState().settings;
+    flightSource.setMountOffset({ pitchDeg: attitudeOffsetPitch, rollDeg: attitudeOffsetRoll });
+  }
+
+  const unsubscribeLifecycle = lifecycle.subscribe(selectSources);
+  const unsubscribePreferences = stores.preferences.subscribe(
+    ({ settings }, { settings: previousSettings }) => {
+      if (
+        settings.attitudeOffsetPitch !== previousSettings.attitudeOffsetPitch ||
+        settings.attitudeOffsetRoll !== previousSettings.attitudeOffsetRoll
+      ) {
+        applyMountOffset();
+      }
+      selectSources();
+    }
+  );
+  applyMountOffset();
+  selectSources();
+
+  return () => {
+    unsubscribeLifecycle();
+    unsubscribePreferences();
+    disconnectSources();
+  };
+}

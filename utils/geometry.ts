@@ -1,0 +1,28 @@
+import type { Point, Rect } from "@/types/geometry";
+import { convertToRadians } from "@/utils/angles";
+
+export function getRectCenter(rect: Rect): Point {
+  "worklet";
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+/** `bearingDeg` is measured clockwise from the top of the screen. */
+export function getPointOnCircle(center: Point, radius: number, bearingDeg: number): Point {
+  "worklet";
+  const bearingRad = convertToRadians(bearingDeg);
+  return {
+    x: center.x + radius * Math.sin(bearingRad),
+    y: center.y - radius * Math.cos(bearingRad),
+  };
+}
+
+/** Returns the style that positions a view over `rect`, which is in canvas units of `scale` points. */
+export function getAbsoluteStyle(rect: Rect, scale: number) {
+  return {
+    position: "absolute",
+    left: rect.x * scale,
+    top: rect.y * scale,
+    width: rect.width * scale,
+    height: rect.height * scale,
+  } as const;
+}
