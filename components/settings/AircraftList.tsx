@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+import { FlatList, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { AircraftCard } from "@/components/settings/AircraftCard";
+import { AircraftMenu } from "@/components/settings/AircraftMenu";
+import { CreateAircraftPrompt } from "@/components/settings/CreateAircraftPrompt";
+import { AppText } from "@/components/ui/AppText";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { GAPS } from "@/constants/layout";
+import { useAircraft } from "@/hooks/useAircraft";
+import { usePreferences } from "@/hooks/usePreferences";
+import { SETTINGS_TEXT } from "@/i18n/settingsText";
+import type { Aircraft } from "@/types/aircraft";
+
+/** The list mounts only the cards within this many viewport heights. */
+const WINDOW_SIZE = 5;
+
+interface AircraftListProps {
+  contentStyle: StyleProp<ViewStyle>;
+  sectionGap: number;
+  /** Sections that scroll with the list, after it. */
+  children: ReactNode;
+}
+
+export function AircraftList({ contentStyle, sectionGap, children }: AircraftListProps) {
+  const aircraftList = useAircraft((state) => state.aircraftList);
+  const hasActiveProfile = usePreferences((state) => state.settings.activeProfileId !== null);
+  const [menuAircraft, setMenuAircraft] = useState<Aircraft | null>(null);
+  const needsSelection = aircraftList.length > 0 && !hasActiveProfile;
+
+  return (
+    <>
+      <FlatList
+        contentContainerStyle={contentStyle}
+        data={aircraftList}
+        keyExtractor={({ profile }) => profile.id}
+        ListFooterComponent={
+          <View style={{ gap: sectionGap }}>
+            <CreateAircraftPrompt profileCount={aircraftList.length} />
+            {children}
+          </View>
+        }
+        ListHeaderComponent={
+          <View>
+            <SectionHeading title={SETTINGS_TEXT.aircraft.heading} />
+            {needsSelection ? (
+              <AppText color="cautionText" style={styles.selectionHint} variant="caption">
+                {SETTINGS_TEXT.aircraft.noneActive}
+              </AppText>
+            ) : null}
+          </View>
+        }
+        renderItem={({ item }) => <AircraftCard aircraft={item} onOpenMenu={setMenuAircraft} />}
+        testID="aircraft-list"
+        windowSize={WINDOW_SIZE}
+      />
+      {menuAircraft ? (
+        <AircraftMenu aircraft={menuAircraft} onClose={() => setMenuAircraft(null)} />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  selectionHint: { marginBottom: GAPS.sm },
+});

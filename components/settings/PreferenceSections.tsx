@@ -1,0 +1,107 @@
+import { AttitudeLevelRow } from "@/components/settings/AttitudeLevelRow";
+import { ChoiceRow } from "@/components/settings/ChoiceRow";
+import { useOpenScreen } from "@/components/settings/useOpenScreen";
+import { LinkRow } from "@/components/ui/LinkRow";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { usePreferences } from "@/hooks/usePreferences";
+import { SENSOR_SOURCE_TEXT, SETTINGS_TEXT } from "@/i18n/settingsText";
+import type { Unit } from "@/types/settings";
+import { UNITS } from "@/utils/units";
+
+function createUnitOptions<Value extends Unit>(...units: Value[]) {
+  return units.map((value) => ({ value, label: UNITS[value].symbol }));
+}
+
+function DisplaySection() {
+  const text = SETTINGS_TEXT.display;
+  const isDemo = usePreferences((state) => state.settings.demoMode);
+  const updateSettings = usePreferences((state) => state.updateSettings);
+  return (
+    <ListGroup title={text.heading}>
+      <ChoiceRow
+        icon="speedometer-outline"
+        options={createUnitOptions("kt", "mph")}
+        settingKey="speedUnit"
+        title={text.speed}
+      />
+      <ChoiceRow
+        icon="sunny-outline"
+        options={[
+          { value: "dark", label: text.themes.dark },
+          { value: "day", label: text.themes.day },
+        ]}
+        settingKey="theme"
+        title={text.theme}
+      />
+      <ChoiceRow
+        icon="compass-outline"
+        options={[
+          { value: "magnetic", label: text.trackReferences.magnetic },
+          { value: "true", label: text.trackReferences.true },
+        ]}
+        settingKey="trackReference"
+        title={text.trackReference}
+      />
+      <SwitchRow
+        detail={text.demoModeDetail}
+        icon="play-circle-outline"
+        isOn={isDemo}
+        onChange={(demoMode) => updateSettings({ demoMode })}
+        title={text.demoMode}
+      />
+    </ListGroup>
+  );
+}
+
+function SensorsSection() {
+  const sensorSource = usePreferences((state) => state.settings.sensorSource);
+  const openScreen = useOpenScreen();
+  return (
+    <ListGroup title={SETTINGS_TEXT.sensors.heading}>
+      <LinkRow
+        icon="hardware-chip-outline"
+        onPress={() => openScreen("/sensor-source")}
+        title={SENSOR_SOURCE_TEXT.title}
+        value={SENSOR_SOURCE_TEXT.sources[sensorSource].shortTitle}
+      />
+      <AttitudeLevelRow />
+    </ListGroup>
+  );
+}
+
+function EngineUnitsSection() {
+  const text = SETTINGS_TEXT.engineUnits;
+  return (
+    <ListGroup title={text.heading}>
+      <ChoiceRow
+        icon="thermometer-outline"
+        options={createUnitOptions("celsius", "fahrenheit")}
+        settingKey="temperatureUnit"
+        title={text.temperature}
+      />
+      <ChoiceRow
+        icon="contract-outline"
+        options={createUnitOptions("psi", "bar")}
+        settingKey="pressureUnit"
+        title={text.pressure}
+      />
+      <ChoiceRow
+        icon="water-outline"
+        options={createUnitOptions("litre", "usGallon")}
+        settingKey="volumeUnit"
+        title={text.volume}
+      />
+    </ListGroup>
+  );
+}
+
+export function PreferenceSections() {
+  return (
+    <>
+      <DisplaySection />
+      <SensorsSection />
+      <EngineUnitsSection />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { SETTINGS_TEXT } from "@/i18n/settingsText";
+import type { Aircraft, FuelTank } from "@/types/aircraft";
+import type { VolumeUnit } from "@/types/settings";
+import { convertToDisplayUnit, UNITS } from "@/utils/units";
+
+const TEXT = SETTINGS_TEXT.aircraft;
+const NO_BREAK_SPACE = "\u00A0";
+
+/** Returns litres, or null without tanks or with a blank capacity: a partial sum would mislead. */
+export function calculateTotalCapacity(tanks: readonly FuelTank[]): number | null {
+  const capacities = tanks.map(({ capacity }) => capacity).filter((capacity) => capacity !== null);
+  const isComplete = tanks.length > 0 && capacities.length === tanks.length;
+  return isComplete ? capacities.reduce((total, capacity) => total + capacity) : null;
+}
+
+function formatCapacity(capacityL: number, unit: VolumeUnit): string {
+  return `${Number(convertToDisplayUnit(capacityL, unit).toFixed(1))} ${UNITS[unit].symbol}`;
+}
+
+/** Returns text such as "N912KF · 4 cylinders · 80 L", which wraps only between its parts. */
+export function formatAircraftSummary({ profile, tanks }: Aircraft, unit: VolumeUnit): string {
+  const capacityL = calculateTotalCapacity(tanks);
+  return [
+    profile.registration ?? "",
+    TEXT.formatCylinderCount(profile.cylinderCount),
+    capacityL === null ? "" : formatCapacity(capacityL, unit),
+  ]
+    .filter((part) => part !== "")
+    .map((part) => part.replaceAll(" ", NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
+}
+
+/** Returns what remains to be entered, or null for a complete aircraft. */
+export function getSetupHint({ limits, tanks }: Aircraft): string | null {
+  const hasCompleteTanks = calculateTotalCapacity(tanks) !== null;
+  if (limits === null) {
+    return hasCompleteTanks ? TEXT.limitsNotSet : TEXT.limitsAndTanksNotSet;
+  }
+  if (tanks.length === 0) {
+    return TEXT.tanksNotSet;
+  }
+  return hasCompleteTanks ? null : TEXT.capacityNotSet;
+}

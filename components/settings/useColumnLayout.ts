@@ -1,0 +1,24 @@
+import { GAPS } from "@/constants/layout";
+import { useViewport } from "@/hooks/useViewport";
+
+const TWO_COLUMN_MIN_WIDTH = 640;
+const TWO_COLUMN_MAX_WIDTH = 1080;
+const ONE_COLUMN_MAX_WIDTH = 620;
+
+/** Chooses one or two columns, and the padding that centres them inside the safe area. */
+export function useColumnLayout() {
+  const { width, height, insets, isTablet } = useViewport();
+  const hasTwoColumns =
+    width - insets.left - insets.right >= TWO_COLUMN_MIN_WIDTH && width >= height;
+  const maxContentWidth = hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : ONE_COLUMN_MAX_WIDTH;
+  const gap = isTablet ? GAPS.xl : GAPS.md;
+  const margin = Math.max(gap, (width - maxContentWidth) / 2);
+  return {
+    hasTwoColumns,
+    gap,
+    horizontalPadding: {
+      paddingLeft: Math.max(insets.left, margin),
+      paddingRight: Math.max(insets.right, margin),
+    },
+  };
+}

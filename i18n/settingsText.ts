@@ -1,0 +1,95 @@
+export const SETTINGS_TEXT = {
+  aircraft: {
+    heading: "Aircraft",
+    active: "Active",
+    create: "Create aircraft",
+    emptyTitle: "No aircraft yet",
+    emptyDetail:
+      "Enter the V-speeds from your flight manual to put your own colour bands on the speed tape.",
+    noneActive: "Tap an aircraft to make it active.",
+    formatCylinderCount: (count: number) => (count === 1 ? "1 cylinder" : `${count} cylinders`),
+    limitsAndTanksNotSet: "Engine limits and tanks not set",
+    limitsNotSet: "Engine limits not set",
+    tanksNotSet: "Tanks not set",
+    capacityNotSet: "Tank capacity not set",
+    notSet: "Not set",
+    speedNames: { vs0: "Vs0", vs1: "Vs1", vfe: "Vfe", vno: "Vno", vne: "Vne" },
+    editors: {
+      profile: { shortLabel: "Speeds", label: "Edit aircraft" },
+      limits: { shortLabel: "Engine", label: "Edit engine limits" },
+      tanks: { shortLabel: "Tanks", label: "Edit tanks" },
+    },
+    formatMenuLabel: (aircraftName: string) => `Options for ${aircraftName}`,
+    duplicate: "Duplicate",
+    delete: "Delete",
+    formatDeleteTitle: (aircraftName: string) => `Delete ${aircraftName}?`,
+    deleteDetail: "Its V-speeds, engine limits and tanks are deleted too. This cannot be undone.",
+  },
+  display: {
+    heading: "Display",
+    speed: "Speed",
+    theme: "Theme",
+    themes: { dark: "Dark", day: "Day" },
+    trackReference: "Track reference",
+    trackReferences: { magnetic: "Mag", true: "True" },
+    demoMode: "Demo mode",
+    demoModeDetail: "A simulated flight, for the ground",
+    demoBanner: "Simulated flight. GPS is ignored.",
+  },
+  sensors: {
+    heading: "Sensors",
+    attitudeLevel: "Attitude level",
+    noOffset: "Set for an upright mount",
+    formatOffset: (pitch: string, roll: string) => `Pitch ${pitch}° · roll ${roll}°`,
+    levelNow: "Level now",
+    reset: "Reset",
+  },
+  engineUnits: {
+    heading: "Engine units",
+    temperature: "Temperature",
+    pressure: "Pressure",
+    volume: "Fuel",
+  },
+} as const;
+
+export const NOTICE_TEXT = {
+  title: "Before you fly",
+  tagline: "A glass cockpit for the plane you built",
+  accept: "I understand",
+  supplemental: {
+    title: "Supplemental display only",
+    detail: "Not a certified instrument. Not for IFR primary use.",
+  },
+  gps: {
+    title: "Speed and altitude come from GPS",
+    detail: "Groundspeed is not airspeed, and GPS altitude differs from your altimeter.",
+  },
+  attitude: {
+    title: "Attitude can drift in sustained turns",
+    detail:
+      "It needs a mount fixed to the airframe. On a yoke, the horizon moves with the controls.",
+  },
+  privacy: "Works offline and collects no data.",
+} as const;
+
+export const SENSOR_SOURCE_TEXT = {
+  title: "Sensor source",
+  sourceHeading: "Engine data",
+  sources: {
+    none: { title: "None", shortTitle: "None", detail: "Fly with the flight display alone" },
+    module: {
+      title: "External module",
+      shortTitle: "Module",
+      detail: "RPM, oil, fuel and temperatures",
+    },
+  },
+  statusHeading: "Status",
+  connection: "Connection",
+  connected: "Connected",
+  notConnected: "Not connected",
+  lastFrame: "Last frame",
+  ignoredInDemo: "Ignored in demo mode",
+  comingSoon: "Coming soon",
+  comingSoonDetail:
+    "The external module for your engine's sensors is not available yet. The flight display works without it, and demo mode shows the engine panel in action.",
+} as const;
