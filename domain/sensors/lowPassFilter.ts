@@ -2,7 +2,7 @@ import { vec3 } from "gl-matrix";
 import type { Quaternion, Vector3 } from "@/types/attitude";
 
 /** Returns the weight of a new input in a first-order low-pass filter, for any sample rate. */
-export function calculateSmoothingWeight(stepS: number, timeConstantS: number): number {
+export function calculateLowPassWeight(stepS: number, timeConstantS: number): number {
   return 1 - Math.exp(-stepS / timeConstantS);
 }
 
@@ -23,7 +23,7 @@ export function createVectorLowPassFilter(
   return {
     output,
     addInput(input, stepS) {
-      const weight = calculateSmoothingWeight(stepS, stageTimeConstantS);
+      const weight = calculateLowPassWeight(stepS, stageTimeConstantS);
       vec3.lerp(firstStage, firstStage, input, weight);
       vec3.lerp(output, output, firstStage, weight);
     },

@@ -1,8 +1,5 @@
 import { vec3 } from "gl-matrix";
-import {
-  calculateSmoothingWeight,
-  createVectorLowPassFilter,
-} from "@/domain/sensors/lowPassFilter";
+import { calculateLowPassWeight, createVectorLowPassFilter } from "@/domain/sensors/lowPassFilter";
 import type { ImuSample, Quaternion, Vector3 } from "@/types/attitude";
 import { convertToDegrees } from "@/utils/angles";
 import { STANDARD_GRAVITY_MPS2 } from "@/utils/units";
@@ -45,7 +42,7 @@ export function createMotionFilter(): MotionFilter {
       // Filtering before the magnitude cancels vibration. Filtering after it bridges the zero
       // crossings of a rocking motion.
       angularSpeedRadPerS +=
-        calculateSmoothingWeight(limitedStepS, ANGULAR_RATE_TIME_CONSTANT_S) *
+        calculateLowPassWeight(limitedStepS, ANGULAR_RATE_TIME_CONSTANT_S) *
         (vec3.length(angularRate.output) - angularSpeedRadPerS);
     },
     rotateAxes(rotation) {

@@ -1,4 +1,4 @@
-import { calculateSmoothingWeight } from "@/domain/sensors/lowPassFilter";
+import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
 import { roundToStep } from "@/utils/numbers";
 
 const WINDOW_S = 3;
@@ -55,7 +55,7 @@ export function createVerticalSpeedFilter(): VerticalSpeedFilter {
       }
 
       const slopeFpm = calculateSlopeFtPerS(points) * SECONDS_PER_MINUTE;
-      const weight = calculateSmoothingWeight(Math.min(...agesS), SMOOTHING_TIME_CONSTANT_S);
+      const weight = calculateLowPassWeight(Math.min(...agesS), SMOOTHING_TIME_CONSTANT_S);
       smoothedFpm ??= slopeFpm;
       smoothedFpm += weight * (slopeFpm - smoothedFpm);
       return roundToStep(smoothedFpm, RESOLUTION_FPM);
