@@ -25,10 +25,10 @@ module.exports = {
     {
       displayName: "rendered",
       preset: "jest-expo",
-      testEnvironment: "<rootDir>/__tests__/support/canvasKitEnvironment.js",
       testMatch: ["<rootDir>/__tests__/**/*.test.tsx"],
       resolver: "react-native-reanimated/jest/resolver.js",
       setupFiles: [
+        "<rootDir>/__tests__/support/loadCanvasKit.js",
         "react-native-gesture-handler/jestSetup.js",
         "@shopify/react-native-skia/jestSetup.js",
       ],

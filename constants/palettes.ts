@@ -39,7 +39,7 @@ const DARK_PALETTE = {
   cautionText: "#FFD21F",
   warningText: "#FF6B63",
   warningFill: "#D41F19",
-  tapeBackground: "#040A12B8",
+  tapeBackground: "#040A12CC",
   skyZenith: "#06307F",
   skyHorizon: "#1763C9",
   groundHorizon: "#74461A",

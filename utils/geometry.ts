@@ -6,6 +6,15 @@ export function getRectCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
+/** Returns 0 for a point inside `rect`. */
+export function measureDistanceToRect({ x, y }: Point, rect: Rect): number {
+  "worklet";
+  return Math.hypot(
+    Math.max(rect.x - x, 0, x - rect.x - rect.width),
+    Math.max(rect.y - y, 0, y - rect.y - rect.height)
+  );
+}
+
 /** `bearingDeg` is measured clockwise from the top of the screen. */
 export function getPointOnCircle(center: Point, radius: number, bearingDeg: number): Point {
   "worklet";

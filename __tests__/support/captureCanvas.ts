@@ -47,3 +47,12 @@ export function captureCanvas(testId, { width, height } = PHONE_SIZE) {
 
   return { getColor, findColorBounds };
 }
+
+/** Returns each string that any canvas draws while `runAction` runs. */
+export async function collectDrawnTexts(runAction) {
+  const drawTextSpy = jest.spyOn(globalThis.CanvasKit.Canvas.prototype, "drawText");
+  await runAction();
+  const drawnTexts = drawTextSpy.mock.calls.map(([text]) => text);
+  drawTextSpy.mockRestore();
+  return drawnTexts;
+}

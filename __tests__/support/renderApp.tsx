@@ -17,18 +17,14 @@ import { systemClock } from "@/utils/systemClock";
 export const PHONE_SIZE = { width: 852, height: 393 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
-/** Reports the window to each safe-area provider, as the native view does after layout. */
+/** Reports the window to the safe-area provider, as the native view does after layout. */
 async function reportWindowSize(windowSize) {
   const nativeEvent = {
     frame: { x: 0, y: 0, ...windowSize },
     insets: { top: 0, right: 0, bottom: 0, left: 0 },
   };
-  const findProviders = () =>
-    screen.container.queryAll(({ type }) => type === "RNCSafeAreaProvider");
-  // The router's provider mounts only after the app's provider has its size.
-  for (const providerIndex of [0, 1]) {
-    await act(async () => findProviders()[providerIndex]?.props.onInsetsChange({ nativeEvent }));
-  }
+  const [rootProvider] = screen.container.queryAll(({ type }) => type === "RNCSafeAreaProvider");
+  await act(async () => rootProvider.props.onInsetsChange({ nativeEvent }));
 }
 
 /**
@@ -95,12 +91,16 @@ export function advanceTime(durationMs) {
 
 export async function swipeLeft(swipeCount = 1) {
   for (let index = 0; index < swipeCount; index += 1) {
-    await fireEvent(screen.getByTestId("pager"), "swipe", 1);
+    await fireEvent(screen.getByTestId("pager", { includeHiddenElements: true }), "swipe", 1);
   }
 }
 
 export async function swipeRight(swipeCount = 1) {
-  await fireEvent(screen.getByTestId("pager"), "swipe", -swipeCount);
+  await fireEvent(
+    screen.getByTestId("pager", { includeHiddenElements: true }),
+    "swipe",
+    -swipeCount
+  );
 }
 
 export async function pressButton(name) {

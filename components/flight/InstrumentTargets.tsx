@@ -28,10 +28,12 @@ export function InstrumentTargets({
   const palette = usePalette();
   const speedUnit = usePreferences((state) => state.settings.speedUnit);
   const trackReference = usePreferences((state) => state.settings.trackReference);
+  const courseDeg = usePreferences((state) => state.courseDeg);
   const updateSettings = usePreferences((state) => state.updateSettings);
   const describeReadings = useCallback(
-    (readings: FlightReadings) => describeFlightReadings(readings, speedUnit, trackReference),
-    [speedUnit, trackReference]
+    (readings: FlightReadings) =>
+      describeFlightReadings({ ...readings, courseDeg }, speedUnit, trackReference),
+    [courseDeg, speedUnit, trackReference]
   );
   const spokenValues = usePolledFlightReading(describeReadings, useIsPageVisible("flight"));
 

@@ -14,6 +14,7 @@ const SPEED_TAPE_WIDTH = 98;
 const ALTITUDE_TAPE_WIDTH = 116 + VSI_WIDTH;
 const HEADING_STRIP_HEIGHT = 62;
 const COURSE_BUTTON_WIDTH = 112;
+const VERTICAL_SPEED_HEIGHT = 44;
 const ENGINE_STRIP_HEIGHT = 52;
 const SLIP_INDICATOR_SIZE = { width: 100, height: 22 };
 const TURN_CUE_HEIGHT = 72;
@@ -113,24 +114,23 @@ function layOutHorizonParts({ left, right, top, bottom }: Bounds) {
 
 function layOutBottomParts({ left, right, top }: Omit<Bounds, "bottom">) {
   const row = { y: top + 6, height: TOUCH_TARGETS.inFlight };
-  const readoutsX = right - ALTITUDE_TAPE_WIDTH;
-  const readoutWidth = ALTITUDE_TAPE_WIDTH / 2;
-  const stripX = left + ALTITUDE_TAPE_WIDTH + GAPS.sm;
-  const bannerX = left + COURSE_BUTTON_WIDTH + GAPS.sm;
+  const sideWidth = COURSE_BUTTON_WIDTH + GAPS.sm;
+  const middleColumn = { x: left + sideWidth, width: right - left - 2 * sideWidth };
+  const rightColumn = { x: right - COURSE_BUTTON_WIDTH, width: COURSE_BUTTON_WIDTH };
+  const stripBottom = top + HEADING_STRIP_HEIGHT;
   return {
     courseButton: { x: left, width: COURSE_BUTTON_WIDTH, ...row },
-    headingStrip: {
-      x: stripX,
-      y: top,
-      width: readoutsX - GAPS.sm - stripX,
-      height: HEADING_STRIP_HEIGHT,
+    headingStrip: { ...middleColumn, y: top, height: HEADING_STRIP_HEIGHT },
+    verticalSpeed: { ...rightColumn, y: top, height: VERTICAL_SPEED_HEIGHT },
+    flightTime: {
+      ...rightColumn,
+      y: top + VERTICAL_SPEED_HEIGHT,
+      height: HEADING_STRIP_HEIGHT - VERTICAL_SPEED_HEIGHT,
     },
-    flightTime: { x: readoutsX, width: readoutWidth, ...row },
-    verticalSpeed: { x: readoutsX + readoutWidth, width: readoutWidth, ...row },
-    banner: { x: bannerX, width: readoutsX - GAPS.sm - bannerX, ...row },
+    banner: { ...middleColumn, ...row },
     engineStrip: {
       x: left,
-      y: top + HEADING_STRIP_HEIGHT + GAPS.xs,
+      y: stripBottom + GAPS.xs,
       width: right - left,
       height: ENGINE_STRIP_HEIGHT,
     },

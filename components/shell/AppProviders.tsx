@@ -1,12 +1,13 @@
 import { OverlayProvider } from "@gluestack-ui/overlay";
 import { ToastProvider } from "@gluestack-ui/toast";
 import { StatusBar } from "expo-status-bar";
-import { type PropsWithChildren, useEffect, useState } from "react";
+import { type PropsWithChildren, useEffect, useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "@/components/shell/CrashBoundary";
 import { ToastHost } from "@/components/shell/ToastHost";
+import { ViewportProvider } from "@/components/shell/ViewportProvider";
 import { PALETTES } from "@/constants/palettes";
 import { AppContext, type AppContextValue, useAppContext } from "@/hooks/useAppContext";
 import { PaletteContext } from "@/hooks/usePalette";
@@ -22,11 +23,13 @@ function LoadedApp({ children }: PropsWithChildren) {
   const { services, stores } = useAppContext();
   const theme = usePreferences((state) => state.settings.theme);
 
+  // A layout effect connects the sources before the pages' effects first read them.
+  useLayoutEffect(() => startSourceSelection(stores, services), [services, stores]);
+
   useEffect(() => {
     services.enterFullScreen();
     services.hideSplashScreen();
-    return startSourceSelection(stores, services);
-  }, [services, stores]);
+  }, [services]);
 
   return (
     <PaletteContext value={PALETTES[theme]}>
@@ -74,7 +77,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
           onCrash={services.hideSplashScreen}
           title={COMMON_TEXT.crash.appTitle}
         >
-          <AppLoader services={services}>{children}</AppLoader>
+          <ViewportProvider>
+            <AppLoader services={services}>{children}</AppLoader>
+          </ViewportProvider>
         </CrashBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -26,7 +26,7 @@ import type { Rect } from "@/types/geometry";
 import { formatNumber, MISSING_VALUE } from "@/utils/format";
 import { clampToRange } from "@/utils/numbers";
 
-export const ALTITUDE_UNITS_PER_FOOT = 0.44;
+export const ALTITUDE_UNITS_PER_FOOT = 0.46;
 const HEADER_BUG_SCALE = 0.55;
 
 function drawBugSetting(painter: Painter, tape: Rect, bugFt: number, color: ColorName) {

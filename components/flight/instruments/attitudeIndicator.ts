@@ -71,7 +71,7 @@ function drawHorizon(painter: Painter, { layout, artwork }: FlightScene, reading
     { x: extent, y: horizonY },
     { color: "overlayText", strokeWidth: 2 }
   );
-  drawPitchLadder(painter, layout, readings.pitchDeg, readings.rollDeg);
+  drawPitchLadder(painter, layout, readings);
   canvas.drawPicture(artwork.rollScale);
   if (readings.standardRateBankDeg !== null) {
     drawStandardRateMarks(painter, layout.rollArcRadius, readings.standardRateBankDeg);

@@ -2,7 +2,7 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawLine, drawRect } from "@/components/drawing/shapes";
-import { type CanvasTextStyle, drawText } from "@/components/drawing/text";
+import { type CanvasTextStyle, drawText, measureTextWidth } from "@/components/drawing/text";
 import type { FlightScene } from "@/components/flight/flightScene";
 import { CORNER_RADII } from "@/constants/layout";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
@@ -11,18 +11,15 @@ import type { Point, Rect } from "@/types/geometry";
 import { formatBearing, formatElapsedTime, formatNumber, formatSignedNumber } from "@/utils/format";
 import { getRectCenter } from "@/utils/geometry";
 
+const CAPTION_STYLE = { size: 12, color: "secondaryText" } as const;
+
 function drawCaptionedValue(
   painter: Painter,
   { x, y }: Point,
   { caption, value }: { caption: string; value: string },
   style: CanvasTextStyle
 ) {
-  drawText(
-    painter,
-    caption,
-    { x, y: y + 13 },
-    { size: 12, color: "secondaryText", align: style.align }
-  );
+  drawText(painter, caption, { x, y: y + 13 }, { ...CAPTION_STYLE, align: style.align });
   drawText(painter, value, { x, y: y + 34 }, style);
 }
 
@@ -53,7 +50,25 @@ function drawCourseButton(
   }
 }
 
-/** Draws the band under the horizon, with the course, flight time and vertical speed. */
+function drawFlightTime(painter: Painter, rect: Rect, flightTimeS: number, isRunning: boolean) {
+  const text = formatElapsedTime(flightTimeS);
+  const style = {
+    size: 16,
+    color: isRunning ? "primaryText" : "secondaryText",
+    align: "right",
+  } as const;
+  const anchor = { x: rect.x + rect.width, y: rect.y + rect.height / 2 + 2 };
+  const captionX = anchor.x - measureTextWidth(painter, text, style) - 5;
+  drawText(painter, text, anchor, style);
+  drawText(
+    painter,
+    INSTRUMENT_TEXT.flightTime,
+    { ...anchor, x: captionX },
+    { ...CAPTION_STYLE, align: "right" }
+  );
+}
+
+/** Draws the band under the horizon, with the course, vertical speed and flight time. */
 export function drawBottomReadouts(
   painter: Painter,
   scene: FlightScene,
@@ -62,23 +77,18 @@ export function drawBottomReadouts(
   const { horizon, flightTime, verticalSpeed } = scene.layout;
   drawRect(painter, { ...horizon, y: horizon.height, height: 1 }, { color: "outline" });
   drawCourseButton(painter, scene, readings.courseDeg);
-  if (readings.flightTimeS !== null) {
-    drawCaptionedValue(
-      painter,
-      flightTime,
-      { caption: INSTRUMENT_TEXT.flightTime, value: formatElapsedTime(readings.flightTimeS) },
-      { size: 18, color: readings.isTimerRunning ? "primaryText" : "secondaryText", align: "left" }
-    );
-  }
   drawCaptionedValue(
     painter,
-    { x: verticalSpeed.x + verticalSpeed.width - 2, y: verticalSpeed.y },
+    { x: verticalSpeed.x + verticalSpeed.width, y: verticalSpeed.y - 1 },
     {
       caption: INSTRUMENT_TEXT.verticalSpeedWithUnit,
       value: formatSignedNumber(readings.verticalSpeedFpm),
     },
-    { size: 24, color: readings.isAltitudeReliable ? "primaryText" : "staleText", align: "right" }
+    { size: 27, color: readings.isAltitudeReliable ? "primaryText" : "staleText", align: "right" }
   );
+  if (readings.flightTimeS !== null) {
+    drawFlightTime(painter, flightTime, readings.flightTimeS, readings.isTimerRunning);
+  }
 }
 
 export function drawGMeter(

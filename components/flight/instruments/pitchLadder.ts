@@ -5,9 +5,16 @@ import { drawLine, drawPolygon } from "@/components/drawing/shapes";
 import { drawText } from "@/components/drawing/text";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+import { getTurnDirection } from "@/domain/flight/guidance";
+import type { Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
+import { measureDistanceToRect } from "@/utils/geometry";
 
 const MARK_STEP_DEG = 2.5;
+const MAJOR_HALF_WIDTH = 40;
+const LABEL_OFFSET = 55;
+const LABEL_RADIUS = 6;
 const FINE_MARK_LIMIT_DEG = 20;
 const NOSE_HIGH_CHEVRON_DEG = 50;
 const NOSE_LOW_CHEVRON_DEG = -30;
@@ -59,46 +66,85 @@ function drawMarkLine(
   );
 }
 
+/** Returns the pitch angle's magnitude, which decreases again past the vertical. */
+function getMagnitudeDeg(ladderDeg: number): number {
+  return 90 - Math.abs(90 - Math.abs(ladderDeg));
+}
+
 function drawMark(painter: Painter, mark: LadderMark) {
-  const { ladderDeg, y, opacity } = mark;
-  const magnitudeDeg = 90 - Math.abs(90 - Math.abs(ladderDeg));
+  const magnitudeDeg = getMagnitudeDeg(mark.ladderDeg);
+  const markPitchDeg = Math.sign(mark.ladderDeg) * magnitudeDeg;
   if (magnitudeDeg % 10 === 0) {
-    drawMarkLine(painter, mark, 44, 2);
-    const style = { size: 16, color: "overlayText", opacity, isOutlined: true } as const;
-    drawText(painter, String(magnitudeDeg), { x: -60, y }, style);
-    drawText(painter, String(magnitudeDeg), { x: 60, y }, style);
-  } else if (magnitudeDeg % 5 === 0) {
-    drawMarkLine(painter, mark, 22, 2);
-    const markPitchDeg = Math.sign(ladderDeg) * magnitudeDeg;
-    if (markPitchDeg > NOSE_HIGH_CHEVRON_DEG || markPitchDeg < NOSE_LOW_CHEVRON_DEG) {
-      drawChevron(painter, mark);
+    drawMarkLine(painter, mark, MAJOR_HALF_WIDTH, 2);
+  } else if (magnitudeDeg % 5 !== 0) {
+    if (magnitudeDeg < FINE_MARK_LIMIT_DEG) {
+      drawMarkLine(painter, mark, 9, 1.5);
     }
-  } else if (magnitudeDeg < FINE_MARK_LIMIT_DEG) {
-    drawMarkLine(painter, mark, 9, 1.5);
+  } else if (markPitchDeg > NOSE_HIGH_CHEVRON_DEG || markPitchDeg < NOSE_LOW_CHEVRON_DEG) {
+    drawChevron(painter, mark);
+  } else {
+    drawMarkLine(painter, mark, 22, 2);
   }
+}
+
+/** Returns the areas in which another instrument would cover part of a label. */
+function getOccupiedRects(
+  { horizon, slipIndicator, turnCues }: FlightLayout,
+  deviationDeg: number | null
+): Rect[] {
+  const bottomRow = { ...horizon, y: slipIndicator.y };
+  const direction = getTurnDirection(deviationDeg ?? 0);
+  return direction === "onCourse" ? [bottomRow] : [bottomRow, turnCues[direction]];
 }
 
 /** Draws in the rolled frame, with the origin at the aircraft symbol. */
 export function drawPitchLadder(
   painter: Painter,
   layout: FlightLayout,
-  pitchDeg: number,
-  rollDeg: number
+  readings: FlightReadings
 ): void {
+  const { center } = layout;
+  const { pitchDeg } = readings;
+  const rollSine = Math.sin(convertToRadians(readings.rollDeg));
+  const rollCosine = Math.cos(convertToRadians(readings.rollDeg));
+  const occupiedRects = getOccupiedRects(layout, readings.courseDeviationDeg);
+
+  function drawLabel({ ladderDeg, y, opacity }: LadderMark, x: number) {
+    const screenPoint = {
+      x: center.x + x * rollCosine + y * rollSine,
+      y: center.y - x * rollSine + y * rollCosine,
+    };
+    const distance = Math.min(
+      ...occupiedRects.map((rect) => measureDistanceToRect(screenPoint, rect))
+    );
+    const labelOpacity = Math.min(opacity, calculateFadeOpacity(2 * (distance - LABEL_RADIUS)));
+    const style = {
+      size: 16,
+      color: "overlayText",
+      opacity: labelOpacity,
+      isOutlined: true,
+    } as const;
+    drawText(painter, String(getMagnitudeDeg(ladderDeg)), { x, y }, style);
+  }
+
   const unitsPerDeg = getUnitsPerPitchDeg(layout);
   const maxDistance = layout.rollArcRadius - 28;
-  const maxScreenDrop = layout.slipIndicator.y - layout.center.y - 2;
-  const rollCosine = Math.cos(convertToRadians(rollDeg));
+  const maxScreenDrop = layout.slipIndicator.y - center.y - MAJOR_HALF_WIDTH * Math.abs(rollSine);
   const rangeDeg = maxDistance / unitsPerDeg;
   const firstDeg = Math.ceil((pitchDeg - rangeDeg) / MARK_STEP_DEG) * MARK_STEP_DEG;
-
   for (let ladderDeg = firstDeg; ladderDeg < pitchDeg + rangeDeg; ladderDeg += MARK_STEP_DEG) {
     const y = (pitchDeg - ladderDeg) * unitsPerDeg;
     const opacity = calculateFadeOpacity(
       Math.min(maxDistance - Math.abs(y), maxScreenDrop - y * rollCosine)
     );
-    if (ladderDeg !== 0 && opacity > 0) {
-      drawMark(painter, { ladderDeg, y, opacity });
+    if (ladderDeg === 0 || opacity === 0) {
+      continue;
+    }
+    const mark = { ladderDeg, y, opacity };
+    drawMark(painter, mark);
+    if (ladderDeg % 10 === 0) {
+      drawLabel(mark, -LABEL_OFFSET);
+      drawLabel(mark, LABEL_OFFSET);
     }
   }
 }

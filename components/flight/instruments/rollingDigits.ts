@@ -22,7 +22,7 @@ interface RollingDigits {
 
 /**
  * `leadingText` and `currentText` always spell the rounded value, so a frozen frame cannot be misread.
- * The cubic offset keeps the current row near the centre until the value is almost at the next step.
+ * The quintic offset keeps the current row near the centre until the value is almost at the next step.
  */
 export function splitRollingDigits(value: number, { step, digitCount }: DrumFormat): RollingDigits {
   const roundedValue = roundToStep(value, step);
@@ -33,6 +33,6 @@ export function splitRollingDigits(value: number, { step, digitCount }: DrumForm
     currentText: formatDrumRow(roundedValue),
     higherText: formatDrumRow(roundedValue + step),
     lowerText: formatDrumRow(roundedValue - step),
-    rowOffset: 4 * ((value - roundedValue) / step) ** 3,
+    rowOffset: 16 * ((value - roundedValue) / step) ** 5,
   };
 }

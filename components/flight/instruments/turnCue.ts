@@ -53,7 +53,7 @@ function drawTurnArrow(painter: Painter, slot: Rect, label: string, deviationDeg
   ];
   const textX = getRectCenter(shaft).x;
 
-  drawRect(painter, shaft, { color: "overlayBackground", opacity: 0.88, cornerRadius: 4 });
+  drawRect(painter, shaft, { color: "overlayBackground", cornerRadius: 4 });
   drawRect(painter, shaft, { color: "overlayGuidance", strokeWidth: 2, cornerRadius: 4 });
   drawPolygon(painter, head, { color: "overlayGuidance" });
   drawText(painter, label, { x: textX, y: center.y - 16 }, { size: 14, color: "overlayGuidance" });

@@ -1,0 +1,12 @@
+import { screen } from "@testing-library/react-native";
+import { captureFlightCanvas } from "@/__tests__/support/flightCanvas";
+import { getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
+import { PALETTES } from "@/constants/palettes";
+
+test("acceptance check 6: no turn cue is shown at 10 kt", async () => {
+  await renderApp({ storedData: { courseDeg: 90 }, flight: { trackDeg: 70, groundSpeedKt: 10 } });
+
+  expect(getSpokenValue("Groundspeed")).toBe("10 knots");
+  expect(screen.queryByLabelText("Turn cue")).toBeNull();
+  expect(captureFlightCanvas().findColorBounds(PALETTES.dark.guidance)).toBeNull();
+});

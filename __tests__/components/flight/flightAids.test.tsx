@@ -1,0 +1,104 @@
+import { act, screen } from "@testing-library/react-native";
+import { collectDrawnTexts } from "@/__tests__/support/captureCanvas";
+import {
+  advanceTime,
+  getSpokenValue,
+  pressButton,
+  renderApp,
+  swipeLeft,
+  swipeRight,
+} from "@/__tests__/support/renderApp";
+
+describe("altitude bug", () => {
+  async function captureThenFly(fields) {
+    const app = await renderApp({
+      storedData: { settings: { altitudeBugFt: 3000 } },
+      flight: { altitudeFt: 3000 },
+    });
+    app.flightSource.script = () => fields;
+    await advanceTime(3000);
+    return app;
+  }
+
+  test("gives a cue and one pulse after leaving a captured altitude", async () => {
+    const app = await captureThenFly({ altitudeFt: 3250 });
+
+    expect(getSpokenValue("GPS altitude")).toBe("3250 feet, bug 3000, ALT HIGH");
+    expect(app.triggerHapticPulse).toHaveBeenCalledTimes(1);
+  });
+
+  test("gives no cue on a stale fix", async () => {
+    const app = await captureThenFly({ altitudeFt: 3250, fixTimeMs: performance.now() - 5000 });
+
+    expect(getSpokenValue("GPS altitude")).toBe("3250 feet, unreliable, bug 3000");
+    expect(app.triggerHapticPulse).not.toHaveBeenCalled();
+  });
+});
+
+describe("flight timer", () => {
+  async function startDemo() {
+    await swipeLeft();
+    await pressButton(/demo/i);
+    await swipeRight();
+  }
+
+  test("starts 5 s after take-off", async () => {
+    await renderApp();
+
+    await advanceTime(14_900);
+
+    expect(await collectDrawnTexts(() => advanceTime(100))).toContain("0:00:10");
+  });
+
+  test("keeps counting in the background", async () => {
+    const app = await renderApp();
+    await advanceTime(5000);
+
+    await act(async () => app.lifecycle.setState("background"));
+    await advanceTime(600_000);
+    await act(async () => app.lifecycle.setState("active"));
+    await advanceTime(1000);
+
+    expect(getSpokenValue("Flight time")).toMatch(/^0:10:0[01]$/);
+  });
+
+  test("starts anew in the demo", async () => {
+    await renderApp();
+    await advanceTime(15_000);
+
+    await startDemo();
+    await advanceTime(8000);
+
+    expect(getSpokenValue("Flight time")).toBe("0:00:02");
+  });
+
+  test("does not start the real timer during the demo", async () => {
+    await renderApp({ storedData: { settings: { demoMode: true } }, flight: { groundSpeedKt: 0 } });
+    await advanceTime(7000);
+
+    await pressButton("Exit demo");
+    await advanceTime(1000);
+
+    expect(screen.queryByLabelText("Flight time")).toBeNull();
+  });
+});
+
+describe("G-meter", () => {
+  async function pullUpThenWait(durationMs) {
+    const app = await renderApp({ flight: { loadFactorG: 2.4 } });
+    app.flightSource.script = () => ({ loadFactorG: 1 });
+    await advanceTime(durationMs);
+  }
+
+  test("holds the peak after a pull-up", async () => {
+    await pullUpThenWait(9000);
+
+    expect(getSpokenValue("G-meter")).toBe("1.0 G, peak 2.4");
+  });
+
+  test("disappears after 10 s of normal flight", async () => {
+    await pullUpThenWait(11_000);
+
+    expect(screen.queryByLabelText("G-meter")).toBeNull();
+  });
+});

@@ -1,0 +1,104 @@
+import { screen } from "@testing-library/react-native";
+import { performGesture, tapTargets } from "@/__tests__/support/gestures";
+import {
+  advanceTime,
+  getSpokenValue,
+  readStoredValue,
+  renderApp,
+  swipeLeft,
+} from "@/__tests__/support/renderApp";
+
+async function openCourseDial(flight = {}) {
+  const app = await renderApp({
+    storedData: { courseDeg: 355 },
+    flight: { trackDeg: 70, ...flight },
+  });
+  await tapTargets("Track");
+  return app;
+}
+
+test.each([
+  [["+1"], 356],
+  [["−1", "−10"], 344],
+  [["+10"], 5],
+  [["Use track 070°"], 70],
+  [["Type", "0", "4", "5", "Enter"], 45],
+  [["Type", "3", "6", "0", "Enter"], 0],
+  [["Type", "1", "8", "Delete digit", "2", "0", "Enter"], 120],
+  [["Type", "9", "0", "Cancel"], 355],
+])("from 355°, the keys %j store the course %d", async (keys, expectedCourseDeg) => {
+  const app = await openCourseDial();
+
+  await tapTargets(...keys);
+
+  expect(readStoredValue(app, "course")).toEqual({ courseDeg: expectedCourseDeg });
+});
+
+test("a drag to the left edge of the dial sets 270°", async () => {
+  const app = await openCourseDial();
+  const [, { height }] = screen.getByLabelText("Compass rose").props.style;
+
+  await performGesture("Compass rose", [{ x: 0, y: height / 2 }]);
+
+  expect(readStoredValue(app, "course")).toEqual({ courseDeg: 270 });
+});
+
+test("rejects a typed course above 360", async () => {
+  await openCourseDial();
+
+  await tapTargets("Type", "3", "6", "1");
+
+  expect(screen.getByText("Enter 0 to 360.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Enter" })).toBeDisabled();
+});
+
+test("disables Use track while the track is unreliable", async () => {
+  await openCourseDial({ groundSpeedKt: 10 });
+
+  expect(screen.getByRole("button", { name: "Use track —" })).toBeDisabled();
+});
+
+test("closes after 10 s without input in flight", async () => {
+  await openCourseDial();
+
+  await advanceTime(10_000);
+
+  expect(screen.queryByLabelText("Course dial")).toBeNull();
+});
+
+test("restarts the timeout on input", async () => {
+  await openCourseDial();
+
+  await advanceTime(9000);
+  await tapTargets("+1");
+  await advanceTime(9000);
+
+  expect(screen.getByLabelText("Course dial")).toBeOnTheScreen();
+});
+
+test("stays open on the ground", async () => {
+  await openCourseDial({ groundSpeedKt: 10 });
+
+  await advanceTime(15_000);
+
+  expect(screen.getByLabelText("Course dial")).toBeOnTheScreen();
+});
+
+test("disables paging while open", async () => {
+  await openCourseDial();
+
+  await swipeLeft();
+  await tapTargets("Done");
+
+  expect(getSpokenValue("Page")).toBe("Flight display");
+});
+
+test("applies the course and shows a toast when the write fails", async () => {
+  const app = await openCourseDial();
+  app.storage.shouldReject = () => true;
+
+  await tapTargets("+1", "Done");
+
+  expect(getSpokenValue("Course")).toBe("356° magnetic");
+  expect(screen.getByText(/not (be )?save/i)).toBeOnTheScreen();
+});

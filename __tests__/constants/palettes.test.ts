@@ -1,0 +1,84 @@
+import { PALETTES } from "@/constants/palettes";
+
+const SURFACES = ["screen", "panel", "raisedPanel", "accentPanel"];
+const HORIZON_COLORS = ["skyZenith", "skyHorizon", "groundHorizon", "groundNadir"];
+
+/** Rows of minimum ratio, text colours and the backgrounds that they appear on. */
+const CONTRAST_RULES = [
+  [7, ["primaryText"], SURFACES],
+  [7, ["overlayText"], ["overlayBackground"]],
+  [
+    4.5,
+    ["secondaryText", "staleText", "accent", "normalText", "cautionText", "warningText"],
+    SURFACES,
+  ],
+  [
+    4.5,
+    [
+      "overlaySecondaryText",
+      "overlayStaleText",
+      "overlayAccent",
+      "overlayGuidance",
+      "overlayNormal",
+      "overlayCaution",
+    ],
+    ["overlayBackground"],
+  ],
+  [4.5, ["textOnAccent"], ["accent"]],
+  [4.5, ["textOnWarning"], ["warningFill"]],
+];
+const COLOR_PAIRS = CONTRAST_RULES.flatMap(([minimumRatio, textNames, backgroundNames]) =>
+  textNames.flatMap((textName) =>
+    backgroundNames.map((backgroundName) => [textName, backgroundName, minimumRatio])
+  )
+);
+
+function parseColor(hexColor) {
+  return [...Buffer.from(hexColor.slice(1), "hex")].map((channel) => channel / 255);
+}
+
+function blendColors(translucentColor, baseColor) {
+  const alpha = translucentColor[3];
+  return baseColor.map((channel, index) => translucentColor[index] * alpha + channel * (1 - alpha));
+}
+
+/** WCAG 2 relative luminance. */
+function calculateLuminance(color) {
+  const [red, green, blue] = color.map((channel) =>
+    channel <= 0.040_45 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function calculateContrast(...colors) {
+  const luminances = colors.map((color) => calculateLuminance(color) + 0.05);
+  return Math.max(...luminances) / Math.min(...luminances);
+}
+
+describe.each(Object.entries(PALETTES))("the %s palette", (_themeName, palette) => {
+  test.each(COLOR_PAIRS)(
+    "%s on %s has a contrast of at least %d",
+    (textName, backgroundName, minimumRatio) => {
+      const contrast = calculateContrast(
+        parseColor(palette[textName]),
+        parseColor(palette[backgroundName])
+      );
+
+      expect(contrast).toBeGreaterThanOrEqual(minimumRatio);
+    }
+  );
+
+  test.each(HORIZON_COLORS)(
+    "stale tape labels over %s have a contrast of at least 4.5",
+    (horizonName) => {
+      const tapeColor = blendColors(
+        parseColor(palette.tapeBackground),
+        parseColor(palette[horizonName])
+      );
+
+      expect(calculateContrast(parseColor(palette.staleText), tapeColor)).toBeGreaterThanOrEqual(
+        4.5
+      );
+    }
+  );
+});

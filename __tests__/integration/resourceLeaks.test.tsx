@@ -1,0 +1,38 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { advanceTime, renderApp, swipeLeft, swipeRight } from "@/__tests__/support/renderApp";
+import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
+import { systemClock } from "@/utils/systemClock";
+
+/** Runs the one-off work that renders have queued, so that only lasting timers are counted. */
+async function countLastingTimers() {
+  await advanceTime(2000);
+  await advanceTime(50);
+  return jest.getTimerCount();
+}
+
+test("100 cycles of demo, background and page changes leak no subscription or timer", async () => {
+  const engineModuleSource = createScriptedEngineSource(systemClock, () => null);
+  const app = await renderApp({
+    engineModuleSource,
+    storedData: { settings: { sensorSource: "module" } },
+  });
+  const initialTimerCount = await countLastingTimers();
+
+  for (let cycleIndex = 0; cycleIndex < 100; cycleIndex += 1) {
+    await swipeLeft();
+    await fireEvent.press(screen.getByLabelText(/demo/i));
+    await act(async () => app.lifecycle.setState("background"));
+    await act(async () => app.lifecycle.setState("active"));
+    await swipeRight();
+    await fireEvent.press(screen.getByLabelText("DEMO"));
+    await fireEvent.press(screen.getByLabelText("Exit demo"));
+  }
+
+  expect({
+    timers: await countLastingTimers(),
+    flight: app.flightSource.listeners.size,
+    engine: engineModuleSource.listeners.size,
+    lifecycle: app.lifecycle.listeners.size,
+    wakeLocks: app.wakeLocks.size,
+  }).toEqual({ timers: initialTimerCount, flight: 1, engine: 1, lifecycle: 1, wakeLocks: 1 });
+});
