@@ -34,9 +34,9 @@ export const ENGINE_TEXT = {
   noAircraftDetail: "The gauges take their bands, cylinders and tanks from your aircraft.",
   noData: {
     title: "No engine data",
-    noSource: "No sensor source is selected. Use your panel gauges.",
-    silentModule: "The module sends nothing. Use your panel gauges.",
-    noLimits: "Engine limits are not set either.",
+    noSource: "No sensor source is selected.",
+    silentModule: "Nothing is arriving from the module.",
+    noLimits: "Limits are not set either.",
   },
   noLimits: {
     title: "Engine limits not set",

@@ -33,7 +33,7 @@ export function SpokenGauges({ cards, configuration, scale, isVisible }: GaugeCa
         aria-label={label}
         aria-valuetext={spokenValues[key]}
         key={key}
-        role="meter"
+        role="img"
         style={getAbsoluteStyle(rect, scale)}
       />
     ));

@@ -4,7 +4,7 @@ import type { Painter } from "@/components/drawing/drawingTools";
 import { drawRect } from "@/components/drawing/shapes";
 import { drawText } from "@/components/drawing/text";
 import type { GaugeScene } from "@/components/engine/drawing/gaugeScene";
-import { drawBar, drawPointer, drawSweep } from "@/components/engine/drawing/indicators";
+import { dimBands, drawBar, drawPointer, drawSweep } from "@/components/engine/drawing/indicators";
 import { ALERT_TEXT_COLORS, BAND_COLORS } from "@/components/engine/drawing/levelColors";
 import { drawHottestMarker, drawReadout } from "@/components/engine/drawing/readouts";
 import type { CardLayout, GaugeLayout } from "@/components/engine/layout/cardLayout";
@@ -68,11 +68,13 @@ function drawGaugeFill(
   painter: Painter,
   { layout: { indicator }, reading: { fraction, level } }: LiveGauge
 ): void {
-  if (indicator === undefined || fraction === null) {
+  if (indicator === undefined) {
     return;
   }
   if (indicator.kind === "bar") {
     drawBar(painter, indicator, fraction, level);
+  } else if (fraction === null) {
+    dimBands(painter, indicator);
   } else {
     drawSweep(painter, indicator, fraction, level);
   }

@@ -1,4 +1,4 @@
-import type { SkPicture } from "@shopify/react-native-skia";
+import { ClipOp, type SkPicture } from "@shopify/react-native-skia";
 import { type DrawingTools, type Painter, recordPicture } from "@/components/drawing/drawingTools";
 import { drawLine, drawRect } from "@/components/drawing/shapes";
 import { drawText } from "@/components/drawing/text";
@@ -31,6 +31,11 @@ function drawTrack(painter: Painter, indicator: Indicator): void {
     return;
   }
   const { track, scale } = indicator;
+  painter.canvas.save();
+  if (track.shape !== "arc") {
+    const radius = getBarCornerRadius(track);
+    painter.canvas.clipRRect({ rect: track.rect, rx: radius, ry: radius }, ClipOp.Intersect, true);
+  }
   if (scale.bands.length === 0) {
     drawTrackSegment(painter, track, { start: 0, end: 1 }, { color: "gaugeTrack" });
   }
@@ -41,6 +46,7 @@ function drawTrack(painter: Painter, indicator: Indicator): void {
     };
     drawTrackSegment(painter, track, fractions, { color: BAND_COLORS[level] });
   }
+  painter.canvas.restore();
 }
 
 function drawCardBackground(painter: Painter, { rect, labels, gauges, divider }: CardLayout): void {

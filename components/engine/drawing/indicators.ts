@@ -15,20 +15,25 @@ import type { BarIndicator, PointerIndicator } from "@/components/engine/layout/
 import type { AlertLevel } from "@/domain/engine/alerts";
 
 const SWEEP_GAP = 2;
-const SWEEP_OPACITIES = { normal: 0.11, caution: 0.25, warning: 0.3 };
+const SWEEP_THICKNESS_RATIO = 0.9;
+const SWEEP_OPACITIES = { normal: 0.14, caution: 0.3, warning: 0.35 };
+const DIMMING_OPACITY = 0.45;
 const POINTER_OUTLINE_WIDTH = 3;
 
 /** A bar without a limit is grey, because green would claim that its value is safe. */
 export function drawBar(
   painter: Painter,
   { track, scale }: BarIndicator,
-  fraction: number,
+  fraction: number | null,
   level: AlertLevel
 ): void {
   const cornerRadius = getBarCornerRadius(track);
   if (level === "warning") {
-    // An empty tank has no bar left to turn red.
-    drawRect(painter, track.rect, { color: "warningBand", opacity: 0.25, cornerRadius });
+    // An empty tank has no bar left to turn red, and a red track would look like a full one.
+    drawRect(painter, track.rect, { color: "warningBand", strokeWidth: 1.5, cornerRadius });
+  }
+  if (fraction === null) {
+    return;
   }
   painter.canvas.save();
   painter.canvas.clipRect(getSegmentRect(track, 0, fraction), ClipOp.Intersect, true);
@@ -42,14 +47,14 @@ export function drawBar(
 /** Shades a dial from its start to the pointer, which makes the pointer's angle visible at a glance. */
 export function drawSweep(
   painter: Painter,
-  { track, pointerLength }: PointerIndicator,
+  { track }: PointerIndicator,
   fraction: number,
   level: AlertLevel
 ): void {
   if (track.shape !== "arc") {
     return;
   }
-  const thickness = pointerLength - track.thickness - SWEEP_GAP;
+  const thickness = track.thickness * SWEEP_THICKNESS_RATIO;
   const radius = track.radius - (track.thickness + thickness) / 2 - SWEEP_GAP;
   drawTrackSegment(
     painter,
@@ -60,6 +65,18 @@ export function drawSweep(
       opacity: SWEEP_OPACITIES[level],
     }
   );
+}
+
+/** Dims the bands of a gauge without a value, which could otherwise pass for a full green bar. */
+export function dimBands(painter: Painter, { track, scale }: PointerIndicator): void {
+  if (scale.bands.length > 0) {
+    drawTrackSegment(
+      painter,
+      track,
+      { start: 0, end: 1 },
+      { color: "panel", opacity: DIMMING_OPACITY }
+    );
+  }
 }
 
 export function drawPointer(

@@ -34,7 +34,7 @@ function drawWarningBox(
 ): void {
   const { anchor, size } = readout;
   const padding = Math.min(size * 0.17, MAX_WARNING_BOX_PADDING);
-  const height = size * 0.82 + 2 * padding;
+  const height = size * 0.76 + 2 * padding;
   const box = {
     x: anchor.x - textWidth * LEADING_WIDTH_RATIOS[readout.align ?? "center"] - padding,
     y: anchor.y - height / 2,

@@ -24,8 +24,11 @@ import { clampToRange } from "@/utils/numbers";
 
 const BODY_SIDE_PADDING = 6;
 /** The part of a column's width that its readout may use. */
-const READOUT_WIDTH_RATIO = 0.8;
+const READOUT_WIDTH_RATIO = 0.76;
+const MIN_COLUMN_READOUT_SIZE = 13;
 const MAX_COLUMN_READOUT_SIZE = 24;
+/** Fits an EGT of 1,000 °C or more. */
+const MIN_ROW_READOUT_WIDTH = 4 * DIGIT_WIDTH_RATIO * MIN_TEXT_SIZE;
 /** Height of the cylinder number below a column, and its width beside a row. */
 const CYLINDER_LABEL_EXTENT = 22;
 
@@ -64,7 +67,7 @@ function layOutColumn(cell: Rect, digitCount: number): CylinderCell {
 
 function layOutRow(cell: Rect, digitCount: number): CylinderCell {
   const size = clampToRange(cell.height * 0.72, MIN_TEXT_SIZE, 17);
-  const maxWidth = digitCount * DIGIT_WIDTH_RATIO * size + GAPS.xs;
+  const maxWidth = Math.max(digitCount * DIGIT_WIDTH_RATIO * size, MIN_ROW_READOUT_WIDTH);
   const barMargin = (cell.height - Math.min(cell.height * 0.56, 18)) / 2;
   const { y } = getRectCenter(cell);
   return {
@@ -72,7 +75,7 @@ function layOutRow(cell: Rect, digitCount: number): CylinderCell {
       shape: "horizontal",
       rect: insetRect(cell, {
         top: barMargin,
-        right: maxWidth + GAPS.sm,
+        right: maxWidth + GAPS.md,
         bottom: barMargin,
         left: CYLINDER_LABEL_EXTENT + 2,
       }),
@@ -98,7 +101,7 @@ export function layOutCylinderCard(
   // CHT uses the digit count of EGT, so that the two cards match.
   const digitCount = units.temperatureUnit === "fahrenheit" ? 4 : 3;
   const hasColumns =
-    calculateColumnReadoutSize(body.width / cylinderCount, digitCount) >= MIN_TEXT_SIZE + 1;
+    calculateColumnReadoutSize(body.width / cylinderCount, digitCount) >= MIN_COLUMN_READOUT_SIZE;
 
   const gauges = Array.from({ length: cylinderCount }, (_, index): GaugeLayout => {
     const { track, readout, label } = hasColumns

@@ -18,7 +18,7 @@ const SWEEP_DEG = 240;
 /** Height of the dial and its caption, in radii. */
 const HEIGHT_RATIO = 1.62;
 /** An oil dial in a smaller card needs all of its space for the readout. */
-const MIN_LABELLED_OIL_BODY = { width: 170, height: 130 };
+const MIN_LABELLED_OIL_BODY = { width: 185, height: 130 };
 
 /** Sizes in radii. The tachometer's four digits leave less space for its pointer. */
 const TACHOMETER_RATIOS = { readoutSize: 0.54, readoutWidth: 1.26, pointerLength: 0.29 };
@@ -66,7 +66,7 @@ function layOutTickLabels(track: ArcTrack, scale: GaugeScale, size: number): Lab
 
 function reserveLabelMargin(body: Rect, scale: GaugeScale, labelSize: number): Rect {
   const labelWidths = scale.ticks.map(({ label }) => getLabelWidth(label ?? "", labelSize));
-  const sideMargin = Math.max(0, ...labelWidths) + GAPS.xs;
+  const sideMargin = Math.max(0, ...labelWidths) + 1;
   // The top label rises between the title and the alert word.
   return insetRect(body, { top: labelSize - 2, right: sideMargin, left: sideMargin });
 }

@@ -1,9 +1,10 @@
-import type { CardLayout, GaugeLayout } from "@/components/engine/layout/cardLayout";
+import type { CardLayout, GaugeLayout, ReadoutLayout } from "@/components/engine/layout/cardLayout";
 import {
   createChannelRegion,
   createTankRegion,
   createTitleLabel,
   getCardBody,
+  getColumnRect,
   getRowRect,
   insetRect,
   layOutHeader,
@@ -13,13 +14,19 @@ import { GAPS, OUTLINE_WIDTH } from "@/constants/layout";
 import { FUEL_SCALE } from "@/domain/engine/gaugeScales";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { FuelTank } from "@/types/aircraft";
-import type { Rect } from "@/types/geometry";
+import type { Point, Rect } from "@/types/geometry";
 import { getRectCenter } from "@/utils/geometry";
 
 const SUMMARY_CHANNELS = ["fuelTotal", "endurance"] as const;
 const SUMMARY_HEIGHT = 48;
-const SUMMARY_READOUT_SIZE = 20;
+const MIN_SIDE_BY_SIDE_SUMMARY_WIDTH = 240;
 const SUMMARY_TITLE_WIDTHS = { fuelTotal: 44, endurance: 78 };
+
+interface SummaryCell {
+  rect: Rect;
+  titleAnchor: Point;
+  readout: ReadoutLayout;
+}
 
 function createTankGauges(
   { tank, track, percent, quantity }: TankCell,
@@ -44,24 +51,54 @@ function createTankGauges(
   ];
 }
 
-function layOutSummaryRow(channel: (typeof SUMMARY_CHANNELS)[number], rect: Rect) {
+/** The value is right of its title. */
+function layOutSummaryRow(rect: Rect, titleWidth: number): SummaryCell {
   const { y } = getRectCenter(rect);
-  const gauge: GaugeLayout = {
-    channel,
-    index: 0,
+  const anchor = { x: rect.x + rect.width, y };
+  return {
+    rect,
+    titleAnchor: { x: rect.x, y },
     readout: {
-      anchor: { x: rect.x + rect.width, y },
-      size: SUMMARY_READOUT_SIZE,
-      maxWidth: rect.width - SUMMARY_TITLE_WIDTHS[channel],
+      anchor,
+      size: 20,
+      maxWidth: rect.width - titleWidth,
       align: "right",
       color: "primaryText",
     },
   };
+}
+
+/** The value is below its title. */
+function layOutSummaryColumn(rect: Rect): SummaryCell {
+  const anchor = { x: rect.x, y: rect.y + 33 };
   return {
-    gauge,
-    label: createTitleLabel(ENGINE_TEXT.titles[channel], { x: rect.x, y }),
-    region: createChannelRegion(channel, rect),
+    rect,
+    titleAnchor: { x: rect.x, y: rect.y + 9 },
+    readout: {
+      anchor,
+      size: 28,
+      maxWidth: rect.width - GAPS.md,
+      align: "left",
+      color: "primaryText",
+    },
   };
+}
+
+function layOutSummary(rect: Rect) {
+  return SUMMARY_CHANNELS.map((channel, index) => {
+    const cell =
+      rect.width >= MIN_SIDE_BY_SIDE_SUMMARY_WIDTH
+        ? layOutSummaryColumn(getColumnRect(rect, index, SUMMARY_CHANNELS.length))
+        : layOutSummaryRow(
+            getRowRect(rect, index, SUMMARY_CHANNELS.length),
+            SUMMARY_TITLE_WIDTHS[channel]
+          );
+    return {
+      gauge: { channel, index: 0, readout: cell.readout },
+      label: createTitleLabel(ENGINE_TEXT.titles[channel], cell.titleAnchor),
+      region: createChannelRegion(channel, cell.rect),
+    };
+  });
 }
 
 export function layOutFuelCard(
@@ -76,17 +113,15 @@ export function layOutFuelCard(
   const body = getCardBody(rect);
   const tankCells = layOutTankCells(insetRect(body, { bottom: SUMMARY_HEIGHT + GAPS.sm }), tanks);
   const summaryRect = insetRect(body, { top: body.height - SUMMARY_HEIGHT });
-  const summaryRows = SUMMARY_CHANNELS.map((channel, index) =>
-    layOutSummaryRow(channel, getRowRect(summaryRect, index, SUMMARY_CHANNELS.length))
-  );
+  const summaryParts = layOutSummary(summaryRect);
   return {
     card: {
       ...header,
-      labels: [...header.labels, ...summaryRows.map(({ label }) => label)],
-      gauges: [...tankCells.flatMap(createTankGauges), ...summaryRows.map(({ gauge }) => gauge)],
+      labels: [...header.labels, ...summaryParts.map(({ label }) => label)],
+      gauges: [...tankCells.flatMap(createTankGauges), ...summaryParts.map(({ gauge }) => gauge)],
       spokenRegions: [
         ...tankCells.map((cell, index) => createTankRegion(cell.tank, index, cell.rect)),
-        ...summaryRows.map(({ region }) => region),
+        ...summaryParts.map(({ region }) => region),
       ],
       divider: { ...summaryRect, y: summaryRect.y - GAPS.xs, height: OUTLINE_WIDTH },
     },

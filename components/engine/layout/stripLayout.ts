@@ -24,6 +24,8 @@ const READOUT_SIZE = 20;
 const TRACK_TOP = 34;
 const TRACK_THICKNESS = 7;
 const POINTER_LENGTH = 13;
+/** The bars are too short for quarter ticks. */
+const STRIP_FUEL_SCALE: GaugeScale = { ...FUEL_SCALE, ticks: [] };
 
 /** Returns one of `columnCount` equal columns that have `gap` between them. */
 function getSpacedColumnRect(rect: Rect, index: number, columnCount: number, gap: number): Rect {
@@ -85,7 +87,7 @@ function layOutTanksCard(rect: Rect, tanks: readonly FuelTank[]): CardLayout {
       indicator: {
         kind: "bar",
         track: { shape: "horizontal", rect: getBarRect(index) },
-        scale: FUEL_SCALE,
+        scale: STRIP_FUEL_SCALE,
       },
     })
   );

@@ -51,8 +51,8 @@ function estimateNameWidthRatio(name: string): number {
 /** From the top: percentage, bar, name, quantity. `nameWidthRatio` is that of the longest name. */
 function layOutColumn(tank: FuelTank, rect: Rect, nameWidthRatio: number): TankCell {
   const { x } = getRectCenter(rect);
-  const percentWidth = rect.width - GAPS.sm;
-  const percentSize = Math.min(rect.width * 0.38, 32);
+  const percentWidth = rect.width - GAPS.md;
+  const percentSize = Math.min(rect.width * 0.34, 32);
   const percentRect = { ...rect, height: percentSize + GAPS.md };
   const textSize = 15;
   const nameWidth = rect.width - GAPS.xs;
@@ -106,7 +106,7 @@ function layOutRow(tank: FuelTank, rect: Rect): TankCell {
   const textSize = clampToRange(Math.min(rect.height * 0.28, rect.width * 0.08), MIN_TEXT_SIZE, 18);
   const percentSize = Math.min(rect.height * 0.44, rect.width * 0.145, 36);
   const upperHeight = textSize * LINE_HEIGHT_RATIO;
-  const lowerHeight = percentSize * 1.25;
+  const lowerHeight = Math.max(percentSize * 1.25, rect.height * 0.45);
   const upperLine = {
     ...rect,
     y: rect.y + (rect.height - upperHeight - lowerHeight) / 2,
@@ -151,10 +151,12 @@ function layOutRow(tank: FuelTank, rect: Rect): TankCell {
 /** Shows one column per tank where `area` is upright and wide enough, and otherwise one row. */
 export function layOutTankCells(area: Rect, tanks: readonly FuelTank[]): TankCell[] {
   const hasColumns = area.height > area.width && area.width / tanks.length >= MIN_COLUMN_WIDTH;
+  // Columns centre their content, so they can extend into the card's padding.
+  const columnsArea = insetRect(area, { right: -GAPS.xs, left: -GAPS.xs });
   const nameWidthRatio = Math.max(...tanks.map(({ name }) => estimateNameWidthRatio(name)));
   return tanks.map((tank, index) =>
     hasColumns
-      ? layOutColumn(tank, getColumnRect(area, index, tanks.length), nameWidthRatio)
+      ? layOutColumn(tank, getColumnRect(columnsArea, index, tanks.length), nameWidthRatio)
       : layOutRow(tank, getRowRect(area, index, tanks.length))
   );
 }

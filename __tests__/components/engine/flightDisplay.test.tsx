@@ -1,0 +1,77 @@
+import { screen } from "@testing-library/react-native";
+import { getGaugeRect, renderWithEngine } from "@/__tests__/components/engine/renderEngine";
+import { captureCanvas, getCanvasPicture } from "@/__tests__/support/captureCanvas";
+import {
+  advanceTime,
+  getSpokenValue,
+  pressButton,
+  swipeLeft,
+  TABLET_SIZE,
+} from "@/__tests__/support/renderApp";
+import { PALETTES } from "@/constants/palettes";
+
+describe("a red engine alert", () => {
+  test("appears on the flight display and opens the engine panel", async () => {
+    await renderWithEngine({ readings: { tankLevels: [3, 30] } });
+    await pressButton("LEFT FUEL LOW");
+    expect(getSpokenValue("Page")).toBe("Engine panel");
+  });
+
+  test("leaves the flight display after the value has recovered for 2 s", async () => {
+    const app = await renderWithEngine({ readings: { oilPress: 5 } });
+    await app.emitReadings({}, 2000);
+    expect(screen.getByText("OIL PRESS LOW")).toBeOnTheScreen();
+    await advanceTime(100);
+    expect(screen.queryByText("OIL PRESS LOW")).toBeNull();
+  });
+});
+
+test.each([
+  ["the flight display", 0],
+  ["the engine panel", 1],
+  ["Settings", 2],
+])("the redline gives one haptic pulse on %s", async (_pageName, swipeCount) => {
+  const app = await renderWithEngine();
+  await swipeLeft(swipeCount);
+  await app.emitReadings({ rpm: 5800 });
+  expect(app.triggerHapticPulse).toHaveBeenCalledTimes(1);
+});
+
+describe("the engine strip", () => {
+  test("shows RPM, oil and fuel on a tablet, in the selected units", async () => {
+    await renderWithEngine({
+      windowSize: TABLET_SIZE,
+      settings: { temperatureUnit: "fahrenheit" },
+    });
+    expect(
+      ["RPM", "Oil pressure", "Oil temperature", "Total fuel"].map((label) => getSpokenValue(label))
+    ).toEqual(["5040 RPM", "52 psi", "208 °F", "56.8 L"]);
+  });
+
+  test("fills only the value beyond its limit with red", async () => {
+    await renderWithEngine({ windowSize: TABLET_SIZE, readings: { oilPress: 5 } });
+    const { findColorBounds } = captureCanvas("engine-strip-canvas", TABLET_SIZE);
+    expect(findColorBounds(PALETTES.dark.warningFill, getGaugeRect("Oil pressure"))).not.toBeNull();
+    expect(findColorBounds(PALETTES.dark.warningFill, getGaugeRect("RPM"))).toBeNull();
+  });
+
+  test("disappears when the engine data stops", async () => {
+    const app = await renderWithEngine({ windowSize: TABLET_SIZE });
+    await app.emitReadings(null, 3000);
+    expect(screen.queryByLabelText("RPM")).toBeNull();
+  });
+
+  test("is absent on a phone", async () => {
+    await renderWithEngine();
+    expect(screen.queryByLabelText("RPM")).toBeNull();
+  });
+
+  test("does not redraw while another page is shown", async () => {
+    const app = await renderWithEngine({ windowSize: TABLET_SIZE });
+    await swipeLeft();
+    await advanceTime(100);
+    const lastPicture = getCanvasPicture("engine-strip-canvas");
+    await app.emitReadings({ rpm: 6000 }, 2000);
+    expect(getCanvasPicture("engine-strip-canvas") === lastPicture).toBe(true);
+  });
+});

@@ -1,0 +1,113 @@
+import { screen } from "@testing-library/react-native";
+import {
+  countGaugePixels,
+  openEnginePanel,
+  renderEnginePanel,
+} from "@/__tests__/components/engine/renderEngine";
+import { getSpokenValue, pressButton, renderApp } from "@/__tests__/support/renderApp";
+import { PALETTES } from "@/constants/palettes";
+
+const NO_SOURCE = { settings: { sensorSource: "none" } };
+
+describe("without a sensor source", () => {
+  test("the banner shows and no gauge has a value", async () => {
+    await renderEnginePanel({ ...NO_SOURCE, aircraft: { cylinderCount: 1 } });
+    expect(screen.getByText("No engine data")).toBeOnTheScreen();
+    const spokenValues = screen.getAllByRole("img").map(({ props }) => props["aria-valuetext"]);
+    expect(new Set(spokenValues)).toEqual(new Set(["no data"]));
+  });
+
+  test("the aircraft's bands are drawn dimmed", async () => {
+    const dimmedGreen = "#1A7A41";
+    await renderEnginePanel(NO_SOURCE);
+    expect(countGaugePixels("Oil pressure", PALETTES.dark.normalBand)).toBe(0);
+    expect(countGaugePixels("Oil pressure", dimmedGreen)).toBeGreaterThan(300);
+  });
+
+  test("the banner starts the demo", async () => {
+    await renderEnginePanel(NO_SOURCE);
+    await pressButton("Start demo");
+    expect(screen.getByTestId("demo-watermark")).toBeOnTheScreen();
+    expect(screen.queryByText("No engine data")).toBeNull();
+  });
+
+  test("the banner opens Sensor source", async () => {
+    await renderEnginePanel(NO_SOURCE);
+    await pressButton("Sensor source");
+    expect(screen.getByRole("heading", { name: "Sensor source" })).toBeOnTheScreen();
+  });
+
+  test("the banner of a new aircraft also offers its limits", async () => {
+    await renderEnginePanel({ ...NO_SOURCE, aircraft: { limits: null } });
+    expect(screen.getByRole("button", { name: "Set limits" })).toBeOnTheScreen();
+  });
+});
+
+describe("when the module falls silent for 3 s", () => {
+  test("the values are removed and an active warning stays", async () => {
+    const app = await renderEnginePanel({ readings: { oilPress: 8 } });
+    await app.emitReadings(null, 4000);
+    expect(screen.getByText("No engine data")).toBeOnTheScreen();
+    expect(getSpokenValue("RPM")).toBe("no data");
+    expect(getSpokenValue("Oil pressure")).toBe("no data, low warning");
+  });
+
+  test("the next frame restores the panel", async () => {
+    const app = await renderEnginePanel();
+    await app.emitReadings(null, 4000);
+    await app.emitReadings({ rpm: 4800 });
+    expect(screen.queryByText("No engine data")).toBeNull();
+    expect(getSpokenValue("RPM")).toBe("4800 RPM");
+  });
+});
+
+test("without limits a banner opens the limits editor", async () => {
+  await renderEnginePanel({ aircraft: { limits: null } });
+  expect(screen.getByText("Engine limits not set")).toBeOnTheScreen();
+  await pressButton("Set limits");
+  expect(screen.getByRole("heading", { name: /limits/i })).toBeOnTheScreen();
+});
+
+test("without tanks the fuel card opens the tanks editor", async () => {
+  await renderEnginePanel({ aircraft: { tankCapacities: {} } });
+  await pressButton("Add tanks");
+  expect(screen.getAllByRole("heading", { name: /tanks/i })[0]).toBeOnTheScreen();
+});
+
+describe("a tank without a capacity", () => {
+  const aircraft = { tankCapacities: { Left: 40, Right: null } };
+
+  test("shows its quantity and a prompt instead of a percentage", async () => {
+    await renderEnginePanel({ aircraft });
+    expect(screen.getByText("set capacity")).toBeOnTheScreen();
+    expect(getSpokenValue("Right tank")).toBe("25.6 L");
+  });
+
+  test("opens the tanks editor", async () => {
+    await renderEnginePanel({ aircraft });
+    await pressButton("Right: set capacity");
+    expect(screen.getByDisplayValue("Right")).toBeOnTheScreen();
+  });
+});
+
+describe("without an aircraft", () => {
+  beforeEach(async () => {
+    await renderApp({ storedData: { aircraftList: [] } });
+    await openEnginePanel();
+  });
+
+  test("a prompt replaces the gauges", () => {
+    expect(screen.getByText("Create an aircraft in Settings")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("RPM")).toBeNull();
+  });
+
+  test("the prompt leads to Settings", async () => {
+    await pressButton("Go to Settings");
+    expect(getSpokenValue("Page")).toBe("Settings");
+  });
+
+  test("the demo replaces the prompt with live gauges", async () => {
+    await pressButton("Start demo");
+    expect(getSpokenValue("RPM")).toMatch(/^5\d{3} RPM$/);
+  });
+});
