@@ -24,7 +24,8 @@ async function renderAppOnDevice(deviceOptions = {}, appOptions = {}) {
     /** Emits one position a second for 5 s. */
     async emitPositions(overrides = {}) {
       for (let index = 0; index < 5; index += 1) {
-        device.locationModule.emitPosition(createPosition({ timestamp: Date.now(), ...overrides }));
+        const position = createPosition({ timestamp: Date.now(), ...overrides });
+        await act(async () => device.locationModule.emitPosition(position));
         await advanceTime(1000);
       }
     },

@@ -3,6 +3,14 @@ import { createSimulatedDevice, FRAME_RATE_HZ } from "@/dev/sensors/simulatedDev
 import type { FlightSample, LocationAccess } from "@/types/flight";
 import { systemClock } from "@/utils/systemClock";
 
+/** Advances jest's fake timers and the flight of `device` together. */
+export function advanceSimulation(device, durationS) {
+  for (let frameIndex = 0; frameIndex < durationS * FRAME_RATE_HZ; frameIndex += 1) {
+    jest.advanceTimersByTime(1000 / FRAME_RATE_HZ);
+    device.emitFrame();
+  }
+}
+
 /** Requires jest's fake timers. */
 export async function subscribeToSimulatedDevice(options = {}) {
   const lifecycle = createManualLifecycle();
@@ -20,12 +28,7 @@ export async function subscribeToSimulatedDevice(options = {}) {
     samples,
     accesses,
     unsubscribe,
-    advanceFlight(durationS) {
-      for (let frameIndex = 0; frameIndex < durationS * FRAME_RATE_HZ; frameIndex += 1) {
-        jest.advanceTimersByTime(1000 / FRAME_RATE_HZ);
-        device.emitFrame();
-      }
-    },
+    advanceFlight: (durationS) => advanceSimulation(device, durationS),
     async emitLifecycleState(state) {
       lifecycle.setState(state);
       await jest.advanceTimersByTimeAsync(0);
