@@ -33,7 +33,7 @@ export const SETTINGS_TEXT = {
     trackReference: "Track reference",
     trackReferences: { magnetic: "Mag", true: "True" },
     demoMode: "Demo mode",
-    demoModeDetail: "A simulated flight, for the ground",
+    demoModeDetail: "Plays a simulated flight",
     demoBanner: "Simulated flight. GPS is ignored.",
   },
   sensors: {
@@ -58,10 +58,10 @@ export const NOTICE_TEXT = {
   accept: "I understand",
   supplemental: {
     title: "Supplemental display only",
-    detail: "Not a certified instrument. Not for IFR primary use.",
+    detail: "KitGlass is not a certified instrument and is not for IFR primary use.",
   },
   gps: {
-    title: "Speed and altitude come from GPS",
+    title: "GPS speed and altitude",
     detail: "Groundspeed is not airspeed, and GPS altitude differs from your altimeter.",
   },
   attitude: {

@@ -46,10 +46,13 @@ test("one toast lists three unreadable records and counts the rest", async () =>
   ]);
 });
 
-test("settings with an invalid field load as the defaults", async () => {
-  const app = await launchStores(createStorage({ settings: { speedUnit: "kmh" } }));
-  expect(app.getSettings()).toEqual(DEFAULT_SETTINGS);
-});
+test.each([{ speedUnit: "kmh" }, { attitudeOffsetPitch: 181 }, { altitudeBugFt: "4500" }])(
+  "settings with the invalid field %j load as the defaults",
+  async (settings) => {
+    const app = await launchStores(createStorage({ settings }));
+    expect(app.getSettings()).toEqual(DEFAULT_SETTINGS);
+  }
+);
 
 test.each([360, -1, 12.5, "90"])("a stored course of %j loads as 0", async (courseDeg) => {
   expect((await launchWithRecord("course", { courseDeg })).getCourse()).toBe(0);

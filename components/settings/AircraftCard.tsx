@@ -41,7 +41,7 @@ function AircraftRadio({ aircraft, isActive }: { aircraft: Aircraft; isActive: b
       )}
       <View style={styles.text}>
         <View style={styles.nameRow}>
-          <AppText numberOfLines={3} style={styles.text} variant="heading">
+          <AppText style={styles.name} variant="heading">
             {name}
           </AppText>
           {isActive ? (
@@ -123,8 +123,15 @@ const styles = StyleSheet.create({
     paddingLeft: GAPS.md,
     paddingVertical: GAPS.md,
   },
-  text: { flex: 1 },
-  nameRow: { flexDirection: "row", alignItems: "baseline", gap: GAPS.sm },
+  text: { flex: 1, gap: 2 },
+  name: { flexGrow: 1, maxWidth: "100%" },
+  // The active label wraps to its own line, above a name that needs the full width.
+  nameRow: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    alignItems: "center",
+    columnGap: GAPS.sm,
+  },
   details: { paddingHorizontal: GAPS.md, paddingBottom: GAPS.md },
   editorButtons: { flexDirection: "row", flexWrap: "wrap", gap: GAPS.sm },
   editorButton: { flexGrow: 1, gap: GAPS.xs, paddingHorizontal: GAPS.xs },

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
+import { MessagePanel } from "@/components/settings/MessagePanel";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
-import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { MAX_PROFILE_COUNT } from "@/domain/aircraft/sizeLimits";
 import { SETTINGS_TEXT } from "@/i18n/settingsText";
@@ -29,18 +28,9 @@ export function CreateAircraftPrompt({ profileCount }: { profileCount: number })
 
   if (isEmpty) {
     return (
-      <Panel style={styles.emptyPanel}>
-        <Panel border="accent" fill="accentPanel" style={styles.iconPanel}>
-          <AppIcon name="airplane" size={32} />
-        </Panel>
-        <AppText role="heading" style={styles.text} variant="title">
-          {TEXT.emptyTitle}
-        </AppText>
-        <AppText color="secondaryText" style={[styles.text, styles.emptyDetail]} variant="caption">
-          {TEXT.emptyDetail}
-        </AppText>
+      <MessagePanel detail={TEXT.emptyDetail} icon="airplane" title={TEXT.emptyTitle}>
         {createButton}
-      </Panel>
+      </MessagePanel>
     );
   }
   return (
@@ -57,9 +47,6 @@ export function CreateAircraftPrompt({ profileCount }: { profileCount: number })
 
 const styles = StyleSheet.create({
   button: { minHeight: 48, alignSelf: "stretch", borderRadius: CORNER_RADII.panel },
-  emptyPanel: { alignItems: "center", gap: GAPS.sm, padding: GAPS.xl },
-  iconPanel: { padding: GAPS.lg, marginBottom: GAPS.xs, borderRadius: CORNER_RADII.dialog },
   text: { textAlign: "center" },
-  emptyDetail: { maxWidth: 340, marginBottom: GAPS.md },
   footer: { gap: GAPS.sm },
 });

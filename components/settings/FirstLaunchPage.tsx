@@ -13,15 +13,21 @@ import { useViewport } from "@/hooks/useViewport";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import { NOTICE_TEXT } from "@/i18n/settingsText";
 
-function Branding() {
-  const { isTablet } = useViewport();
+/** A tablet window with a side of this many points has room for the larger logo and spacing. */
+const SPACIOUS_MIN_LONGER_SIDE = 900;
+
+function Branding({ isSpacious }: { isSpacious: boolean }) {
   return (
     <View style={styles.branding}>
-      <AppLogo size={isTablet ? 208 : 136} />
+      <AppLogo size={isSpacious ? 208 : 136} />
       <AppText role="heading" style={styles.appName} variant="display">
         {COMMON_TEXT.appName}
       </AppText>
-      <AppText color="secondaryText" style={styles.tagline} variant={isTablet ? "body" : "caption"}>
+      <AppText
+        color="secondaryText"
+        style={styles.tagline}
+        variant={isSpacious ? "body" : "caption"}
+      >
         {NOTICE_TEXT.tagline}
       </AppText>
       <View style={styles.privacy}>
@@ -34,10 +40,10 @@ function Branding() {
   );
 }
 
-function NoticePanel() {
+/** The button scrolls with the notice, so that it cannot be reached before the last item. */
+function NoticePanel({ isSpacious }: { isSpacious: boolean }) {
   const { clock, flightSource } = useAppContext().services;
   const updateSettings = usePreferences((state) => state.updateSettings);
-  const { isTablet } = useViewport();
 
   async function acceptNotice() {
     await updateSettings({ disclaimerAcceptedAt: new Date(clock.getEpochMs()).toISOString() });
@@ -45,54 +51,63 @@ function NoticePanel() {
   }
 
   return (
-    <Panel style={[styles.panel, isTablet && styles.tabletPanel]}>
-      <AppText role="heading" variant="title">
-        {NOTICE_TEXT.title}
-      </AppText>
-      <NoticeList />
-      <ActionButton
-        label={NOTICE_TEXT.accept}
-        onPress={acceptNotice}
-        style={styles.acceptButton}
-        variant="primary"
-      />
+    <Panel style={styles.panel}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={isSpacious ? styles.spaciousNotice : styles.notice}
+        persistentScrollbar
+      >
+        <AppText role="heading" variant="title">
+          {NOTICE_TEXT.title}
+        </AppText>
+        <NoticeList />
+        <ActionButton
+          label={NOTICE_TEXT.accept}
+          onPress={acceptNotice}
+          style={styles.acceptButton}
+          variant="primary"
+        />
+      </ScrollView>
     </Panel>
   );
 }
 
 export function FirstLaunchPage() {
-  const { insets } = useViewport();
-  const { hasTwoColumns, gap, horizontalPadding } = useColumnLayout();
+  const { width, height, insets, isTablet } = useViewport();
+  const { isLandscape, gap, horizontalPadding } = useColumnLayout();
+  const isSpacious = isTablet && Math.max(width, height) >= SPACIOUS_MIN_LONGER_SIDE;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerStyle={[
-        hasTwoColumns ? styles.twoColumns : styles.oneColumn,
+    <View
+      style={[
+        styles.page,
+        isLandscape && styles.landscapePage,
         horizontalPadding,
         { paddingTop: insets.top + gap, paddingBottom: insets.bottom + gap },
       ]}
     >
-      <View style={hasTwoColumns && styles.brandingColumn}>
-        <Branding />
+      <View style={isLandscape && styles.brandingColumn}>
+        <Branding isSpacious={isSpacious} />
       </View>
-      <View style={hasTwoColumns && styles.noticeColumn}>
-        <NoticePanel />
+      <View style={isLandscape ? styles.noticeColumn : styles.noticeRow}>
+        <NoticePanel isSpacious={isSpacious} />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  oneColumn: { flexGrow: 1, justifyContent: "center", gap: GAPS.xxl },
-  twoColumns: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: GAPS.md },
-  brandingColumn: { flex: 2, maxWidth: 440 },
-  noticeColumn: { flex: 3, maxWidth: 540 },
+  page: { flex: 1, justifyContent: "center", gap: GAPS.xxl },
+  landscapePage: { flexDirection: "row", gap: GAPS.md },
+  brandingColumn: { flex: 2, maxWidth: 440, justifyContent: "center" },
+  noticeColumn: { flex: 3, maxWidth: 540, justifyContent: "center" },
+  noticeRow: { flexShrink: 1 },
   branding: { alignItems: "center", gap: GAPS.xs },
   appName: { marginTop: GAPS.md },
   tagline: { textAlign: "center" },
   privacy: { flexDirection: "row", alignItems: "center", gap: GAPS.sm, marginTop: GAPS.lg },
   privacyText: { flexShrink: 1 },
-  panel: { gap: GAPS.md, padding: GAPS.lg, borderRadius: CORNER_RADII.dialog },
-  tabletPanel: { gap: GAPS.xl, padding: GAPS.xxl },
+  panel: { flexShrink: 1, overflow: "hidden", borderRadius: CORNER_RADII.dialog },
+  notice: { gap: GAPS.md, padding: GAPS.lg },
+  spaciousNotice: { gap: GAPS.xl, padding: GAPS.xxl },
   acceptButton: { minHeight: TOUCH_TARGETS.inFlight, marginTop: GAPS.xs },
 });

@@ -11,7 +11,7 @@ interface NoticeItemProps {
   detail: string;
 }
 
-export function NoticeItem({ icon, title, detail }: NoticeItemProps) {
+function NoticeItem({ icon, title, detail }: NoticeItemProps) {
   return (
     <View accessible style={styles.item}>
       <IconTile icon={icon} />

@@ -1,11 +1,10 @@
 import { useCallback } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { NoticeItem } from "@/components/settings/NoticeList";
+import { MessagePanel } from "@/components/settings/MessagePanel";
 import { useColumnLayout } from "@/components/settings/useColumnLayout";
 import { AppText } from "@/components/ui/AppText";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
-import { Panel } from "@/components/ui/Panel";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -76,8 +75,8 @@ function ConnectionStatus() {
 
 export function SensorSourceScreen({ onBack }: { onBack: () => void }) {
   const moduleConnection = useConnection(useAppContext().services.engineModuleSource);
-  const { insets } = useViewport();
-  const { hasTwoColumns, gap, horizontalPadding } = useColumnLayout();
+  const { insets, isTablet } = useViewport();
+  const { hasTwoColumns, gap, horizontalPadding } = useColumnLayout(isTablet ? 1 : 2);
   return (
     <>
       <ScreenHeader onBack={onBack} title={TEXT.title} />
@@ -97,13 +96,12 @@ export function SensorSourceScreen({ onBack }: { onBack: () => void }) {
           </View>
         </View>
         {moduleConnection.state === "unavailable" ? (
-          <Panel border="accent" style={{ padding: gap }}>
-            <NoticeItem
-              detail={TEXT.comingSoonDetail}
-              icon="construct-outline"
-              title={TEXT.comingSoon}
-            />
-          </Panel>
+          <MessagePanel
+            detail={TEXT.comingSoonDetail}
+            icon="hardware-chip"
+            isHorizontal={hasTwoColumns}
+            title={TEXT.comingSoon}
+          />
         ) : null}
       </ScrollView>
     </>

@@ -1,6 +1,7 @@
 import { createSampleAircraft, LYCOMING_LIMITS } from "@/dev/sampleAircraft";
 import type { Scenario } from "@/dev/scenarios/scenario";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
+import { createScriptedFlightSource } from "@/dev/scriptedFlightSource";
 import type { StoredData } from "@/dev/storedData";
 import { MAX_PROFILE_COUNT } from "@/domain/aircraft/sizeLimits";
 
@@ -20,7 +21,12 @@ const TWO_AIRCRAFT = {
 
 export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   "first-launch": { storedData: { aircraftList: [], settings: { disclaimerAcceptedAt: null } } },
-  settings: { storedData: TWO_AIRCRAFT },
+  settings: {
+    storedData: TWO_AIRCRAFT,
+    createServices: ({ clock }) => ({
+      flightSource: createScriptedFlightSource(clock, () => ({})),
+    }),
+  },
   "settings-empty": { storedData: { aircraftList: [] } },
   "settings-new-aircraft": {
     storedData: { aircraftList: [createSampleAircraft({ limits: null, tankCapacities: {} })] },
