@@ -1,4 +1,4 @@
 require("./scripts/polyfillNode20");
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = getDefaultConfig(import.meta.dirname);
+module.exports = getDefaultConfig(__dirname);
