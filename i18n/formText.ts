@@ -1,3 +1,5 @@
+import type { Unit } from "@/types/settings";
+
 export interface FieldText {
   /** Unique in its form; read by screen readers and used in error messages. */
   name: string;
@@ -15,10 +17,21 @@ const RELATION_PHRASES = {
   above: "above",
 } as const;
 
+const OTHER_UNIT_NAMES: Record<Unit, string> = {
+  kt: "MPH",
+  mph: "knots",
+  celsius: "°F",
+  fahrenheit: "°C",
+  psi: "bar",
+  bar: "psi",
+  litre: "US gallons",
+  usGallon: "litres",
+};
+
 export const FIELD_ERROR_TEXT = {
   required: "Required",
   syntax: {
-    invalidCharacter: "takes digits only, with no letters, symbols or unit.",
+    invalidCharacter: "takes a number, without letters or symbols.",
     unexpectedGrouping: "takes up to two decimals and no thousands separator.",
     tooManyDecimals: "takes up to two decimals.",
     missingDecimals: "needs a digit after the decimal mark.",
@@ -47,10 +60,12 @@ export const EDITOR_TEXT = {
   hide: "Hide",
   hideKeyboard: "Hide keyboard",
   discardTitle: "Discard your changes?",
-  discardDetail: "What you entered on this screen has not been saved.",
+  discardDetail: "What you entered has not been saved.",
   keepEditing: "Keep editing",
   discard: "Discard",
-  formatUnitHint: (otherUnit: string) => `Manual in ${otherUnit}? Switch in Settings.`,
+  /** A value copied from a manual in the other unit can pass validation, so each editor asks. */
+  formatUnitHint: (selectedUnit: Unit) =>
+    `Manual in ${OTHER_UNIT_NAMES[selectedUnit]}? Switch in Settings.`,
   emptyPreview: "The bands appear here as you type",
 } as const;
 
@@ -84,7 +99,6 @@ export const AIRCRAFT_FORM_TEXT = {
 export const LIMITS_FORM_TEXT = {
   formatTitle: (aircraftName: string) => `Engine limits · ${aircraftName}`,
   maximumsHeading: "Red lines",
-  maximumsHint: "Leave a temperature blank if your engine has no such limit.",
   oilPressureHeading: "Oil pressure",
   oilTemperatureHeading: "Oil temperature",
   fields: {
@@ -105,11 +119,13 @@ export const LIMITS_FORM_TEXT = {
 
 export const TANKS_FORM_TEXT = {
   formatTitle: (aircraftName: string) => `Tanks · ${aircraftName}`,
-  formatHeading: (tankCount: number, maxTankCount: number) =>
-    `Tanks · ${tankCount} of ${maxTankCount}`,
-  channelHint: "Order them by sensor channel (CH).",
+  heading: "Usable fuel",
+  formatTotalHeading: (totalCapacity: string) => `Usable fuel · ${totalCapacity} in total`,
+  channelLabel: "Sensor",
+  formatNote: (lowFuelPercent: number) =>
+    `Put the tanks in the order of their sensor channels. A tank turns red at ${lowFuelPercent}% of its usable fuel.`,
   addTank: "Add tank",
-  previewHeading: "Total usable fuel",
+  previewHeading: "Tank sizes",
   capacityNotSet: "set capacity",
   formatTankName: (channel: number) => `Tank ${channel}`,
   formatChannel: (channel: number) => `Sensor channel ${channel}`,

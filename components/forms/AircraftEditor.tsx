@@ -7,14 +7,13 @@ import { FieldRow } from "@/components/forms/FieldRow";
 import { FormSection } from "@/components/forms/FormSection";
 import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
 import { SpeedLegend } from "@/components/forms/SpeedLegend";
-import { formatUnitHint } from "@/components/forms/unitHint";
 import { useEditorForm } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { createAircraftForm } from "@/domain/aircraft/aircraftForm";
 import { buildBandPreview, SPEED_BAR } from "@/domain/aircraft/previewBands";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
-import { AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { EDITOR_TEXT, AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { AircraftProfile } from "@/types/aircraft";
 
 const SIDE_BY_SIDE_MIN_WIDTH = 600;
@@ -64,7 +63,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
           )}
         </FormSection>
         <FormSection
-          hint={formatUnitHint(speedUnit)}
+          hint={EDITOR_TEXT.formatUnitHint(speedUnit)}
           icon="speedometer-outline"
           style={isSideBySide && styles.speedsColumn}
           title={TEXT.speedsHeading}
@@ -73,7 +72,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
             columnCount={hasSingleSpeedRow ? speedFields.length : wrappedColumnCount}
             fields={speedFields}
           />
-          {isTablet ? null : bandBar}
+          {isTablet ? null : <View style={styles.inlinePreview}>{bandBar}</View>}
         </FormSection>
       </View>
       {isTablet ? (
@@ -89,6 +88,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
 const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
   identityColumn: { width: "31%" },
-  speedsColumn: { flex: 1, justifyContent: "space-between" },
+  speedsColumn: { flex: 1 },
+  inlinePreview: { marginTop: "auto" },
   inlineCylinders: { width: 192 },
 });

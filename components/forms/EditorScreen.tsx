@@ -8,7 +8,7 @@ import {
   useFormContext,
   useFormState,
 } from "react-hook-form";
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { EditorContext } from "@/components/forms/editorContext";
 import { KeyboardControls } from "@/components/forms/KeyboardControls";
 import { useEditorExit } from "@/components/forms/useEditorExit";
@@ -58,8 +58,8 @@ function EditorFrame<Values extends FieldValues, Output>({
       return;
     }
     isSaveLockedRef.current = true;
+    navigation.stopEditing();
     if (await onSave(output)) {
-      Keyboard.dismiss();
       forceClose();
     } else {
       isSaveLockedRef.current = false;

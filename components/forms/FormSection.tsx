@@ -42,6 +42,7 @@ export function FormSection({ title, icon, hint, style, children }: FormSectionP
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: 18,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

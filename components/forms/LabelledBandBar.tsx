@@ -13,9 +13,9 @@ import { useViewport } from "@/hooks/useViewport";
 import { EDITOR_TEXT } from "@/i18n/formText";
 import type { Unit } from "@/types/settings";
 
-/** Metrics of the caption text variant at a font scale of 1, in points. */
+/** Label metrics at a font scale of 1, in points. */
 const DIGIT_WIDTH = 8;
-const LINE_HEIGHT = 18;
+const LINE_HEIGHT = 20;
 const LABEL_BOX_WIDTH = 120;
 
 interface PointLabelsProps {
@@ -67,7 +67,7 @@ export function LabelledBandBar({ preview, unit, hasFlapLabels = false }: Labell
           {EDITOR_TEXT.emptyPreview}
         </AppText>
       ) : null}
-      <BandBar preview={preview} trackHeight={isTablet ? 18 : 12} />
+      <BandBar hasEdgeTicks preview={preview} trackHeight={isTablet ? 20 : 12} />
       {hasFlapLabels ? (
         <PointLabels points={points.filter(({ kind }) => kind === "flapEdge")} unit={unit} />
       ) : null}
@@ -78,6 +78,7 @@ export function LabelledBandBar({ preview, unit, hasFlapLabels = false }: Labell
 const styles = StyleSheet.create({
   container: { overflow: "hidden" },
   label: {
+    lineHeight: LINE_HEIGHT,
     position: "absolute",
     width: LABEL_BOX_WIDTH,
     marginLeft: -LABEL_BOX_WIDTH / 2,

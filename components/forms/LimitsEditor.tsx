@@ -3,7 +3,6 @@ import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FieldGrid } from "@/components/forms/FieldGrid";
 import { FormSection } from "@/components/forms/FormSection";
 import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
-import { formatUnitHint } from "@/components/forms/unitHint";
 import { useEditorForm } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { createLimitsForm } from "@/domain/aircraft/limitsForm";
@@ -14,7 +13,7 @@ import {
 } from "@/domain/aircraft/previewBands";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
-import { LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { EDITOR_TEXT, LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { Aircraft } from "@/types/aircraft";
 
 export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Aircraft }) {
@@ -48,11 +47,15 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
       onSave={(input) => saveLimits(profile.id, input)}
       title={TEXT.formatTitle(profile.name)}
     >
-      <FormSection hint={TEXT.maximumsHint} icon="speedometer-outline" title={TEXT.maximumsHeading}>
+      <FormSection
+        hint={EDITOR_TEXT.formatUnitHint(units.temperatureUnit)}
+        icon="speedometer-outline"
+        title={TEXT.maximumsHeading}
+      >
         <FieldGrid columnCount={columnCount} fields={maximumFields} />
       </FormSection>
       <FormSection
-        hint={formatUnitHint(units.pressureUnit)}
+        hint={EDITOR_TEXT.formatUnitHint(units.pressureUnit)}
         icon="water-outline"
         title={TEXT.oilPressureHeading}
       >
@@ -63,7 +66,7 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
         />
       </FormSection>
       <FormSection
-        hint={formatUnitHint(units.temperatureUnit)}
+        hint={EDITOR_TEXT.formatUnitHint(units.temperatureUnit)}
         icon="thermometer-outline"
         title={TEXT.oilTemperatureHeading}
       >

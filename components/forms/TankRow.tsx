@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FieldButton } from "@/components/forms/FieldButton";
+import { FieldLabel } from "@/components/forms/FieldLabel";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { AppText } from "@/components/ui/AppText";
@@ -9,20 +10,28 @@ import type { FormField } from "@/domain/aircraft/formFields";
 import { MIN_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
 import { TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
 
-function ChannelBadge({ channel }: { channel: number }) {
+const BADGE_WIDTH = 60;
+
+function ChannelBadge({ channel, hasLabel }: { channel: number; hasLabel: boolean }) {
   const { controlHeight } = useFormLayout();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Panel
+    <View
       accessible
       aria-label={TEXT.formatChannel(channel)}
-      border="accentPanel"
-      fill="accentPanel"
-      style={[styles.badge, { minHeight: controlHeight }]}
+      style={{ width: BADGE_WIDTH * fontScale }}
     >
-      <AppText color="accent" variant="label">
-        {TEXT.formatShortChannel(channel)}
-      </AppText>
-    </Panel>
+      {hasLabel ? <FieldLabel label={TEXT.channelLabel} /> : null}
+      <Panel
+        border="accentPanel"
+        fill="accentPanel"
+        style={[styles.badge, { minHeight: controlHeight }]}
+      >
+        <AppText color="accent" variant="label">
+          {TEXT.formatShortChannel(channel)}
+        </AppText>
+      </Panel>
+    </View>
   );
 }
 
@@ -37,12 +46,13 @@ interface TankRowProps {
 export function TankRow({ index, tankCount, fields, onMove, onDelete }: TankRowProps) {
   const { isNarrow } = useFormLayout();
   const channel = index + 1;
+  const isFirstRow = index === 0;
   const actions = (
     <View style={styles.actions}>
       <FieldButton
         accessibilityLabel={TEXT.formatMoveUp(channel)}
         icon="arrow-up"
-        isDisabled={index === 0}
+        isDisabled={isFirstRow}
         onPress={() => onMove(index - 1)}
       />
       <FieldButton
@@ -64,8 +74,8 @@ export function TankRow({ index, tankCount, fields, onMove, onDelete }: TankRowP
     <>
       <FieldRow
         fields={fields}
-        hasLabels={index === 0}
-        leading={<ChannelBadge channel={channel} />}
+        hasLabels={isFirstRow}
+        leading={<ChannelBadge channel={channel} hasLabel={isFirstRow} />}
         trailing={isNarrow ? null : actions}
       />
       {isNarrow ? actions : null}
@@ -76,7 +86,7 @@ export function TankRow({ index, tankCount, fields, onMove, onDelete }: TankRowP
 const styles = StyleSheet.create({
   badge: {
     justifyContent: "center",
-    paddingHorizontal: GAPS.sm,
+    alignItems: "center",
     borderRadius: CORNER_RADII.control,
   },
   actions: { flexDirection: "row", justifyContent: "flex-end", gap: GAPS.xs },

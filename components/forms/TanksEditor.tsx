@@ -1,21 +1,26 @@
 import { useFieldArray, useWatch } from "react-hook-form";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { CapacityPreview } from "@/components/forms/CapacityPreview";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FormSection } from "@/components/forms/FormSection";
 import { TankRow } from "@/components/forms/TankRow";
 import { useEditorForm } from "@/components/forms/useEditorForm";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { formatQuantity } from "@/domain/aircraft/fieldUnits";
 import { MAX_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
 import { BLANK_TANK_ROW, createTanksForm } from "@/domain/aircraft/tanksForm";
+import { calculateTotalFuelL, LOW_FUEL_PERCENT } from "@/domain/engine/fuel";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
-import { TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { useViewport } from "@/hooks/useViewport";
+import { EDITOR_TEXT, TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { Aircraft } from "@/types/aircraft";
 
 export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircraft }) {
   const saveTanks = useAircraft((state) => state.saveTanks);
   const { volumeUnit } = useDisplayUnits();
+  const { isTablet } = useViewport();
 
   const definition = createTanksForm(tanks, volumeUnit);
   const { getRowFields, summarizeTanks } = definition;
@@ -27,6 +32,7 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
     remove,
   } = useFieldArray({ control: form.control, name: "tanks" });
   const summaries = useWatch({ control: form.control, compute: summarizeTanks });
+  const totalCapacityL = calculateTotalFuelL(summaries.map(({ capacityL }) => capacityL));
 
   // A move or a deletion changes the path of the focused input, so each ends the editing first.
   function moveTank(index: number, targetIndex: number) {
@@ -47,9 +53,13 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
       title={TEXT.formatTitle(profile.name)}
     >
       <FormSection
-        hint={TEXT.channelHint}
+        hint={EDITOR_TEXT.formatUnitHint(volumeUnit)}
         icon="water-outline"
-        title={TEXT.formatHeading(rows.length, MAX_TANK_COUNT)}
+        title={
+          totalCapacityL === null
+            ? TEXT.heading
+            : TEXT.formatTotalHeading(formatQuantity(totalCapacityL, volumeUnit))
+        }
       >
         {rows.map((row, index) => (
           <TankRow
@@ -70,7 +80,18 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
           />
         ) : null}
       </FormSection>
-      <CapacityPreview tanks={summaries} unit={volumeUnit} />
+      {isTablet ? (
+        <FormSection icon="eye-outline" title={TEXT.previewHeading}>
+          <CapacityPreview tanks={summaries} unit={volumeUnit} />
+        </FormSection>
+      ) : null}
+      <AppText color="secondaryText" style={styles.note} variant="caption">
+        {TEXT.formatNote(LOW_FUEL_PERCENT)}
+      </AppText>
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { textAlign: "center" },
+});
