@@ -23,6 +23,7 @@ export type EngineScript = (elapsedMs: number) => Partial<EngineReadings> | null
 interface ScriptedEngineSource extends EngineSource {
   script: EngineScript;
   listeners: Set<(sample: EngineSample) => void>;
+  emitSample: (readings?: Partial<EngineReadings>) => void;
 }
 
 /** Emits `script` on subscription and then at 10 Hz. A test may replace `script` at any time. */
@@ -34,14 +35,23 @@ export function createScriptedEngineSource(
   const source: ScriptedEngineSource = {
     script,
     listeners: new Set(),
+    emitSample(readings) {
+      lastFrameEpochMs = clock.getEpochMs();
+      for (const onSample of source.listeners) {
+        onSample({
+          ...CRUISE_READINGS,
+          ...readings,
+          time: clock.getMonotonicMs(),
+          source: "module",
+        });
+      }
+    },
     subscribe(onSample) {
       const startMs = clock.getMonotonicMs();
       function emitFrame() {
-        const time = clock.getMonotonicMs();
-        const readings = source.script(time - startMs);
+        const readings = source.script(clock.getMonotonicMs() - startMs);
         if (readings !== null) {
-          lastFrameEpochMs = clock.getEpochMs();
-          onSample({ ...CRUISE_READINGS, ...readings, time, source: "module" });
+          source.emitSample(readings);
         }
       }
       source.listeners.add(onSample);

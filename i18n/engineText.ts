@@ -31,7 +31,7 @@ export const ENGINE_TEXT = {
   },
   formatTankWarning: (tankName: string) => `${tankName.toUpperCase()} FUEL LOW`,
 
-  noAircraftDetail: "The gauges take their bands, cylinders and tanks from your aircraft.",
+  noAircraftDetail: "The gauges take their bands and tanks from your aircraft.",
   noData: {
     title: "No engine data",
     noSource: "No sensor source is selected.",

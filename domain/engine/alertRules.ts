@@ -2,7 +2,7 @@ import { LOW_FUEL_PERCENT } from "@/domain/engine/fuel";
 import type { EngineLimits } from "@/types/aircraft";
 
 /** The position of a value relative to its limits and its green band. */
-export type LimitZone = "belowLimit" | "belowGreen" | "green" | "aboveGreen" | "aboveLimit";
+type LimitZone = "belowLimit" | "belowGreen" | "green" | "aboveGreen" | "aboveLimit";
 
 export type AlertRule = (value: number) => LimitZone;
 

@@ -28,10 +28,10 @@ export const ENGINE_STATES: ScreenState[] = [
     pageIndex: ENGINE_PAGE_INDEX,
   })),
   {
-    name: "engine-flash-off",
+    name: "engine-other-flash-phase",
     scenario: "engine-all-warnings",
     pageIndex: ENGINE_PAGE_INDEX,
-    elapsedMs: 2000,
+    prepare: (page) => page.clock.runFor(400),
   },
   {
     name: "engine-data-lost",

@@ -17,7 +17,7 @@ const ALERT_WORD_SIZE = 13;
 /** A worklet copies each object that it references, and `ENGINE_TEXT` also holds functions. */
 const ALERT_WORDS = { low: ENGINE_TEXT.low, high: ENGINE_TEXT.high };
 
-export interface GaugeFrame {
+interface GaugeFrame {
   readings: GaugeReadings;
   isFlashOn: boolean;
 }

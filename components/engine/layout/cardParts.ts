@@ -9,7 +9,7 @@ import type { TemperatureUnit } from "@/types/settings";
 import { UNITS } from "@/utils/units";
 
 export const CARD_PADDING = GAPS.md;
-export const HEADER_HEIGHT = 28;
+const HEADER_HEIGHT = 28;
 export const MIN_TEXT_SIZE = 12;
 /** Width of a bold Roboto digit at font size 1. */
 export const DIGIT_WIDTH_RATIO = 0.575;

@@ -2,15 +2,7 @@ import { insetRect } from "@/components/engine/layout/cardParts";
 import { GAPS, PAGE_DOTS_HEIGHT, TOUCH_TARGETS } from "@/constants/layout";
 import type { Rect, Size, Viewport } from "@/types/geometry";
 
-export type CardName =
-  | "rpm"
-  | "oilPress"
-  | "oilTemp"
-  | "coolant"
-  | "fuelFlow"
-  | "egt"
-  | "cht"
-  | "fuel";
+type CardName = "rpm" | "oilPress" | "oilTemp" | "coolant" | "fuelFlow" | "egt" | "cht" | "fuel";
 
 /** Edges as percentages of the panel's width and height. */
 type CardEdges = readonly [left: number, top: number, right: number, bottom: number];
