@@ -1,4 +1,5 @@
 import type { ScreenState } from "@/e2e/screenshots/screenState";
+import { fillInputs } from "@/e2e/setupSteps";
 
 const NEW_AIRCRAFT_PATH = "/aircraft/new";
 const AIRCRAFT_PATH = "/aircraft/kitfox";
@@ -8,12 +9,10 @@ const TANKS_PATH = "/aircraft/kitfox/tanks";
 /** The share of a landscape phone's height that its keyboard leaves free. */
 const KEYBOARD_FREE_FRACTION = 0.46;
 
-/** Returns a `prepare` step that types `textsByLabel`, then presses the button `buttonName`. */
-function fillAndPress(textsByLabel, buttonName) {
+/** Returns a `prepare` step that types `textsByName`, then presses the button `buttonName`. */
+function fillAndPress(textsByName, buttonName) {
   return async (page) => {
-    for (const [label, text] of Object.entries(textsByLabel)) {
-      await page.getByRole("textbox", { name: label, exact: true }).fill(text);
-    }
+    await fillInputs(page, textsByName);
     await page.getByRole("button", { name: buttonName, exact: true }).dispatchEvent("click");
     await page.clock.runFor(200);
   };
