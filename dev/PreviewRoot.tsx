@@ -1,6 +1,7 @@
 import { Text } from "react-native";
 import { AppRoot } from "@/AppRoot";
 import { createPreviewServices } from "@/dev/createPreviewServices";
+import { EmptyCanvas } from "@/dev/EmptyCanvas";
 import { SCENARIOS } from "@/dev/scenarios/allScenarios";
 
 const query = new URLSearchParams(window.location.search);
@@ -10,6 +11,9 @@ const theme = query.get("theme") === "day" ? "day" : "dark";
 const services = scenario && createPreviewServices(scenario, theme);
 
 export function PreviewRoot() {
+  if (scenarioName === "empty-canvas") {
+    return <EmptyCanvas />;
+  }
   if (services === undefined) {
     return (
       <Text>{`scenario must be one of ${Object.keys(SCENARIOS).join(", ")}; received ${scenarioName}`}</Text>

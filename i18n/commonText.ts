@@ -7,6 +7,7 @@ export const COMMON_TEXT = {
   demoWatermark: "DEMO",
   createAircraftPrompt: "Create an aircraft in Settings",
   goToSettings: "Go to Settings",
+  startDemo: "Start demo",
   pages: { flight: "Flight display", engine: "Engine panel", settings: "Settings" },
   pageSelector: "Page",
   crash: {

@@ -48,7 +48,6 @@ export const ENGINE_TEXT = {
   formatSetCapacityLabel: (tankName: string) => `${tankName}: set capacity`,
   setLimits: "Set limits",
   sensorSource: "Sensor source",
-  startDemo: "Start demo",
 
   spoken: {
     labels: {

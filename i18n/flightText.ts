@@ -20,7 +20,6 @@ export const CARDINAL_LETTERS: Record<number, string> = { 0: "N", 90: "E", 180: 
 
 export const FLIGHT_TEXT = {
   noAircraftDetail: "Its V-speeds draw the colour bands on the speed tape.",
-  startDemo: "Watch the demo",
   chips: { none: "NO GPS", stale: "DEGRADED", poor: "DEGRADED", good: "GPS OK", demo: "DEMO" },
   formatFixAge: (ageS: number) =>
     ageS < 100 ? `${ageS} s old` : `${Math.floor(ageS / 60)} min old`,

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { type BannerAction, InstrumentBanner } from "@/components/ui/InstrumentBanner";
 import { usePreferences } from "@/hooks/usePreferences";
+import { COMMON_TEXT } from "@/i18n/commonText";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { Aircraft } from "@/types/aircraft";
 import type { Rect } from "@/types/geometry";
@@ -48,7 +49,7 @@ export function EngineBanner({ aircraft, hasData, rect, scale }: EngineBannerPro
       onPress: () => router.navigate("/sensor-source"),
     },
     {
-      label: ENGINE_TEXT.startDemo,
+      label: COMMON_TEXT.startDemo,
       variant: "outlined",
       onPress: () => updateSettings({ demoMode: true }),
     },

@@ -1,6 +1,6 @@
 import { EnginePanel } from "@/components/engine/EnginePanel";
-import { NoAircraftPrompt } from "@/components/engine/NoAircraftPrompt";
 import { useGaugeConfiguration } from "@/components/engine/useGaugeConfiguration";
+import { NoAircraftPrompt } from "@/components/ui/NoAircraftPrompt";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 
 export function EnginePage() {

@@ -8,7 +8,7 @@ import { useEngineAlertText } from "@/hooks/useEngineTelemetry";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
 import { usePager } from "@/hooks/usePager";
 import { FLIGHT_TEXT, SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
-import { getAbsoluteStyle } from "@/utils/geometry";
+import { getAbsoluteStyle, getRectCenter } from "@/utils/geometry";
 
 const ATTITUDE_FLAG_COLORS = {
   aligning: { fill: "overlayBackground", border: "overlayCaution", title: "overlayCaution" },
@@ -17,7 +17,8 @@ const ATTITUDE_FLAG_COLORS = {
 
 /** Stands where the horizon would be. */
 function AttitudeFlag({ layout, status }: { layout: FlightLayout; status: "aligning" | "failed" }) {
-  const { center, scale } = layout;
+  const { scale } = layout;
+  const center = getRectCenter(layout.attitudeFlag);
   const colors = ATTITUDE_FLAG_COLORS[status];
   const { title, detail } = FLIGHT_TEXT.attitudeFlags[status];
   const rect = { x: center.x - 96, y: center.y - 32, width: 192, height: 64 };

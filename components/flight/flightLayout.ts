@@ -13,7 +13,7 @@ export const PILL_HEIGHT = 28;
 const SPEED_TAPE_WIDTH = 98;
 const ALTITUDE_TAPE_WIDTH = 116 + VSI_WIDTH;
 const HEADING_STRIP_HEIGHT = 62;
-const COURSE_BUTTON_WIDTH = 112;
+const COURSE_BUTTON_WIDTH = SPEED_TAPE_WIDTH;
 const VERTICAL_SPEED_HEIGHT = 44;
 const ENGINE_STRIP_HEIGHT = 52;
 const SLIP_INDICATOR_SIZE = { width: 100, height: 22 };
@@ -43,6 +43,8 @@ export interface FlightLayout {
   statusChip: Rect;
   cornerFlag: Rect;
   centerFlag: Rect;
+  /** Holds the red X or the alignment flag, above the turn cues. */
+  attitudeFlag: Rect;
   gMeter: Rect;
   slipIndicator: Rect;
   turnCues: Record<"left" | "right", Rect>;
@@ -99,6 +101,12 @@ function layOutHorizonParts({ left, right, top, bottom }: Bounds) {
     statusChip: { x: left, y: top, width: SPEED_TAPE_WIDTH, height: PILL_HEIGHT },
     cornerFlag: { x: altitudeTapeX, y: top, ...flagSize },
     centerFlag: { x: center.x - flagSize.width / 2, y: center.y - rollArcRadius + 26, ...flagSize },
+    attitudeFlag: {
+      x: center.x - rollArcRadius,
+      y: center.y - rollArcRadius,
+      width: 2 * rollArcRadius,
+      height: rollArcRadius + Math.min(rollArcRadius, cueRow.y - center.y),
+    },
     gMeter: { x: altitudeTapeX - 6 - G_METER_SIZE.width, y: top, ...G_METER_SIZE },
     slipIndicator: {
       x: center.x - SLIP_INDICATOR_SIZE.width / 2,

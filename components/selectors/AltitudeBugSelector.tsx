@@ -5,7 +5,11 @@ import { ValueSelector } from "@/components/selectors/ValueSelector";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
-import { MAX_ALTITUDE_BUG_FT, stepAltitudeBug } from "@/domain/flight/altitudeAlert";
+import {
+  clampAltitudeBug,
+  MAX_ALTITUDE_BUG_FT,
+  stepAltitudeBug,
+} from "@/domain/flight/altitudeAlert";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { usePolledFlightReading } from "@/hooks/useFlightTelemetry";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -81,7 +85,7 @@ export function AltitudeBugSelector({ onClose }: { onClose: () => void }) {
     <ValueSelector
       keypadRules={KEYPAD_RULES}
       onClose={onClose}
-      onSetValue={(altitudeBugFt) => updateSettings({ altitudeBugFt })}
+      onSetValue={(valueFt) => updateSettings({ altitudeBugFt: clampAltitudeBug(valueFt) })}
       onStep={(stepFt) =>
         updateSettings({ altitudeBugFt: stepAltitudeBug(bugFt, altitudeFt, stepFt) })
       }

@@ -3,7 +3,7 @@ import { GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
-const MAX_PANEL_SIZE = { width: 480, height: 336 };
+const MAX_PANEL_SIZE = { width: 480, height: 356 };
 const PANEL_PADDING = 10;
 const KEY_COLUMN_WIDTH = 138;
 const KEY_GAP = 6;

@@ -1,3 +1,4 @@
+import { BENCHMARK_SCENARIOS } from "@/dev/scenarios/benchmarkScenarios";
 import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
 import { FLIGHT_SCENARIOS } from "@/dev/scenarios/flightScenarios";
 import { FORM_SCENARIOS } from "@/dev/scenarios/formScenarios";
@@ -9,4 +10,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...ENGINE_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...FORM_SCENARIOS,
+  ...BENCHMARK_SCENARIOS,
 };

@@ -7,6 +7,7 @@ import {
 import type { SimulationOptions } from "@/dev/sensors/simulatedDevice";
 import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
 import type { StoredData } from "@/dev/storedData";
+import { loadFonts } from "@/device/loadFonts";
 
 const CLIMBING_TURN = { pitchDeg: 4, rollDeg: 14, slipG: 0.01, verticalSpeedFpm: 520 };
 const ALTITUDE_BUG_DATA = { settings: { altitudeBugFt: 3500 }, courseDeg: 70 };
@@ -42,7 +43,8 @@ export const FLIGHT_SCENARIOS: Record<string, Scenario> = {
   "startup-failure": {
     storedData: {},
     createServices: () => ({
-      loadFonts: () => Promise.reject(new Error("Injected failure of loadFonts")),
+      loadFonts: () =>
+        loadFonts().then(() => Promise.reject(new Error("Injected failure after loadFonts"))),
     }),
   },
 

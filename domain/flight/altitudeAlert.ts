@@ -32,6 +32,10 @@ export function updateAltitudeAlert(
   return { bugFt, phase: hasLeft ? "deviating" : phase };
 }
 
+export function clampAltitudeBug(bugFt: number): number {
+  return clampToRange(bugFt, MIN_ALTITUDE_BUG_FT, MAX_ALTITUDE_BUG_FT);
+}
+
 /** A bug that is off steps from the current altitude, rounded to 100 ft. */
 export function stepAltitudeBug(
   bugFt: number | null,
@@ -39,5 +43,5 @@ export function stepAltitudeBug(
   stepFt: number
 ): number {
   const startFt = bugFt ?? roundToStep(altitudeFt ?? 0, 100);
-  return clampToRange(startFt + stepFt, MIN_ALTITUDE_BUG_FT, MAX_ALTITUDE_BUG_FT);
+  return clampAltitudeBug(startFt + stepFt);
 }

@@ -2,7 +2,7 @@ import type { AttitudeStatus } from "@/types/attitude";
 import type { FlightSample, LocationAccess } from "@/types/flight";
 
 const GPS_FIX_TIMEOUT_MS = 5000;
-const MOTION_TIMEOUT_MS = 1000;
+export const MOTION_TIMEOUT_MS = 1000;
 const MAX_GPS_ERROR_M = 50;
 
 /** A `poor` fix is inaccurate or lacks speed or accuracy. A `stale` fix has timed out. */

@@ -56,7 +56,7 @@ async function openState(page, state, theme) {
   await page.locator("[role=button]").first().waitFor({ state: "attached" });
   if (state.pageIndex) {
     await page.getByTestId("pager").evaluate((pager, pageIndex) => {
-      pager.scrollTo(pageIndex * pager.clientWidth, 0);
+      pager.scrollLeft = pageIndex * pager.clientWidth;
       return new Promise((resolve) => pager.addEventListener("scroll", () => resolve()));
     }, state.pageIndex);
   }

@@ -5,6 +5,7 @@ import {
   createMountRotation,
 } from "@/domain/attitude/mount";
 import { rotateVector } from "@/domain/attitude/vectorMath";
+import { isAttitudeUsable, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
 import { createMotionFilter } from "@/domain/sensors/motionFilter";
 import type {
   AttitudeEstimator,
@@ -16,7 +17,6 @@ import type {
 import type { FlightSample, MountMeasurement } from "@/types/flight";
 import type { MotionReading } from "@/types/sensors";
 
-const MOTION_TIMEOUT_MS = 1000;
 const MAX_LEVELLING_RATE_DEG_PER_S = 2;
 /** The motion filter is within 1% of a constant input after this much uninterrupted data. */
 const FILTER_SETTLING_TIME_MS = 2000;
@@ -129,8 +129,9 @@ export function createMotionPipeline(
       }
       // A wrong offset can be the reason that there is no estimate, so levelling works without one.
       const estimate = estimator.getEstimate();
-      const hasEstimate = estimate.status === "aided" || estimate.status === "unaided";
-      const down = hasEstimate ? calculateDownVector(estimate) : filter.getApparentDown();
+      const down = isAttitudeUsable(estimate.status)
+        ? calculateDownVector(estimate)
+        : filter.getApparentDown();
       return { status: "measured", offset: calculateMountOffset(down, mount) };
     },
   };

@@ -82,7 +82,7 @@ function drawHorizon(painter: Painter, { layout, artwork }: FlightScene, reading
 function drawSlipIndicator(painter: Painter, rect: Rect, slipG: number) {
   const center = getRectCenter(rect);
   const cornerRadius = rect.height / 2;
-  drawRect(painter, rect, { color: "overlayBackground", opacity: 0.6, cornerRadius });
+  drawRect(painter, rect, { color: "overlayBackground", opacity: 0.85, cornerRadius });
   drawRect(painter, rect, { color: "overlayOutline", strokeWidth: 1, cornerRadius });
   for (const x of [center.x - 11.5, center.x + 11.5]) {
     drawLine(
@@ -96,14 +96,10 @@ function drawSlipIndicator(painter: Painter, rect: Rect, slipG: number) {
   drawCircle(painter, { x: ballX, y: center.y }, 8.5, { color: "overlayText" });
 }
 
-function drawFailureCross(painter: Painter, { center, attitude, turnCues }: FlightLayout) {
-  const halfWidth = Math.min(attitude.x + attitude.width - center.x - 24, 200);
-  const halfHeight = Math.min(turnCues.left.y + turnCues.left.height - center.y - 8, halfWidth);
-  for (const side of [-1, 1]) {
-    const start = { x: center.x - side * halfWidth, y: center.y - halfHeight };
-    const end = { x: center.x + side * halfWidth, y: center.y + halfHeight };
-    drawLine(painter, start, end, { color: "warningBand", strokeWidth: 7 });
-  }
+function drawFailureCross(painter: Painter, { x, y, width, height }: Rect) {
+  const style = { color: "warningBand", strokeWidth: 7 } as const;
+  drawLine(painter, { x, y }, { x: x + width, y: y + height }, style);
+  drawLine(painter, { x: x + width, y }, { x, y: y + height }, style);
 }
 
 export function drawAttitudeIndicator(
@@ -120,6 +116,6 @@ export function drawAttitudeIndicator(
   }
   drawRect(painter, layout.horizon, { color: "raisedPanel" });
   if (readings.attitudeStatus === "failed") {
-    drawFailureCross(painter, layout);
+    drawFailureCross(painter, layout.attitudeFlag);
   }
 }

@@ -35,11 +35,11 @@ function drawCourseButton(
   drawRect(painter, rect, { color: "accent", strokeWidth: 1, cornerRadius });
   drawCaptionedValue(
     painter,
-    { x: rect.x + 12, y: rect.y },
+    { x: rect.x + 10, y: rect.y },
     { caption, value: `${formatBearing(courseDeg)}°` },
     { size: 27, color: "accent", align: "left" }
   );
-  const tip = { x: rect.x + rect.width - 13, y: rect.y + rect.height / 2 };
+  const tip = { x: rect.x + rect.width - 11, y: rect.y + 34 };
   for (const side of [-1, 1]) {
     drawLine(
       painter,

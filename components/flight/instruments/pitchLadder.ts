@@ -14,7 +14,7 @@ import { measureDistanceToRect } from "@/utils/geometry";
 const MARK_STEP_DEG = 2.5;
 const MAJOR_HALF_WIDTH = 40;
 const LABEL_OFFSET = 55;
-const LABEL_RADIUS = 6;
+const LABEL_RADIUS = 7;
 const FINE_MARK_LIMIT_DEG = 20;
 const NOSE_HIGH_CHEVRON_DEG = 50;
 const NOSE_LOW_CHEVRON_DEG = -30;

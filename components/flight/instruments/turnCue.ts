@@ -12,7 +12,7 @@ import { getRectCenter } from "@/utils/geometry";
 
 const ON_COURSE_WIDTH = 102;
 const SHAFT_HALF_HEIGHT = 28;
-const MIN_SHAFT_WIDTH = 76;
+const MIN_SHAFT_WIDTH = 82;
 const MAX_HEAD_WIDTH = 46;
 
 function drawOnCourseLabel(painter: Painter, slot: Rect) {

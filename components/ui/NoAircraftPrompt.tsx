@@ -4,7 +4,6 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { usePager } from "@/hooks/usePager";
 import { usePreferences } from "@/hooks/usePreferences";
 import { COMMON_TEXT } from "@/i18n/commonText";
-import { ENGINE_TEXT } from "@/i18n/engineText";
 
 /** Fills an instrument page while no aircraft is active. */
 export function NoAircraftPrompt({ icon, detail }: { icon: IconName; detail: string }) {
@@ -19,7 +18,7 @@ export function NoAircraftPrompt({ icon, detail }: { icon: IconName; detail: str
       />
       <ActionButton
         icon="play-circle-outline"
-        label={ENGINE_TEXT.startDemo}
+        label={COMMON_TEXT.startDemo}
         onPress={() => updateSettings({ demoMode: true })}
       />
     </EmptyState>
