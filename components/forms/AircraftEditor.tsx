@@ -16,7 +16,7 @@ import { useDisplayUnits } from "@/hooks/usePreferences";
 import { EDITOR_TEXT, AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { AircraftProfile } from "@/types/aircraft";
 
-const SIDE_BY_SIDE_MIN_WIDTH = 600;
+const SIDE_BY_SIDE_MIN_WIDTH = 630;
 const SINGLE_SPEED_ROW_MIN_WIDTH = 760;
 
 /** Edits `profile`, or creates a profile if it is null. */

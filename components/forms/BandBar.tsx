@@ -82,6 +82,12 @@ const styles = StyleSheet.create({
   track: { position: "absolute", left: 0, right: 0, borderRadius: CORNER_RADII.marker },
   band: { position: "absolute" },
   flapBand: { zIndex: 1 },
+  tick: {
+    position: "absolute",
+    width: OUTLINE_WIDTH,
+    height: LINE_OVERHANG,
+    marginLeft: -OUTLINE_WIDTH / 2,
+  },
   line: {
     position: "absolute",
     top: 0,

@@ -75,6 +75,10 @@ function EditorFrame<Values extends FieldValues, Output>({
     }
   }
 
+  function submitForm() {
+    form.handleSubmit(saveOutput, focusFirstError)();
+  }
+
   const isolatedField = visibleHeight < MULTI_ROW_MIN_HEIGHT ? navigation.activeField : undefined;
   const editor = {
     isolatedPath: isolatedField?.path ?? null,
@@ -98,7 +102,7 @@ function EditorFrame<Values extends FieldValues, Output>({
         {navigation.activeField ? <KeyboardControls navigation={navigation} /> : null}
         <ActionButton
           label={EDITOR_TEXT.save}
-          onPress={() => form.handleSubmit(saveOutput, focusFirstError)()}
+          onPress={submitForm}
           style={styles.saveButton}
           variant="primary"
         />

@@ -3,7 +3,7 @@ import { GAPS } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 
 const MAX_CONTENT_WIDTH = 1080;
-const NARROW_MAX_WIDTH = 520;
+const NARROW_MAX_WIDTH = 480;
 
 /** Returns the spacing of an editor, whose content is centred inside the safe area. */
 export function useFormLayout() {
