@@ -1,14 +1,17 @@
 import {
-  createAlignedFilter,
+  calculateAngleToTrackRad,
   INITIAL_GYRO_BIAS_SIGMA_RAD_PER_S,
   INITIAL_TILT_SIGMA_RAD,
+  resetGyroScale,
 } from "@/domain/attitude/alignment";
 import { createGravityAiding } from "@/domain/attitude/gravityAiding";
+import { createHeadingCheck } from "@/domain/attitude/headingCheck";
 import type { ImuStep } from "@/domain/attitude/imuMonitor";
-import type { FilterHealth } from "@/domain/attitude/integrityMonitor";
+import type { FilterHealth, FixResult } from "@/domain/attitude/integrityMonitor";
 import {
   addUncertainty,
   calculateSigma,
+  type KalmanFilter,
   resetUncertainty,
   rotateBlockCovariance,
 } from "@/domain/attitude/kalmanFilter";
@@ -36,6 +39,8 @@ const CORRECTION_INTERVAL_S = 0.25;
 const STOPPED_SPEED_MPS = MIN_NAVIGATION_SPEED_MPS / 2;
 /** The tilt error that gravity aiding acquires while the aircraft starts to roll. */
 const GROUND_START_TILT_SIGMA_RAD = convertToRadians(1);
+/** The Kalman filter corrects a smaller error by itself. A device that lies sideways has more. */
+const MAX_HEADING_ERROR_RAD = convertToRadians(50);
 
 export interface AidedFilter {
   /** Returns the filter's health after a step that corrects it, and null after any other step. */
@@ -50,41 +55,62 @@ export interface AidedFilter {
  * Runs one Kalman filter from its alignment on, and selects its aiding: navigation while the
  * velocity is known and above walking speed, otherwise gravity.
  */
-export function createAidedFilter(initialAttitude: Quaternion): AidedFilter {
-  const filter = createAlignedFilter(initialAttitude);
+export function createAidedFilter(filter: KalmanFilter): AidedFilter {
+  const headingCheck = createHeadingCheck();
   let gravityAiding = createGravityAiding(filter);
   let navigation: Navigation | null = null;
   let interval = EMPTY_INTERVAL;
   let pendingFix: GpsMeasurement | null = null;
-  let lastSlowFixTimeS = Number.NEGATIVE_INFINITY;
+  /** Once true, the filter holds the heading better than the check measures it. */
+  let isHeadingConfirmed = false;
+  let lastSlowFix: GpsMeasurement | null = null;
 
-  function isKnownSlow(timeS: number): boolean {
-    return timeS - lastSlowFixTimeS < GPS_TIMEOUT_S;
+  function getKnownSlowSpeedMps(timeS: number): number | null {
+    return lastSlowFix && timeS - lastSlowFix.timeS < GPS_TIMEOUT_S ? lastSlowFix.speedMps : null;
   }
 
-  function applyFix(fix: GpsMeasurement, step: ImuStep): FilterHealth["fixResult"] {
-    if (navigation) {
-      const isConsistent = navigation.applyFix(fix, step.timeS);
-      if (isConsistent && fix.speedMps < STOPPED_SPEED_MPS) {
-        navigation = null;
-        lastSlowFixTimeS = step.timeS;
-      }
-      return isConsistent ? "consistent" : "inconsistent";
-    }
-    if (fix.speedMps < MIN_NAVIGATION_SPEED_MPS) {
-      lastSlowFixTimeS = step.timeS;
-      return "slow";
-    }
-    // Gravity aiding has taken every acceleration so far for a tilt or a gyro bias.
+  function restartNavigation(fix: GpsMeasurement, headingErrorRad: number): FixResult {
+    const isGroundStart = !navigation && getKnownSlowSpeedMps(fix.timeS) !== null;
+    // Otherwise the filter has been mistaking accelerations for tilt and gyro bias.
     addUncertainty(
       filter,
-      isKnownSlow(step.timeS)
+      isGroundStart
         ? { tilt: GROUND_START_TILT_SIGMA_RAD }
         : { tilt: INITIAL_TILT_SIGMA_RAD, gyroBias: INITIAL_GYRO_BIAS_SIGMA_RAD_PER_S }
     );
-    navigation = startNavigation(filter, fix, step);
+    navigation = startNavigation(filter, fix, headingErrorRad);
     gravityAiding = createGravityAiding(filter);
-    return "first";
+
+    return isGroundStart ? "consistent" : "unconfirmed";
+  }
+
+  function applyFix(fix: GpsMeasurement, step: ImuStep): FixResult {
+    const { attitude } = filter.state;
+    const measuredErrorRad = headingCheck.measureHeadingError(fix, attitude);
+    if (!navigation && fix.speedMps < MIN_NAVIGATION_SPEED_MPS) {
+      lastSlowFix = fix;
+      return "consistent";
+    }
+
+    const assumedErrorRad = navigation
+      ? 0
+      : calculateAngleToTrackRad(attitude, step, fix.trueTrackDeg ?? 0);
+    if (measuredErrorRad !== null && !isHeadingConfirmed) {
+      if (Math.cos(measuredErrorRad - assumedErrorRad) < Math.cos(MAX_HEADING_ERROR_RAD)) {
+        return restartNavigation(fix, measuredErrorRad);
+      }
+      isHeadingConfirmed = true;
+    }
+    if (!navigation) {
+      return restartNavigation(fix, assumedErrorRad);
+    }
+
+    const fixResult = navigation.applyFix(fix, step.timeS);
+    if (fixResult === "consistent" && fix.speedMps < STOPPED_SPEED_MPS) {
+      navigation = null;
+      lastSlowFix = fix;
+    }
+    return fixResult;
   }
 
   function applyConstraints(timeS: number): void {
@@ -93,10 +119,11 @@ export function createAidedFilter(initialAttitude: Quaternion): AidedFilter {
       return;
     }
     navigation = null;
+    isHeadingConfirmed = false;
     // Nothing observes these states without navigation, so they would grow without bound.
     filter.state.velocityMps = ZERO_VECTOR;
     resetUncertainty(filter, { heading: 0, velocity: 0, altitude: 0 });
-    gravityAiding.correctFilter(interval, isKnownSlow(timeS));
+    gravityAiding.correctFilter(interval, getKnownSlowSpeedMps(timeS));
   }
 
   return {
@@ -109,6 +136,7 @@ export function createAidedFilter(initialAttitude: Quaternion): AidedFilter {
         step.durationS,
         scaleVector(velocityChangeMps, 1 / step.durationS)
       );
+      headingCheck.addStep(step);
       pendingFix = fix ?? pendingFix;
       if (interval.durationS < CORRECTION_INTERVAL_S) {
         return null;
@@ -138,9 +166,11 @@ export function createAidedFilter(initialAttitude: Quaternion): AidedFilter {
       state.attitude = composeRotations(state.attitude, invertRotation(rotation));
       state.gyroBiasRadPerS = rotateVector(rotation, state.gyroBiasRadPerS);
       state.accelerometerBiasMps2 = rotateVector(rotation, state.accelerometerBiasMps2);
+      resetGyroScale(filter);
       rotateBlockCovariance(filter, "gyroBias", rotation);
       rotateBlockCovariance(filter, "accelerometerBias", rotation);
       navigation?.rotateBodyAxes(rotation);
+      headingCheck.rotateBodyAxes(rotation);
     },
   };
 }

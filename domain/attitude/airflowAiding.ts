@@ -1,12 +1,13 @@
 import { vec3 } from "gl-matrix";
 import { calculateCabinDown, calculateCabinForward } from "@/domain/attitude/alignment";
 import {
+  addDirectionalUncertainty,
   calculateSigma,
   type KalmanFilter,
   prepareCorrection,
   resetUncertainty,
 } from "@/domain/attitude/kalmanFilter";
-import { measureAirVelocity } from "@/domain/attitude/measurements";
+import { measureAirflowAngle, measureAirspeed } from "@/domain/attitude/measurements";
 import type { ImuInterval } from "@/domain/attitude/propagation";
 import {
   composeRotations,
@@ -17,8 +18,8 @@ import {
   projectOntoPlane,
   rotateVector,
   rotateVectorInversely,
+  scaleVector,
   subtractVectors,
-  X_AXIS,
   Y_AXIS,
   Z_AXIS,
   ZERO_VECTOR,
@@ -29,12 +30,22 @@ import { clampToRange } from "@/utils/numbers";
 
 /** About 30 kt. A slower aircraft is on the ground. */
 const MIN_FLIGHT_SPEED_MPS = 15;
-/** Gusts and uncoordinated flight. */
-const SIDESLIP_SIGMA_MPS = 3;
-const NORMAL_SIGMA_MPS = 3;
-/** Wide, because the same change of airspeed is in many consecutive measurements. */
-const HELD_AIRSPEED_SIGMA_MPS = 15;
+// These three are wide, because one gust or change of speed is in many consecutive measurements.
+const SIDESLIP_SIGMA_RAD = convertToRadians(12);
+const ANGLE_OF_ATTACK_SIGMA_RAD = convertToRadians(5);
+const HELD_AIRSPEED_SIGMA_MPS = 30;
+/** A ball off centre shows a deliberate slip. */
+const SIDESLIP_SIGMA_RAD_PER_LATERAL_MPS2 = 0.2;
 
+/** About 16° of sideslip, which no aircraft holds with the ball centred. */
+const SIDESLIP_GATE_SIGMAS = 1.3;
+/** Reaching the gate sooner takes about 7°/s, which is a swivelled device and not a gyro drift. */
+const MAX_SWIVEL_GROWTH_S = 1.8;
+/** The yaw error and the step in gyro bias that a sideslip beyond the gate may indicate. */
+const RECOVERY_YAW_SIGMA_RAD = convertToRadians(20);
+const RECOVERY_YAW_BIAS_SIGMA_RAD_PER_S = convertToRadians(2);
+
+/** A wind of 15 kt, a mount that is aimed by eye, and the range from cruise to slow flight. */
 const INITIAL_WIND_SIGMA_MPS = 8;
 const INITIAL_MOUNT_YAW_SIGMA_RAD = convertToRadians(6);
 const INITIAL_ANGLE_OF_ATTACK_SIGMA_RAD = convertToRadians(6);
@@ -49,21 +60,23 @@ const SETTLING_TIME_S = 2;
 const MAX_LEVELLED_TILT_RAD = convertToRadians(12);
 
 /** A yaw estimate of this size can come from sideslip alone, and is half removed. */
-const MOUNT_YAW_THRESHOLD_RAD = convertToRadians(3);
-const YK = 1;
+const MOUNT_YAW_THRESHOLD_RAD = convertToRadians(2);
+
 /** The removal fades from half of this yaw to none at it: such a device is not a panel display. */
 const MAX_MOUNT_YAW_RAD = convertToRadians(80);
 
 export interface AirflowAiding {
+  /** Returns false when the assumption does not apply: on the ground, or off the mount. */
   correctFilter: (interval: ImuInterval, hasGps: boolean) => boolean;
   /** Returns the rotation, in body axes, that removes the mount yaw from the attitude. */
   getYawRemoval: () => Quaternion;
+
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
 
 function calculateRemovedYaw(filter: KalmanFilter): number {
   const yawRad = filter.state.mountYawRad;
-  const thresholdRad = Math.hypot(MOUNT_YAW_THRESHOLD_RAD, YK * calculateSigma(filter, "mountYaw"));
+  const thresholdRad = Math.hypot(MOUNT_YAW_THRESHOLD_RAD, calculateSigma(filter, "mountYaw"));
   const significance = yawRad ** 4 / (yawRad ** 4 + thresholdRad ** 4);
   const plausibility = clampToRange(2 * (1 - Math.abs(yawRad) / MAX_MOUNT_YAW_RAD), 0, 1);
   return yawRad * significance * plausibility;
@@ -76,8 +89,9 @@ function calculateRemovedYaw(filter: KalmanFilter): number {
 export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
   let cabinAxes = IDENTITY_ROTATION;
   let isMounted = false;
+
   let remainingSettlingS = 0;
-  let lastKnownAirspeedMps = 0;
+  let sideslipGrowthS = 0;
 
   filter.state.windMps = ZERO_VECTOR;
   filter.state.mountYawRad = 0;
@@ -91,6 +105,7 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
     const [forwardMps, rightMps, downMps] = rotateVectorInversely(cabinAxes, bodyAirVelocityMps);
     filter.state.mountYawRad = -Math.atan2(rightMps, forwardMps);
     filter.state.angleOfAttackRad = Math.atan2(downMps, Math.hypot(forwardMps, rightMps));
+
     resetUncertainty(filter, {
       mountYaw: INITIAL_MOUNT_YAW_SIGMA_RAD,
       angleOfAttack: INITIAL_ANGLE_OF_ATTACK_SIGMA_RAD,
@@ -98,19 +113,38 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
     isMounted = true;
   }
 
-  function hasDeviceMoved(cabinDown: Vector3, airspeedMps: number): boolean {
-    const crossflowMps = [Y_AXIS, Z_AXIS].map(
-      (axis) => measureAirVelocity(filter.state, cabinAxes, axis, 0).residual
-    );
-    return (
-      Math.hypot(...crossflowMps) > airspeedMps * Math.sin(MAX_AXIS_ERROR_RAD) ||
-      vec3.angle(cabinDown, rotateVector(cabinAxes, Z_AXIS)) > MAX_AXIS_ERROR_RAD
-    );
+  function releaseMount(): void {
+    isMounted = false;
+    remainingSettlingS = SETTLING_TIME_S;
   }
 
-  function constrainAirVelocity(airflowAxis: Vector3, expectedMps: number, sigmaMps: number): void {
-    const measurement = measureAirVelocity(filter.state, cabinAxes, airflowAxis, expectedMps);
-    prepareCorrection(filter, [measurement], sigmaMps).apply();
+  /** GPS cannot see a drift about the cabin's vertical, which leaves the specific force unchanged. */
+  function allowForYawDrift(): void {
+    const cabinDown = rotateVector(cabinAxes, Z_AXIS);
+    addDirectionalUncertainty(filter, "attitude", [
+      scaleVector(rotateVector(filter.state.attitude, cabinDown), RECOVERY_YAW_SIGMA_RAD),
+    ]);
+    addDirectionalUncertainty(filter, "gyroBias", [
+      scaleVector(cabinDown, RECOVERY_YAW_BIAS_SIGMA_RAD_PER_S),
+    ]);
+    resetUncertainty(filter, { mountYaw: INITIAL_MOUNT_YAW_SIGMA_RAD });
+  }
+
+  function constrainSideslip(lateralForceMps2: number, durationS: number): void {
+    const measurement = measureAirflowAngle(filter.state, cabinAxes, Y_AXIS);
+    const sigmaRad = Math.hypot(
+      SIDESLIP_SIGMA_RAD,
+      SIDESLIP_SIGMA_RAD_PER_LATERAL_MPS2 * lateralForceMps2
+    );
+    const { residualSigmas, apply } = prepareCorrection(filter, [measurement], sigmaRad);
+    sideslipGrowthS = residualSigmas < SIDESLIP_GATE_SIGMAS / 3 ? 0 : sideslipGrowthS + durationS;
+    if (residualSigmas <= SIDESLIP_GATE_SIGMAS) {
+      apply();
+    } else if (sideslipGrowthS < MAX_SWIVEL_GROWTH_S) {
+      releaseMount();
+    } else {
+      allowForYawDrift();
+    }
   }
 
   return {
@@ -127,14 +161,17 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
         projectOntoPlane(bodyForceMps2, normalizeVector(bodyAirVelocityMps))
       );
       if (hasGps) {
-        lastKnownAirspeedMps = airspeedMps;
+        filter.state.airspeedMps = airspeedMps;
+        resetUncertainty(filter, { airspeed: calculateSigma(filter, "wind") });
       }
 
       remainingSettlingS -= interval.durationS;
       const isRotatingFast = vec3.length(interval.meanRateRadPerS) > MAX_MOUNTED_RATE_RAD_PER_S;
-      if (isRotatingFast || (isMounted && hasDeviceMoved(cabinDown, airspeedMps))) {
-        isMounted = false;
-        remainingSettlingS = SETTLING_TIME_S;
+      if (
+        isRotatingFast ||
+        (isMounted && vec3.angle(cabinDown, rotateVector(cabinAxes, Z_AXIS)) > MAX_AXIS_ERROR_RAD)
+      ) {
+        releaseMount();
       }
       if (remainingSettlingS > 0 || vec3.length(velocityMps) < MIN_FLIGHT_SPEED_MPS) {
         return false;
@@ -143,10 +180,15 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
       if (!isMounted) {
         initializeMount(cabinDown, bodyAirVelocityMps);
       }
-      constrainAirVelocity(Y_AXIS, 0, SIDESLIP_SIGMA_MPS);
-      constrainAirVelocity(Z_AXIS, 0, NORMAL_SIGMA_MPS);
+      constrainSideslip(rotateVectorInversely(cabinAxes, bodyForceMps2)[1], interval.durationS);
+      prepareCorrection(
+        filter,
+        [measureAirflowAngle(filter.state, cabinAxes, Z_AXIS)],
+        ANGLE_OF_ATTACK_SIGMA_RAD
+      ).apply();
+
       if (!hasGps) {
-        constrainAirVelocity(X_AXIS, lastKnownAirspeedMps, HELD_AIRSPEED_SIGMA_MPS);
+        prepareCorrection(filter, [measureAirspeed(filter.state)], HELD_AIRSPEED_SIGMA_MPS).apply();
       }
       return true;
     },

@@ -14,6 +14,8 @@ export interface FilterState {
   /** Over the ground, in earth axes. */
   velocityMps: Vector3;
   gyroBiasRadPerS: Vector3;
+  /** The fraction by which each gyro axis reads high. */
+  gyroScaleError: Vector3;
   accelerometerBiasMps2: Vector3;
   altitudeM: number;
   /** The slowly varying error of GPS altitude. */
@@ -25,6 +27,8 @@ export interface FilterState {
   /** Positive when the device points to the right of the aircraft's nose. */
   mountYawRad: number;
   angleOfAttackRad: number;
+  /** Follows the velocity while there is GPS, and constrains it while there is none. */
+  airspeedMps: number;
 }
 
 /**
@@ -35,13 +39,15 @@ export const STATE_BLOCKS = {
   attitude: [0, 1, 2],
   velocity: [3, 4, 5],
   gyroBias: [6, 7, 8],
-  accelerometerBias: [9, 10, 11],
-  altitude: [12],
-  altitudeDrift: [13],
-  gpsLatency: [14],
-  wind: [15, 16],
-  mountYaw: [17],
-  angleOfAttack: [18],
+  gyroScale: [9, 10, 11],
+  accelerometerBias: [12, 13, 14],
+  altitude: [15],
+  altitudeDrift: [16],
+  gpsLatency: [17],
+  wind: [18, 19],
+  mountYaw: [20],
+  angleOfAttack: [21],
+  airspeed: [22],
   // Parts of the attitude and velocity blocks.
   tilt: [0, 1],
   heading: [2],
@@ -49,7 +55,7 @@ export const STATE_BLOCKS = {
   downVelocity: [5],
 } as const;
 
-export const STATE_SIZE = 19;
+export const STATE_SIZE = 23;
 
 export type BlockName = keyof typeof STATE_BLOCKS;
 
@@ -67,6 +73,15 @@ export function expandJacobian(jacobian: Jacobian): number[] {
   return row;
 }
 
+export function scaleJacobian(jacobian: Jacobian, scale: number): Jacobian {
+  return Object.fromEntries(
+    Object.entries(jacobian).map(([blockName, values]) => [
+      blockName,
+      values.map((value) => value * scale),
+    ])
+  );
+}
+
 /** Returns `state` moved by `error`, a vector of `STATE_SIZE` values. */
 export function addStateError(state: FilterState, error: readonly number[]): FilterState {
   const getScalar = (blockName: BlockName, offset = 0) =>
@@ -77,6 +92,7 @@ export function addStateError(state: FilterState, error: readonly number[]): Fil
     attitude: composeRotations(createRotation(getVector("attitude")), state.attitude),
     velocityMps: addVectors(state.velocityMps, getVector("velocity")),
     gyroBiasRadPerS: addVectors(state.gyroBiasRadPerS, getVector("gyroBias")),
+    gyroScaleError: addVectors(state.gyroScaleError, getVector("gyroScale")),
     accelerometerBiasMps2: addVectors(state.accelerometerBiasMps2, getVector("accelerometerBias")),
     altitudeM: state.altitudeM + getScalar("altitude"),
     altitudeDriftM: state.altitudeDriftM + getScalar("altitudeDrift"),
@@ -84,5 +100,6 @@ export function addStateError(state: FilterState, error: readonly number[]): Fil
     windMps: addVectors(state.windMps, [getScalar("wind"), getScalar("wind", 1), 0]),
     mountYawRad: state.mountYawRad + getScalar("mountYaw"),
     angleOfAttackRad: state.angleOfAttackRad + getScalar("angleOfAttack"),
+    airspeedMps: state.airspeedMps + getScalar("airspeed"),
   };
 }

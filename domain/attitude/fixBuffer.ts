@@ -1,10 +1,11 @@
-import { isTurning } from "@/domain/attitude/alignment";
+import { calculateYawRateRadPerS } from "@/domain/attitude/alignment";
 import type { ImuStep } from "@/domain/attitude/imuMonitor";
 import {
   GPS_TIMEOUT_S,
   MIN_NAVIGATION_SPEED_MPS,
   validateFix,
 } from "@/domain/attitude/sampleValidation";
+import { MIN_TURN_RATE_RAD_PER_S } from "@/domain/attitude/turnDetector";
 import type { GpsMeasurement } from "@/types/attitude";
 
 /** A fix stamped further than this from the IMU clock is out of order. */
@@ -26,7 +27,7 @@ function isFrozenFix(fix: GpsMeasurement, previousFix: GpsMeasurement, step: Imu
     fix.speedMps >= MIN_NAVIGATION_SPEED_MPS &&
     fix.speedMps === previousFix.speedMps &&
     fix.trueTrackDeg === previousFix.trueTrackDeg &&
-    isTurning(step)
+    Math.abs(calculateYawRateRadPerS(step)) > MIN_TURN_RATE_RAD_PER_S
   );
 }
 

@@ -1,15 +1,19 @@
 import { vec3 } from "gl-matrix";
-import { MIN_TURN_RATE_RAD_PER_S } from "@/domain/attitude/alignment";
 import { type KalmanFilter, prepareCorrection } from "@/domain/attitude/kalmanFilter";
 import { measureGravity } from "@/domain/attitude/measurements";
 import type { ImuInterval } from "@/domain/attitude/propagation";
+import { createResidualNoise } from "@/domain/attitude/residualNoise";
+import { createTurnDetector } from "@/domain/attitude/turnDetector";
 import { addVectors, GRAVITY_MPS2, rotateVectorInversely } from "@/domain/attitude/vectorMath";
+
 import { STANDARD_GRAVITY_MPS2 } from "@/utils/units";
 
 /** The acceleration of a steady hand, or of straight flight in light turbulence. */
-const GRAVITY_SIGMA_MPS2 = 0.3;
-/** Sigma added per m/s² of apparent acceleration, so that a takeoff run has little weight. */
-const ACCELERATION_SIGMA_FACTOR = 3;
+const MIN_GRAVITY_SIGMA_MPS2 = 0.3;
+/** A vehicle at walking speed is usually starting or stopping. */
+const SIGMA_PER_SPEED_PER_S = 1;
+/** A residual of this many sigmas has half weight, so that a takeoff run has little. */
+const HALF_WEIGHT_SIGMAS = 1;
 /** A specific force further than this from 1 g is an acceleration, and not a tilt error. */
 const MAX_MAGNITUDE_ERROR_MPS2 = 0.5;
 /** The apparent acceleration of a tilt error of 5°. */
@@ -18,7 +22,8 @@ const MIN_DISAGREEMENT_MPS2 = 0.85;
 const FULL_DISAGREEMENT_MPS2 = 5;
 
 export interface GravityAiding {
-  correctFilter: (interval: ImuInterval, isKnownSlow: boolean) => void;
+  /** `speedMps` is null without GPS, and otherwise too low for navigation. */
+  correctFilter: (interval: ImuInterval, speedMps: number | null) => void;
   /**
    * Duration of the current disagreement with gravity, weighted by its square: 1 s at 30° counts
    * as much as 9 s at the 10° that a takeoff run imitates.
@@ -26,38 +31,46 @@ export interface GravityAiding {
   getDisagreementS: () => number;
 }
 
+function isOneG({ meanForceMps2 }: ImuInterval): boolean {
+  return Math.abs(vec3.length(meanForceMps2) - STANDARD_GRAVITY_MPS2) < MAX_MAGNITUDE_ERROR_MPS2;
+}
+
 /** Corrects tilt from the accelerometer while there is no velocity to compare with. */
 export function createGravityAiding(filter: KalmanFilter): GravityAiding {
+  const detectTurn = createTurnDetector();
+  const noise = createResidualNoise(MIN_GRAVITY_SIGMA_MPS2, MIN_GRAVITY_SIGMA_MPS2);
   let disagreementS = 0;
 
   function updateDisagreement(interval: ImuInterval, accelerationMps2: number): void {
-    const magnitudeErrorMps2 = vec3.length(interval.meanForceMps2) - STANDARD_GRAVITY_MPS2;
     if (accelerationMps2 < MIN_DISAGREEMENT_MPS2) {
       disagreementS = 0;
-    } else if (Math.abs(magnitudeErrorMps2) < MAX_MAGNITUDE_ERROR_MPS2) {
+    } else if (isOneG(interval)) {
       const severity = Math.min(accelerationMps2 / FULL_DISAGREEMENT_MPS2, 1);
       disagreementS += severity ** 2 * interval.durationS;
     }
   }
 
   return {
-    correctFilter(interval, isKnownSlow) {
-      if (!isKnownSlow && Math.abs(interval.meanRateRadPerS[2]) > MIN_TURN_RATE_RAD_PER_S) {
+    correctFilter(interval, speedMps) {
+      const isTurning = detectTurn(interval.meanRateRadPerS[2], interval.durationS);
+      // A turn at walking speed has no significant acceleration.
+      if (isTurning && !(speedMps !== null && isOneG(interval))) {
         return;
       }
       const { state } = filter;
-      const accelerationMps2 = vec3.length(addVectors(interval.meanForceMps2, GRAVITY_MPS2));
+      const accelerationMps2 = addVectors(interval.meanForceMps2, GRAVITY_MPS2);
+      noise.addResiduals(accelerationMps2);
       // Averaging in earth axes keeps the mean valid while the device rotates.
       const bodyForceMps2 = addVectors(
         rotateVectorInversely(state.attitude, interval.meanForceMps2),
         state.accelerometerBiasMps2
       );
-      const sigmaMps2 = Math.hypot(
-        GRAVITY_SIGMA_MPS2,
-        ACCELERATION_SIGMA_FACTOR * accelerationMps2
-      );
-      prepareCorrection(filter, measureGravity(state, bodyForceMps2), sigmaMps2).apply();
-      updateDisagreement(interval, accelerationMps2);
+      const measurements = measureGravity(state, bodyForceMps2);
+      const sigmaMps2 = Math.hypot(noise.getSigma(), SIGMA_PER_SPEED_PER_S * (speedMps ?? 0));
+      const { residualSigmas } = prepareCorrection(filter, measurements, sigmaMps2);
+      const robustSigmaMps2 = sigmaMps2 * Math.hypot(1, residualSigmas / HALF_WEIGHT_SIGMAS);
+      prepareCorrection(filter, measurements, robustSigmaMps2).apply();
+      updateDisagreement(interval, vec3.length(accelerationMps2));
     },
     getDisagreementS: () => disagreementS,
   };

@@ -33,8 +33,7 @@ interface SensorModel {
   noiseDensity: number;
   /** Share of the vibration amplitude that integrates like white noise. The rest cancels. */
   vibrationFraction: number;
-  /** Noise per unit of reading, in 1/√Hz. Stands in for scale and alignment errors. */
-  scaleNoiseDensity: number;
+
   /** Growth of the error of the interpolated reading during a gap, in unit/s. */
   gapErrorRate: number;
   /** Just below the smallest full-scale range in use, in unit. A lower peak is not saturation. */
@@ -43,31 +42,20 @@ interface SensorModel {
   faultNoiseDensity: number;
 }
 
-const G_N = 3e-4;
-const G_V = 0.3;
-const G_S = 0.003;
-const G_G = 0.1;
-const G_F = 0.1;
-const A_N = 0.02;
-const A_V = 0.3;
-const A_G = 1;
-const A_F = 2;
 const GYRO_MODEL: SensorModel = {
-  noiseDensity: G_N,
-  vibrationFraction: G_V,
-  scaleNoiseDensity: G_S,
-  gapErrorRate: G_G,
+  noiseDensity: 5e-4,
+  vibrationFraction: 0.6,
+  gapErrorRate: 0.1,
   minFullScale: 2,
-  faultNoiseDensity: G_F,
+  faultNoiseDensity: 0.1,
 };
 
 const ACCELEROMETER_MODEL: SensorModel = {
-  noiseDensity: A_N,
-  vibrationFraction: A_V,
-  scaleNoiseDensity: 0.002,
-  gapErrorRate: A_G,
+  noiseDensity: 0.04,
+  vibrationFraction: 0.3,
+  gapErrorRate: 1,
   minFullScale: 19,
-  faultNoiseDensity: A_F,
+  faultNoiseDensity: 6,
 };
 
 /** Removes engine vibration, and lags a manoeuvre by little. */
@@ -78,7 +66,7 @@ const MIN_GAP_S = 0.05;
 function calculateIntegralVariance(
   model: SensorModel,
   channel: SensorChannel,
-  reading: number,
+
   durationS: number
 ): number {
   const isSaturated = channel.isAtPeak && channel.peakMagnitude > model.minFullScale;
@@ -86,7 +74,7 @@ function calculateIntegralVariance(
     isSaturated || isChannelStuck(channel) ? model.faultNoiseDensity : model.noiseDensity;
   const vibrationFraction = durationS > MIN_GAP_S ? 1 : model.vibrationFraction;
 
-  const whiteVariance = (noiseDensity ** 2 + (model.scaleNoiseDensity * reading) ** 2) * durationS;
+  const whiteVariance = noiseDensity ** 2 * durationS;
   const vibrationVariance = channel.noiseVariance * (vibrationFraction * durationS) ** 2;
   const gapVariance = (model.gapErrorRate * durationS ** 2) ** 2;
   return whiteVariance + vibrationVariance + gapVariance;
@@ -105,7 +93,7 @@ function createSensorMonitor(model: SensorModel, firstReading: Vector3) {
       smoothed = interpolateVectors(smoothed, mean, weight);
       const integralVariance = mapAxes((index) => {
         updateSensorChannel(channels[index], previous[index], reading[index], timing);
-        return calculateIntegralVariance(model, channels[index], smoothed[index], durationS);
+        return calculateIntegralVariance(model, channels[index], durationS);
       });
       previous = reading;
       return { mean, smoothed, integralVariance, isStuck: channels.some(isChannelStuck) };

@@ -2,27 +2,36 @@ import { GPS_TIMEOUT_S } from "@/domain/attitude/sampleValidation";
 import type { AttitudeStatus } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
-/** Consecutive consistent fixes that confirm an attitude. The first three can be fitted by any. */
-const CONFIRMATION_FIX_COUNT = 4;
-/** Each inconsistent fix adds 1 to the fault score, and each consistent fix subtracts this. */
-const FAULT_SCORE_DECAY = 0.25;
-/** More than one isolated outlier. */
-const SUSPECT_FAULT_SCORE = 1;
-/** More than the start and the end of one GPS jump, which add 2 each. */
+const FAULT_SCORE_CHANGES = {
+  consistent: -0.25,
+  inconsistent: 1,
+  /** Most likely a fault of the receiver, so the filter may coast through nine of these. */
+  jump: 0.5,
+  /** The first fix of a start in motion. Any tilt fits the next three, so four must follow. */
+  unconfirmed: 2,
+};
+/** The score after one isolated outlier. */
+const MAX_AIDED_FAULT_SCORE = 1;
+/** An alignment in turbulence can be far off, until two consistent fixes bring the score to this. */
+const MAX_ALIGNED_FAULT_SCORE = 1.5;
+/** Allows two recoveries in close succession, which add 2 each. */
 const FAILED_FAULT_SCORE = 5;
-const SUSPECT_TILT_SIGMA_RAD = convertToRadians(3);
+/** The limit is lower for becoming aided than for staying so, so that the flag does not flicker. */
+const CONFIRMING_TILT_SIGMA_RAD = convertToRadians(2.5);
+const MAX_AIDED_TILT_SIGMA_RAD = convertToRadians(3);
+
 const FAILED_TILT_SIGMA_RAD = convertToRadians(15);
-const SUSPECT_GRAVITY_DISAGREEMENT_S = 0.75;
+/** Above the value that a takeoff run reaches before GPS reports it. */
+const MAX_AIDED_GRAVITY_DISAGREEMENT_S = 1;
 const FAILED_GRAVITY_DISAGREEMENT_S = 2;
 /** Long enough for the pilot to notice the failure flag. */
 const FAILURE_HOLD_S = 2;
 
+export type FixResult = keyof typeof FAULT_SCORE_CHANGES;
+
 export interface FilterHealth {
-  /**
-   * Null without a new fix. "slow" is too slow to navigate by, which makes gravity a valid
-   * reference. "first" starts navigation, and has nothing to be compared with.
-   */
-  fixResult: "slow" | "first" | "consistent" | "inconsistent" | null;
+  /** Null without a new fix. */
+  fixResult: FixResult | null;
   tiltSigmaRad: number;
   gravityDisagreementS: number;
   isGyroStuck: boolean;
@@ -40,56 +49,47 @@ export interface IntegrityMonitor {
 export function createIntegrityMonitor(): IntegrityMonitor {
   let status: AttitudeStatus = "aligning";
   let faultScore = 0;
-  let consistentFixCount = 0;
-  let lastConsistentTimeS = Number.NEGATIVE_INFINITY;
-  /** Null once an attitude has been shown again. */
+  let lastFix: { result: FixResult; timeS: number } | null = null;
+  /** Null once a new attitude has been displayed. */
   let failureTimeS: number | null = null;
-  let lastFixTimeS = Number.NEGATIVE_INFINITY;
 
   function reset(): void {
     status = "aligning";
     faultScore = 0;
-    consistentFixCount = 0;
+    lastFix = null;
     failureTimeS = null;
   }
 
-  function countFix(fixResult: FilterHealth["fixResult"], timeS: number): void {
-    lastFixTimeS = timeS;
-    if (fixResult === "inconsistent") {
-      faultScore += 1;
-      consistentFixCount = faultScore > SUSPECT_FAULT_SCORE ? 0 : consistentFixCount;
-    } else if (fixResult === "first") {
-      consistentFixCount = 0;
-    } else {
-      faultScore = Math.max(faultScore - FAULT_SCORE_DECAY, 0);
-      consistentFixCount += fixResult === "slow" ? CONFIRMATION_FIX_COUNT : 1;
-      lastConsistentTimeS = timeS;
-    }
+  function isFailureHeld(timeS: number): boolean {
+    return failureTimeS !== null && timeS - failureTimeS < FAILURE_HOLD_S;
   }
 
   function selectStatus(health: FilterHealth, timeS: number): AttitudeStatus {
-    if (health.isGyroStuck) {
+    if (health.isGyroStuck || isFailureHeld(timeS)) {
       return "failed";
     }
+    const recentFix = lastFix && timeS - lastFix.timeS < GPS_TIMEOUT_S ? lastFix : null;
+    const maxTiltSigmaRad =
+      status === "aided" ? MAX_AIDED_TILT_SIGMA_RAD : CONFIRMING_TILT_SIGMA_RAD;
     const isConfirmed =
-      consistentFixCount >= CONFIRMATION_FIX_COUNT &&
-      timeS - lastConsistentTimeS < GPS_TIMEOUT_S &&
-      faultScore <= SUSPECT_FAULT_SCORE &&
-      health.tiltSigmaRad < SUSPECT_TILT_SIGMA_RAD &&
-      health.gravityDisagreementS < SUSPECT_GRAVITY_DISAGREEMENT_S &&
+      recentFix?.result === "consistent" &&
+      faultScore <= MAX_AIDED_FAULT_SCORE &&
+      health.tiltSigmaRad <= maxTiltSigmaRad &&
+      health.gravityDisagreementS <= MAX_AIDED_GRAVITY_DISAGREEMENT_S &&
       !health.isAccelerometerStuck;
     if (isConfirmed) {
       return "aided";
     }
-    // The fault may persist, so a new attitude stays hidden for as long as GPS could confirm it.
-    const isAwaitingConfirmation = failureTimeS !== null && timeS - lastFixTimeS < GPS_TIMEOUT_S;
-    return isAwaitingConfirmation ? "aligning" : "unaided";
+    // While GPS can still correct it, hide an attitude that is coarse or that follows a failure.
+    const isCoarse = status === "aligning" && faultScore > MAX_ALIGNED_FAULT_SCORE;
+    return recentFix && (isCoarse || failureTimeS !== null) ? "aligning" : "unaided";
   }
 
   return {
     checkHealth(health, timeS) {
       if (health.fixResult) {
-        countFix(health.fixResult, timeS);
+        lastFix = { result: health.fixResult, timeS };
+        faultScore = Math.max(faultScore + FAULT_SCORE_CHANGES[health.fixResult], 0);
       }
       // A NaN sigma fails its comparison, and therefore the filter.
       const isUsable =
@@ -102,13 +102,12 @@ export function createIntegrityMonitor(): IntegrityMonitor {
         return false;
       }
       status = selectStatus(health, timeS);
-      if (status === "aided" && timeS - (failureTimeS ?? 0) > FAILURE_HOLD_S) {
+      if (status === "aided" || status === "unaided") {
         failureTimeS = null;
       }
       return true;
     },
     reset,
-    getStatus: (timeS) =>
-      failureTimeS !== null && timeS - failureTimeS < FAILURE_HOLD_S ? "failed" : status,
+    getStatus: (timeS) => (isFailureHeld(timeS) ? "failed" : status),
   };
 }

@@ -76,7 +76,7 @@ export function addUncertainty({ covariance }: KalmanFilter, sigmas: BlockSigmas
 /** Adds independent errors to a three-component block. Each vector's length is its sigma. */
 export function addDirectionalUncertainty(
   { covariance }: KalmanFilter,
-  blockName: "attitude" | "velocity",
+  blockName: BlockName,
   sigmaVectors: readonly Vector3[]
 ): void {
   const indices = STATE_BLOCKS[blockName];
@@ -92,10 +92,11 @@ export function resetUncertainty({ covariance }: KalmanFilter, sigmas: BlockSigm
   });
 }
 
-/** Returns the root of the summed variances of a block. */
+/** Returns the root of the mean variance of a block. */
 export function calculateSigma({ covariance }: KalmanFilter, blockName: BlockName): number {
   const indices: readonly number[] = STATE_BLOCKS[blockName];
-  return Math.sqrt(indices.reduce((sum, index) => sum + covariance.get(index, index), 0));
+  const varianceSum = indices.reduce((sum, index) => sum + covariance.get(index, index), 0);
+  return Math.sqrt(varianceSum / indices.length);
 }
 
 export interface Correction {

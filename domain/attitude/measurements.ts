@@ -1,7 +1,7 @@
 /** One function per measurement. Each predicts a value from the state and compares the two. */
 import { vec3 } from "gl-matrix";
 import type { MotionSinceFix } from "@/domain/attitude/accelerationHistory";
-import type { FilterState } from "@/domain/attitude/filterState";
+import type { FilterState, Jacobian } from "@/domain/attitude/filterState";
 import type { Measurement } from "@/domain/attitude/kalmanFilter";
 import { calculateVelocityJacobian } from "@/domain/attitude/propagation";
 import {
@@ -11,13 +11,26 @@ import {
   createRotation,
   crossVectors,
   GRAVITY_MPS2,
+  normalizeVector,
+  projectOntoPlane,
   rotateVector,
+  scaleVector,
   subtractVectors,
   X_AXIS,
   Y_AXIS,
   Z_AXIS,
 } from "@/domain/attitude/vectorMath";
-import type { Quaternion, Vector3 } from "@/types/attitude";
+import type { GpsMeasurement, Quaternion, Vector3 } from "@/types/attitude";
+import { convertToRadians } from "@/utils/angles";
+
+/** In earth axes. A fix without a track is at rest. */
+export function calculateGpsVelocity({ speedMps, trueTrackDeg }: GpsMeasurement): Vector3 {
+  if (trueTrackDeg === null) {
+    return [0, 0, 0];
+  }
+  const trackRad = convertToRadians(trueTrackDeg);
+  return [speedMps * Math.cos(trackRad), speedMps * Math.sin(trackRad), 0];
+}
 
 /** North and east velocity at the time when the fix was measured. */
 export function measureGpsVelocity(
@@ -70,14 +83,14 @@ export function measureGravity(state: FilterState, bodyForceMps2: Vector3): Meas
 }
 
 /**
- * Velocity through the air along one of the airflow axes: x is airspeed, y is sideslip and z is
- * a change in angle of attack. `cabinAxes` maps the cabin axes to body axes.
+ * The assumption that the aircraft moves along the x axis of the airflow axes. The predicted value
+ * is the sine of the deviation toward `airflowAxis`: y for sideslip, z for angle of attack.
+ * `cabinAxes` maps cabin axes to body axes.
  */
-export function measureAirVelocity(
+export function measureAirflowAngle(
   state: FilterState,
   cabinAxes: Quaternion,
-  airflowAxis: Vector3,
-  expectedMps: number
+  airflowAxis: Vector3
 ): Measurement {
   const cabinToEarth = composeRotations(state.attitude, cabinAxes);
   const aircraftToEarth = composeRotations(
@@ -90,20 +103,32 @@ export function measureAirVelocity(
   );
   const earthAxis = rotateVector(airflowToEarth, airflowAxis);
   const airVelocityMps = subtractVectors(state.velocityMps, state.windMps);
-  const rotationEffect = crossVectors(earthAxis, airVelocityMps);
+  const direction = normalizeVector(airVelocityMps);
+  const rotationEffect = crossVectors(earthAxis, direction);
+  const velocityEffect = scaleVector(
+    projectOntoPlane(earthAxis, direction),
+    1 / vec3.length(airVelocityMps)
+  );
   return {
-    residual: expectedMps - vec3.dot(earthAxis, airVelocityMps),
+    residual: -vec3.dot(earthAxis, direction),
     jacobian: {
+      ...calculateAirVelocityJacobian(velocityEffect),
       attitude: rotationEffect,
-      velocity: earthAxis,
-      wind: [-earthAxis[0], -earthAxis[1]],
       mountYaw: [-vec3.dot(rotationEffect, rotateVector(cabinToEarth, Z_AXIS))],
       angleOfAttack: [-vec3.dot(rotationEffect, rotateVector(aircraftToEarth, Y_AXIS))],
     },
   };
 }
 
-/** The assumption that the vertical speed is zero. */
-export function measureLevelFlight(state: FilterState): Measurement {
-  return { residual: -state.velocityMps[2], jacobian: { downVelocity: [1] } };
+function calculateAirVelocityJacobian(effect: Vector3): Jacobian {
+  return { velocity: effect, wind: [-effect[0], -effect[1]] };
+}
+
+/** The assumption that the speed through the air equals the slowly varying airspeed state. */
+export function measureAirspeed(state: FilterState): Measurement {
+  const airVelocityMps = subtractVectors(state.velocityMps, state.windMps);
+  return {
+    residual: state.airspeedMps - vec3.length(airVelocityMps),
+    jacobian: { ...calculateAirVelocityJacobian(normalizeVector(airVelocityMps)), airspeed: [-1] },
+  };
 }

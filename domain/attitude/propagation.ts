@@ -1,5 +1,5 @@
 /** The prediction step: the state on every IMU step, the covariance once per interval of steps. */
-import type { FilterState, Jacobian } from "@/domain/attitude/filterState";
+import { type FilterState, type Jacobian, scaleJacobian } from "@/domain/attitude/filterState";
 import type { ImuStep } from "@/domain/attitude/imuMonitor";
 import {
   addDirectionalUncertainty,
@@ -18,6 +18,7 @@ import {
   GRAVITY_MPS2,
   interpolateVectors,
   mapAxes,
+  multiplyComponents,
   rotateVector,
   rotateVectorInversely,
   scaleVector,
@@ -33,11 +34,12 @@ const ACCELEROMETER_BIAS_WALK_MPS2 = 1.2e-3;
 /** About 5 kt in 10 minutes. */
 const WIND_WALK_MPS = 0.1;
 /** The angle of attack follows speed and load factor. */
-const ANGLE_OF_ATTACK_WALK_RAD = 0.005;
+const ANGLE_OF_ATTACK_WALK_RAD = 0.003;
 /** Both are nearly constant. The walk lets the filter revise an early estimate. */
 const GPS_LATENCY_WALK_S = 0.001;
 const MOUNT_YAW_WALK_RAD = 2e-4;
-const ALT_WALK = 0;
+/** About 6 kt in a minute without GPS. */
+const AIRSPEED_WALK_MPS = 0.4;
 
 /** GPS altitude wanders by this much, with this correlation time. */
 export const ALTITUDE_DRIFT_SIGMA_M = 4;
@@ -69,7 +71,11 @@ export function integrateImuStep(
   interval: ImuInterval,
   { durationS, gyro, accelerometer }: ImuStep
 ): ImuInterval {
-  const bodyRate = subtractVectors(gyro.mean, state.gyroBiasRadPerS);
+  const scaledRate = subtractVectors(
+    gyro.mean,
+    multiplyComponents(gyro.mean, state.gyroScaleError)
+  );
+  const bodyRate = subtractVectors(scaledRate, state.gyroBiasRadPerS);
   const bodyForce = subtractVectors(accelerometer.mean, state.accelerometerBiasMps2);
   const halfRotation = createRotation(scaleVector(bodyRate, durationS / 2));
   const midpointAttitude = composeRotations(state.attitude, halfRotation);
@@ -125,15 +131,22 @@ export function calculateTransition(endAttitude: Quaternion, interval: ImuInterv
     createRotation(scaleVector(meanRateRadPerS, -durationS / 2)),
     endAttitude
   );
+  const bodyRate = rotateVectorInversely(midpointAttitude, meanRateRadPerS);
+  const meanSinkRate = calculateVelocityJacobian(
+    midpointAttitude,
+    meanForceMps2,
+    Z_AXIS,
+    durationS / 2
+  );
   return {
-    attitude: AXES.map((axis) => ({
-      attitude: axis,
-      gyroBias: scaleVector(rotateVectorInversely(midpointAttitude, axis), -durationS),
-    })),
+    attitude: AXES.map((axis) => {
+      const gyroBias = scaleVector(rotateVectorInversely(midpointAttitude, axis), -durationS);
+      return { attitude: axis, gyroBias, gyroScale: multiplyComponents(gyroBias, bodyRate) };
+    }),
     velocity: AXES.map((axis) =>
       calculateVelocityJacobian(midpointAttitude, meanForceMps2, axis, durationS)
     ),
-    altitude: [{ altitude: [1], downVelocity: [-durationS] }],
+    altitude: [{ ...scaleJacobian(meanSinkRate, -durationS), altitude: [1] }],
     altitudeDrift: [{ altitudeDrift: [calculateDriftDecay(durationS)] }],
   };
 }
@@ -153,11 +166,12 @@ export function propagateCovariance(filter: KalmanFilter, interval: ImuInterval)
   addUncertainty(filter, {
     gyroBias: GYRO_BIAS_WALK_RAD_PER_S * walkScale,
     accelerometerBias: ACCELEROMETER_BIAS_WALK_MPS2 * walkScale,
-    altitude: ALT_WALK * walkScale,
+
     altitudeDrift:
       ALTITUDE_DRIFT_SIGMA_M * Math.sqrt(1 - calculateDriftDecay(interval.durationS) ** 2),
     gpsLatency: GPS_LATENCY_WALK_S * walkScale,
     wind: WIND_WALK_MPS * walkScale,
+    airspeed: AIRSPEED_WALK_MPS * walkScale,
     mountYaw: MOUNT_YAW_WALK_RAD * walkScale,
     angleOfAttack: ANGLE_OF_ATTACK_WALK_RAD * walkScale,
   });

@@ -1,9 +1,9 @@
-/** Averages over about 20 fixes. */
+/** Averages over about 20 measurements. */
 const SMOOTHING_WEIGHT = 0.05;
 /** Limits the effect of one jump, as a multiple of the current variance. */
 const MAX_VARIANCE_RATIO = 6;
-/** Share of the variance of a residual that comes from the receiver, and not from the prediction. */
-const RECEIVER_VARIANCE_FRACTION = 0.6;
+/** Share of the variance of a residual that comes from the measurement, and not from the prediction. */
+const MEASUREMENT_VARIANCE_FRACTION = 0.6;
 
 export interface ResidualNoise {
   addResiduals: (residuals: readonly number[]) => void;
@@ -11,7 +11,7 @@ export interface ResidualNoise {
 }
 
 /**
- * Estimates a receiver's noise from the differences between consecutive residuals. Differences
+ * Estimates a measurement's noise from the differences between consecutive residuals. Differences
  * exclude a slow divergence of the filter, which must not be mistaken for noise.
  */
 export function createResidualNoise(minSigma: number, initialSigma: number): ResidualNoise {
@@ -23,7 +23,7 @@ export function createResidualNoise(minSigma: number, initialSigma: number): Res
       const differences = residuals.map((value, index) => value - (previousResiduals[index] ?? 0));
       const residualVariance = Math.hypot(...differences) ** 2 / (2 * differences.length);
       const sampleVariance = Math.min(
-        RECEIVER_VARIANCE_FRACTION * residualVariance,
+        MEASUREMENT_VARIANCE_FRACTION * residualVariance,
         MAX_VARIANCE_RATIO * variance
       );
       variance = Math.max(variance + SMOOTHING_WEIGHT * (sampleVariance - variance), minSigma ** 2);

@@ -2,6 +2,8 @@
 const NOISE_TIME_CONSTANT_S = 1;
 /** Noise reverses direction on about two samples in three, and smooth motion on almost none. */
 const MIN_NOISY_REVERSAL_FRACTION = 0.15;
+/** Below the resolution of any sensor. A smaller difference is rounding, and not noise. */
+const MIN_NOISE_DIFFERENCE = 1e-5;
 /** A quarter of a second at 60 Hz. A noisy channel does not repeat a value this often by chance. */
 const STUCK_REPEAT_COUNT = 15;
 /** Readings within this fraction of the largest one count as the same limit. */
@@ -55,7 +57,7 @@ export function updateSensorChannel(
     return;
   }
   const weight = calculateSmoothingWeight(timing.durationS, timing.elapsedS, NOISE_TIME_CONSTANT_S);
-  const isReversal = difference * channel.lastDifference < 0;
+  const isReversal = difference * channel.lastDifference < -(MIN_NOISE_DIFFERENCE ** 2);
   channel.noiseVariance += weight * (difference ** 2 / 2 - channel.noiseVariance);
   channel.reversalFraction += weight * (Number(isReversal) - channel.reversalFraction);
   channel.lastDifference = difference;

@@ -56,6 +56,12 @@ export function interpolateVectors(start: Vector3, end: Vector3, fraction: numbe
   return result;
 }
 
+export function multiplyComponents(left: Vector3, right: Vector3): Vector3 {
+  const result = createVector();
+  vec3.multiply(result, left, right);
+  return result;
+}
+
 export function crossVectors(left: Vector3, right: Vector3): Vector3 {
   const result = createVector();
   vec3.cross(result, left, right);
