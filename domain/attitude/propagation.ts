@@ -23,6 +23,7 @@ import {
   rotateVectorInversely,
   scaleVector,
   subtractVectors,
+  Z_AXIS,
   ZERO_VECTOR,
 } from "@/domain/attitude/vectorMath";
 import type { Quaternion, Vector3 } from "@/types/attitude";
