@@ -17,7 +17,7 @@ import { EDITOR_TEXT, AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { AircraftProfile } from "@/types/aircraft";
 
 const SIDE_BY_SIDE_MIN_WIDTH = 630;
-const SINGLE_SPEED_ROW_MIN_WIDTH = 760;
+const SINGLE_SPEED_ROW_MIN_WIDTH = 940;
 
 /** Edits `profile`, or creates a profile if it is null. */
 export function AircraftEditor({ profile }: { profile: AircraftProfile | null }) {
@@ -78,7 +78,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
       {isTablet ? (
         <FormSection icon="eye-outline" title={TEXT.previewHeading}>
           {bandBar}
-          <SpeedLegend preview={preview} unit={speedUnit} />
+          <SpeedLegend isSingleRow={hasSingleSpeedRow} preview={preview} unit={speedUnit} />
         </FormSection>
       ) : null}
     </EditorScreen>

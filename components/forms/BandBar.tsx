@@ -19,16 +19,14 @@ const LINE_OVERHANG = 5;
 interface BandBarProps {
   preview: BandPreview;
   trackHeight?: number;
-  /** Adds a tick at each band edge, which ties a label to its position. */
+  /** Adds a tick above each band edge, which ties a label to its position. */
   hasEdgeTicks?: boolean;
 }
 
 /** A horizontal track with colour bands and limit lines. The flap band runs beneath the track. */
 export function BandBar({ preview, trackHeight = 10, hasEdgeTicks = false }: BandBarProps) {
   const palette = usePalette();
-  const tickPoints = preview.points.filter(
-    ({ kind }) => hasEdgeTicks && (kind === "edge" || kind === "flapEdge")
-  );
+  const tickPoints = preview.points.filter(({ kind }) => hasEdgeTicks && kind === "edge");
   const trackFrame = { top: LINE_OVERHANG, height: trackHeight };
   const flapFrame = {
     bottom: 0,
@@ -39,14 +37,10 @@ export function BandBar({ preview, trackHeight = 10, hasEdgeTicks = false }: Ban
   return (
     <View aria-hidden style={{ height: trackHeight + 2 * LINE_OVERHANG }}>
       <View style={[styles.track, trackFrame, { backgroundColor: palette.gaugeTrack }]} />
-      {tickPoints.map(({ key, kind, percent }) => (
+      {tickPoints.map(({ key, percent }) => (
         <View
           key={key}
-          style={[
-            styles.tick,
-            kind === "flapEdge" ? { bottom: 0 } : { top: 0 },
-            { left: `${percent}%`, backgroundColor: palette.secondaryText },
-          ]}
+          style={[styles.tick, { left: `${percent}%`, backgroundColor: palette.secondaryText }]}
         />
       ))}
       {preview.bands.map(({ kind, from, to }) => (

@@ -5,8 +5,11 @@ import { FormSection } from "@/components/forms/FormSection";
 import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
 import { useEditorForm } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
+import type { IconName } from "@/components/ui/AppIcon";
+import type { FormField } from "@/domain/aircraft/formFields";
 import { createLimitsForm } from "@/domain/aircraft/limitsForm";
 import {
+  type BandPreview,
   buildBandPreview,
   OIL_PRESSURE_BAR,
   OIL_TEMPERATURE_BAR,
@@ -15,6 +18,15 @@ import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
 import { EDITOR_TEXT, LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { Aircraft } from "@/types/aircraft";
+import type { Unit } from "@/types/settings";
+
+interface LimitsSection {
+  title: string;
+  icon: IconName;
+  unit: Unit;
+  fields: FormField[];
+  preview?: BandPreview;
+}
 
 export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Aircraft }) {
   const saveLimits = useAircraft((state) => state.saveLimits);
@@ -26,56 +38,47 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
   const form = useEditorForm(definition);
   const validLimits = useWatch({ control: form.control, compute: readValidLimits });
 
-  const maximumFields = [fields.rpmRedline, fields.coolantMax, fields.egtMax, fields.chtMax];
-  const pressureFields = [
-    fields.oilPressMin,
-    fields.oilPressGreenLo,
-    fields.oilPressGreenHi,
-    fields.oilPressMax,
-  ];
-  const temperatureFields = [
-    fields.oilTempMin,
-    fields.oilTempGreenLo,
-    fields.oilTempGreenHi,
-    fields.oilTempMax,
+  const sections: LimitsSection[] = [
+    {
+      title: TEXT.maximumsHeading,
+      icon: "speedometer-outline",
+      unit: units.temperatureUnit,
+      fields: [fields.rpmRedline, fields.coolantMax, fields.egtMax, fields.chtMax],
+    },
+    {
+      title: TEXT.oilPressureHeading,
+      icon: "water-outline",
+      unit: units.pressureUnit,
+      fields: [
+        fields.oilPressMin,
+        fields.oilPressGreenLo,
+        fields.oilPressGreenHi,
+        fields.oilPressMax,
+      ],
+      preview: buildBandPreview(OIL_PRESSURE_BAR, validLimits),
+    },
+    {
+      title: TEXT.oilTemperatureHeading,
+      icon: "thermometer-outline",
+      unit: units.temperatureUnit,
+      fields: [fields.oilTempMin, fields.oilTempGreenLo, fields.oilTempGreenHi, fields.oilTempMax],
+      preview: buildBandPreview(OIL_TEMPERATURE_BAR, validLimits),
+    },
   ];
 
   return (
     <EditorScreen
-      fields={[...maximumFields, ...pressureFields, ...temperatureFields]}
+      fields={sections.flatMap((section) => section.fields)}
       form={form}
       onSave={(input) => saveLimits(profile.id, input)}
       title={TEXT.formatTitle(profile.name)}
     >
-      <FormSection
-        hint={EDITOR_TEXT.formatUnitHint(units.temperatureUnit)}
-        icon="speedometer-outline"
-        title={TEXT.maximumsHeading}
-      >
-        <FieldGrid columnCount={columnCount} fields={maximumFields} />
-      </FormSection>
-      <FormSection
-        hint={EDITOR_TEXT.formatUnitHint(units.pressureUnit)}
-        icon="water-outline"
-        title={TEXT.oilPressureHeading}
-      >
-        <FieldGrid columnCount={columnCount} fields={pressureFields} />
-        <LabelledBandBar
-          preview={buildBandPreview(OIL_PRESSURE_BAR, validLimits)}
-          unit={units.pressureUnit}
-        />
-      </FormSection>
-      <FormSection
-        hint={EDITOR_TEXT.formatUnitHint(units.temperatureUnit)}
-        icon="thermometer-outline"
-        title={TEXT.oilTemperatureHeading}
-      >
-        <FieldGrid columnCount={columnCount} fields={temperatureFields} />
-        <LabelledBandBar
-          preview={buildBandPreview(OIL_TEMPERATURE_BAR, validLimits)}
-          unit={units.temperatureUnit}
-        />
-      </FormSection>
+      {sections.map(({ title, icon, unit, fields: sectionFields, preview }) => (
+        <FormSection hint={EDITOR_TEXT.formatUnitHint(unit)} icon={icon} key={title} title={title}>
+          <FieldGrid columnCount={columnCount} fields={sectionFields} />
+          {preview ? <LabelledBandBar preview={preview} unit={unit} /> : null}
+        </FormSection>
+      ))}
     </EditorScreen>
   );
 }

@@ -11,8 +11,15 @@ import { MISSING_VALUE } from "@/utils/format";
 
 const LEGEND_KINDS = ["flap", "normal", "caution", "limit"] as const;
 
+interface SpeedLegendProps {
+  preview: BandPreview;
+  unit: SpeedUnit;
+  /** If false, the entries form two columns. */
+  isSingleRow: boolean;
+}
+
 /** Names each colour of the speed tape, with the speeds that it covers. */
-export function SpeedLegend({ preview, unit }: { preview: BandPreview; unit: SpeedUnit }) {
+export function SpeedLegend({ preview, unit, isSingleRow }: SpeedLegendProps) {
   function formatSpeeds(legendKind: (typeof LEGEND_KINDS)[number]): string {
     const band = preview.bands.find(({ kind }) => kind === legendKind);
     const point = preview.points.find(({ kind }) => kind === legendKind);
@@ -25,7 +32,7 @@ export function SpeedLegend({ preview, unit }: { preview: BandPreview; unit: Spe
   return (
     <View style={styles.legend}>
       {LEGEND_KINDS.map((kind) => (
-        <View accessible key={kind} style={styles.entry}>
+        <View accessible key={kind} style={[styles.entry, { flexBasis: isSingleRow ? 0 : "40%" }]}>
           <Panel
             border={kind === "flap" ? "primaryText" : BAND_BAR_COLORS[kind]}
             fill={BAND_BAR_COLORS[kind]}
@@ -44,8 +51,8 @@ export function SpeedLegend({ preview, unit }: { preview: BandPreview; unit: Spe
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", gap: GAPS.lg },
-  entry: { flex: 1, flexDirection: "row", gap: GAPS.md },
+  legend: { flexDirection: "row", flexWrap: "wrap", gap: GAPS.lg },
+  entry: { flexGrow: 1, flexDirection: "row", gap: GAPS.md },
   swatch: { width: GAPS.sm, borderRadius: CORNER_RADII.marker },
   text: { flex: 1, gap: GAPS.xs },
 });

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { ROTAX_LIMIT_TEXTS } from "@/dev/sampleLimitTexts";
 import { test } from "@/e2e/previewTest";
 import {
   acceptNotice,
@@ -12,19 +13,7 @@ import { swipeToPage } from "@/e2e/touchInput";
 
 async function enterLimits(page) {
   await tapButton(page, "Engine");
-  await fillInputs(page, {
-    "RPM redline": "5,800",
-    "EGT maximum": "880",
-    "CHT maximum": "135",
-    "Oil pressure minimum": "12",
-    "Oil pressure green low": "29",
-    "Oil pressure green high": "73",
-    "Oil pressure maximum": "102",
-    "Oil temperature minimum": "50",
-    "Oil temperature green low": "90",
-    "Oil temperature green high": "110",
-    "Oil temperature maximum": "130",
-  });
+  await fillInputs(page, ROTAX_LIMIT_TEXTS);
   await saveEditor(page);
 }
 

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { fillFields, LIMITS_URL, typeText } from "@/__tests__/components/forms/editorActions";
 import { pressButton, readStoredValue, renderApp } from "@/__tests__/support/renderApp";
 import { createSampleAircraft, ROTAX_LIMITS } from "@/dev/sampleAircraft";
+import { ROTAX_LIMIT_TEXTS } from "@/dev/sampleLimitTexts";
 
 const CONVERTED_UNITS = { temperatureUnit: "fahrenheit", pressureUnit: "bar" };
 
@@ -11,20 +12,7 @@ test("stores each typed limit under its own key", async () => {
     initialUrl: LIMITS_URL,
   });
 
-  await fillFields({
-    "RPM redline": "5800",
-    "Coolant maximum": "120",
-    "EGT maximum": "880",
-    "CHT maximum": "135",
-    "Oil pressure minimum": "12",
-    "Oil pressure green low": "29",
-    "Oil pressure green high": "73",
-    "Oil pressure maximum": "102",
-    "Oil temperature minimum": "50",
-    "Oil temperature green low": "90",
-    "Oil temperature green high": "110",
-    "Oil temperature maximum": "130",
-  });
+  await fillFields(ROTAX_LIMIT_TEXTS);
   await pressButton("Save");
 
   expect(readStoredValue(app, "limits:kitfox")).toEqual({ ...ROTAX_LIMITS, profileId: "kitfox" });
