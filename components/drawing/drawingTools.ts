@@ -55,7 +55,8 @@ function createMeasuredFont(typeface: SkTypeface): MeasuredFont {
 export function createDrawingTools(typefaces: InstrumentTypefaces, palette: Palette): DrawingTools {
   const strokePaint = Skia.Paint();
   strokePaint.setStyle(PaintStyle.Stroke);
-  strokePaint.setStrokeJoin(StrokeJoin.Round);
+  // Round joins would add a multisampled GPU pass to every frame.
+  strokePaint.setStrokeJoin(StrokeJoin.Bevel);
   const colorEntries = Object.entries(palette).map(([name, color]) => [name, Skia.Color(color)]);
   return {
     colors: Object.fromEntries(colorEntries),

@@ -79,7 +79,10 @@ export function drawArc(painter: Painter, arc: Arc, style: StrokeStyle): void {
   );
 }
 
-/** Draws the closed polygon once per style, so that a fill and an outline share one path. */
+/**
+ * Draws the closed polygon once per style, so that a fill and an outline share one path.
+ * Prefer convex polygons: a concave one adds a multisampled GPU pass to every frame.
+ */
 export function drawPolygon(painter: Painter, points: Point[], ...styles: ShapeStyle[]): void {
   const path = Skia.Path.Polygon(points, true);
   for (const style of styles) {

@@ -79,7 +79,7 @@ describe("crashes", () => {
   });
 
   test("a failing flight display leaves the other two pages usable", async () => {
-    jest.spyOn(Skia.Shader, "MakeLinearGradient").mockImplementation(() => {
+    jest.spyOn(Skia, "MakeVertices").mockImplementation(() => {
       throw new Error("Injected failure");
     });
     await renderApp();

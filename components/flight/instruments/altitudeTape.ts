@@ -97,8 +97,8 @@ export function drawAltitudeTape(painter: Painter, tape: Rect, readings: FlightR
   const window = { ...getTapeWindow(tape), width: tape.width - VSI_WIDTH };
   const vsiRect = { ...window, x: window.x + window.width, width: VSI_WIDTH };
   const box: ReadoutBox = {
-    left: window.x + 10,
-    right: window.x + window.width - 2,
+    left: window.x + 9,
+    right: window.x + window.width - 1,
     centerY: window.y + window.height / 2,
     pointerSide: "left",
     step: 10,

@@ -1,11 +1,19 @@
-import { Skia, type SkPicture, TileMode } from "@shopify/react-native-skia";
+import { BlendMode, Skia, type SkPicture, VertexMode } from "@shopify/react-native-skia";
+import { PixelRatio } from "react-native";
 import { type DrawingTools, type Painter, recordPicture } from "@/components/drawing/drawingTools";
 import { drawArc, drawLine, drawPolygon } from "@/components/drawing/shapes";
+import { rasterizeSprite, type Sprite } from "@/components/drawing/sprites";
+import { drawText } from "@/components/drawing/text";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import type { ColorName } from "@/constants/palettes";
+import type { Point } from "@/types/geometry";
 import { getPointOnCircle } from "@/utils/geometry";
 
 const ORIGIN = { x: 0, y: 0 };
+const LABELLED_PITCHES_DEG = [10, 20, 30, 40, 50, 60, 70, 80, 90];
+const PITCH_LABEL_SIZE = { width: 26, height: 20 };
+/** Keeps a label sharp when it is resampled at an angle. */
+const LABEL_OVERSAMPLING = 1.5;
 const ROLL_ARC_LIMIT_DEG = 60;
 const ROLL_TICKS = [
   { bankDeg: 10, length: 9 },
@@ -14,32 +22,81 @@ const ROLL_TICKS = [
   { bankDeg: 45, length: 9 },
   { bankDeg: 60, length: 16 },
 ];
-const SYMBOL_OUTLINE = { color: "overlayBackground", strokeWidth: 1.5 } as const;
+
+interface SymbolPart {
+  color: ColorName;
+  points: Point[];
+}
+
+/** The underside, the wing and the outer bar. */
+const SYMBOL_RIGHT_PARTS: SymbolPart[] = [
+  { color: "aircraftSymbolShade", points: [ORIGIN, { x: 58, y: 28 }, { x: 40, y: 28 }] },
+  { color: "aircraftSymbol", points: [ORIGIN, { x: 86, y: 28 }, { x: 58, y: 28 }] },
+  {
+    color: "aircraftSymbol",
+    points: [
+      { x: 102, y: 0 },
+      { x: 108, y: -4 },
+      { x: 142, y: -4 },
+      { x: 142, y: 4 },
+      { x: 108, y: 4 },
+    ],
+  },
+];
 
 /** Pictures whose origin is the centre of the attitude indicator. */
 export interface AttitudeArtwork {
   skyAndGround: SkPicture;
+  /** By pitch in degrees. */
+  pitchLabels: Record<number, Sprite>;
   rollScale: SkPicture;
   aircraftSymbol: SkPicture;
 }
 
-/** Fills one side of the horizon; `direction` is -1 for the sky and 1 for the ground. */
-function drawHemisphere(
-  painter: Painter,
-  layout: FlightLayout,
-  direction: number,
-  colorNames: ColorName[]
-) {
-  const extent = layout.size.width + layout.size.height;
-  const gradientEnd = { x: 0, y: direction * layout.horizon.height * 0.75 };
-  const colors = colorNames.map((name) => painter.colors[name]);
-  const paint = Skia.Paint();
-  paint.setShader(
-    Skia.Shader.MakeLinearGradient(ORIGIN, gradientEnd, colors, null, TileMode.Clamp)
+/** A triangle strip with vertex colours, which costs far less per pixel than a gradient shader. */
+function drawSkyAndGround(painter: Painter, { size, horizon }: FlightLayout) {
+  const { skyZenith, skyHorizon, groundHorizon, groundNadir } = painter.colors;
+  const extent = size.width + size.height;
+  const gradientDepth = horizon.height * 0.75;
+  const rows = [
+    { y: -extent, color: skyZenith },
+    { y: -gradientDepth, color: skyZenith },
+    { y: 0, color: skyHorizon },
+    { y: 0, color: groundHorizon },
+    { y: gradientDepth, color: groundNadir },
+    { y: extent, color: groundNadir },
+  ];
+  const vertices = Skia.MakeVertices(
+    VertexMode.TriangleStrip,
+    rows.flatMap(({ y }) => [
+      { x: -extent, y },
+      { x: extent, y },
+    ]),
+    undefined,
+    rows.flatMap(({ color }) => [color, color])
   );
-  // The halves overlap by one unit, so that anti-aliasing leaves no seam.
-  const y = direction < 0 ? 1 - extent : 0;
-  painter.canvas.drawRect({ x: -extent, y, width: 2 * extent, height: extent }, paint);
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.Src);
+  painter.canvas.drawVertices(vertices, BlendMode.Dst, paint);
+  // Vertices are not anti-aliased, so a line smooths the boundary.
+  drawLine(
+    painter,
+    { x: -extent, y: 0 },
+    { x: extent, y: 0 },
+    { color: "groundHorizon", strokeWidth: 2 }
+  );
+}
+
+function rasterizePitchLabels(tools: DrawingTools, scale: number): Record<number, Sprite> {
+  const style = { size: 16, color: "overlayText", isOutlined: true } as const;
+  const pixelsPerUnit = scale * PixelRatio.get() * LABEL_OVERSAMPLING;
+  const entries = LABELLED_PITCHES_DEG.map((pitchDeg) => [
+    pitchDeg,
+    rasterizeSprite(tools, PITCH_LABEL_SIZE, pixelsPerUnit, (painter) =>
+      drawText(painter, String(pitchDeg), ORIGIN, style)
+    ),
+  ]);
+  return Object.fromEntries(entries);
 }
 
 function drawRollScale(painter: Painter, radius: number) {
@@ -64,36 +121,34 @@ function drawRollScale(painter: Painter, radius: number) {
 }
 
 function drawAircraftSymbol(painter: Painter, rollArcRadius: number) {
-  const fill = { color: "aircraftSymbol" } as const;
   const pointerY = 2 - rollArcRadius;
   const rollPointer = [
     { x: 0, y: pointerY },
     { x: -10, y: pointerY + 17 },
     { x: 10, y: pointerY + 17 },
   ];
-  drawPolygon(painter, rollPointer, fill, SYMBOL_OUTLINE);
-  for (const side of [-1, 1]) {
-    const mirrorPoint = (x: number, y: number) => ({ x: side * x, y });
-    const underside = [ORIGIN, mirrorPoint(58, 28), mirrorPoint(40, 28)];
-    const wingBar = [
-      mirrorPoint(102, 0),
-      mirrorPoint(108, -4),
-      mirrorPoint(142, -4),
-      mirrorPoint(142, 4),
-      mirrorPoint(108, 4),
-    ];
-    drawPolygon(painter, underside, { color: "aircraftSymbolShade" }, SYMBOL_OUTLINE);
-    drawPolygon(painter, [ORIGIN, mirrorPoint(86, 28), mirrorPoint(58, 28)], fill, SYMBOL_OUTLINE);
-    drawPolygon(painter, wingBar, fill, SYMBOL_OUTLINE);
+  const leftParts = SYMBOL_RIGHT_PARTS.map(({ color, points }) => ({
+    color,
+    points: points.map(({ x, y }) => ({ x: -x, y })),
+  }));
+  const parts: SymbolPart[] = [
+    { color: "aircraftSymbol", points: rollPointer },
+    ...leftParts,
+    ...SYMBOL_RIGHT_PARTS,
+  ];
+  // All fills precede all outlines, so that the GPU draws each kind in one batch.
+  for (const { color, points } of parts) {
+    drawPolygon(painter, points, { color });
+  }
+  for (const { points } of parts) {
+    drawPolygon(painter, points, { color: "overlayBackground", strokeWidth: 1.5 });
   }
 }
 
 export function recordAttitudeArtwork(tools: DrawingTools, layout: FlightLayout): AttitudeArtwork {
   return {
-    skyAndGround: recordPicture(tools, (painter) => {
-      drawHemisphere(painter, layout, -1, ["skyHorizon", "skyZenith"]);
-      drawHemisphere(painter, layout, 1, ["groundHorizon", "groundNadir"]);
-    }),
+    skyAndGround: recordPicture(tools, (painter) => drawSkyAndGround(painter, layout)),
+    pitchLabels: rasterizePitchLabels(tools, layout.scale),
     rollScale: recordPicture(tools, (painter) => drawRollScale(painter, layout.rollArcRadius)),
     aircraftSymbol: recordPicture(tools, (painter) =>
       drawAircraftSymbol(painter, layout.rollArcRadius)

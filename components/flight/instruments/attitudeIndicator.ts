@@ -50,7 +50,8 @@ function drawStandardRateMarks(painter: Painter, radius: number, bankDeg: number
   }
 }
 
-function drawHorizon(painter: Painter, { layout, artwork }: FlightScene, readings: FlightReadings) {
+function drawHorizon(painter: Painter, scene: FlightScene, readings: FlightReadings) {
+  const { layout, artwork } = scene;
   const { canvas } = painter;
   const horizonY = readings.pitchDeg * getUnitsPerPitchDeg(layout);
   const maxOffset = calculateMaxHorizonOffset(layout, readings);
@@ -71,7 +72,7 @@ function drawHorizon(painter: Painter, { layout, artwork }: FlightScene, reading
     { x: extent, y: horizonY },
     { color: "overlayText", strokeWidth: 2 }
   );
-  drawPitchLadder(painter, layout, readings);
+  drawPitchLadder(painter, scene, readings);
   canvas.drawPicture(artwork.rollScale);
   if (readings.standardRateBankDeg !== null) {
     drawStandardRateMarks(painter, layout.rollArcRadius, readings.standardRateBankDeg);

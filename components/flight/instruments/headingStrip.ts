@@ -5,6 +5,7 @@ import { drawCircle, drawPolygon, drawRect } from "@/components/drawing/shapes";
 import { drawText } from "@/components/drawing/text";
 import type { FlightScene } from "@/components/flight/flightScene";
 import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
+import { drawPointerBox } from "@/components/flight/instruments/pointerBox";
 import { BUG_HALF_WIDTH, drawSelectionBug } from "@/components/flight/instruments/selectionBug";
 import type { ColorName } from "@/constants/palettes";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
@@ -18,7 +19,7 @@ export const STRIP_UNITS_PER_DEG = 5;
 export const CDI_HALF_WIDTH = 96;
 const TICK_STEP_DEG = 5;
 const LABEL_HALF_WIDTH = 15;
-const BOX = { halfWidth: 60, top: 10, bottom: 43 };
+const BOX = { halfWidth: 61, top: 9, bottom: 44 };
 const TEXT_Y = (BOX.top + BOX.bottom) / 2;
 const CDI_Y = 54;
 
@@ -56,18 +57,15 @@ function drawTrackBox(
   referenceLetter: string,
   color: ColorName
 ) {
-  const outline = [
-    { x: 0, y: 3 },
-    { x: 7, y: BOX.top },
-    { x: BOX.halfWidth, y: BOX.top },
-    { x: BOX.halfWidth, y: BOX.bottom },
-    { x: -BOX.halfWidth, y: BOX.bottom },
-    { x: -BOX.halfWidth, y: BOX.top },
-    { x: -7, y: BOX.top },
-  ];
+  const rect = {
+    x: -BOX.halfWidth,
+    y: BOX.top,
+    width: 2 * BOX.halfWidth,
+    height: BOX.bottom - BOX.top,
+  };
   const captionStyle = { size: 12, color: "overlaySecondaryText" } as const;
   const trackText = trackDeg === null ? MISSING_VALUE : `${formatBearing(trackDeg)}°`;
-  drawPolygon(painter, outline, { color: "overlayBackground" }, { color, strokeWidth: 1.5 });
+  drawPointerBox(painter, { rects: [rect], pointerCenter: { x: 0, y: BOX.top + 3 } }, color);
   drawText(painter, INSTRUMENT_TEXT.track, { x: -42, y: TEXT_Y }, captionStyle);
   drawText(painter, trackText, { x: 7, y: TEXT_Y }, { size: 28, color });
   drawText(painter, referenceLetter, { x: 48, y: TEXT_Y }, captionStyle);

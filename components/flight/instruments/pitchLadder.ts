@@ -2,12 +2,13 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawLine, drawPolygon } from "@/components/drawing/shapes";
-import { drawText } from "@/components/drawing/text";
+import { drawSprite, type Sprite } from "@/components/drawing/sprites";
 import type { FlightLayout } from "@/components/flight/flightLayout";
+import type { FlightScene } from "@/components/flight/flightScene";
 import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { getTurnDirection } from "@/domain/flight/guidance";
-import type { Rect } from "@/types/geometry";
+import type { Point, Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
 import { measureDistanceToRect } from "@/utils/geometry";
 
@@ -97,54 +98,59 @@ function getOccupiedRects(
   return direction === "onCourse" ? [bottomRow] : [bottomRow, turnCues[direction]];
 }
 
+function listVisibleMarks(layout: FlightLayout, pitchDeg: number, rollRad: number): LadderMark[] {
+  const unitsPerDeg = getUnitsPerPitchDeg(layout);
+  const maxDistance = layout.rollArcRadius - 28;
+  const maxScreenDrop =
+    layout.slipIndicator.y - layout.center.y - MAJOR_HALF_WIDTH * Math.abs(Math.sin(rollRad));
+  const rangeDeg = maxDistance / unitsPerDeg;
+  const firstDeg = Math.ceil((pitchDeg - rangeDeg) / MARK_STEP_DEG) * MARK_STEP_DEG;
+  const marks: LadderMark[] = [];
+  for (let ladderDeg = firstDeg; ladderDeg < pitchDeg + rangeDeg; ladderDeg += MARK_STEP_DEG) {
+    const y = (pitchDeg - ladderDeg) * unitsPerDeg;
+    const clearance = Math.min(maxDistance - Math.abs(y), maxScreenDrop - y * Math.cos(rollRad));
+    if (ladderDeg !== 0 && clearance > 0) {
+      marks.push({ ladderDeg, y, opacity: calculateFadeOpacity(clearance) });
+    }
+  }
+  return marks;
+}
+
 /** Draws in the rolled frame, with the origin at the aircraft symbol. */
 export function drawPitchLadder(
   painter: Painter,
-  layout: FlightLayout,
+  { layout, artwork }: FlightScene,
   readings: FlightReadings
 ): void {
-  const { center } = layout;
-  const { pitchDeg } = readings;
-  const rollSine = Math.sin(convertToRadians(readings.rollDeg));
-  const rollCosine = Math.cos(convertToRadians(readings.rollDeg));
+  const rollRad = convertToRadians(readings.rollDeg);
+  const marks = listVisibleMarks(layout, readings.pitchDeg, rollRad);
   const occupiedRects = getOccupiedRects(layout, readings.courseDeviationDeg);
 
-  function drawLabel({ ladderDeg, y, opacity }: LadderMark, x: number) {
+  function drawLabel(sprite: Sprite, { x, y }: Point, opacity: number) {
     const screenPoint = {
-      x: center.x + x * rollCosine + y * rollSine,
-      y: center.y - x * rollSine + y * rollCosine,
+      x: layout.center.x + x * Math.cos(rollRad) + y * Math.sin(rollRad),
+      y: layout.center.y - x * Math.sin(rollRad) + y * Math.cos(rollRad),
     };
     const distance = Math.min(
       ...occupiedRects.map((rect) => measureDistanceToRect(screenPoint, rect))
     );
-    const labelOpacity = Math.min(opacity, calculateFadeOpacity(2 * (distance - LABEL_RADIUS)));
-    const style = {
-      size: 16,
-      color: "overlayText",
-      opacity: labelOpacity,
-      isOutlined: true,
-    } as const;
-    drawText(painter, String(getMagnitudeDeg(ladderDeg)), { x, y }, style);
+    drawSprite(
+      painter,
+      sprite,
+      { x, y },
+      Math.min(opacity, calculateFadeOpacity(2 * (distance - LABEL_RADIUS)))
+    );
   }
 
-  const unitsPerDeg = getUnitsPerPitchDeg(layout);
-  const maxDistance = layout.rollArcRadius - 28;
-  const maxScreenDrop = layout.slipIndicator.y - center.y - MAJOR_HALF_WIDTH * Math.abs(rollSine);
-  const rangeDeg = maxDistance / unitsPerDeg;
-  const firstDeg = Math.ceil((pitchDeg - rangeDeg) / MARK_STEP_DEG) * MARK_STEP_DEG;
-  for (let ladderDeg = firstDeg; ladderDeg < pitchDeg + rangeDeg; ladderDeg += MARK_STEP_DEG) {
-    const y = (pitchDeg - ladderDeg) * unitsPerDeg;
-    const opacity = calculateFadeOpacity(
-      Math.min(maxDistance - Math.abs(y), maxScreenDrop - y * rollCosine)
-    );
-    if (ladderDeg === 0 || opacity === 0) {
-      continue;
-    }
-    const mark = { ladderDeg, y, opacity };
+  // All lines precede all labels, so that the GPU draws each kind in one batch.
+  for (const mark of marks) {
     drawMark(painter, mark);
-    if (ladderDeg % 10 === 0) {
-      drawLabel(mark, -LABEL_OFFSET);
-      drawLabel(mark, LABEL_OFFSET);
+  }
+  for (const { ladderDeg, y, opacity } of marks) {
+    const sprite = artwork.pitchLabels[getMagnitudeDeg(ladderDeg)];
+    if (sprite !== undefined) {
+      drawLabel(sprite, { x: -LABEL_OFFSET, y }, opacity);
+      drawLabel(sprite, { x: LABEL_OFFSET, y }, opacity);
     }
   }
 }

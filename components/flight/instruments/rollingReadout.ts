@@ -1,14 +1,14 @@
 "worklet";
 
 import type { Painter } from "@/components/drawing/drawingTools";
-import { clipToRect, drawPolygon } from "@/components/drawing/shapes";
+import { clipToRect } from "@/components/drawing/shapes";
 import { drawText, measureTextWidth } from "@/components/drawing/text";
+import { drawPointerBox } from "@/components/flight/instruments/pointerBox";
 import { type DrumFormat, splitRollingDigits } from "@/components/flight/instruments/rollingDigits";
 import type { ColorName } from "@/constants/palettes";
 
-export const DRUM_HALF_HEIGHT = 33;
-const BOX_HALF_HEIGHT = 22;
-const POINTER_SIZE = 8;
+export const DRUM_HALF_HEIGHT = 34;
+const BOX_HALF_HEIGHT = 23;
 const DIGIT_SIZE = 37;
 const DIGIT_PADDING = 4;
 const ROW_HEIGHT_RATIO = 0.88;
@@ -29,27 +29,18 @@ function getDrumLeft(painter: Painter, box: ReadoutBox): number {
 
 export function drawReadoutBox(painter: Painter, box: ReadoutBox, outlineColor: ColorName): void {
   const { left, right, centerY } = box;
-  const drumLeft = getDrumLeft(painter, box) - 3;
-  const upperHalf = [
-    { x: box.pointerSide === "left" ? left - POINTER_SIZE : left, rise: 0 },
-    { x: left, rise: POINTER_SIZE },
-    { x: left, rise: BOX_HALF_HEIGHT },
-    { x: drumLeft, rise: BOX_HALF_HEIGHT },
-    { x: drumLeft, rise: DRUM_HALF_HEIGHT },
-    { x: right, rise: DRUM_HALF_HEIGHT },
-    { x: right, rise: POINTER_SIZE },
-    { x: box.pointerSide === "right" ? right + POINTER_SIZE : right, rise: 0 },
+  const drumLeft = getDrumLeft(painter, box) - DIGIT_PADDING;
+  const rects = [
+    { x: left, y: centerY - BOX_HALF_HEIGHT, width: right - left, height: 2 * BOX_HALF_HEIGHT },
+    {
+      x: drumLeft,
+      y: centerY - DRUM_HALF_HEIGHT,
+      width: right - drumLeft,
+      height: 2 * DRUM_HALF_HEIGHT,
+    },
   ];
-  const outline = [
-    ...upperHalf.map(({ x, rise }) => ({ x, y: centerY - rise })),
-    ...upperHalf.map(({ x, rise }) => ({ x, y: centerY + rise })).reverse(),
-  ];
-  drawPolygon(
-    painter,
-    outline,
-    { color: "overlayBackground" },
-    { color: outlineColor, strokeWidth: 1.5 }
-  );
+  const pointerCenter = { x: box.pointerSide === "left" ? left + 2 : right - 2, y: centerY };
+  drawPointerBox(painter, { rects, pointerCenter }, outlineColor);
 }
 
 /** Draws text that replaces the digits, such as a dash. */
@@ -87,7 +78,7 @@ export function drawReadoutDigits(
   const y = box.centerY + digits.rowOffset * rowHeight;
   const style = { size: box.drumDigitSize, color, align: "right" } as const;
   const neighbourStyle = { ...style, opacity: 0.4 };
-  const windowHalfHeight = DRUM_HALF_HEIGHT - 1;
+  const windowHalfHeight = DRUM_HALF_HEIGHT - 2;
   painter.canvas.save();
   clipToRect(painter, {
     x: box.left,

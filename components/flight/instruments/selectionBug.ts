@@ -7,15 +7,13 @@ import type { Point } from "@/types/geometry";
 
 export const BUG_HALF_WIDTH = 12;
 
-const BUG_OUTLINE = [
-  { x: -BUG_HALF_WIDTH, y: 0 },
-  { x: BUG_HALF_WIDTH, y: 0 },
-  { x: BUG_HALF_WIDTH, y: 9 },
-  { x: 6, y: 9 },
-  { x: 0, y: 2.5 },
-  { x: -6, y: 9 },
-  { x: -BUG_HALF_WIDTH, y: 9 },
-];
+/** Two convex halves, which overlap at the centre so that no seam shows. */
+const BUG_HALVES = [-1, 1].map((side) => [
+  { x: -2 * side, y: 0 },
+  { x: BUG_HALF_WIDTH * side, y: 0 },
+  { x: BUG_HALF_WIDTH * side, y: 9 },
+  { x: 6 * side, y: 9 },
+]);
 
 /** Draws a notched marker with its base centred on `base`. At rotation 0 the notch opens downwards. */
 export function drawSelectionBug(
@@ -27,6 +25,8 @@ export function drawSelectionBug(
   painter.canvas.save();
   painter.canvas.translate(base.x, base.y);
   painter.canvas.rotate(rotationDeg, 0, 0);
-  drawPolygon(painter, BUG_OUTLINE, { color });
+  for (const half of BUG_HALVES) {
+    drawPolygon(painter, half, { color });
+  }
   painter.canvas.restore();
 }

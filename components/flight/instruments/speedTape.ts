@@ -98,7 +98,7 @@ function drawSpeedReadout(
 ) {
   const box: ReadoutBox = {
     left: window.x + 1,
-    right: window.x + window.width - 20,
+    right: window.x + window.width - 19,
     centerY: window.y + window.height / 2,
     pointerSide: "right",
     step: 1,

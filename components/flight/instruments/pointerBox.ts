@@ -1,0 +1,44 @@
+"worklet";
+
+import type { Painter } from "@/components/drawing/drawingTools";
+import { drawRect } from "@/components/drawing/shapes";
+import type { ColorName } from "@/constants/palettes";
+import type { Point, Rect } from "@/types/geometry";
+
+const BORDER_WIDTH = 1.5;
+const CORNER_RADIUS = 5;
+/** A square that is drawn turned by 45°, so that one corner stands out of the box. */
+const POINTER_SQUARE = { x: -7, y: -7, width: 14, height: 14 };
+
+interface PointerBox {
+  /** The box is the union of these. */
+  rects: Rect[];
+  /** Centre of the pointer, just inside the border. */
+  pointerCenter: Point;
+}
+
+function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
+  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
+}
+
+function drawLayer(
+  painter: Painter,
+  { rects, pointerCenter }: PointerBox,
+  inset: number,
+  color: ColorName
+) {
+  for (const rect of rects) {
+    drawRect(painter, insetRect(rect, inset), { color, cornerRadius: CORNER_RADIUS - inset });
+  }
+  painter.canvas.save();
+  painter.canvas.translate(pointerCenter.x, pointerCenter.y);
+  painter.canvas.rotate(45, 0, 0);
+  drawRect(painter, insetRect(POINTER_SQUARE, inset), { color });
+  painter.canvas.restore();
+}
+
+/** Draws a black readout box from convex parts, because a concave path needs an extra GPU pass. */
+export function drawPointerBox(painter: Painter, box: PointerBox, borderColor: ColorName): void {
+  drawLayer(painter, box, 0, borderColor);
+  drawLayer(painter, box, BORDER_WIDTH, "overlayBackground");
+}
