@@ -11,6 +11,7 @@ import { MIN_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
 import { TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
 
 const BADGE_WIDTH = 60;
+const INLINE_ACTIONS_MIN_WIDTH = 550;
 
 function ChannelBadge({ channel, hasLabel }: { channel: number; hasLabel: boolean }) {
   const { controlHeight } = useFormLayout();
@@ -44,7 +45,7 @@ interface TankRowProps {
 }
 
 export function TankRow({ index, tankCount, fields, onMove, onDelete }: TankRowProps) {
-  const { isNarrow } = useFormLayout();
+  const hasInlineActions = useFormLayout().scaledWidth >= INLINE_ACTIONS_MIN_WIDTH;
   const channel = index + 1;
   const isFirstRow = index === 0;
   const actions = (
@@ -76,9 +77,9 @@ export function TankRow({ index, tankCount, fields, onMove, onDelete }: TankRowP
         fields={fields}
         hasLabels={isFirstRow}
         leading={<ChannelBadge channel={channel} hasLabel={isFirstRow} />}
-        trailing={isNarrow ? null : actions}
+        trailing={hasInlineActions ? actions : null}
       />
-      {isNarrow ? actions : null}
+      {hasInlineActions ? null : actions}
     </>
   );
 }
