@@ -2,6 +2,9 @@ import { Children, type ComponentRef, useImperativeHandle, useLayoutEffect, useR
 import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from "react-native";
 import type { PagerProps } from "@/types/services";
 
+/** In a browser, gesture-handler blocks scrolling on its views, where the native pager still swipes. */
+const SWIPE_CSS = '[data-testid="pager"] * { touch-action: manipulation !important; }';
+
 /** Stands in for react-native-pager-view, which has no web build. */
 export function ScrollPager({
   ref,
@@ -45,6 +48,9 @@ export function ScrollPager({
       showsHorizontalScrollIndicator={false}
       testID="pager"
     >
+      <style href="scroll-pager" precedence="default">
+        {SWIPE_CSS}
+      </style>
       {Children.map(children, (page) => (
         <View style={{ width, height }}>{page}</View>
       ))}

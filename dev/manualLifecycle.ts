@@ -1,6 +1,6 @@
 import type { AppLifecycle, LifecycleState } from "@/types/services";
 
-export interface ManualLifecycle extends AppLifecycle {
+interface ManualLifecycle extends AppLifecycle {
   listeners: Set<(state: LifecycleState) => void>;
   setState: (state: LifecycleState) => void;
 }

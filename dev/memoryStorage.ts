@@ -2,7 +2,7 @@ import type { KeyValueStorage } from "@/types/services";
 
 type StorageOperation = "get" | "set" | "remove";
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   entries: Map<string, string>;
   /** The key of each completed set and remove, in order. */
   writtenKeys: string[];

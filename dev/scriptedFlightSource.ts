@@ -13,7 +13,7 @@ const SAMPLE_INTERVAL_MS = 100;
 /** Returns the fields that differ from level cruise, or null to emit no sample. */
 export type FlightScript = (elapsedMs: number) => Partial<FlightSample> | null;
 
-export interface ScriptedFlightSource extends DeviceFlightSource {
+interface ScriptedFlightSource extends DeviceFlightSource {
   script: FlightScript;
   mountMeasurement: MountMeasurement;
   mountOffset: MountOffset | null;

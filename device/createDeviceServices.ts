@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
-import { openSettings } from "expo-linking";
 import { Location, LocationProfile } from "expo-location/next";
 import {
   addOrientationChangeListener,
@@ -19,6 +18,7 @@ import { loadFonts } from "@/device/loadFonts";
 import { createLocationSensor } from "@/device/locationSensor";
 import { createMotionSensor } from "@/device/motionSensor";
 import { NativePager } from "@/device/NativePager";
+import { openSystemSettings } from "@/device/systemSettings";
 import { acquireWakeLock } from "@/device/wakeLock";
 import { createDeviceFlightSource } from "@/sources/device/deviceFlightSource";
 import { noneEngineSource } from "@/sources/noneEngineSource";
@@ -51,7 +51,7 @@ export function createDeviceServices(): AppServices {
     createUuid: randomUUID,
     acquireWakeLock,
     triggerHapticPulse,
-    openSystemSettings: () => ignoreRejection(openSettings()),
+    openSystemSettings,
     enterFullScreen,
     hideSplashScreen,
   };

@@ -1,3 +1,4 @@
+import { createScreenRotationTracker } from "@/device/iosScreenRotation";
 import { convertMotionPayload, type MotionPayload } from "@/device/motionPayload";
 import type {
   MotionReading,
@@ -67,15 +68,18 @@ function createIosMotionSensor(
     [Orientation.LANDSCAPE_LEFT, -90],
   ]);
   // Outlives a subscription, because the module reports UNKNOWN until the next screen rotation.
-  let screenRotationDeg: ScreenRotationDeg | null = null;
+  const rotationTracker = createScreenRotationTracker();
 
   function applyOrientation(orientation: number) {
-    screenRotationDeg = rotationByOrientation.get(orientation) ?? screenRotationDeg;
+    rotationTracker.setReportedRotation(rotationByOrientation.get(orientation) ?? null);
   }
 
-  const sensor = createConvertingSensor(motionModule, IOS_UPDATE_INTERVAL_MS, (payload) =>
-    screenRotationDeg === null ? null : convertMotionPayload(payload, "ios", screenRotationDeg)
-  );
+  const sensor = createConvertingSensor(motionModule, IOS_UPDATE_INTERVAL_MS, (payload) => {
+    const screenRotationDeg = rotationTracker.resolveRotation(payload);
+    return screenRotationDeg === null
+      ? null
+      : convertMotionPayload(payload, "ios", screenRotationDeg);
+  });
 
   return {
     ...sensor,

@@ -12,6 +12,8 @@ export const test = baseTest.extend({
         return route.abort();
       }
     );
+    // Without its socket, a development server cannot reload the page during a test.
+    await page.routeWebSocket(/./, () => undefined);
     await runTest(page);
     expect(violations).toEqual([]);
   },

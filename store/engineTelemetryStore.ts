@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import { type EngineAlerts, NO_ALERTS, updateEngineAlerts } from "@/domain/engine/alerts";
 import { type EngineReadings, MISSING_READINGS, sanitizeReadings } from "@/domain/engine/readings";
 import type { DisplayedAircraftStore } from "@/store/displayedAircraftStore";
+import type { Aircraft } from "@/types/aircraft";
 import type { EngineSource } from "@/types/engine";
 import type { Clock } from "@/types/services";
 import type { Unsubscribe } from "@/types/subscription";
@@ -27,6 +29,10 @@ interface EngineTelemetryOptions {
 }
 
 const EMPTY_TELEMETRY = { hasData: false, readings: MISSING_READINGS, alerts: NO_ALERTS };
+
+function selectAlertInputs(aircraft: Aircraft | null) {
+  return [aircraft?.profile.id, aircraft?.profile.cylinderCount, aircraft?.limits, aircraft?.tanks];
+}
 
 export function createEngineTelemetryStore({
   clock,
@@ -70,7 +76,7 @@ export function createEngineTelemetryStore({
 
   // Alerts refer to the previous limits and tank order. The next sample raises those that still apply.
   displayedAircraft.subscribe(({ aircraft }, { aircraft: previousAircraft }) => {
-    if (aircraft !== previousAircraft) {
+    if (!shallow(selectAlertInputs(aircraft), selectAlertInputs(previousAircraft))) {
       store.setState({ alerts: NO_ALERTS });
     }
   });

@@ -17,7 +17,7 @@ export interface EngineSample {
 }
 
 /** `unavailable` means that no module exists to connect to. */
-export type EngineConnectionState = "unavailable" | "disconnected" | "connected";
+type EngineConnectionState = "unavailable" | "disconnected" | "connected";
 
 export interface EngineConnection {
   state: EngineConnectionState;

@@ -36,7 +36,7 @@ export interface LocationFix {
   verticalAccuracyM: number | null;
 }
 
-export interface LocationWatchListener {
+interface LocationWatchListener {
   onFix: (fix: LocationFix) => void;
   onError: () => void;
 }

@@ -24,6 +24,8 @@ export interface AppLifecycle {
   subscribe: (onChange: (state: LifecycleState) => void) => Unsubscribe;
 }
 
+export type SystemSettingsTarget = "app" | "locationServices";
+
 export interface PagerHandle {
   setPage: (pageIndex: number) => void;
 }
@@ -53,7 +55,7 @@ export interface AppServices {
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => Unsubscribe;
   triggerHapticPulse: () => void;
-  openSystemSettings: () => void;
+  openSystemSettings: (target: SystemSettingsTarget) => void;
   /** Locks landscape and hides the Android navigation bar. */
   enterFullScreen: () => void;
   hideSplashScreen: () => void;

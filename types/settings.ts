@@ -1,12 +1,12 @@
 export type SpeedUnit = "kt" | "mph";
 export type TemperatureUnit = "celsius" | "fahrenheit";
-export type PressureUnit = "psi" | "bar";
+type PressureUnit = "psi" | "bar";
 export type VolumeUnit = "litre" | "usGallon";
 export type Unit = SpeedUnit | TemperatureUnit | PressureUnit | VolumeUnit;
 
 export type ThemeName = "dark" | "day";
 export type TrackReference = "magnetic" | "true";
-export type SensorSourceName = "none" | "module";
+type SensorSourceName = "none" | "module";
 
 export interface DisplayUnits {
   speedUnit: SpeedUnit;

@@ -2,6 +2,7 @@ import { roundBearing } from "@/utils/angles";
 
 export const MISSING_VALUE = "—";
 export const MINUS_SIGN = "−";
+export const NO_BREAK_SPACE = "\u00A0";
 
 /** Formats with a typographic minus sign, which a value that rounds to zero never gets. */
 export function formatNumber(value: number | null, decimalCount = 0): string {

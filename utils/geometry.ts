@@ -1,9 +1,34 @@
-import type { Point, Rect } from "@/types/geometry";
+import type { Insets, Point, Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
+
+export const ORIGIN: Point = { x: 0, y: 0 };
 
 export function getRectCenter(rect: Rect): Point {
   "worklet";
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+export function insetRect(
+  rect: Rect,
+  { top = 0, right = 0, bottom = 0, left = 0 }: Partial<Insets>
+): Rect {
+  "worklet";
+  return {
+    x: rect.x + left,
+    y: rect.y + top,
+    width: rect.width - left - right,
+    height: rect.height - top - bottom,
+  };
+}
+
+export function getColumnRect(rect: Rect, index: number, columnCount: number): Rect {
+  const width = rect.width / columnCount;
+  return { ...rect, x: rect.x + index * width, width };
+}
+
+export function getRowRect(rect: Rect, index: number, rowCount: number): Rect {
+  const height = rect.height / rowCount;
+  return { ...rect, y: rect.y + index * height, height };
 }
 
 /** Returns 0 for a point inside `rect`. */

@@ -1,16 +1,16 @@
 import { PALETTES } from "@/constants/palettes";
 
-const SURFACES = ["screen", "panel", "raisedPanel", "accentPanel"];
+const PANEL_COLOR_NAMES = ["screen", "panel", "raisedPanel", "accentPanel"];
 const HORIZON_COLORS = ["skyZenith", "skyHorizon", "groundHorizon", "groundNadir"];
 
 /** Rows of minimum ratio, text colours and the backgrounds that they appear on. */
 const CONTRAST_RULES = [
-  [7, ["primaryText"], SURFACES],
+  [7, ["primaryText"], PANEL_COLOR_NAMES],
   [7, ["overlayText"], ["overlayBackground"]],
   [
     4.5,
     ["secondaryText", "staleText", "accent", "normalText", "cautionText", "warningText"],
-    SURFACES,
+    PANEL_COLOR_NAMES,
   ],
   [
     4.5,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { tapTargets } from "@/__tests__/support/gestures";
 import { advanceTime, renderApp, swipeLeft, swipeRight } from "@/__tests__/support/renderApp";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { systemClock } from "@/utils/systemClock";
@@ -24,7 +25,7 @@ test("100 cycles of demo, background and page changes leak no subscription or ti
     await act(async () => app.lifecycle.setState("background"));
     await act(async () => app.lifecycle.setState("active"));
     await swipeRight();
-    await fireEvent.press(screen.getByLabelText("DEMO"));
+    await tapTargets("DEMO");
     await fireEvent.press(screen.getByLabelText("Exit demo"));
   }
 

@@ -105,6 +105,15 @@ test("a change of aircraft discards the previous aircraft's alerts", () => {
   expect(store.getState().alerts.tanks).toMatchObject([{ level: "normal" }]);
 });
 
+test("renaming the aircraft keeps its alerts", () => {
+  const { store, displayedAircraft } = connectEngine({ oilPress: 5 });
+  const { aircraft } = displayedAircraft.getState();
+  displayedAircraft.setState({
+    aircraft: { ...aircraft, profile: { ...aircraft.profile, name: "Renamed" } },
+  });
+  expect(store.getState().alerts.oilPress.level).toBe("warning");
+});
+
 describe("the haptic pulse", () => {
   test("fires once while RPM oscillates around the redline", () => {
     const { triggerHapticPulse, emitReadings } = connectEngine();

@@ -1,11 +1,11 @@
-import { Canvas, Picture, type SkPicture } from "@shopify/react-native-skia";
+import { Canvas, Picture } from "@shopify/react-native-skia";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { type DerivedValue, useDerivedValue, useSharedValue } from "react-native-reanimated";
+import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { type Painter, recordPicture } from "@/components/drawing/drawingTools";
 import { useDrawingTools } from "@/components/drawing/useDrawingTools";
-
-/** A render reads the picture from the JavaScript thread, so a replaced one must stay valid briefly. */
-const RETAINED_PICTURE_COUNT = 60;
+import { usePictureDisposal } from "@/components/drawing/usePictureDisposal";
 
 interface InstrumentCanvasProps<Scene, Frame> {
   testID: string;
@@ -28,21 +28,24 @@ export function InstrumentCanvas<Scene, Frame>({
   drawFrame,
 }: InstrumentCanvasProps<Scene, Frame>) {
   const tools = useDrawingTools();
-  const retainedPictures = useSharedValue<SkPicture[]>([]);
+  const [drawErrorText, setDrawErrorText] = useState<string | null>(null);
 
-  const picture = useDerivedValue(() => {
-    const nextPicture = recordPicture(tools, (painter) => {
-      painter.canvas.scale(scale, scale);
-      drawFrame(painter, scene, frame.get());
-    });
-    const pictureQueue = retainedPictures.get();
-    pictureQueue.push(nextPicture);
-    if (pictureQueue.length > RETAINED_PICTURE_COUNT) {
-      pictureQueue.shift()?.dispose();
-    }
-    return nextPicture;
-  });
+  const picture = useDerivedValue(() =>
+    recordPicture(tools, (painter) => {
+      try {
+        painter.canvas.scale(scale, scale);
+        drawFrame(painter, scene, frame.get());
+      } catch (error) {
+        // On the UI thread an error would end the app; in a render it reaches the page's boundary.
+        scheduleOnRN(setDrawErrorText, String(error));
+      }
+    })
+  );
+  usePictureDisposal(picture);
 
+  if (drawErrorText !== null) {
+    throw new Error(`drawFrame of ${testID} threw ${drawErrorText}`);
+  }
   return (
     <View aria-hidden style={styles.container} testID={testID}>
       <Canvas style={styles.canvas}>

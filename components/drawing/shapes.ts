@@ -16,7 +16,7 @@ export interface ShapeStyle {
 type StrokeStyle = ShapeStyle & { strokeWidth: number };
 
 /** Angles are measured clockwise from the top of the screen. */
-export interface Arc {
+interface Arc {
   center: Point;
   radius: number;
   startDeg: number;

@@ -23,7 +23,8 @@ export interface CanvasTextStyle extends FontStyle {
 
 const ROBOTO_CAP_HEIGHT_RATIO = 0.711;
 const OUTLINE_STROKE_WIDTH = 3;
-const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
+/** The part of a text's width that lies left of its anchor. */
+export const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
 export function measureTextWidth(tools: DrawingTools, text: string, style: FontStyle): number {
   const { advanceWidths } = tools.fonts[style.weight ?? "bold"];

@@ -5,11 +5,11 @@ import { useDrawingTools } from "@/components/drawing/useDrawingTools";
 import { drawGauges } from "@/components/engine/drawing/drawGauges";
 import { recordGaugeScene } from "@/components/engine/drawing/gaugeScene";
 import { type GaugeCardsProps, SpokenGauges } from "@/components/engine/SpokenGauges";
-import { useFlashPhase } from "@/components/engine/useFlashPhase";
 import { createGaugeReadings } from "@/domain/engine/gaugeReadings";
 import { findMostUrgentChannel } from "@/domain/engine/urgentWarning";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useEngineTelemetry } from "@/hooks/useEngineTelemetry";
+import { useFlashPhase } from "@/hooks/useFlashPhase";
 import { useStoreFrame } from "@/hooks/useStoreFrame";
 import type { EngineTelemetryState } from "@/store/engineTelemetryStore";
 

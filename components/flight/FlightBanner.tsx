@@ -4,10 +4,11 @@ import { useAppContext } from "@/hooks/useAppContext";
 import { usePreferences } from "@/hooks/usePreferences";
 import { FLIGHT_TEXT } from "@/i18n/flightText";
 import type { LocationAccess } from "@/types/flight";
+import type { SystemSettingsTarget } from "@/types/services";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
 /** Why GPS is not in use. With access `granted`, the receiver is still searching. */
-export type BannerReason = LocationAccess | "demo";
+type BannerReason = LocationAccess | "demo";
 
 interface FlightBannerProps {
   layout: FlightLayout;
@@ -19,11 +20,14 @@ export function FlightBanner({ layout, reason, onCloseDemoBanner }: FlightBanner
   const { flightSource, openSystemSettings } = useAppContext().services;
   const updateSettings = usePreferences((state) => state.updateSettings);
 
-  const openSettings: BannerAction = {
-    label: FLIGHT_TEXT.openSystemSettings,
-    variant: "primary",
-    onPress: openSystemSettings,
-  };
+  function createSettingsAction(target: SystemSettingsTarget): BannerAction {
+    return {
+      label: FLIGHT_TEXT.openSystemSettings,
+      variant: "primary",
+      onPress: () => openSystemSettings(target),
+    };
+  }
+
   const actionsByReason: Record<BannerReason, BannerAction[]> = {
     granted: [],
     undetermined: [
@@ -33,9 +37,9 @@ export function FlightBanner({ layout, reason, onCloseDemoBanner }: FlightBanner
         onPress: flightSource.requestLocationPermission,
       },
     ],
-    denied: [openSettings],
-    approximate: [openSettings],
-    servicesOff: [openSettings],
+    denied: [createSettingsAction("app")],
+    approximate: [createSettingsAction("app")],
+    servicesOff: [createSettingsAction("locationServices")],
     demo: [
       { label: FLIGHT_TEXT.keepDemo, variant: "secondary", onPress: onCloseDemoBanner },
       {

@@ -4,6 +4,7 @@ import { useDrawingTools } from "@/components/drawing/useDrawingTools";
 import { drawFlightDisplay } from "@/components/flight/drawFlightDisplay";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import { createFlightScene } from "@/components/flight/flightScene";
+import { useFrameWatchdog } from "@/components/flight/useFrameWatchdog";
 import { useFlightFrame } from "@/hooks/useFlightTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -19,7 +20,8 @@ export function FlightCanvas({ layout, speeds, hasBanner }: FlightCanvasProps) {
   const tools = useDrawingTools();
   const speedUnit = usePreferences((state) => state.settings.speedUnit);
   const trackReference = usePreferences((state) => state.settings.trackReference);
-  const frame = useFlightFrame(useIsPageVisible("flight"));
+  const isVisible = useIsPageVisible("flight");
+  const frame = useFrameWatchdog(useFlightFrame(isVisible), isVisible);
   const scene = useMemo(
     () => createFlightScene(tools, { layout, speeds, speedUnit, trackReference, hasBanner }),
     [tools, layout, speeds, speedUnit, trackReference, hasBanner]

@@ -1,13 +1,12 @@
 import { StyleSheet } from "react-native";
+import { EngineAlertButton } from "@/components/flight/EngineAlertButton";
 import type { FlightLayout } from "@/components/flight/flightLayout";
-import { PillButton } from "@/components/flight/PillButton";
 import { StatusPill } from "@/components/flight/StatusPill";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
 import { useEngineAlertText } from "@/hooks/useEngineTelemetry";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
-import { usePager } from "@/hooks/usePager";
-import { FLIGHT_TEXT, SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
+import { FLIGHT_TEXT } from "@/i18n/flightText";
 import { getAbsoluteStyle, getRectCenter } from "@/utils/geometry";
 
 const ATTITUDE_FLAG_COLORS = {
@@ -41,7 +40,6 @@ function AttitudeFlag({ layout, status }: { layout: FlightLayout; status: "align
 
 export function FlightFlags({ layout }: { layout: FlightLayout }) {
   const { scale } = layout;
-  const { showPage } = usePager();
   const engineAlertText = useEngineAlertText();
   const attitudeStatus = useFlightTelemetry((state) => state.readings.attitudeStatus);
   const hasDriftWarning = useFlightTelemetry((state) => state.readings.hasDriftWarning);
@@ -60,16 +58,7 @@ export function FlightFlags({ layout }: { layout: FlightLayout }) {
           tone="caution"
         />
       ) : null}
-      {engineAlertText !== null && (
-        <PillButton
-          hint={SPOKEN_FLIGHT_TEXT.hints.engineAlert}
-          onPress={() => showPage("engine")}
-          scale={scale}
-          style={getAbsoluteStyle(layout.cornerFlag, scale)}
-          text={engineAlertText}
-          tone="warning"
-        />
-      )}
+      {engineAlertText !== null && <EngineAlertButton layout={layout} text={engineAlertText} />}
     </>
   );
 }

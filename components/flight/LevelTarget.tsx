@@ -63,7 +63,7 @@ export function LevelTarget({
   return (
     <>
       <View style={getAbsoluteStyle(layout.attitude, scale)}>
-        <GestureDetector gesture={longPressGesture} touchAction="pan-x">
+        <GestureDetector gesture={longPressGesture}>
           <View
             accessibilityActions={LEVEL_ACTIONS}
             accessible

@@ -1,28 +1,35 @@
-import { Pressable } from "react-native";
-import { StatusPill, type StatusPillProps } from "@/components/flight/StatusPill";
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { TapTarget } from "@/components/ui/TapTarget";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { TOUCH_TARGETS } from "@/constants/layout";
 
-interface PillButtonProps extends StatusPillProps {
+interface PillButtonProps {
+  label: string;
   hint: string;
-  onPress: () => void;
+  onTap: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
-/** A pill whose touch target extends below it to the in-flight size. */
-export function PillButton({ hint, onPress, style, ...pillProps }: PillButtonProps) {
+/** Extends a pill's touch target downwards, over the tape, to the in-flight size. */
+export function PillButton({ label, hint, onTap, style, children }: PillButtonProps) {
   return (
-    <Pressable
-      accessibilityHint={hint}
-      aria-label={pillProps.text}
-      onPress={() => onPress()}
-      role="button"
-      style={({ pressed }) => [
-        style,
-        { minHeight: TOUCH_TARGETS.inFlight },
-        pressed && PRESSED_STYLE,
-      ]}
-    >
-      <StatusPill {...pillProps} />
-    </Pressable>
+    <View style={[style, styles.container]}>
+      <TapTarget
+        accessibilityHint={hint}
+        label={label}
+        onTap={onTap}
+        pressedStyle={PRESSED_STYLE}
+        style={styles.target}
+      >
+        {children}
+      </TapTarget>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { minHeight: TOUCH_TARGETS.inFlight },
+  target: { flex: 1 },
+});

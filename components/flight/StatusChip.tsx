@@ -27,12 +27,12 @@ export function StatusChip({
     return (
       <PillButton
         hint={SPOKEN_FLIGHT_TEXT.hints.demoChip}
-        onPress={onPressDemo}
-        scale={scale}
+        label={FLIGHT_TEXT.chips.demo}
+        onTap={onPressDemo}
         style={chipStyle}
-        text={FLIGHT_TEXT.chips.demo}
-        tone="demo"
-      />
+      >
+        <StatusPill scale={scale} text={FLIGHT_TEXT.chips.demo} tone="demo" />
+      </PillButton>
     );
   }
   const { width, ...rowStyle } = chipStyle;

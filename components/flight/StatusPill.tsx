@@ -1,10 +1,11 @@
+import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { PILL_HEIGHT } from "@/components/flight/flightLayout";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 
-export const PILL_COLORS = {
+const PILL_COLORS = {
   normal: { fill: "overlayBackground", text: "overlayNormal" },
   neutral: { fill: "overlayBackground", text: "overlayText" },
   demo: { fill: "overlayAccent", text: "overlayBackground" },
@@ -12,14 +13,16 @@ export const PILL_COLORS = {
   warning: { fill: "warningFill", text: "textOnWarning" },
 } as const;
 
-export interface StatusPillProps {
+interface StatusPillProps {
   text: string;
   tone: keyof typeof PILL_COLORS;
   scale: number;
   style?: StyleProp<ViewStyle>;
+  /** Rendered behind the text. */
+  children?: ReactNode;
 }
 
-export function StatusPill({ text, tone, scale, style }: StatusPillProps) {
+export function StatusPill({ text, tone, scale, style, children }: StatusPillProps) {
   const colors = PILL_COLORS[tone];
   return (
     <Panel
@@ -32,6 +35,7 @@ export function StatusPill({ text, tone, scale, style }: StatusPillProps) {
         style,
       ]}
     >
+      {children}
       <InstrumentText color={colors.text} size={14 * scale}>
         {text}
       </InstrumentText>

@@ -21,7 +21,7 @@ const TURN_CUE_HEIGHT = 72;
 const MAX_TURN_CUE_WIDTH = 136;
 const G_METER_SIZE = { width: 68, height: 42 };
 const MAX_ROLL_ARC_RADIUS = 200;
-/** Room outside the roll arc for its ticks. */
+/** Clearance outside the roll arc for its ticks. */
 const ROLL_ARC_MARGIN = 22;
 const MAX_TAPE_HEIGHT = 560;
 

@@ -4,7 +4,7 @@ import {
   type AttitudeArtwork,
   recordAttitudeArtwork,
 } from "@/components/flight/instruments/attitudeArtwork";
-import { type BandPreview, buildBandPreview, SPEED_BAR } from "@/domain/aircraft/previewBands";
+import { type BandScale, buildBandScale, SPEED_BAR } from "@/domain/aircraft/bandScale";
 import type { VSpeeds } from "@/types/aircraft";
 import type { SpeedUnit, TrackReference } from "@/types/settings";
 import { UNITS } from "@/utils/units";
@@ -23,7 +23,7 @@ export interface FlightScene
   extends Pick<FlightSceneOptions, "layout" | "trackReference" | "hasBanner"> {
   artwork: AttitudeArtwork;
   /** In knots. */
-  speedBands: BandPreview;
+  speedBands: BandScale;
   speedUnitLabel: string;
   /** Display units per knot. */
   speedFactor: number;
@@ -36,7 +36,7 @@ export function createFlightScene(tools: DrawingTools, options: FlightSceneOptio
     trackReference,
     hasBanner,
     artwork: recordAttitudeArtwork(tools, layout),
-    speedBands: buildBandPreview(SPEED_BAR, speeds),
+    speedBands: buildBandScale(SPEED_BAR, speeds),
     speedUnitLabel: UNITS[speedUnit].symbol.toUpperCase(),
     speedFactor: UNITS[speedUnit].factor,
   };

@@ -10,7 +10,7 @@ import { SpeedLegend } from "@/components/forms/SpeedLegend";
 import { useEditorForm } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { createAircraftForm } from "@/domain/aircraft/aircraftForm";
-import { buildBandPreview, SPEED_BAR } from "@/domain/aircraft/previewBands";
+import { buildBandScale, SPEED_BAR } from "@/domain/aircraft/bandScale";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
 import { EDITOR_TEXT, AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
@@ -30,7 +30,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
   const { identityFields, speedFields, readValidSpeeds } = definition;
   const form = useEditorForm(definition);
   const speeds = useWatch({ control: form.control, compute: readValidSpeeds });
-  const preview = buildBandPreview(SPEED_BAR, speeds);
+  const preview = buildBandScale(SPEED_BAR, speeds);
 
   const isSideBySide = !isTablet && scaledWidth >= SIDE_BY_SIDE_MIN_WIDTH;
   const hasSingleSpeedRow = isTablet && scaledWidth >= SINGLE_SPEED_ROW_MIN_WIDTH;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { CORNER_RADII, OUTLINE_WIDTH } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
-import type { BandKind, BandPreview } from "@/domain/aircraft/previewBands";
+import type { BandKind, BandScale } from "@/domain/aircraft/bandScale";
 import { usePalette } from "@/hooks/usePalette";
 
 export const BAND_BAR_COLORS: Record<BandKind | "limit" | "mark", ColorName> = {
@@ -17,7 +17,7 @@ const LINE_WIDTH = 4;
 const LINE_OVERHANG = 5;
 
 interface BandBarProps {
-  preview: BandPreview;
+  preview: BandScale;
   trackHeight?: number;
   /** Adds a tick above each band edge, which ties a label to its position. */
   hasEdgeTicks?: boolean;

@@ -3,12 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BandBar } from "@/components/forms/BandBar";
 import { AppText } from "@/components/ui/AppText";
 import { GAPS } from "@/constants/layout";
+import { type BandScale, type ScalePoint, selectSpacedPoints } from "@/domain/aircraft/bandScale";
 import { formatFieldLabel } from "@/domain/aircraft/fieldUnits";
-import {
-  type BandPreview,
-  type PreviewPoint,
-  selectSpacedPoints,
-} from "@/domain/aircraft/previewBands";
 import { useViewport } from "@/hooks/useViewport";
 import { EDITOR_TEXT } from "@/i18n/formText";
 import type { Unit } from "@/types/settings";
@@ -19,7 +15,7 @@ const LINE_HEIGHT = 20;
 const LABEL_BOX_WIDTH = 120;
 
 interface PointLabelsProps {
-  points: readonly PreviewPoint[];
+  points: readonly ScalePoint[];
   unit: Unit;
 }
 
@@ -49,7 +45,7 @@ function PointLabels({ points, unit }: PointLabelsProps) {
 }
 
 interface LabelledBandBarProps {
-  preview: BandPreview;
+  preview: BandScale;
   unit: Unit;
   /** Reserves a row beneath the bar for the ends of the flap band. */
   hasFlapLabels?: boolean;

@@ -6,14 +6,14 @@ import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
 import { useEditorForm } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import type { IconName } from "@/components/ui/AppIcon";
-import type { FormField } from "@/domain/aircraft/formFields";
-import { createLimitsForm } from "@/domain/aircraft/limitsForm";
 import {
-  type BandPreview,
-  buildBandPreview,
+  type BandScale,
+  buildBandScale,
   OIL_PRESSURE_BAR,
   OIL_TEMPERATURE_BAR,
-} from "@/domain/aircraft/previewBands";
+} from "@/domain/aircraft/bandScale";
+import type { FormField } from "@/domain/aircraft/formFields";
+import { createLimitsForm } from "@/domain/aircraft/limitsForm";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
 import { EDITOR_TEXT, LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
@@ -25,7 +25,7 @@ interface LimitsSection {
   icon: IconName;
   unit: Unit;
   fields: FormField[];
-  preview?: BandPreview;
+  preview?: BandScale;
 }
 
 export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Aircraft }) {
@@ -55,14 +55,14 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
         fields.oilPressGreenHi,
         fields.oilPressMax,
       ],
-      preview: buildBandPreview(OIL_PRESSURE_BAR, validLimits),
+      preview: buildBandScale(OIL_PRESSURE_BAR, validLimits),
     },
     {
       title: TEXT.oilTemperatureHeading,
       icon: "thermometer-outline",
       unit: units.temperatureUnit,
       fields: [fields.oilTempMin, fields.oilTempGreenLo, fields.oilTempGreenHi, fields.oilTempMax],
-      preview: buildBandPreview(OIL_TEMPERATURE_BAR, validLimits),
+      preview: buildBandScale(OIL_TEMPERATURE_BAR, validLimits),
     },
   ];
 

@@ -1,8 +1,8 @@
 import { BandBar } from "@/components/forms/BandBar";
-import { buildBandPreview, SPEED_BAR } from "@/domain/aircraft/previewBands";
+import { buildBandScale, SPEED_BAR } from "@/domain/aircraft/bandScale";
 import type { VSpeeds } from "@/types/aircraft";
 
 /** The speed tape's bands as an unlabelled bar. */
 export function SpeedBandPreview({ speeds }: { speeds: VSpeeds }) {
-  return <BandBar preview={buildBandPreview(SPEED_BAR, speeds)} />;
+  return <BandBar preview={buildBandScale(SPEED_BAR, speeds)} />;
 }

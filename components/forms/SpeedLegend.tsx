@@ -3,8 +3,8 @@ import { BAND_BAR_COLORS } from "@/components/forms/BandBar";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
+import type { BandScale } from "@/domain/aircraft/bandScale";
 import { formatFieldLabel, formatQuantity } from "@/domain/aircraft/fieldUnits";
-import type { BandPreview } from "@/domain/aircraft/previewBands";
 import { AIRCRAFT_FORM_TEXT } from "@/i18n/formText";
 import type { SpeedUnit } from "@/types/settings";
 import { MISSING_VALUE } from "@/utils/format";
@@ -12,7 +12,7 @@ import { MISSING_VALUE } from "@/utils/format";
 const LEGEND_KINDS = ["flap", "normal", "caution", "limit"] as const;
 
 interface SpeedLegendProps {
-  preview: BandPreview;
+  preview: BandScale;
   unit: SpeedUnit;
   /** If false, the entries form two columns. */
   isSingleRow: boolean;

@@ -20,7 +20,7 @@ import { roundToStep } from "@/utils/numbers";
 const TEXT = SELECTOR_TEXT.altitudeBug;
 const STEP_SIZES_FT = [100, 1000];
 const READOUT_STEP_FT = 10;
-const KEY_HEIGHT = 58;
+const CLEAR_KEY_HEIGHT = 58;
 const KEYPAD_RULES = {
   prompt: TEXT.prompt,
   maximumValue: MAX_ALTITUDE_BUG_FT,
@@ -64,7 +64,7 @@ function BugSetting({ bugFt, onClear }: { bugFt: number | null; onClear: () => v
           {TEXT.note}
         </InstrumentText>
       </Panel>
-      <View style={{ height: KEY_HEIGHT * scale }}>
+      <View style={{ height: CLEAR_KEY_HEIGHT * scale }}>
         <SelectorKey
           icon="close-circle-outline"
           isDisabled={bugFt === null}

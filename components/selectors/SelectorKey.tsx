@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelectorLayout } from "@/components/selectors/useSelectorLayout";
-import { BUTTON_COLORS, type ButtonVariant } from "@/components/ui/ActionButton";
+import { BUTTON_VARIANT_COLORS, type ButtonVariant } from "@/components/ui/ActionButton";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { TapTarget } from "@/components/ui/TapTarget";
@@ -30,7 +30,7 @@ export function SelectorKey({
 }: SelectorKeyProps) {
   const palette = usePalette();
   const { scale } = useSelectorLayout();
-  const colors = BUTTON_COLORS[variant];
+  const colors = BUTTON_VARIANT_COLORS[variant];
   const themedStyle = {
     backgroundColor: palette[colors.fill],
     borderColor: palette[colors.border],

@@ -6,7 +6,7 @@ import { getAbsoluteStyle } from "@/utils/geometry";
 const MAX_PANEL_SIZE = { width: 480, height: 356 };
 const PANEL_PADDING = 10;
 const KEY_COLUMN_WIDTH = 138;
-const KEY_GAP = 6;
+const KEY_SPACING = 6;
 
 /** Returns the measurements, in points, of a selector that fits between the speed and altitude tapes. */
 export function useSelectorLayout() {
@@ -34,8 +34,8 @@ export function useSelectorLayout() {
       padding: PANEL_PADDING * scale,
       gap: PANEL_PADDING * scale,
     },
-    keyColumnStyle: { width: KEY_COLUMN_WIDTH * scale, gap: KEY_GAP * scale },
-    keyGap: KEY_GAP * scale,
+    keyColumnStyle: { width: KEY_COLUMN_WIDTH * scale, gap: KEY_SPACING * scale },
+    keyGap: KEY_SPACING * scale,
     /** Side of the largest square beside the key column. */
     contentSide: contentSide * scale,
   };

@@ -14,19 +14,19 @@ import { COMMON_TEXT } from "@/i18n/commonText";
 import { NOTICE_TEXT } from "@/i18n/settingsText";
 
 /** A tablet window with a side of this many points has room for the larger logo and spacing. */
-const SPACIOUS_MIN_LONGER_SIDE = 900;
+const LARGE_WINDOW_MIN_LONGER_SIDE = 900;
 
-function Branding({ isSpacious }: { isSpacious: boolean }) {
+function Branding({ isLargeWindow }: { isLargeWindow: boolean }) {
   return (
     <View style={styles.branding}>
-      <AppLogo size={isSpacious ? 208 : 136} />
+      <AppLogo size={isLargeWindow ? 208 : 136} />
       <AppText role="heading" style={styles.appName} variant="display">
         {COMMON_TEXT.appName}
       </AppText>
       <AppText
         color="secondaryText"
         style={styles.tagline}
-        variant={isSpacious ? "body" : "caption"}
+        variant={isLargeWindow ? "body" : "caption"}
       >
         {NOTICE_TEXT.tagline}
       </AppText>
@@ -41,7 +41,7 @@ function Branding({ isSpacious }: { isSpacious: boolean }) {
 }
 
 /** The button scrolls with the notice, so that it cannot be reached before the last item. */
-function NoticePanel({ isSpacious }: { isSpacious: boolean }) {
+function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
   const { clock, flightSource } = useAppContext().services;
   const updateSettings = usePreferences((state) => state.updateSettings);
 
@@ -54,7 +54,7 @@ function NoticePanel({ isSpacious }: { isSpacious: boolean }) {
     <Panel style={styles.panel}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={isSpacious ? styles.spaciousNotice : styles.notice}
+        contentContainerStyle={isLargeWindow ? styles.largeNotice : styles.notice}
         persistentScrollbar
       >
         <AppText role="heading" variant="title">
@@ -75,7 +75,7 @@ function NoticePanel({ isSpacious }: { isSpacious: boolean }) {
 export function FirstLaunchPage() {
   const { width, height, insets, isTablet } = useViewport();
   const { isLandscape, gap, horizontalPadding } = useColumnLayout();
-  const isSpacious = isTablet && Math.max(width, height) >= SPACIOUS_MIN_LONGER_SIDE;
+  const isLargeWindow = isTablet && Math.max(width, height) >= LARGE_WINDOW_MIN_LONGER_SIDE;
   return (
     <View
       style={[
@@ -86,10 +86,10 @@ export function FirstLaunchPage() {
       ]}
     >
       <View style={isLandscape && styles.brandingColumn}>
-        <Branding isSpacious={isSpacious} />
+        <Branding isLargeWindow={isLargeWindow} />
       </View>
       <View style={isLandscape ? styles.noticeColumn : styles.noticeRow}>
-        <NoticePanel isSpacious={isSpacious} />
+        <NoticePanel isLargeWindow={isLargeWindow} />
       </View>
     </View>
   );
@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
   privacyText: { flexShrink: 1 },
   panel: { flexShrink: 1, overflow: "hidden", borderRadius: CORNER_RADII.dialog },
   notice: { gap: GAPS.md, padding: GAPS.lg },
-  spaciousNotice: { gap: GAPS.xl, padding: GAPS.xxl },
+  largeNotice: { gap: GAPS.xl, padding: GAPS.xxl },
   acceptButton: { minHeight: TOUCH_TARGETS.inFlight, marginTop: GAPS.xs },
 });

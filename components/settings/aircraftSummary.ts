@@ -1,20 +1,15 @@
+import { formatQuantity } from "@/domain/aircraft/fieldUnits";
+import { calculateTotalFuelL } from "@/domain/engine/fuel";
 import { SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Aircraft, FuelTank } from "@/types/aircraft";
 import type { VolumeUnit } from "@/types/settings";
-import { convertToDisplayUnit, UNITS } from "@/utils/units";
+import { NO_BREAK_SPACE } from "@/utils/format";
 
 const TEXT = SETTINGS_TEXT.aircraft;
-const NO_BREAK_SPACE = "\u00A0";
 
 /** Returns litres, or null without tanks or with a blank capacity: a partial sum would mislead. */
 export function calculateTotalCapacity(tanks: readonly FuelTank[]): number | null {
-  const capacities = tanks.map(({ capacity }) => capacity).filter((capacity) => capacity !== null);
-  const isComplete = tanks.length > 0 && capacities.length === tanks.length;
-  return isComplete ? capacities.reduce((total, capacity) => total + capacity) : null;
-}
-
-function formatCapacity(capacityL: number, unit: VolumeUnit): string {
-  return `${Number(convertToDisplayUnit(capacityL, unit).toFixed(1))} ${UNITS[unit].symbol}`;
+  return calculateTotalFuelL(tanks.map(({ capacity }) => capacity));
 }
 
 /** Returns text such as "N912KF · 4 cylinders · 80 L", which wraps only between its parts. */
@@ -23,7 +18,7 @@ export function formatAircraftSummary({ profile, tanks }: Aircraft, unit: Volume
   return [
     profile.registration ?? "",
     TEXT.formatCylinderCount(profile.cylinderCount),
-    capacityL === null ? "" : formatCapacity(capacityL, unit),
+    capacityL === null ? "" : formatQuantity(capacityL, unit),
   ]
     .filter((part) => part !== "")
     .map((part) => part.replaceAll(" ", NO_BREAK_SPACE))

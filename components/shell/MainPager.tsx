@@ -15,6 +15,7 @@ import type { PagerHandle } from "@/types/services";
 
 interface PagerPageProps {
   page: PageName;
+  /** Null while a selector is open. */
   accessiblePage: PageName | null;
   children: ReactNode;
 }
@@ -24,7 +25,7 @@ function PagerPage({ page, accessiblePage, children }: PagerPageProps) {
     <View
       aria-hidden={page !== accessiblePage}
       collapsable={false}
-      style={styles.page}
+      style={[styles.page, accessiblePage === null && styles.coveredPage]}
       testID={`${page}-page`}
     >
       <CrashBoundary
@@ -95,4 +96,6 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
 
 const styles = StyleSheet.create({
   page: { width: "100%", height: "100%", overflow: "hidden" },
+  // On Android, gestures pass through the transparent area around a selector.
+  coveredPage: { pointerEvents: "none" },
 });

@@ -8,7 +8,7 @@ import { usePalette } from "@/hooks/usePalette";
 
 export type ButtonVariant = "primary" | "secondary" | "outlined" | "destructive";
 
-export const BUTTON_COLORS: Record<
+export const BUTTON_VARIANT_COLORS: Record<
   ButtonVariant,
   Record<"fill" | "border" | "text" | "icon", ColorName>
 > = {
@@ -44,7 +44,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps) {
   const palette = usePalette();
-  const colors = BUTTON_COLORS[variant];
+  const colors = BUTTON_VARIANT_COLORS[variant];
   return (
     <Pressable
       aria-label={accessibilityLabel ?? label}

@@ -1,5 +1,5 @@
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { BUTTON_COLORS, type ButtonVariant } from "@/components/ui/ActionButton";
+import { BUTTON_VARIANT_COLORS, type ButtonVariant } from "@/components/ui/ActionButton";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
@@ -24,7 +24,7 @@ interface InstrumentBannerProps {
 
 /** The touch target spans the banner's height, beyond the visible button. */
 function BannerButton({ action, scale }: { action: BannerAction; scale: number }) {
-  const colors = BUTTON_COLORS[action.variant];
+  const colors = BUTTON_VARIANT_COLORS[action.variant];
   return (
     <Pressable
       aria-label={action.label}

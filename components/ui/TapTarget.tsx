@@ -37,7 +37,7 @@ export function TapTarget({
   });
 
   return (
-    <GestureDetector gesture={tapGesture} touchAction="pan-x">
+    <GestureDetector gesture={tapGesture}>
       <View
         {...viewProps}
         accessibilityActions={ACTIVATE_ACTIONS}

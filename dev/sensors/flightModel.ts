@@ -30,7 +30,7 @@ interface Dynamics {
   gravityMps2: Vector3;
 }
 
-export interface FlightState extends FlightCondition, Navigation, Dynamics {
+export interface SimulatedAircraftState extends FlightCondition, Navigation, Dynamics {
   timeS: number;
 }
 
@@ -81,7 +81,7 @@ function calculateDynamics(profile: FlightProfile, timeS: number): Dynamics {
   return { turnRateRadPerS, angularRateRadPerS, specificForceMps2, gravityMps2 };
 }
 
-function advanceNavigation(state: FlightState, stepS: number): Navigation {
+function advanceNavigation(state: SimulatedAircraftState, stepS: number): Navigation {
   const distanceM = state.speedKt * MPS_PER_KNOT * stepS;
   const pitchRad = convertToRadians(state.pitchDeg);
   const trackRad = convertToRadians(state.trueTrackDeg);
@@ -98,15 +98,15 @@ function advanceNavigation(state: FlightState, stepS: number): Navigation {
   };
 }
 
-export function createInitialFlightState(profile: FlightProfile): FlightState {
+export function createInitialFlightState(profile: FlightProfile): SimulatedAircraftState {
   return { timeS: 0, ...profile(0), ...INITIAL_NAVIGATION, ...calculateDynamics(profile, 0) };
 }
 
 export function advanceFlightState(
-  state: FlightState,
+  state: SimulatedAircraftState,
   profile: FlightProfile,
   stepS: number
-): FlightState {
+): SimulatedAircraftState {
   const timeS = state.timeS + stepS;
   return {
     timeS,

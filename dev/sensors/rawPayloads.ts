@@ -1,6 +1,6 @@
 import type { Position } from "expo-location/next";
 import { vec3 } from "gl-matrix";
-import type { FlightState } from "@/dev/sensors/flightModel";
+import type { SimulatedAircraftState } from "@/dev/sensors/flightModel";
 import type { MotionPayload } from "@/device/motionPayload";
 import type { MountOffset, Vector3 } from "@/types/attitude";
 import type { ScreenRotationDeg, SensorPlatform } from "@/types/sensors";
@@ -32,7 +32,10 @@ function convertToDeviceAxes(
   return deviceVector;
 }
 
-export function createMotionPayload(state: FlightState, installation: Installation): MotionPayload {
+export function createMotionPayload(
+  state: SimulatedAircraftState,
+  installation: Installation
+): MotionPayload {
   const timestamp = INITIAL_UPTIME_S + state.timeS;
   const force = convertToDeviceAxes(state.specificForceMps2, installation);
   const gravity = convertToDeviceAxes(state.gravityMps2, installation);
@@ -66,7 +69,7 @@ export function createMotionPayload(state: FlightState, installation: Installati
 
 /** The Android payload is that of Android 13 and earlier, which has no `mslAltitude`. */
 export function createLocationPayload(
-  state: FlightState,
+  state: SimulatedAircraftState,
   platform: SensorPlatform,
   startEpochMs: number
 ): Position {

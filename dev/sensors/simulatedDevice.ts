@@ -12,7 +12,7 @@ import {
   advanceFlightState,
   createInitialFlightState,
   type FlightProfile,
-  type FlightState,
+  type SimulatedAircraftState,
 } from "@/dev/sensors/flightModel";
 import { getCircuitCondition } from "@/dev/sensors/flightProfiles";
 import {
@@ -40,7 +40,7 @@ export interface SimulationOptions extends Partial<Installation> {
   profile?: FlightProfile;
 }
 
-export interface SimulatedDevice {
+interface SimulatedDevice {
   /** The production source and adapters. A subscription is ready once pending promises settle. */
   flightSource: DeviceFlightSource;
   motionModule: FakeMotionModule;
@@ -48,7 +48,7 @@ export interface SimulatedDevice {
   orientationModule: FakeOrientationModule;
   /** Advances the flight by 1/60 s and emits a motion payload, and a position on every 60th call. */
   emitFrame: () => void;
-  getFlightState: () => FlightState;
+  getFlightState: () => SimulatedAircraftState;
 }
 
 /** A device in a simulated aircraft. It emits only when the caller drives it. */

@@ -1,13 +1,12 @@
 import { formatDecimalInput, MAX_DECIMAL_COUNT } from "@/domain/aircraft/decimalInput";
 import type { Unit } from "@/types/settings";
-import { MINUS_SIGN } from "@/utils/format";
+import { MINUS_SIGN, NO_BREAK_SPACE } from "@/utils/format";
 import { convertToDisplayUnit, convertToStoredUnit, UNITS } from "@/utils/units";
 
 export type FieldUnit = Unit | "rpm";
 
 /** Rounding to this count removes floating-point error, so that 266 °F is exactly 130 °C. */
 const EXACT_DECIMAL_COUNT = 8;
-const NO_BREAK_SPACE = "\u00A0";
 
 function removeFloatError(value: number): number {
   return Number(value.toFixed(EXACT_DECIMAL_COUNT));

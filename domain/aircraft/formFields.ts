@@ -26,7 +26,7 @@ export interface NumberField extends FormField<number> {
 }
 
 /** Either `value`, which is null for a blank optional field, or `errorMessage` is defined. */
-export interface FieldResult<Value> {
+interface FieldResult<Value> {
   value?: Value | null;
   errorMessage?: string;
 }

@@ -17,7 +17,7 @@ const CHANNELS_BY_URGENCY = [
 ] as const;
 
 /** A longer name would push the words FUEL LOW out of the flight display's alert. */
-const MAX_TANK_NAME_LENGTH = 6;
+const MAX_ALERT_TANK_NAME_LENGTH = 6;
 
 function isWarning(alert: Alert | undefined): boolean {
   return alert?.level === "warning";
@@ -33,7 +33,7 @@ function formatFuelWarning(tankAlerts: readonly Alert[], tanks: readonly FuelTan
   if (
     lowTank === undefined ||
     otherLowTanks.length > 0 ||
-    lowTank.name.length > MAX_TANK_NAME_LENGTH
+    lowTank.name.length > MAX_ALERT_TANK_NAME_LENGTH
   ) {
     return ENGINE_TEXT.warnings.tanks;
   }

@@ -7,13 +7,12 @@ import {
   calculateStandardRateBank,
   MIN_GUIDANCE_SPEED_KT,
 } from "@/domain/flight/guidance";
+import { roundVerticalSpeed } from "@/domain/sensors/verticalSpeed";
 import type { AttitudeStatus } from "@/types/attitude";
 import { normalizeBearing } from "@/utils/angles";
-import { roundToStep } from "@/utils/numbers";
 
 const MIN_RESOLVED_SPEED_KT = 3;
 const SPEED_TREND_HORIZON_S = 6;
-const VERTICAL_SPEED_STEP_FPM = 10;
 const DRIFT_WARNING_DELAY_MS = 60_000;
 
 const MISSING_GPS_VALUES: GpsValues = {
@@ -137,8 +136,7 @@ function deriveAltitudeReadings(
   const { altitudeFt, verticalSpeedFpm } = values;
   return {
     altitudeFt,
-    verticalSpeedFpm:
-      verticalSpeedFpm === null ? null : roundToStep(verticalSpeedFpm, VERTICAL_SPEED_STEP_FPM),
+    verticalSpeedFpm: verticalSpeedFpm === null ? null : roundVerticalSpeed(verticalSpeedFpm),
     isAltitudeReliable: monitor.isAltitudeReliable,
     altitudeBugFt: monitor.altitudeAlert.bugFt,
     altitudeDeviation: getAltitudeDeviation(monitor, sample?.altitudeFt ?? null),

@@ -21,25 +21,40 @@ export function isTimerRunning(timer: FlightTimer): boolean {
   return timer.startEpochMs !== null && timer.stopEpochMs === null;
 }
 
+function detectTakeoff(timer: FlightTimer, speedKt: number | null, epochMs: number): FlightTimer {
+  if (speedKt === null || speedKt <= TAKEOFF_SPEED_KT) {
+    return { ...timer, conditionEpochMs: null };
+  }
+  const conditionEpochMs = timer.conditionEpochMs ?? epochMs;
+  return epochMs - conditionEpochMs < TAKEOFF_DELAY_MS
+    ? { ...timer, conditionEpochMs }
+    : { ...INITIAL_FLIGHT_TIMER, startEpochMs: epochMs };
+}
+
+/** A gap between two slow fixes counts as time on the ground, as when the device is locked after parking. */
+function detectLanding(timer: FlightTimer, speedKt: number | null, epochMs: number): FlightTimer {
+  if (speedKt === null) {
+    return timer;
+  }
+  if (speedKt >= LANDING_SPEED_KT) {
+    return { ...timer, conditionEpochMs: null };
+  }
+  const conditionEpochMs = timer.conditionEpochMs ?? epochMs;
+  const stopEpochMs = conditionEpochMs + LANDING_DELAY_MS;
+  return epochMs < stopEpochMs
+    ? { ...timer, conditionEpochMs }
+    : { ...timer, stopEpochMs, conditionEpochMs: null };
+}
+
 /** `speedKt` is null without a good fix, which neither starts nor stops the timer. */
 export function updateFlightTimer(
   timer: FlightTimer,
   speedKt: number | null,
   epochMs: number
 ): FlightTimer {
-  const isRunning = isTimerRunning(timer);
-  const isConditionMet =
-    speedKt !== null && (isRunning ? speedKt < LANDING_SPEED_KT : speedKt > TAKEOFF_SPEED_KT);
-  if (!isConditionMet) {
-    return { ...timer, conditionEpochMs: null };
-  }
-  const conditionEpochMs = timer.conditionEpochMs ?? epochMs;
-  if (epochMs - conditionEpochMs < (isRunning ? LANDING_DELAY_MS : TAKEOFF_DELAY_MS)) {
-    return { ...timer, conditionEpochMs };
-  }
-  return isRunning
-    ? { ...timer, stopEpochMs: epochMs, conditionEpochMs: null }
-    : { ...INITIAL_FLIGHT_TIMER, startEpochMs: epochMs };
+  return isTimerRunning(timer)
+    ? detectLanding(timer, speedKt, epochMs)
+    : detectTakeoff(timer, speedKt, epochMs);
 }
 
 /** Returns the whole seconds of the current or last flight; null before the first take-off. */

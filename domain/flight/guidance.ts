@@ -9,7 +9,7 @@ const SLIP_FULL_SCALE_G = 0.2;
 const TURN_CUE_THRESHOLD_DEG = 3;
 const STANDARD_TURN_RATE_DEG_PER_S = 3;
 
-export type TurnDirection = "left" | "right" | "onCourse";
+type TurnDirection = "left" | "right" | "onCourse";
 
 /** Positive when the course is right of the track. A reciprocal course gives +180. */
 export function calculateCourseDeviation(courseDeg: number, trackDeg: number): number {

@@ -6,7 +6,7 @@ export function calculateLowPassWeight(stepS: number, timeConstantS: number): nu
   return 1 - Math.exp(-stepS / timeConstantS);
 }
 
-export interface VectorLowPassFilter {
+interface VectorLowPassFilter {
   /** Updated in place. */
   output: Vector3;
   addInput: (input: Vector3, stepS: number) => void;

@@ -12,7 +12,7 @@ const MAX_STEP_S = 0.05;
 /** The filters start here for the same reason, not at their first sample. */
 const LEVEL_SPECIFIC_FORCE_MPS2: Vector3 = [0, 0, -STANDARD_GRAVITY_MPS2];
 
-export interface MotionFilter {
+interface MotionFilter {
   addSample: (sample: ImuSample, stepS: number) => void;
   rotateAxes: (rotation: Quaternion) => void;
   /** Positive when the ball is right of centre. */

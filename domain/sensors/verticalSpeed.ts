@@ -9,13 +9,17 @@ const SMOOTHING_TIME_CONSTANT_S = 1;
 const RESOLUTION_FPM = 10;
 const SECONDS_PER_MINUTE = 60;
 
-export interface AltitudePoint {
+export function roundVerticalSpeed(verticalSpeedFpm: number): number {
+  return roundToStep(verticalSpeedFpm, RESOLUTION_FPM);
+}
+
+interface AltitudePoint {
   timeS: number;
   altitudeFt: number;
   isAccurate: boolean;
 }
 
-export interface VerticalSpeedFilter {
+interface VerticalSpeedFilter {
   /** Returns the vertical speed in fpm, or null until the window spans 2 s. */
   addAltitude: (point: AltitudePoint) => number | null;
 }
@@ -58,7 +62,7 @@ export function createVerticalSpeedFilter(): VerticalSpeedFilter {
       const weight = calculateLowPassWeight(Math.min(...agesS), SMOOTHING_TIME_CONSTANT_S);
       smoothedFpm ??= slopeFpm;
       smoothedFpm += weight * (slopeFpm - smoothedFpm);
-      return roundToStep(smoothedFpm, RESOLUTION_FPM);
+      return roundVerticalSpeed(smoothedFpm);
     },
   };
 }

@@ -50,8 +50,6 @@ async function advanceClock(page, durationMs) {
 async function openState(page, state, theme) {
   await page.clock.install({ time: START_TIME.getTime() - 60_000 });
   await page.clock.pauseAt(START_TIME);
-  // Without its socket, a development server cannot reload the page during a capture.
-  await page.routeWebSocket(/./, () => undefined);
   await page.goto(`${state.path ?? "/"}?scenario=${state.scenario}&theme=${theme}`);
   await page.locator("[role=button]").first().waitFor({ state: "attached" });
   if (state.pageIndex) {

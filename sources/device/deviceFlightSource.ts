@@ -1,5 +1,5 @@
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
-import { createFixPipeline, NO_GPS_VALUES } from "@/sources/device/fixPipeline";
+import { createFixPipeline, NO_FIX_VALUES } from "@/sources/device/fixPipeline";
 import {
   type LocationSupervisor,
   startLocationSupervisor,
@@ -14,7 +14,7 @@ import type { DeviceFlightSource, FlightSourceListener } from "@/types/flight";
 import type { LocationSensor, MotionSensor } from "@/types/sensors";
 import type { AppLifecycle, Clock } from "@/types/services";
 
-export interface DeviceFlightSourceDependencies {
+interface DeviceFlightSourceDependencies {
   clock: Clock;
   lifecycle: AppLifecycle;
   locationSensor: LocationSensor;
@@ -35,11 +35,11 @@ function subscribeToSensors(
 ): SensorSubscription {
   const fixPipeline = createFixPipeline();
   let motionValues = NO_MOTION_VALUES;
-  let gpsValues = NO_GPS_VALUES;
+  let fixValues = NO_FIX_VALUES;
   let isDisposed = false;
 
   function emitSample(nowMs: number) {
-    listener.onSample({ time: nowMs, source: "device", ...motionValues, ...gpsValues });
+    listener.onSample({ time: nowMs, source: "device", ...motionValues, ...fixValues });
   }
 
   const unsubscribeFromMotion = motionSensor.subscribe((reading) => {
@@ -61,7 +61,7 @@ function subscribeToSensors(
   const locationSupervisor = startLocationSupervisor(locationSensor, {
     onAccess(access) {
       if (access !== "granted") {
-        gpsValues = NO_GPS_VALUES;
+        fixValues = NO_FIX_VALUES;
       }
       listener.onLocationAccess(access);
     },
@@ -71,7 +71,7 @@ function subscribeToSensors(
       if (measurement) {
         motionPipeline.addGpsMeasurement(measurement, nowMs);
       }
-      gpsValues = values;
+      fixValues = values;
       emitSample(nowMs);
     },
   });

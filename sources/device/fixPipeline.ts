@@ -7,7 +7,7 @@ import type { FlightSample } from "@/types/flight";
 import type { LocationFix } from "@/types/sensors";
 import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
 
-export type GpsValues = Pick<
+type FixValues = Pick<
   FlightSample,
   | "fixTimeMs"
   | "groundSpeedKt"
@@ -19,7 +19,7 @@ export type GpsValues = Pick<
   | "magneticVariationDeg"
 >;
 
-export const NO_GPS_VALUES: GpsValues = {
+export const NO_FIX_VALUES: FixValues = {
   fixTimeMs: null,
   groundSpeedKt: null,
   trackDeg: null,
@@ -31,12 +31,12 @@ export const NO_GPS_VALUES: GpsValues = {
 };
 
 interface ProcessedFix {
-  values: GpsValues;
+  values: FixValues;
   /** For the attitude estimator; null when the fix has no speed or no accuracy. */
   measurement: Omit<GpsMeasurement, "timeS"> | null;
 }
 
-export interface FixPipeline {
+interface FixPipeline {
   /** `nowMs` is a `Clock.getMonotonicMs` value. */
   addFix: (fix: LocationFix, nowMs: number) => ProcessedFix;
 }

@@ -21,7 +21,7 @@ const MAX_LEVELLING_RATE_DEG_PER_S = 2;
 /** The motion filter is within 1% of a constant input after this much uninterrupted data. */
 const FILTER_SETTLING_TIME_MS = 2000;
 
-export type MotionValues = Pick<
+type MotionValues = Pick<
   FlightSample,
   "motionTimeMs" | "attitudeStatus" | "pitchDeg" | "rollDeg" | "slipG" | "loadFactorG"
 >;

@@ -1,20 +1,24 @@
 import { screen } from "@testing-library/react-native";
 import { getGaugeRect, renderWithEngine } from "@/__tests__/components/engine/renderEngine";
 import { captureCanvas, getCanvasPicture } from "@/__tests__/support/captureCanvas";
-import {
-  advanceTime,
-  getSpokenValue,
-  pressButton,
-  swipeLeft,
-  TABLET_SIZE,
-} from "@/__tests__/support/renderApp";
+import { FLIGHT_LAYOUT } from "@/__tests__/support/flightCanvas";
+import { tapTargets } from "@/__tests__/support/gestures";
+import { advanceTime, getSpokenValue, swipeLeft, TABLET_SIZE } from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 
 describe("a red engine alert", () => {
   test("appears on the flight display and opens the engine panel", async () => {
     await renderWithEngine({ readings: { tankLevels: [3, 30] } });
-    await pressButton("LEFT FUEL LOW");
+    await tapTargets("LEFT FUEL LOW");
     expect(getSpokenValue("Page")).toBe("Engine panel");
+  });
+
+  test("moves the drift warning to a slot of its own", async () => {
+    await renderWithEngine({ readings: { oilPress: 5 }, flight: { attitudeStatus: "unaided" } });
+    expect(screen.getByText("OIL PRESS LOW")).toBeOnTheScreen();
+    expect(screen.getByText("ATT MAY DRIFT").parent).toHaveStyle({
+      left: FLIGHT_LAYOUT.centerFlag.x,
+    });
   });
 
   test("leaves the flight display after the value has recovered for 2 s", async () => {

@@ -1,11 +1,15 @@
+import { act } from "@testing-library/react-native";
+import { collectDrawnTexts } from "@/__tests__/support/captureCanvas";
 import { captureFlightCanvas, FLIGHT_LAYOUT } from "@/__tests__/support/flightCanvas";
 import { advanceTime, renderApp } from "@/__tests__/support/renderApp";
 import { ALTITUDE_UNITS_PER_FOOT } from "@/components/flight/instruments/altitudeTape";
 import { STRIP_UNITS_PER_DEG } from "@/components/flight/instruments/headingStrip";
+import { SPEED_TAPE_RANGE_KT } from "@/components/flight/instruments/speedTape";
 import { getTapeWindow } from "@/components/flight/instruments/tape";
 import { PALETTES } from "@/constants/palettes";
+import { getRectCenter } from "@/utils/geometry";
 
-const COLORS = PALETTES.dark;
+const PALETTE = PALETTES.dark;
 const { center, attitude, horizon, headingStrip, slipIndicator, speedTape, altitudeTape } =
   FLIGHT_LAYOUT;
 
@@ -57,14 +61,26 @@ describe("attitude indicator", () => {
   ])("at %d° of pitch draws red chevrons: %s", async (pitchDeg, hasChevrons) => {
     const canvas = await captureFlight({ pitchDeg });
 
-    expect(canvas.findColorBounds(COLORS.warningBand, attitude) !== null).toBe(hasChevrons);
+    expect(canvas.findColorBounds(PALETTE.warningBand, attitude) !== null).toBe(hasChevrons);
   });
 
   test("replaces the horizon with a red X when the attitude has failed", async () => {
     const canvas = await captureFlight({ attitudeStatus: "failed" });
 
-    expect(canvas.getColor(center.x, center.y)).toBe(COLORS.warningBand);
-    expect(canvas.getColor(center.x, 5)).toBe(COLORS.raisedPanel);
+    expect(canvas.getColor(center.x, getRectCenter(FLIGHT_LAYOUT.attitudeFlag).y)).toBe(
+      PALETTE.warningBand
+    );
+    expect(canvas.getColor(center.x, 5)).toBe(PALETTE.raisedPanel);
+  });
+
+  test("draws the red X when no frame reaches the UI thread for 1 s", async () => {
+    const app = await renderApp();
+    // The background stops all store writes, as a blocked JavaScript thread does.
+    await act(async () => app.lifecycle.setState("background"));
+
+    await advanceTime(1100);
+
+    expect(captureFlightCanvas().findColorBounds(PALETTE.warningBand, attitude)).not.toBeNull();
   });
 
   test("draws the ball at the right end for a slip of 0.2 g", async () => {
@@ -79,7 +95,7 @@ describe("attitude indicator", () => {
   test("puts a standard-rate mark above the roll pointer at 15.4° of bank and 100 kt", async () => {
     const canvas = await captureFlight({ rollDeg: 15.4, groundSpeedKt: 100 });
 
-    const mark = canvas.findColorBounds(COLORS.overlayNormal, {
+    const mark = canvas.findColorBounds(PALETTE.overlayNormal, {
       x: center.x - 30,
       y: 0,
       width: 60,
@@ -95,8 +111,8 @@ describe("tapes", () => {
     const canvas = await captureFlight({ fixTimeMs: performance.now() - 5000 });
     const digitArea = { x: speedTape.x + 10, y: center.y - 15, width: 60, height: 30 };
 
-    expect(canvas.findColorBounds(COLORS.overlayStaleText, digitArea)).not.toBeNull();
-    expect(canvas.findColorBounds(COLORS.overlayText, digitArea)).toBeNull();
+    expect(canvas.findColorBounds(PALETTE.overlayStaleText, digitArea)).not.toBeNull();
+    expect(canvas.findColorBounds(PALETTE.overlayText, digitArea)).toBeNull();
   });
 
   test.each([
@@ -106,14 +122,25 @@ describe("tapes", () => {
     const canvas = await captureFlight({ altitudeFt: -210 });
 
     expect(canvas.getColor(altitudeTape.x + 2, center.y - offsetFt * ALTITUDE_UNITS_PER_FOOT)).toBe(
-      COLORS.primaryText
+      PALETTE.primaryText
     );
+  });
+
+  test("draws a 12 kt speed trend for an acceleration of 2 kt/s", async () => {
+    const app = await renderApp({ flight: { groundSpeedKt: 40 }, storedData: { courseDeg: 70 } });
+    app.flightSource.script = (elapsedMs) => ({ groundSpeedKt: 40 + elapsedMs / 500 });
+    await advanceTime(10_000);
+
+    const trend = captureFlightCanvas().findColorBounds(PALETTE.overlayGuidance, attitude);
+    const pixelsPerKnot = getTapeWindow(speedTape).height / 2 / SPEED_TAPE_RANGE_KT;
+
+    expect((center.y - trend.top) / pixelsPerKnot).toBeCloseTo(12, 0);
   });
 
   test("draws the VSI bar upwards in a climb", async () => {
     const canvas = await captureFlight({ verticalSpeedFpm: 1000 });
 
-    const bar = canvas.findColorBounds(COLORS.guidance, altitudeTape);
+    const bar = canvas.findColorBounds(PALETTE.guidance, altitudeTape);
 
     expect(bar.bottom).toBeLessThan(center.y);
   });
@@ -122,7 +149,24 @@ describe("tapes", () => {
     const canvas = await captureFlight({ altitudeFt: 3000 }, { settings: { altitudeBugFt: 9000 } });
     const tapeWindow = getTapeWindow(altitudeTape);
 
-    expect(canvas.findColorBounds(COLORS.accent, tapeWindow).top).toBe(tapeWindow.y);
+    expect(canvas.findColorBounds(PALETTE.accent, tapeWindow).top).toBe(tapeWindow.y);
+  });
+});
+
+describe("turn cue", () => {
+  test.each([
+    [100, ["TURN L", "30°"]],
+    [72, ["ON COURSE"]],
+  ])("with course 070 and track %d draws %j", async (trackDeg, expectedTexts) => {
+    expect(await collectDrawnTexts(() => captureFlight({ trackDeg }))).toEqual(
+      expect.arrayContaining(expectedTexts)
+    );
+  });
+
+  test("draws a left turn left of the aircraft symbol", async () => {
+    const canvas = await captureFlight({ trackDeg: 100 });
+
+    expect(canvas.findColorBounds(PALETTE.overlayGuidance, attitude).right).toBeLessThan(center.x);
   });
 });
 
@@ -130,14 +174,14 @@ describe("heading strip", () => {
   test("parks an off-scale course bug at the nearer edge", async () => {
     const canvas = await captureFlight({ trackDeg: 10 }, { courseDeg: 250 });
 
-    expect(canvas.findColorBounds(COLORS.accent, headingStrip).left).toBe(headingStrip.x);
+    expect(canvas.findColorBounds(PALETTE.accent, headingStrip).left).toBe(headingStrip.x);
   });
 
   test("moves 3°, the short way, while the track goes from 358° to 1°", async () => {
     const flight = { trackDeg: 358, fixTimeMs: performance.now() };
     await renderApp({ flight, storedData: { courseDeg: 20 } });
     const measureBugX = () =>
-      getBoundsCenterX(captureFlightCanvas().findColorBounds(COLORS.accent, headingStrip));
+      getBoundsCenterX(captureFlightCanvas().findColorBounds(PALETTE.accent, headingStrip));
     let travel = 0;
 
     for (const trackDeg of [358, 359, 0, 1]) {

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
   getSpokenValue,
@@ -24,6 +25,14 @@ describe("GPS", () => {
     await renderApp({ locationAccess, flight: NO_FIX_FIELDS });
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test("links to the location services switch when services are off", async () => {
+    const app = await renderApp({ locationAccess: "servicesOff" });
+
+    await pressButton("Open settings");
+
+    expect(app.openSystemSettings).toHaveBeenCalledWith("locationServices");
   });
 
   test("asks for a permission that is still undetermined", async () => {
@@ -130,7 +139,7 @@ describe("a demo that was left on", () => {
     const app = await renderApp({ storedData });
     await pressButton("Keep demo");
 
-    await pressButton("DEMO");
+    await tapTargets("DEMO");
     await pressButton("Exit demo");
 
     expect(screen.getByText("GPS OK")).toBeOnTheScreen();

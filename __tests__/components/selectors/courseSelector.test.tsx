@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import { performGesture, tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
@@ -82,6 +83,16 @@ test("stays open on the ground", async () => {
   await advanceTime(15_000);
 
   expect(screen.getByLabelText("Course dial")).toBeOnTheScreen();
+});
+
+test("closes on the Android back button", async () => {
+  const addListenerSpy = jest.spyOn(BackHandler, "addEventListener");
+  await openCourseDial();
+  const [, handleBackPress] = addListenerSpy.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.queryByLabelText("Course dial")).toBeNull();
 });
 
 test("disables paging while open", async () => {

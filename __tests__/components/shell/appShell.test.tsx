@@ -1,6 +1,12 @@
 import { Skia } from "@shopify/react-native-skia";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { getSpokenValue, pressButton, renderApp, swipeLeft } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getSpokenValue,
+  pressButton,
+  renderApp,
+  swipeLeft,
+} from "@/__tests__/support/renderApp";
 import { TYPEFACES } from "@/__tests__/support/typefaces";
 import { createMemoryStorage } from "@/dev/memoryStorage";
 
@@ -76,6 +82,17 @@ describe("crashes", () => {
     await pressButton("Try again");
 
     expect(screen.getByText("GPS OK")).toBeOnTheScreen();
+  });
+
+  test("an error while drawing a frame shows the page's crash screen", async () => {
+    await renderApp();
+    jest.spyOn(Skia.Path, "Polygon").mockImplementation(() => {
+      throw new Error("Injected failure");
+    });
+
+    await advanceTime(200);
+
+    expect(screen.getByText("Flight display stopped working")).toBeOnTheScreen();
   });
 
   test("a failing flight display leaves the other two pages usable", async () => {

@@ -52,6 +52,12 @@ test("keeps counting without GPS", () => {
   expect(getFlightTimeS(timer, 605_000)).toBe(600);
 });
 
+test("does not count a gap between two fixes on the ground", () => {
+  const timer = applySpeeds(RUNNING_TIMER, [65_000, 5], [70_000, null], [9_000_000, 0]);
+
+  expect(getFlightTimeS(timer, 9_000_000)).toBe(90);
+});
+
 test("holds the last flight's time after landing", () => {
   expect(getFlightTimeS(STOPPED_TIMER, 1_000_000)).toBe(90);
 });

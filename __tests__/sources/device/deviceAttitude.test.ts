@@ -45,11 +45,15 @@ describe.each(["ios", "android"])("on %s", (platform) => {
   );
 
   test("follows a hand-held device with no GPS", async () => {
-    const profile = (timeS) => {
+    const getHandHeldCondition = (timeS) => {
       const wave = Math.sin((Math.max(timeS - 5, 0) * Math.PI) / 2);
       return { speedKt: 0, rollDeg: 40 * wave, pitchDeg: 15 * wave };
     };
-    const device = await subscribeToSimulatedDevice({ platform, profile, hasGpsFix: false });
+    const device = await subscribeToSimulatedDevice({
+      platform,
+      profile: getHandHeldCondition,
+      hasGpsFix: false,
+    });
 
     device.advanceFlight(10);
 

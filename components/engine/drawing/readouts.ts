@@ -2,7 +2,7 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawRect } from "@/components/drawing/shapes";
-import { drawText, measureTextWidth } from "@/components/drawing/text";
+import { ALIGNMENT_RATIOS, drawText, measureTextWidth } from "@/components/drawing/text";
 import { ALERT_TEXT_COLORS } from "@/components/engine/drawing/levelColors";
 import type { LabelLayout, ReadoutLayout } from "@/components/engine/layout/cardLayout";
 import { CORNER_RADII } from "@/constants/layout";
@@ -10,8 +10,6 @@ import type { ColorName } from "@/constants/palettes";
 import type { GaugeReading } from "@/domain/engine/gaugeReadings";
 import { MISSING_VALUE } from "@/utils/format";
 
-/** The part of a text's width that lies left of its anchor. */
-const LEADING_WIDTH_RATIOS = { left: 0, center: 0.5, right: 1 };
 const MAX_WARNING_BOX_PADDING = 4;
 
 function selectReadoutColor(
@@ -36,7 +34,7 @@ function drawWarningBox(
   const padding = Math.min(size * 0.17, MAX_WARNING_BOX_PADDING);
   const height = size * 0.76 + 2 * padding;
   const box = {
-    x: anchor.x - textWidth * LEADING_WIDTH_RATIOS[readout.align ?? "center"] - padding,
+    x: anchor.x - textWidth * ALIGNMENT_RATIOS[readout.align ?? "center"] - padding,
     y: anchor.y - height / 2,
     width: textWidth + 2 * padding,
     height,

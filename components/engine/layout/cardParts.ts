@@ -4,8 +4,9 @@ import { formatInUnit } from "@/domain/engine/gaugeScales";
 import type { SpokenChannel } from "@/domain/engine/spokenValues";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { FuelTank } from "@/types/aircraft";
-import type { Insets, Point, Rect } from "@/types/geometry";
+import type { Point, Rect } from "@/types/geometry";
 import type { TemperatureUnit } from "@/types/settings";
+import { insetRect } from "@/utils/geometry";
 import { UNITS } from "@/utils/units";
 
 export const CARD_PADDING = GAPS.md;
@@ -16,28 +17,6 @@ export const DIGIT_WIDTH_RATIO = 0.575;
 
 const HEADER_CENTER_Y = 17;
 const NARROW_CARD_WIDTH = 170;
-
-export function insetRect(
-  rect: Rect,
-  { top = 0, right = 0, bottom = 0, left = 0 }: Partial<Insets>
-): Rect {
-  return {
-    x: rect.x + left,
-    y: rect.y + top,
-    width: rect.width - left - right,
-    height: rect.height - top - bottom,
-  };
-}
-
-export function getColumnRect(rect: Rect, index: number, columnCount: number): Rect {
-  const width = rect.width / columnCount;
-  return { ...rect, x: rect.x + index * width, width };
-}
-
-export function getRowRect(rect: Rect, index: number, rowCount: number): Rect {
-  const height = rect.height / rowCount;
-  return { ...rect, y: rect.y + index * height, height };
-}
 
 /** Returns the area of a card below its header and inside its padding. */
 export function getCardBody(cardRect: Rect, sidePadding: number = CARD_PADDING): Rect {

@@ -9,9 +9,6 @@ import {
   DIGIT_WIDTH_RATIO,
   formatMaximumCaption,
   getCardBody,
-  getColumnRect,
-  getRowRect,
-  insetRect,
   layOutHeader,
   MIN_TEXT_SIZE,
 } from "@/components/engine/layout/cardParts";
@@ -19,7 +16,7 @@ import { GAPS } from "@/constants/layout";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { Point, Rect } from "@/types/geometry";
-import { getRectCenter } from "@/utils/geometry";
+import { getColumnRect, getRectCenter, getRowRect, insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 const BODY_SIDE_PADDING = 6;

@@ -4,7 +4,6 @@ import {
   createChannelRegion,
   DIGIT_WIDTH_RATIO,
   getCardBody,
-  insetRect,
   layOutHeader,
   MIN_TEXT_SIZE,
 } from "@/components/engine/layout/cardParts";
@@ -12,6 +11,7 @@ import { GAPS } from "@/constants/layout";
 import { calculateScaleFraction, type GaugeScale } from "@/domain/engine/gaugeScales";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { Rect } from "@/types/geometry";
+import { insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 const SWEEP_DEG = 240;

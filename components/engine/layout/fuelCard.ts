@@ -4,9 +4,6 @@ import {
   createTankRegion,
   createTitleLabel,
   getCardBody,
-  getColumnRect,
-  getRowRect,
-  insetRect,
   layOutHeader,
 } from "@/components/engine/layout/cardParts";
 import { layOutTankCells, type TankCell } from "@/components/engine/layout/tankCells";
@@ -15,7 +12,7 @@ import { FUEL_SCALE } from "@/domain/engine/gaugeScales";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { FuelTank } from "@/types/aircraft";
 import type { Point, Rect } from "@/types/geometry";
-import { getRectCenter } from "@/utils/geometry";
+import { getColumnRect, getRectCenter, getRowRect, insetRect } from "@/utils/geometry";
 
 const SUMMARY_CHANNELS = ["fuelTotal", "endurance"] as const;
 const SUMMARY_HEIGHT = 48;

@@ -1,6 +1,6 @@
-import { insetRect } from "@/components/engine/layout/cardParts";
 import { GAPS, PAGE_DOTS_HEIGHT, TOUCH_TARGETS } from "@/constants/layout";
 import type { Rect, Size, Viewport } from "@/types/geometry";
+import { insetRect } from "@/utils/geometry";
 
 type CardName = "rpm" | "oilPress" | "oilTemp" | "coolant" | "fuelFlow" | "egt" | "cht" | "fuel";
 

@@ -4,13 +4,13 @@ import {
   DIGIT_WIDTH_RATIO,
   formatMaximumCaption,
   getCardBody,
-  insetRect,
   layOutHeader,
 } from "@/components/engine/layout/cardParts";
 import { GAPS } from "@/constants/layout";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { Rect } from "@/types/geometry";
+import { insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 import { UNITS } from "@/utils/units";
 

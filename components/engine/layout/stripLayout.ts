@@ -4,8 +4,6 @@ import {
   createChannelRegion,
   createTankRegion,
   createTitleLabel,
-  getColumnRect,
-  insetRect,
 } from "@/components/engine/layout/cardParts";
 import { GAPS } from "@/constants/layout";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
@@ -13,6 +11,7 @@ import { FUEL_SCALE, type GaugeScale } from "@/domain/engine/gaugeScales";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { FuelTank } from "@/types/aircraft";
 import type { Rect, Size } from "@/types/geometry";
+import { getColumnRect, insetRect } from "@/utils/geometry";
 import { UNITS } from "@/utils/units";
 
 const POINTER_CHANNELS = ["rpm", "oilPress", "oilTemp"] as const;

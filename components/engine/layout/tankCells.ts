@@ -1,14 +1,9 @@
 import type { ReadoutLayout, StraightTrack } from "@/components/engine/layout/cardLayout";
-import {
-  getColumnRect,
-  getRowRect,
-  insetRect,
-  MIN_TEXT_SIZE,
-} from "@/components/engine/layout/cardParts";
+import { MIN_TEXT_SIZE } from "@/components/engine/layout/cardParts";
 import { GAPS } from "@/constants/layout";
 import type { FuelTank } from "@/types/aircraft";
 import type { Rect } from "@/types/geometry";
-import { getRectCenter } from "@/utils/geometry";
+import { getColumnRect, getRectCenter, getRowRect, insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 export const LINE_HEIGHT_RATIO = 1.2;

@@ -7,9 +7,8 @@ import { drawText } from "@/components/drawing/text";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import type { ColorName } from "@/constants/palettes";
 import type { Point } from "@/types/geometry";
-import { getPointOnCircle } from "@/utils/geometry";
+import { getPointOnCircle, ORIGIN } from "@/utils/geometry";
 
-const ORIGIN = { x: 0, y: 0 };
 const LABELLED_PITCHES_DEG = [10, 20, 30, 40, 50, 60, 70, 80, 90];
 const PITCH_LABEL_SIZE = { width: 26, height: 20 };
 /** Keeps a label sharp when it is resampled at an angle. */

@@ -17,10 +17,9 @@ import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { calculateSlipDeflection } from "@/domain/flight/guidance";
 import type { Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
-import { getPointOnCircle, getRectCenter } from "@/utils/geometry";
+import { getPointOnCircle, getRectCenter, ORIGIN } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
-const ORIGIN = { x: 0, y: 0 };
 /** Depth of the sky or ground that stays visible at any pitch. */
 const MIN_VISIBLE_STRIP = 26;
 
@@ -31,10 +30,10 @@ function calculateMaxHorizonOffset(
 ): number {
   const rollRad = convertToRadians(readings.rollDeg);
   const movesDown = readings.pitchDeg * Math.cos(rollRad) > 0;
-  const verticalRoom = movesDown ? horizon.height - center.y : center.y;
-  const horizontalRoom = attitude.x + attitude.width - center.x;
+  const verticalClearance = movesDown ? horizon.height - center.y : center.y;
+  const horizontalClearance = attitude.x + attitude.width - center.x;
   return (
-    Math.hypot(Math.sin(rollRad) * horizontalRoom, Math.cos(rollRad) * verticalRoom) -
+    Math.hypot(Math.sin(rollRad) * horizontalClearance, Math.cos(rollRad) * verticalClearance) -
     MIN_VISIBLE_STRIP
   );
 }

@@ -4,6 +4,7 @@ import type { Painter } from "@/components/drawing/drawingTools";
 import { drawRect } from "@/components/drawing/shapes";
 import type { ColorName } from "@/constants/palettes";
 import type { Point, Rect } from "@/types/geometry";
+import { insetRect } from "@/utils/geometry";
 
 const BORDER_WIDTH = 1.5;
 const CORNER_RADIUS = 5;
@@ -17,23 +18,20 @@ interface PointerBox {
   pointerCenter: Point;
 }
 
-function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
-  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
-}
-
 function drawLayer(
   painter: Painter,
   { rects, pointerCenter }: PointerBox,
   inset: number,
   color: ColorName
 ) {
+  const insets = { top: inset, right: inset, bottom: inset, left: inset };
   for (const rect of rects) {
-    drawRect(painter, insetRect(rect, inset), { color, cornerRadius: CORNER_RADIUS - inset });
+    drawRect(painter, insetRect(rect, insets), { color, cornerRadius: CORNER_RADIUS - inset });
   }
   painter.canvas.save();
   painter.canvas.translate(pointerCenter.x, pointerCenter.y);
   painter.canvas.rotate(45, 0, 0);
-  drawRect(painter, insetRect(POINTER_SQUARE, inset), { color });
+  drawRect(painter, insetRect(POINTER_SQUARE, insets), { color });
   painter.canvas.restore();
 }
 

@@ -10,7 +10,7 @@ import type { ColorName } from "@/constants/palettes";
 import type { Rect } from "@/types/geometry";
 import { formatNumber } from "@/utils/format";
 
-export const TAPE_CORNER_RADIUS = 8;
+const TAPE_CORNER_RADIUS = 8;
 const LABEL_SIZE = 19;
 const LABEL_HALF_HEIGHT = 7;
 const MAJOR_TICK = { length: 12, thickness: 2 };
@@ -23,7 +23,7 @@ export interface TapeScale {
   unitsPerValue: number;
 }
 
-export interface TapeMarks {
+interface TapeMarks {
   minimumValue: number;
   tickStep: number;
   labelStep: number;

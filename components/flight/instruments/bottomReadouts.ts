@@ -8,8 +8,7 @@ import { CORNER_RADII } from "@/constants/layout";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Point, Rect } from "@/types/geometry";
-import { formatBearing, formatElapsedTime, formatNumber, formatSignedNumber } from "@/utils/format";
-import { getRectCenter } from "@/utils/geometry";
+import { formatBearing, formatElapsedTime, formatSignedNumber } from "@/utils/format";
 
 const CAPTION_STYLE = { size: 12, color: "secondaryText" } as const;
 
@@ -89,21 +88,4 @@ export function drawBottomReadouts(
   if (readings.flightTimeS !== null) {
     drawFlightTime(painter, flightTime, readings.flightTimeS, readings.isTimerRunning);
   }
-}
-
-export function drawGMeter(
-  painter: Painter,
-  rect: Rect,
-  { loadFactorG, peakLoadFactorG }: FlightReadings
-): void {
-  if (peakLoadFactorG === null) {
-    return;
-  }
-  const { x } = getRectCenter(rect);
-  const currentText = `${formatNumber(loadFactorG, 1)} ${INSTRUMENT_TEXT.loadFactorUnit}`;
-  const peakText = `${INSTRUMENT_TEXT.loadFactorPeak} ${formatNumber(peakLoadFactorG, 1)}`;
-  drawRect(painter, rect, { color: "overlayBackground", cornerRadius: 8 });
-  drawRect(painter, rect, { color: "overlayOutline", strokeWidth: 1, cornerRadius: 8 });
-  drawText(painter, currentText, { x, y: rect.y + 14 }, { size: 20, color: "overlayText" });
-  drawText(painter, peakText, { x, y: rect.y + 32 }, { size: 12, color: "overlaySecondaryText" });
 }

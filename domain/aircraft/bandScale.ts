@@ -3,7 +3,7 @@ import type { LimitsInput, VSpeeds } from "@/types/aircraft";
 export type BandKind = "normal" | "caution" | "flap";
 
 /** A `limit` is a red line, a `mark` a neutral line, and an edge only the end of a band. */
-export type PointKind = "limit" | "mark" | "edge" | "flapEdge";
+type PointKind = "limit" | "mark" | "edge" | "flapEdge";
 
 /** Describes a bar by the fields that bound its bands and position its points. */
 interface BarDefinition<Key extends string> {
@@ -11,7 +11,7 @@ interface BarDefinition<Key extends string> {
   points: readonly { kind: PointKind; key: Key }[];
 }
 
-export interface PreviewPoint {
+export interface ScalePoint {
   key: string;
   kind: PointKind;
   /** In the stored unit. */
@@ -20,9 +20,9 @@ export interface PreviewPoint {
   percent: number;
 }
 
-export interface BandPreview {
-  bands: { kind: BandKind; from: PreviewPoint; to: PreviewPoint }[];
-  points: PreviewPoint[];
+export interface BandScale {
+  bands: { kind: BandKind; from: ScalePoint; to: ScalePoint }[];
+  points: ScalePoint[];
 }
 
 export const SPEED_BAR: BarDefinition<keyof VSpeeds> = {
@@ -67,10 +67,10 @@ export const OIL_TEMPERATURE_BAR = createOilBar("oilTemp", "mark");
 const END_MARGIN_PERCENT = 7;
 
 /** Omits each band and point that lacks a value, so that an incomplete form still has a preview. */
-export function buildBandPreview<Key extends string>(
+export function buildBandScale<Key extends string>(
   definition: BarDefinition<Key>,
   values: Partial<Record<NoInfer<Key>, number>>
-): BandPreview {
+): BandScale {
   const knownPoints = definition.points.flatMap((point) => {
     const value: number | undefined = values[point.key];
     return value === undefined ? [] : [{ ...point, value }];
@@ -91,10 +91,10 @@ export function buildBandPreview<Key extends string>(
 
 /** Keeps points at least `minSpacingPercent` apart; of two that collide, the earlier one stays. */
 export function selectSpacedPoints(
-  points: readonly PreviewPoint[],
+  points: readonly ScalePoint[],
   minSpacingPercent: number
-): PreviewPoint[] {
-  const selectedPoints: PreviewPoint[] = [];
+): ScalePoint[] {
+  const selectedPoints: ScalePoint[] = [];
   for (const point of points) {
     if (
       selectedPoints.every(({ percent }) => Math.abs(percent - point.percent) >= minSpacingPercent)

@@ -1,11 +1,11 @@
 import { ROTAX_LIMITS } from "@/dev/sampleAircraft";
 import {
-  buildBandPreview,
+  buildBandScale,
   OIL_PRESSURE_BAR,
   OIL_TEMPERATURE_BAR,
   SPEED_BAR,
   selectSpacedPoints,
-} from "@/domain/aircraft/previewBands";
+} from "@/domain/aircraft/bandScale";
 
 const SPEEDS = { vs0: 40, vs1: 45, vfe: 80, vno: 100, vne: 120 };
 
@@ -17,9 +17,9 @@ function listRedLines({ points }) {
   return points.filter(({ kind }) => kind === "limit").map(({ value }) => value);
 }
 
-describe("buildBandPreview", () => {
+describe("buildBandScale", () => {
   test("bounds the speed bands by the V-speeds", () => {
-    expect(listBands(buildBandPreview(SPEED_BAR, SPEEDS))).toEqual([
+    expect(listBands(buildBandScale(SPEED_BAR, SPEEDS))).toEqual([
       ["flap", 40, 80],
       ["normal", 45, 100],
       ["caution", 100, 120],
@@ -27,7 +27,7 @@ describe("buildBandPreview", () => {
   });
 
   test("puts a caution band on each side of the green oil pressure band", () => {
-    expect(listBands(buildBandPreview(OIL_PRESSURE_BAR, ROTAX_LIMITS))).toEqual([
+    expect(listBands(buildBandScale(OIL_PRESSURE_BAR, ROTAX_LIMITS))).toEqual([
       ["caution", 12, 29],
       ["normal", 29, 73],
       ["caution", 73, 102],
@@ -35,15 +35,15 @@ describe("buildBandPreview", () => {
   });
 
   test("gives oil pressure a red line at both limits", () => {
-    expect(listRedLines(buildBandPreview(OIL_PRESSURE_BAR, ROTAX_LIMITS))).toEqual([102, 12]);
+    expect(listRedLines(buildBandScale(OIL_PRESSURE_BAR, ROTAX_LIMITS))).toEqual([102, 12]);
   });
 
   test("gives oil temperature no red line at its minimum", () => {
-    expect(listRedLines(buildBandPreview(OIL_TEMPERATURE_BAR, ROTAX_LIMITS))).toEqual([130]);
+    expect(listRedLines(buildBandScale(OIL_TEMPERATURE_BAR, ROTAX_LIMITS))).toEqual([130]);
   });
 
   test("positions points linearly between the end margins", () => {
-    const { points } = buildBandPreview(SPEED_BAR, SPEEDS);
+    const { points } = buildBandScale(SPEED_BAR, SPEEDS);
 
     expect(Object.fromEntries(points.map(({ key, percent }) => [key, percent]))).toMatchObject({
       vs0: 7,
@@ -53,19 +53,19 @@ describe("buildBandPreview", () => {
   });
 
   test("omits each band that lacks a bound", () => {
-    expect(listBands(buildBandPreview(SPEED_BAR, { vs0: 40, vs1: 45, vno: 100 }))).toEqual([
+    expect(listBands(buildBandScale(SPEED_BAR, { vs0: 40, vs1: 45, vno: 100 }))).toEqual([
       ["normal", 45, 100],
     ]);
   });
 
   test("centres a single point", () => {
-    expect(buildBandPreview(SPEED_BAR, { vne: 120 }).points).toMatchObject([{ percent: 50 }]);
+    expect(buildBandScale(SPEED_BAR, { vne: 120 }).points).toMatchObject([{ percent: 50 }]);
   });
 });
 
 describe("selectSpacedPoints", () => {
   test("keeps the red line's label when another collides with it", () => {
-    const { points } = buildBandPreview(SPEED_BAR, { vs1: 45, vno: 119, vne: 120 });
+    const { points } = buildBandScale(SPEED_BAR, { vs1: 45, vno: 119, vne: 120 });
 
     expect(selectSpacedPoints(points, 10).map(({ key }) => key)).toEqual(["vne", "vs1"]);
   });

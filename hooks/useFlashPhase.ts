@@ -1,23 +1,9 @@
-import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useEffect } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
+import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 
 /** Half of a 1.25 Hz cycle. */
 const FLASH_PHASE_DURATION_MS = 400;
-
-/** Follows the system setting while the app runs; Reanimated's hook reads it only at launch. */
-function useIsMotionReduced(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener(
-      "reduceMotionChanged",
-      setIsMotionReduced
-    );
-    return () => subscription.remove();
-  }, []);
-  return isMotionReduced;
-}
 
 /** Alternates while `shouldFlash`, unless the system asks for reduced motion. Otherwise it is true. */
 export function useFlashPhase(shouldFlash: boolean): SharedValue<boolean> {

@@ -1,0 +1,51 @@
+import { useEffect } from "react";
+import {
+  type DerivedValue,
+  type SharedValue,
+  useAnimatedReaction,
+  useDerivedValue,
+  useFrameCallback,
+  useSharedValue,
+} from "react-native-reanimated";
+import { MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
+import type { FlightReadings } from "@/domain/flight/flightReadings";
+
+/** A longer pause between display frames is a suspended UI thread, not a blocked JavaScript thread. */
+const MAX_DISPLAY_INTERVAL_MS = 100;
+
+const EXPIRED_READINGS = {
+  attitudeStatus: "failed",
+  peakLoadFactorG: null,
+  gpsQuality: "stale",
+  speedTrendKt: 0,
+  isAltitudeReliable: false,
+  altitudeDeviation: null,
+  courseDeviationDeg: null,
+} satisfies Partial<FlightReadings>;
+
+/**
+ * The store's timeouts run on the JavaScript thread. If that thread blocks, this expires the frame
+ * from the UI thread, so that the horizon cannot freeze in a believable position.
+ */
+export function useFrameWatchdog(
+  frame: SharedValue<FlightReadings>,
+  isVisible: boolean
+): DerivedValue<FlightReadings> {
+  const frameAgeMs = useSharedValue(0);
+  const isExpired = useDerivedValue(() => frameAgeMs.get() >= MOTION_TIMEOUT_MS);
+
+  useAnimatedReaction(
+    () => frame.get(),
+    () => frameAgeMs.set(0)
+  );
+  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
+    frameAgeMs.set(
+      frameAgeMs.get() + Math.min(timeSincePreviousFrame ?? 0, MAX_DISPLAY_INTERVAL_MS)
+    );
+  }, false);
+  useEffect(() => setActive(isVisible), [setActive, isVisible]);
+
+  return useDerivedValue(() =>
+    isExpired.get() ? { ...frame.get(), ...EXPIRED_READINGS } : frame.get()
+  );
+}
