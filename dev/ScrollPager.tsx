@@ -27,7 +27,11 @@ export function ScrollPager({
     scrollViewRef.current?.scrollTo({ x: pageIndexRef.current * width, animated: false });
   }, [width]);
 
-  function reportScrollPosition({ contentOffset }: NativeScrollEvent) {
+  function reportScrollPosition({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
+    // A delayed scroll event reads offset 0 if another route has hidden the pager meanwhile.
+    if (layoutMeasurement.width === 0) {
+      return;
+    }
     const pageIndex = Math.round(contentOffset.x / width);
     const isBetweenPages = Math.abs(contentOffset.x - pageIndex * width) > 1;
     if (!isBetweenPages) {
