@@ -31,4 +31,10 @@ function runReplay([traceDirectory, ...extraArguments]: string[]): number {
   }
 }
 
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  // A reader such as `head` may close the pipe early.
+  if (error.code !== "EPIPE") {
+    throw error;
+  }
+});
 process.exitCode = runReplay(process.argv.slice(2));

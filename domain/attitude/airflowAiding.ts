@@ -30,6 +30,8 @@ import { clampToRange } from "@/utils/numbers";
 
 /** About 30 kt. A slower aircraft is on the ground. */
 const MIN_FLIGHT_SPEED_MPS = 15;
+/** On the runway the wheels, and not the wind, set the heading. A takeoff run ends in this time. */
+const TAKEOFF_RUN_S = 20;
 // These three are wide, because one gust or change of speed is in many consecutive measurements.
 const SIDESLIP_SIGMA_RAD = convertToRadians(12);
 const ANGLE_OF_ATTACK_SIGMA_RAD = convertToRadians(5);
@@ -61,7 +63,6 @@ const MAX_LEVELLED_TILT_RAD = convertToRadians(12);
 
 /** A yaw estimate of this size can come from sideslip alone, and is half removed. */
 const MOUNT_YAW_THRESHOLD_RAD = convertToRadians(2);
-
 /** The removal fades from half of this yaw to none at it: such a device is not a panel display. */
 const MAX_MOUNT_YAW_RAD = convertToRadians(80);
 
@@ -70,7 +71,6 @@ export interface AirflowAiding {
   correctFilter: (interval: ImuInterval, hasGps: boolean) => boolean;
   /** Returns the rotation, in body axes, that removes the mount yaw from the attitude. */
   getYawRemoval: () => Quaternion;
-
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
 
@@ -89,8 +89,8 @@ function calculateRemovedYaw(filter: KalmanFilter): number {
 export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
   let cabinAxes = IDENTITY_ROTATION;
   let isMounted = false;
-
   let remainingSettlingS = 0;
+  let remainingTakeoffS = 0;
   let sideslipGrowthS = 0;
 
   filter.state.windMps = ZERO_VECTOR;
@@ -105,7 +105,6 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
     const [forwardMps, rightMps, downMps] = rotateVectorInversely(cabinAxes, bodyAirVelocityMps);
     filter.state.mountYawRad = -Math.atan2(rightMps, forwardMps);
     filter.state.angleOfAttackRad = Math.atan2(downMps, Math.hypot(forwardMps, rightMps));
-
     resetUncertainty(filter, {
       mountYaw: INITIAL_MOUNT_YAW_SIGMA_RAD,
       angleOfAttack: INITIAL_ANGLE_OF_ATTACK_SIGMA_RAD,
@@ -119,7 +118,7 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
   }
 
   /** GPS cannot see a drift about the cabin's vertical, which leaves the specific force unchanged. */
-  function allowForYawDrift(): void {
+  function addYawDriftUncertainty(): void {
     const cabinDown = rotateVector(cabinAxes, Z_AXIS);
     addDirectionalUncertainty(filter, "attitude", [
       scaleVector(rotateVector(filter.state.attitude, cabinDown), RECOVERY_YAW_SIGMA_RAD),
@@ -143,7 +142,7 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
     } else if (sideslipGrowthS < MAX_SWIVEL_GROWTH_S) {
       releaseMount();
     } else {
-      allowForYawDrift();
+      addYawDriftUncertainty();
     }
   }
 
@@ -173,20 +172,21 @@ export function createAirflowAiding(filter: KalmanFilter): AirflowAiding {
       ) {
         releaseMount();
       }
-      if (remainingSettlingS > 0 || vec3.length(velocityMps) < MIN_FLIGHT_SPEED_MPS) {
+      const isSlow = vec3.length(velocityMps) < MIN_FLIGHT_SPEED_MPS;
+      remainingTakeoffS = isSlow ? TAKEOFF_RUN_S : remainingTakeoffS - interval.durationS;
+      if (remainingSettlingS > 0 || isSlow) {
         return false;
       }
 
       if (!isMounted) {
         initializeMount(cabinDown, bodyAirVelocityMps);
       }
+      if (remainingTakeoffS > 0) {
+        return false;
+      }
       constrainSideslip(rotateVectorInversely(cabinAxes, bodyForceMps2)[1], interval.durationS);
-      prepareCorrection(
-        filter,
-        [measureAirflowAngle(filter.state, cabinAxes, Z_AXIS)],
-        ANGLE_OF_ATTACK_SIGMA_RAD
-      ).apply();
-
+      const angleOfAttack = measureAirflowAngle(filter.state, cabinAxes, Z_AXIS);
+      prepareCorrection(filter, [angleOfAttack], ANGLE_OF_ATTACK_SIGMA_RAD).apply();
       if (!hasGps) {
         prepareCorrection(filter, [measureAirspeed(filter.state)], HELD_AIRSPEED_SIGMA_MPS).apply();
       }

@@ -59,7 +59,7 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     if (isTurning && !fix) {
       return null;
     }
-    const initialAttitude = calculateInitialAttitude(step, fix?.speedMps ?? 0);
+    const initialAttitude = calculateInitialAttitude(step, fix?.speedMps ?? null);
     alignmentTimeS = step.timeS;
     return (
       initialAttitude && createAidedFilter(createAlignedFilter(initialAttitude, hasAlignmentFailed))

@@ -5,7 +5,6 @@ import type { ImuInterval } from "@/domain/attitude/propagation";
 import { createResidualNoise } from "@/domain/attitude/residualNoise";
 import { createTurnDetector } from "@/domain/attitude/turnDetector";
 import { addVectors, GRAVITY_MPS2, rotateVectorInversely } from "@/domain/attitude/vectorMath";
-
 import { STANDARD_GRAVITY_MPS2 } from "@/utils/units";
 
 /** The acceleration of a steady hand, or of straight flight in light turbulence. */

@@ -36,8 +36,11 @@ const ACCELEROMETER_BIAS_WALK_MPS2 = 1.2e-3;
 const WIND_WALK_MPS = 0.1;
 /** The angle of attack follows speed and load factor. */
 const ANGLE_OF_ATTACK_WALK_RAD = 0.003;
-/** Both are nearly constant. The walk lets the filter revise an early estimate. */
-const GPS_LATENCY_WALK_S = 0.001;
+/** About 0.1 s in 10 minutes: the latency varies with the load on the device. */
+const GPS_LATENCY_WALK_S = 0.005;
+/** Only acceleration reveals the latency. With less than this, a walk would let noise move it. */
+const MIN_MANOEUVRE_ACCELERATION_MPS2 = 2;
+/** About 1° in 2 hours, so that the filter can still revise an early estimate. */
 const MOUNT_YAW_WALK_RAD = 2e-4;
 /** About 6 kt in a minute without GPS. */
 const AIRSPEED_WALK_MPS = 0.4;
@@ -159,6 +162,8 @@ export function propagateCovariance(filter: KalmanFilter, interval: ImuInterval)
     mapAxes((index) =>
       scaleVector(rotateVector(attitude, AXES[index]), Math.sqrt(bodyVariance[index]))
     );
+  const [northMps2, eastMps2] = interval.meanForceMps2;
+  const isManoeuvring = Math.hypot(northMps2, eastMps2) > MIN_MANOEUVRE_ACCELERATION_MPS2;
   const walkScale = Math.sqrt(interval.durationS);
 
   transformCovariance(filter, calculateTransition(attitude, interval));
@@ -170,7 +175,7 @@ export function propagateCovariance(filter: KalmanFilter, interval: ImuInterval)
 
     altitudeDrift:
       ALTITUDE_DRIFT_SIGMA_M * Math.sqrt(1 - calculateDriftDecay(interval.durationS) ** 2),
-    gpsLatency: GPS_LATENCY_WALK_S * walkScale,
+    gpsLatency: isManoeuvring ? GPS_LATENCY_WALK_S * walkScale : 0,
     wind: WIND_WALK_MPS * walkScale,
     airspeed: AIRSPEED_WALK_MPS * walkScale,
     mountYaw: MOUNT_YAW_WALK_RAD * walkScale,

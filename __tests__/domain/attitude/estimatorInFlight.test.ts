@@ -54,6 +54,22 @@ describe("with GPS", () => {
     expect(getPeakErrorDeg(results, 1)).toBeLessThan(2);
   });
 
+  test("does not take a 20° sideslip for a yawed mount", () => {
+    const results = runFlight({
+      ...TURNS_IN_WIND,
+      durationS: 80,
+      // A bank without a turn gives the lateral force, and yawing the device gives the slip angle.
+      getControls(timeS) {
+        if (timeS < 65) {
+          return timeS < 60 ? getTurningControls(timeS) : { bankDeg: 10 };
+        }
+        return { flatTurnRateDegPerS: 0, deviceRateDegPerS: [0, 0, timeS < 67 ? -10 : 0] };
+      },
+    });
+
+    expect(getPeakErrorDeg(results, 60)).toBeLessThan(1.5);
+  });
+
   test("keeps a horizon under gyro noise of 5°/s and accelerometer noise of 0.3 g", () => {
     const sensorErrors = { gyroNoiseRadPerS: 0.087, accelerometerNoiseMps2: 3 };
     const results = runFlight({ ...TURNS_IN_WIND, durationS: 80, sensorErrors });
