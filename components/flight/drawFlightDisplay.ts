@@ -18,7 +18,7 @@ export function drawFlightDisplay(
 ): void {
   drawAttitudeIndicator(painter, scene, readings);
   drawSpeedTape(painter, scene, readings);
-  drawAltitudeTape(painter, scene.layout.altitudeTape, readings);
+  drawAltitudeTape(painter, scene, readings);
   drawTurnCue(painter, scene.layout.turnCues, readings.courseDeviationDeg);
   drawGMeter(painter, scene.layout.gMeter, readings);
   drawBottomReadouts(painter, scene, readings);

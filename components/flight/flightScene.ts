@@ -1,6 +1,10 @@
 import type { DrawingTools } from "@/components/drawing/drawingTools";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import {
+  type InstrumentFaces,
+  rasterizeInstrumentFaces,
+} from "@/components/flight/instrumentFaces";
+import {
   type AttitudeArtwork,
   recordAttitudeArtwork,
 } from "@/components/flight/instruments/attitudeArtwork";
@@ -19,12 +23,11 @@ interface FlightSceneOptions {
 }
 
 /** The inputs of the flight display that do not change with a sample. */
-export interface FlightScene
-  extends Pick<FlightSceneOptions, "layout" | "trackReference" | "hasBanner"> {
+export interface FlightScene extends Pick<FlightSceneOptions, "layout" | "hasBanner"> {
   artwork: AttitudeArtwork;
+  faces: InstrumentFaces;
   /** In knots. */
   speedBands: BandScale;
-  speedUnitLabel: string;
   /** Display units per knot. */
   speedFactor: number;
 }
@@ -33,11 +36,10 @@ export function createFlightScene(tools: DrawingTools, options: FlightSceneOptio
   const { layout, speeds, speedUnit, trackReference, hasBanner } = options;
   return {
     layout,
-    trackReference,
     hasBanner,
     artwork: recordAttitudeArtwork(tools, layout),
+    faces: rasterizeInstrumentFaces(tools, layout, speedUnit, trackReference),
     speedBands: buildBandScale(SPEED_BAR, speeds),
-    speedUnitLabel: UNITS[speedUnit].symbol.toUpperCase(),
     speedFactor: UNITS[speedUnit].factor,
   };
 }

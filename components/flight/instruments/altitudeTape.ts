@@ -1,10 +1,11 @@
 "worklet";
 
 import type { Painter } from "@/components/drawing/drawingTools";
+import { drawSprite } from "@/components/drawing/sprites";
 import { measureTextWidth } from "@/components/drawing/text";
 import { TAPE_HEADER_HEIGHT, VSI_WIDTH } from "@/components/flight/flightLayout";
+import type { FlightScene } from "@/components/flight/flightScene";
 import {
-  drawReadoutBox,
   drawReadoutDigits,
   drawReadoutText,
   type ReadoutBox,
@@ -12,18 +13,20 @@ import {
 import { BUG_HALF_WIDTH, drawSelectionBug } from "@/components/flight/instruments/selectionBug";
 import {
   drawTapeFrame,
+  drawTapeHeader,
   drawTapeHeaderText,
   drawTapeMarks,
   getTapeWindow,
   getTapeY,
   type TapeScale,
 } from "@/components/flight/instruments/tape";
-import { drawVerticalSpeedIndicator } from "@/components/flight/instruments/verticalSpeedIndicator";
+import { drawVsiBar, drawVsiScale } from "@/components/flight/instruments/verticalSpeedIndicator";
 import type { ColorName } from "@/constants/palettes";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { formatNumber, MISSING_VALUE } from "@/utils/format";
+import { getRectCenter, insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 export const ALTITUDE_UNITS_PER_FOOT = 0.46;
@@ -40,26 +43,14 @@ function drawBugSetting(painter: Painter, tape: Rect, bugFt: number, color: Colo
   painter.canvas.restore();
 }
 
-function drawFrameAndHeader(
+function drawHeaderState(
   painter: Painter,
   tape: Rect,
   { altitudeBugFt, altitudeDeviation }: FlightReadings
 ) {
-  if (altitudeDeviation === null) {
-    drawTapeFrame(painter, tape, "overlayBackground");
-    drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.altitude, {
-      align: "left",
-      inset: 9,
-      color: "overlayText",
-    });
-    drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.feet, {
-      align: "left",
-      inset: 71,
-      color: "overlaySecondaryText",
-    });
-  } else {
+  if (altitudeDeviation !== null) {
     const cueText = INSTRUMENT_TEXT.altitudeDeviations[altitudeDeviation];
-    drawTapeFrame(painter, tape, "overlayCaution");
+    drawTapeHeader(painter, tape, "overlayCaution");
     drawTapeHeaderText(painter, tape, cueText, {
       align: "left",
       inset: 9,
@@ -92,40 +83,73 @@ function drawAltitudeBug(painter: Painter, scale: TapeScale, bugFt: number) {
   drawSelectionBug(painter, { x: window.x, y }, -90, "accent");
 }
 
-export function drawAltitudeTape(painter: Painter, tape: Rect, readings: FlightReadings): void {
-  const { altitudeFt, isAltitudeReliable } = readings;
-  const window = { ...getTapeWindow(tape), width: tape.width - VSI_WIDTH };
-  const vsiRect = { ...window, x: window.x + window.width, width: VSI_WIDTH };
-  const box: ReadoutBox = {
-    left: window.x + 9,
-    right: window.x + window.width - 1,
-    centerY: window.y + window.height / 2,
+function getVsiRect(tape: Rect): Rect {
+  return insetRect(getTapeWindow(tape), { left: tape.width - VSI_WIDTH });
+}
+
+export function getAltitudeBox(tape: Rect): ReadoutBox {
+  return {
+    left: tape.x + 9,
+    right: getVsiRect(tape).x - 1,
+    centerY: getRectCenter(getTapeWindow(tape)).y,
     pointerSide: "left",
     step: 10,
     digitCount: 2,
     drumDigitSize: 27,
   };
+}
+
+export function drawAltitudeTapeFace(painter: Painter, tape: Rect): void {
+  drawTapeFrame(painter, tape);
+  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.altitude, {
+    align: "left",
+    inset: 9,
+    color: "overlayText",
+  });
+  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.feet, {
+    align: "left",
+    inset: 71,
+    color: "overlaySecondaryText",
+  });
+  drawVsiScale(painter, getVsiRect(tape));
+}
+
+export function drawAltitudeTape(
+  painter: Painter,
+  { layout, faces }: FlightScene,
+  readings: FlightReadings
+): void {
+  const { altitudeFt, altitudeBugFt, verticalSpeedFpm, isAltitudeReliable } = readings;
+  const tape = layout.altitudeTape;
+  const box = getAltitudeBox(tape);
   const digitColor = isAltitudeReliable ? "overlayText" : "overlayStaleText";
 
-  drawFrameAndHeader(painter, tape, readings);
-  drawVerticalSpeedIndicator(painter, vsiRect, readings.verticalSpeedFpm, isAltitudeReliable);
+  drawSprite(painter, faces.altitudeTape);
+  drawHeaderState(painter, tape, readings);
+  if (verticalSpeedFpm !== null) {
+    drawVsiBar(painter, getVsiRect(tape), verticalSpeedFpm, isAltitudeReliable);
+  }
   if (altitudeFt === null) {
-    drawReadoutBox(painter, box, digitColor);
+    drawSprite(painter, faces.altitudeBox);
     drawReadoutText(painter, box, MISSING_VALUE, digitColor);
     return;
   }
-  const scale = { window, value: altitudeFt, unitsPerValue: ALTITUDE_UNITS_PER_FOOT };
+  const scale = {
+    window: getTapeWindow(tape),
+    value: altitudeFt,
+    unitsPerValue: ALTITUDE_UNITS_PER_FOOT,
+  };
   drawTapeMarks(painter, scale, {
     minimumValue: Number.NEGATIVE_INFINITY,
     tickStep: 20,
     labelStep: 100,
-    tickX: window.x,
+    tickX: tape.x,
     direction: 1,
     color: isAltitudeReliable ? "primaryText" : "staleText",
   });
-  drawReadoutBox(painter, box, readings.altitudeDeviation === null ? digitColor : "overlayCaution");
+  drawSprite(painter, faces.altitudeBox);
   drawReadoutDigits(painter, box, altitudeFt, digitColor);
-  if (readings.altitudeBugFt !== null) {
-    drawAltitudeBug(painter, scale, readings.altitudeBugFt);
+  if (altitudeBugFt !== null) {
+    drawAltitudeBug(painter, scale, altitudeBugFt);
   }
 }

@@ -5,12 +5,10 @@ import { drawArc, drawLine, drawPolygon } from "@/components/drawing/shapes";
 import { rasterizeSprite, type Sprite } from "@/components/drawing/sprites";
 import { drawText } from "@/components/drawing/text";
 import type { FlightLayout } from "@/components/flight/flightLayout";
-import type { ColorName } from "@/constants/palettes";
-import type { Point } from "@/types/geometry";
 import { getPointOnCircle, ORIGIN } from "@/utils/geometry";
 
 const LABELLED_PITCHES_DEG = [10, 20, 30, 40, 50, 60, 70, 80, 90];
-const PITCH_LABEL_SIZE = { width: 26, height: 20 };
+const PITCH_LABEL_BOUNDS = { x: -10, y: -7, width: 20, height: 14 };
 /** Keeps a label sharp when it is resampled at an angle. */
 const LABEL_OVERSAMPLING = 1.5;
 const ROLL_ARC_LIMIT_DEG = 60;
@@ -22,34 +20,12 @@ const ROLL_TICKS = [
   { bankDeg: 60, length: 16 },
 ];
 
-interface SymbolPart {
-  color: ColorName;
-  points: Point[];
-}
-
-/** The underside, the wing and the outer bar. */
-const SYMBOL_RIGHT_PARTS: SymbolPart[] = [
-  { color: "aircraftSymbolShade", points: [ORIGIN, { x: 58, y: 28 }, { x: 40, y: 28 }] },
-  { color: "aircraftSymbol", points: [ORIGIN, { x: 86, y: 28 }, { x: 58, y: 28 }] },
-  {
-    color: "aircraftSymbol",
-    points: [
-      { x: 102, y: 0 },
-      { x: 108, y: -4 },
-      { x: 142, y: -4 },
-      { x: 142, y: 4 },
-      { x: 108, y: 4 },
-    ],
-  },
-];
-
-/** Pictures whose origin is the centre of the attitude indicator. */
+/** The parts that turn with the horizon, with their origin at the centre of rotation. */
 export interface AttitudeArtwork {
   skyAndGround: SkPicture;
   /** By pitch in degrees. */
   pitchLabels: Record<number, Sprite>;
   rollScale: SkPicture;
-  aircraftSymbol: SkPicture;
 }
 
 /** A triangle strip with vertex colours, which costs far less per pixel than a gradient shader. */
@@ -86,12 +62,13 @@ function drawSkyAndGround(painter: Painter, { size, horizon }: FlightLayout) {
   );
 }
 
+/** Skia would rasterize rotating text again for every new angle. */
 function rasterizePitchLabels(tools: DrawingTools, scale: number): Record<number, Sprite> {
   const style = { size: 16, color: "overlayText", isOutlined: true } as const;
   const pixelsPerUnit = scale * PixelRatio.get() * LABEL_OVERSAMPLING;
   const entries = LABELLED_PITCHES_DEG.map((pitchDeg) => [
     pitchDeg,
-    rasterizeSprite(tools, PITCH_LABEL_SIZE, pixelsPerUnit, (painter) =>
+    rasterizeSprite(tools, PITCH_LABEL_BOUNDS, pixelsPerUnit, (painter) =>
       drawText(painter, String(pitchDeg), ORIGIN, style)
     ),
   ]);
@@ -119,38 +96,10 @@ function drawRollScale(painter: Painter, radius: number) {
   drawPolygon(painter, zeroIndex, { color: "overlayText" });
 }
 
-function drawAircraftSymbol(painter: Painter, rollArcRadius: number) {
-  const pointerY = 2 - rollArcRadius;
-  const rollPointer = [
-    { x: 0, y: pointerY },
-    { x: -10, y: pointerY + 17 },
-    { x: 10, y: pointerY + 17 },
-  ];
-  const leftParts = SYMBOL_RIGHT_PARTS.map(({ color, points }) => ({
-    color,
-    points: points.map(({ x, y }) => ({ x: -x, y })),
-  }));
-  const parts: SymbolPart[] = [
-    { color: "aircraftSymbol", points: rollPointer },
-    ...leftParts,
-    ...SYMBOL_RIGHT_PARTS,
-  ];
-  // All fills precede all outlines, so that the GPU draws each kind in one batch.
-  for (const { color, points } of parts) {
-    drawPolygon(painter, points, { color });
-  }
-  for (const { points } of parts) {
-    drawPolygon(painter, points, { color: "overlayBackground", strokeWidth: 1.5 });
-  }
-}
-
 export function recordAttitudeArtwork(tools: DrawingTools, layout: FlightLayout): AttitudeArtwork {
   return {
     skyAndGround: recordPicture(tools, (painter) => drawSkyAndGround(painter, layout)),
     pitchLabels: rasterizePitchLabels(tools, layout.scale),
     rollScale: recordPicture(tools, (painter) => drawRollScale(painter, layout.rollArcRadius)),
-    aircraftSymbol: recordPicture(tools, (painter) =>
-      drawAircraftSymbol(painter, layout.rollArcRadius)
-    ),
   };
 }

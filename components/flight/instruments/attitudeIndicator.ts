@@ -3,21 +3,22 @@
 import type { Painter } from "@/components/drawing/drawingTools";
 import {
   clipToRect,
-  drawCircle,
   drawLine,
   drawPictureAt,
   drawPolygon,
   drawRect,
 } from "@/components/drawing/shapes";
+import { drawSprite } from "@/components/drawing/sprites";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import type { FlightScene } from "@/components/flight/flightScene";
+import { SYMBOL_OUTLINE } from "@/components/flight/instruments/aircraftSymbol";
 import { drawPitchLadder, getUnitsPerPitchDeg } from "@/components/flight/instruments/pitchLadder";
+import { drawSlipBall } from "@/components/flight/instruments/slipIndicator";
 import { isAttitudeUsable } from "@/domain/flight/dataQuality";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
-import { calculateSlipDeflection } from "@/domain/flight/guidance";
 import type { Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
-import { getPointOnCircle, getRectCenter, ORIGIN } from "@/utils/geometry";
+import { getPointOnCircle, ORIGIN } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 /** Depth of the sky or ground that stays visible at any pitch. */
@@ -79,21 +80,10 @@ function drawHorizon(painter: Painter, scene: FlightScene, readings: FlightReadi
   canvas.restore();
 }
 
-function drawSlipIndicator(painter: Painter, rect: Rect, slipG: number) {
-  const center = getRectCenter(rect);
-  const cornerRadius = rect.height / 2;
-  drawRect(painter, rect, { color: "overlayBackground", opacity: 0.85, cornerRadius });
-  drawRect(painter, rect, { color: "overlayOutline", strokeWidth: 1, cornerRadius });
-  for (const x of [center.x - 11.5, center.x + 11.5]) {
-    drawLine(
-      painter,
-      { x, y: rect.y },
-      { x, y: rect.y + rect.height },
-      { color: "overlayText", strokeWidth: 1.5 }
-    );
-  }
-  const ballX = center.x + calculateSlipDeflection(slipG) * (rect.width / 2 - cornerRadius);
-  drawCircle(painter, { x: ballX, y: center.y }, 8.5, { color: "overlayText" });
+function drawRollPointer(painter: Painter, { center, rollArcRadius }: FlightLayout) {
+  const tip = { x: center.x, y: center.y - rollArcRadius + 2 };
+  const triangle = [tip, { x: tip.x - 10, y: tip.y + 17 }, { x: tip.x + 10, y: tip.y + 17 }];
+  drawPolygon(painter, triangle, { color: "aircraftSymbol" }, SYMBOL_OUTLINE);
 }
 
 function drawFailureCross(painter: Painter, { x, y, width, height }: Rect) {
@@ -107,11 +97,13 @@ export function drawAttitudeIndicator(
   scene: FlightScene,
   readings: FlightReadings
 ): void {
-  const { layout } = scene;
+  const { layout, faces } = scene;
   if (isAttitudeUsable(readings.attitudeStatus)) {
     drawHorizon(painter, scene, readings);
-    drawPictureAt(painter, scene.artwork.aircraftSymbol, layout.center);
-    drawSlipIndicator(painter, layout.slipIndicator, readings.slipG);
+    drawRollPointer(painter, layout);
+    drawSprite(painter, faces.aircraftSymbol);
+    drawSprite(painter, faces.slipIndicator);
+    drawSlipBall(painter, layout.slipIndicator, readings.slipG);
     return;
   }
   drawRect(painter, layout.horizon, { color: "raisedPanel" });

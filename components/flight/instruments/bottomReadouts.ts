@@ -2,43 +2,31 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawLine, drawRect } from "@/components/drawing/shapes";
-import { type CanvasTextStyle, drawText, measureTextWidth } from "@/components/drawing/text";
+import { drawSprite } from "@/components/drawing/sprites";
+import { drawText, measureTextWidth } from "@/components/drawing/text";
 import type { FlightScene } from "@/components/flight/flightScene";
 import { CORNER_RADII } from "@/constants/layout";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
-import type { Point, Rect } from "@/types/geometry";
+import type { Rect } from "@/types/geometry";
 import { formatBearing, formatElapsedTime, formatSignedNumber } from "@/utils/format";
 
 const CAPTION_STYLE = { size: 12, color: "secondaryText" } as const;
+const CAPTION_OFFSET_Y = 13;
+const VALUE_OFFSET_Y = 34;
+const VALUE_SIZE = 27;
+const COURSE_TEXT_INSET = 10;
 
-function drawCaptionedValue(
-  painter: Painter,
-  { x, y }: Point,
-  { caption, value }: { caption: string; value: string },
-  style: CanvasTextStyle
-) {
-  drawText(painter, caption, { x, y: y + 13 }, { ...CAPTION_STYLE, align: style.align });
-  drawText(painter, value, { x, y: y + 34 }, style);
-}
-
-function drawCourseButton(
-  painter: Painter,
-  { layout, trackReference }: FlightScene,
-  courseDeg: number
-) {
-  const rect = layout.courseButton;
+export function drawCourseButtonFace(painter: Painter, rect: Rect, referenceLetter: string): void {
   const cornerRadius = CORNER_RADII.control;
-  const caption = `${INSTRUMENT_TEXT.course} · ${INSTRUMENT_TEXT.referenceLetters[trackReference]}`;
+  const captionAnchor = { x: rect.x + COURSE_TEXT_INSET, y: rect.y + CAPTION_OFFSET_Y };
+  const tip = { x: rect.x + rect.width - 11, y: rect.y + VALUE_OFFSET_Y };
   drawRect(painter, rect, { color: "accentPanel", cornerRadius });
   drawRect(painter, rect, { color: "accent", strokeWidth: 1, cornerRadius });
-  drawCaptionedValue(
-    painter,
-    { x: rect.x + 10, y: rect.y },
-    { caption, value: `${formatBearing(courseDeg)}°` },
-    { size: 27, color: "accent", align: "left" }
-  );
-  const tip = { x: rect.x + rect.width - 11, y: rect.y + 34 };
+  drawText(painter, `${INSTRUMENT_TEXT.course} · ${referenceLetter}`, captionAnchor, {
+    ...CAPTION_STYLE,
+    align: "left",
+  });
   for (const side of [-1, 1]) {
     drawLine(
       painter,
@@ -47,6 +35,32 @@ function drawCourseButton(
       { color: "accent", strokeWidth: 2 }
     );
   }
+}
+
+function drawCourse(painter: Painter, rect: Rect, courseDeg: number) {
+  const anchor = { x: rect.x + COURSE_TEXT_INSET, y: rect.y + VALUE_OFFSET_Y };
+  drawText(painter, `${formatBearing(courseDeg)}°`, anchor, {
+    size: VALUE_SIZE,
+    color: "accent",
+    align: "left",
+  });
+}
+
+function drawVerticalSpeed(painter: Painter, rect: Rect, readings: FlightReadings) {
+  const x = rect.x + rect.width;
+  const color = readings.isAltitudeReliable ? "primaryText" : "staleText";
+  drawText(
+    painter,
+    INSTRUMENT_TEXT.verticalSpeedWithUnit,
+    { x, y: rect.y + CAPTION_OFFSET_Y },
+    { ...CAPTION_STYLE, align: "right" }
+  );
+  drawText(
+    painter,
+    formatSignedNumber(readings.verticalSpeedFpm),
+    { x, y: rect.y + VALUE_OFFSET_Y },
+    { size: VALUE_SIZE, color, align: "right" }
+  );
 }
 
 function drawFlightTime(painter: Painter, rect: Rect, flightTimeS: number, isRunning: boolean) {
@@ -73,18 +87,11 @@ export function drawBottomReadouts(
   scene: FlightScene,
   readings: FlightReadings
 ): void {
-  const { horizon, flightTime, verticalSpeed } = scene.layout;
+  const { horizon, courseButton, flightTime, verticalSpeed } = scene.layout;
   drawRect(painter, { ...horizon, y: horizon.height, height: 1 }, { color: "outline" });
-  drawCourseButton(painter, scene, readings.courseDeg);
-  drawCaptionedValue(
-    painter,
-    { x: verticalSpeed.x + verticalSpeed.width, y: verticalSpeed.y - 1 },
-    {
-      caption: INSTRUMENT_TEXT.verticalSpeedWithUnit,
-      value: formatSignedNumber(readings.verticalSpeedFpm),
-    },
-    { size: 27, color: readings.isAltitudeReliable ? "primaryText" : "staleText", align: "right" }
-  );
+  drawSprite(painter, scene.faces.courseButton);
+  drawCourse(painter, courseButton, readings.courseDeg);
+  drawVerticalSpeed(painter, verticalSpeed, readings);
   if (readings.flightTimeS !== null) {
     drawFlightTime(painter, flightTime, readings.flightTimeS, readings.isTimerRunning);
   }

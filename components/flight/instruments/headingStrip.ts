@@ -2,6 +2,7 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawCircle, drawPolygon, drawRect } from "@/components/drawing/shapes";
+import { drawSprite } from "@/components/drawing/sprites";
 import { drawText } from "@/components/drawing/text";
 import type { FlightScene } from "@/components/flight/flightScene";
 import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
@@ -11,6 +12,7 @@ import type { ColorName } from "@/constants/palettes";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { calculateCdiDeflection, calculateCourseDeviation } from "@/domain/flight/guidance";
 import { CARDINAL_LETTERS, INSTRUMENT_TEXT } from "@/i18n/flightText";
+import type { Rect } from "@/types/geometry";
 import { normalizeBearing } from "@/utils/angles";
 import { formatBearing, MISSING_VALUE } from "@/utils/format";
 import { clampToRange } from "@/utils/numbers";
@@ -19,7 +21,7 @@ export const STRIP_UNITS_PER_DEG = 5;
 export const CDI_HALF_WIDTH = 96;
 const TICK_STEP_DEG = 5;
 const LABEL_HALF_WIDTH = 15;
-const BOX = { halfWidth: 61, top: 9, bottom: 44 };
+const BOX = { halfWidth: 61, top: 10, bottom: 44 };
 const TEXT_Y = (BOX.top + BOX.bottom) / 2;
 const CDI_Y = 54;
 
@@ -32,7 +34,7 @@ function drawCompassScale(painter: Painter, halfWidth: number, trackDeg: number,
     const x = (markDeg - trackDeg) * STRIP_UNITS_PER_DEG;
     const edgeDistance = halfWidth - Math.abs(x);
     const isLabelled = markDeg % 10 === 0;
-    const tick = { x: x - 0.9, y: 0, width: 1.8, height: isLabelled ? 12 : 7 };
+    const tick = { x: x - 0.9, y: 0, width: 1.8, height: isLabelled ? BOX.top : 6 };
     drawRect(painter, tick, { color, opacity: calculateFadeOpacity(edgeDistance) });
 
     const opacity = calculateFadeOpacity(
@@ -51,45 +53,39 @@ function drawCompassScale(painter: Painter, halfWidth: number, trackDeg: number,
   }
 }
 
-function drawTrackBox(
-  painter: Painter,
-  trackDeg: number | null,
-  referenceLetter: string,
-  color: ColorName
-) {
-  const rect = {
+function drawCdiNeedle(painter: Painter, deviationDeg: number) {
+  const x = calculateCdiDeflection(deviationDeg) * CDI_HALF_WIDTH;
+  const diamond = [
+    { x: x - 11, y: CDI_Y },
+    { x, y: CDI_Y - 9 },
+    { x: x + 11, y: CDI_Y },
+    { x, y: CDI_Y + 9 },
+  ];
+  drawPolygon(painter, diamond, { color: "guidance" });
+}
+
+/** Draws the track box and the CDI scale. */
+export function drawHeadingStripFace(painter: Painter, strip: Rect, referenceLetter: string): void {
+  const box = {
     x: -BOX.halfWidth,
     y: BOX.top,
     width: 2 * BOX.halfWidth,
     height: BOX.bottom - BOX.top,
   };
   const captionStyle = { size: 12, color: "overlaySecondaryText" } as const;
-  const trackText = trackDeg === null ? MISSING_VALUE : `${formatBearing(trackDeg)}°`;
-  drawPointerBox(painter, { rects: [rect], pointerCenter: { x: 0, y: BOX.top + 3 } }, color);
+  painter.canvas.save();
+  painter.canvas.translate(strip.x + strip.width / 2, strip.y);
+  drawPointerBox(painter, { rects: [box], pointerCenter: { x: 0, y: BOX.top + 3 } });
   drawText(painter, INSTRUMENT_TEXT.track, { x: -42, y: TEXT_Y }, captionStyle);
-  drawText(painter, trackText, { x: 7, y: TEXT_Y }, { size: 28, color });
   drawText(painter, referenceLetter, { x: 48, y: TEXT_Y }, captionStyle);
-}
-
-function drawCdi(painter: Painter, deviationDeg: number | null) {
-  const color = deviationDeg === null ? "outline" : "primaryText";
   for (const deflection of [-1, -0.5, 0.5, 1]) {
     drawCircle(painter, { x: deflection * CDI_HALF_WIDTH, y: CDI_Y }, 3.5, {
-      color,
+      color: "secondaryText",
       strokeWidth: 1.5,
     });
   }
-  drawRect(painter, { x: -0.75, y: CDI_Y - 7, width: 1.5, height: 14 }, { color });
-  if (deviationDeg !== null) {
-    const x = calculateCdiDeflection(deviationDeg) * CDI_HALF_WIDTH;
-    const needle = [
-      { x: x - 11, y: CDI_Y },
-      { x, y: CDI_Y - 9 },
-      { x: x + 11, y: CDI_Y },
-      { x, y: CDI_Y + 9 },
-    ];
-    drawPolygon(painter, needle, { color: "guidance" });
-  }
+  drawRect(painter, { x: -0.75, y: CDI_Y - 7, width: 1.5, height: 14 }, { color: "secondaryText" });
+  painter.canvas.restore();
 }
 
 export function drawHeadingStrip(
@@ -102,6 +98,7 @@ export function drawHeadingStrip(
   const halfWidth = strip.width / 2;
   const isReliable = courseDeviationDeg !== null;
 
+  drawSprite(painter, scene.faces.headingStrip);
   painter.canvas.save();
   painter.canvas.translate(strip.x + halfWidth, strip.y);
   if (trackDeg !== null) {
@@ -110,8 +107,14 @@ export function drawHeadingStrip(
     const maxBugX = halfWidth - BUG_HALF_WIDTH;
     drawSelectionBug(painter, { x: clampToRange(bugX, -maxBugX, maxBugX), y: 0 }, 0, "accent");
   }
-  const referenceLetter = INSTRUMENT_TEXT.referenceLetters[scene.trackReference];
-  drawTrackBox(painter, trackDeg, referenceLetter, isReliable ? "overlayText" : "overlayStaleText");
-  drawCdi(painter, courseDeviationDeg);
+  drawText(
+    painter,
+    trackDeg === null ? MISSING_VALUE : `${formatBearing(trackDeg)}°`,
+    { x: 7, y: TEXT_Y },
+    { size: 28, color: isReliable ? "overlayText" : "overlayStaleText" }
+  );
+  if (isReliable) {
+    drawCdiNeedle(painter, courseDeviationDeg);
+  }
   painter.canvas.restore();
 }

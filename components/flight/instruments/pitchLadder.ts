@@ -134,10 +134,10 @@ export function drawPitchLadder(
     const distance = Math.min(
       ...occupiedRects.map((rect) => measureDistanceToRect(screenPoint, rect))
     );
+    const rect = { ...sprite.rect, x: sprite.rect.x + x, y: sprite.rect.y + y };
     drawSprite(
       painter,
-      sprite,
-      { x, y },
+      { ...sprite, rect },
       Math.min(opacity, calculateFadeOpacity(2 * (distance - LABEL_RADIUS)))
     );
   }

@@ -35,8 +35,8 @@ function drawLayer(
   painter.canvas.restore();
 }
 
-/** Draws a black readout box from convex parts, because a concave path needs an extra GPU pass. */
-export function drawPointerBox(painter: Painter, box: PointerBox, borderColor: ColorName): void {
-  drawLayer(painter, box, 0, borderColor);
+/** Draws a black readout box with a white border. */
+export function drawPointerBox(painter: Painter, box: PointerBox): void {
+  drawLayer(painter, box, 0, "overlayText");
   drawLayer(painter, box, BORDER_WIDTH, "overlayBackground");
 }

@@ -6,9 +6,11 @@ import { drawText, measureTextWidth } from "@/components/drawing/text";
 import { drawPointerBox } from "@/components/flight/instruments/pointerBox";
 import { type DrumFormat, splitRollingDigits } from "@/components/flight/instruments/rollingDigits";
 import type { ColorName } from "@/constants/palettes";
+import type { Rect } from "@/types/geometry";
 
 export const DRUM_HALF_HEIGHT = 34;
 const BOX_HALF_HEIGHT = 23;
+const POINTER_LENGTH = 8;
 const DIGIT_SIZE = 37;
 const DIGIT_PADDING = 4;
 const ROW_HEIGHT_RATIO = 0.88;
@@ -27,7 +29,16 @@ function getDrumLeft(painter: Painter, box: ReadoutBox): number {
   return box.right - DIGIT_PADDING - box.digitCount * digitWidth;
 }
 
-export function drawReadoutBox(painter: Painter, box: ReadoutBox, outlineColor: ColorName): void {
+export function getReadoutBounds({ left, right, centerY }: ReadoutBox): Rect {
+  return {
+    x: left - POINTER_LENGTH,
+    y: centerY - DRUM_HALF_HEIGHT,
+    width: right - left + 2 * POINTER_LENGTH,
+    height: 2 * DRUM_HALF_HEIGHT,
+  };
+}
+
+export function drawReadoutBox(painter: Painter, box: ReadoutBox): void {
   const { left, right, centerY } = box;
   const drumLeft = getDrumLeft(painter, box) - DIGIT_PADDING;
   const rects = [
@@ -40,7 +51,7 @@ export function drawReadoutBox(painter: Painter, box: ReadoutBox, outlineColor: 
     },
   ];
   const pointerCenter = { x: box.pointerSide === "left" ? left + 2 : right - 2, y: centerY };
-  drawPointerBox(painter, { rects, pointerCenter }, outlineColor);
+  drawPointerBox(painter, { rects, pointerCenter });
 }
 
 /** Draws text that replaces the digits, such as a dash. */

@@ -2,9 +2,9 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { clipToRect, drawRect } from "@/components/drawing/shapes";
+import { drawSprite } from "@/components/drawing/sprites";
 import type { FlightScene } from "@/components/flight/flightScene";
 import {
-  drawReadoutBox,
   drawReadoutDigits,
   drawReadoutText,
   type ReadoutBox,
@@ -21,6 +21,7 @@ import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { MISSING_VALUE } from "@/utils/format";
+import { getRectCenter } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 /** Speed from the readout to either end of the tape. */
@@ -90,23 +91,39 @@ function drawSpeedTrend(painter: Painter, scale: TapeScale, trend: number) {
   drawRect(painter, rect, { color: "overlayGuidance" });
 }
 
-function drawSpeedReadout(
-  painter: Painter,
-  window: Rect,
-  speed: number | null,
-  isReliable: boolean
-) {
-  const box: ReadoutBox = {
-    left: window.x + 1,
-    right: window.x + window.width - 19,
-    centerY: window.y + window.height / 2,
+export function getSpeedBox(tape: Rect): ReadoutBox {
+  return {
+    left: tape.x + 1,
+    right: tape.x + tape.width - 19,
+    centerY: getRectCenter(getTapeWindow(tape)).y,
     pointerSide: "right",
     step: 1,
     digitCount: 1,
     drumDigitSize: 37,
   };
+}
+
+export function drawSpeedTapeFace(painter: Painter, tape: Rect, unitLabel: string): void {
+  drawTapeFrame(painter, tape);
+  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.groundSpeed, {
+    align: "left",
+    inset: 9,
+    color: "overlayText",
+  });
+  drawTapeHeaderText(painter, tape, unitLabel, {
+    align: "right",
+    inset: 9,
+    color: "overlayAccent",
+  });
+}
+
+function drawSpeedReadout(
+  painter: Painter,
+  box: ReadoutBox,
+  speed: number | null,
+  isReliable: boolean
+) {
   const color = isReliable ? "overlayText" : "overlayStaleText";
-  drawReadoutBox(painter, box, color);
   if (speed === null) {
     drawReadoutText(painter, box, MISSING_VALUE, color);
   } else if (speed === 0) {
@@ -127,17 +144,7 @@ export function drawSpeedTape(
   const speed = readings.groundSpeedKt === null ? null : readings.groundSpeedKt * speedFactor;
   const isReliable = readings.gpsQuality === "good";
 
-  drawTapeFrame(painter, tape, "overlayBackground");
-  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.groundSpeed, {
-    align: "left",
-    inset: 9,
-    color: "overlayText",
-  });
-  drawTapeHeaderText(painter, tape, scene.speedUnitLabel, {
-    align: "right",
-    inset: 9,
-    color: "overlayAccent",
-  });
+  drawSprite(painter, scene.faces.speedTape);
   if (speed !== null) {
     const scale = {
       window,
@@ -157,5 +164,6 @@ export function drawSpeedTape(
       drawSpeedTrend(painter, scale, readings.speedTrendKt * speedFactor);
     }
   }
-  drawSpeedReadout(painter, window, speed, isReliable);
+  drawSprite(painter, scene.faces.speedBox);
+  drawSpeedReadout(painter, getSpeedBox(tape), speed, isReliable);
 }

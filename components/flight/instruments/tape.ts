@@ -9,6 +9,7 @@ import { DRUM_HALF_HEIGHT } from "@/components/flight/instruments/rollingReadout
 import type { ColorName } from "@/constants/palettes";
 import type { Rect } from "@/types/geometry";
 import { formatNumber } from "@/utils/format";
+import { insetRect } from "@/utils/geometry";
 
 const TAPE_CORNER_RADIUS = 8;
 const LABEL_SIZE = 19;
@@ -42,16 +43,17 @@ export function getTapeY({ window, value, unitsPerValue }: TapeScale, markValue:
   return window.y + window.height / 2 - (markValue - value) * unitsPerValue;
 }
 
-export function drawTapeFrame(painter: Painter, tape: Rect, headerColor: ColorName): void {
+export function drawTapeHeader(painter: Painter, tape: Rect, color: ColorName): void {
   const cornerRadius = TAPE_CORNER_RADIUS;
-  const squareHeaderPart = {
-    ...tape,
-    y: tape.y + cornerRadius,
-    height: TAPE_HEADER_HEIGHT - cornerRadius,
-  };
+  const header = { ...tape, height: TAPE_HEADER_HEIGHT };
+  drawRect(painter, header, { color, cornerRadius });
+  drawRect(painter, insetRect(header, { top: cornerRadius }), { color });
+}
+
+export function drawTapeFrame(painter: Painter, tape: Rect): void {
+  const cornerRadius = TAPE_CORNER_RADIUS;
   drawRect(painter, tape, { color: "tapeBackground", cornerRadius });
-  drawRect(painter, { ...tape, height: TAPE_HEADER_HEIGHT }, { color: headerColor, cornerRadius });
-  drawRect(painter, squareHeaderPart, { color: headerColor });
+  drawTapeHeader(painter, tape, "overlayBackground");
   drawRect(painter, tape, { color: "overlayOutline", strokeWidth: 1, cornerRadius });
 }
 

@@ -10,6 +10,7 @@ const EXPANDED_RANGE_FPM = 1000;
 /** Share of the scale's length that the expanded range takes. */
 const EXPANDED_FRACTION = 0.66;
 const TICK_STEP_FPM = 500;
+const END_MARGIN = 13;
 
 /** Returns the position on the scale from -1 to 1. */
 export function calculateVsiDeflection(verticalSpeedFpm: number): number {
@@ -23,42 +24,45 @@ export function calculateVsiDeflection(verticalSpeedFpm: number): number {
   );
 }
 
-export function drawVerticalSpeedIndicator(
-  painter: Painter,
-  rect: Rect,
-  verticalSpeedFpm: number | null,
-  isReliable: boolean
-): void {
-  const centerY = rect.y + rect.height / 2;
-  const halfLength = rect.height / 2 - 13;
-  const color = isReliable ? "primaryText" : "staleText";
+function getScaleY(rect: Rect, verticalSpeedFpm: number): number {
+  const halfHeight = rect.height / 2;
+  return rect.y + halfHeight - calculateVsiDeflection(verticalSpeedFpm) * (halfHeight - END_MARGIN);
+}
 
+export function drawVsiScale(painter: Painter, rect: Rect): void {
   drawRect(painter, { ...rect, width: 1 }, { color: "staleText" });
-  if (verticalSpeedFpm !== null) {
-    const rise = calculateVsiDeflection(verticalSpeedFpm) * halfLength;
-    const bar = {
-      x: rect.x + 1,
-      y: centerY - Math.max(rise, 0),
-      width: 11,
-      height: Math.abs(rise),
-    };
-    drawRect(painter, bar, { color: isReliable ? "guidance" : "staleText" });
-  }
   for (let markFpm = -FULL_SCALE_FPM; markFpm <= FULL_SCALE_FPM; markFpm += TICK_STEP_FPM) {
-    const y = centerY - calculateVsiDeflection(markFpm) * halfLength;
+    const y = getScaleY(rect, markFpm);
     const isLabelled = markFpm % 1000 === 0;
     drawRect(
       painter,
-      { x: rect.x, y: y - 0.75, width: isLabelled ? 15 : 8, height: 1.5 },
-      { color }
+      { x: rect.x, y: y - 0.75, width: isLabelled ? 16 : 8, height: 1.5 },
+      { color: "secondaryText" }
     );
     if (isLabelled) {
       drawText(
         painter,
         String(Math.abs(markFpm) / 1000),
-        { x: rect.x + 24, y },
-        { size: 15, color }
+        { x: rect.x + 25, y },
+        { size: 15, color: "secondaryText" }
       );
     }
   }
+}
+
+export function drawVsiBar(
+  painter: Painter,
+  rect: Rect,
+  verticalSpeedFpm: number,
+  isReliable: boolean
+): void {
+  const zeroY = getScaleY(rect, 0);
+  const valueY = getScaleY(rect, verticalSpeedFpm);
+  const bar = {
+    x: rect.x + 1,
+    y: Math.min(zeroY, valueY),
+    width: 11,
+    height: Math.abs(zeroY - valueY),
+  };
+  drawRect(painter, bar, { color: isReliable ? "guidance" : "staleText" });
 }
