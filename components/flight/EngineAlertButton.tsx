@@ -10,7 +10,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
-const DIMMED_FILL_OPACITY = 0.45;
+const DIMMED_FILL_OPACITY = 0.55;
 
 /** The most urgent red engine alert. Its fill flashes behind steady text. */
 export function EngineAlertButton({ layout, text }: { layout: FlightLayout; text: string }) {

@@ -6,7 +6,11 @@ import {
   drawAircraftSymbol,
   getAircraftSymbolBounds,
 } from "@/components/flight/instruments/aircraftSymbol";
-import { drawAltitudeTapeFace, getAltitudeBox } from "@/components/flight/instruments/altitudeTape";
+import {
+  drawAltitudeTapeFace,
+  getAltitudeBox,
+  getAltitudeScale,
+} from "@/components/flight/instruments/altitudeTape";
 import { drawCourseButtonFace } from "@/components/flight/instruments/bottomReadouts";
 import { drawHeadingStripFace } from "@/components/flight/instruments/headingStrip";
 import {
@@ -15,7 +19,16 @@ import {
   type ReadoutBox,
 } from "@/components/flight/instruments/rollingReadout";
 import { drawSlipIndicatorFace } from "@/components/flight/instruments/slipIndicator";
-import { drawSpeedTapeFace, getSpeedBox } from "@/components/flight/instruments/speedTape";
+import {
+  drawSpeedTapeFace,
+  getSpeedBox,
+  getSpeedScale,
+} from "@/components/flight/instruments/speedTape";
+import {
+  drawTapeTicks,
+  getTapeTickBounds,
+  type TapeScale,
+} from "@/components/flight/instruments/tape";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import type { SpeedUnit, TrackReference } from "@/types/settings";
@@ -42,6 +55,10 @@ export function rasterizeInstrumentFaces(
     return rasterizeFace(getReadoutBounds(box), (painter) => drawReadoutBox(painter, box));
   }
 
+  function rasterizeTicks(scale: TapeScale) {
+    return rasterizeFace(getTapeTickBounds(scale), (painter) => drawTapeTicks(painter, scale));
+  }
+
   return {
     aircraftSymbol: rasterizeFace(getAircraftSymbolBounds(center), (painter) =>
       drawAircraftSymbol(painter, center)
@@ -52,10 +69,12 @@ export function rasterizeInstrumentFaces(
     speedTape: rasterizeFace(speedTape, (painter) =>
       drawSpeedTapeFace(painter, speedTape, unitLabel)
     ),
+    speedTicks: rasterizeTicks(getSpeedScale(speedTape, UNITS[speedUnit].factor)),
     speedBox: rasterizeBox(getSpeedBox(speedTape)),
     altitudeTape: rasterizeFace(altitudeTape, (painter) =>
       drawAltitudeTapeFace(painter, altitudeTape)
     ),
+    altitudeTicks: rasterizeTicks(getAltitudeScale(altitudeTape)),
     altitudeBox: rasterizeBox(getAltitudeBox(altitudeTape)),
     headingStrip: rasterizeFace(headingStrip, (painter) =>
       drawHeadingStripFace(painter, headingStrip, referenceLetter)

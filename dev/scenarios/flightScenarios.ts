@@ -50,7 +50,7 @@ export const FLIGHT_SCENARIOS: Record<string, Scenario> = {
 
   "climbing-turn": createScriptedScenario((elapsedMs) => ({
     ...CLIMBING_TURN,
-    groundSpeedKt: 91 + 8 * Math.sin(elapsedMs / 6000),
+    groundSpeedKt: 91.4 + 8 * Math.sin(elapsedMs / 6000),
   })),
   "on-course": createScriptedScenario(() => ({ pitchDeg: 2, trackDeg: 89, groundSpeedKt: 70 }), {
     settings: { speedUnit: "mph", trackReference: "true" },

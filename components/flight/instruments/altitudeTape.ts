@@ -18,6 +18,7 @@ import {
   drawTapeMarks,
   getTapeWindow,
   getTapeY,
+  type ScrolledScale,
   type TapeScale,
 } from "@/components/flight/instruments/tape";
 import { drawVsiBar, drawVsiScale } from "@/components/flight/instruments/verticalSpeedIndicator";
@@ -73,7 +74,7 @@ function drawHeaderState(
   }
 }
 
-function drawAltitudeBug(painter: Painter, scale: TapeScale, bugFt: number) {
+function drawAltitudeBug(painter: Painter, scale: ScrolledScale, bugFt: number) {
   const { window } = scale;
   const y = clampToRange(
     getTapeY(scale, bugFt),
@@ -85,6 +86,18 @@ function drawAltitudeBug(painter: Painter, scale: TapeScale, bugFt: number) {
 
 function getVsiRect(tape: Rect): Rect {
   return insetRect(getTapeWindow(tape), { left: tape.width - VSI_WIDTH });
+}
+
+export function getAltitudeScale(tape: Rect): TapeScale {
+  return {
+    window: getTapeWindow(tape),
+    unitsPerValue: ALTITUDE_UNITS_PER_FOOT,
+    minimumValue: Number.NEGATIVE_INFINITY,
+    tickStep: 20,
+    labelStep: 100,
+    tickX: tape.x,
+    direction: 1,
+  };
 }
 
 export function getAltitudeBox(tape: Rect): ReadoutBox {
@@ -134,19 +147,8 @@ export function drawAltitudeTape(
     drawReadoutText(painter, box, MISSING_VALUE, digitColor);
     return;
   }
-  const scale = {
-    window: getTapeWindow(tape),
-    value: altitudeFt,
-    unitsPerValue: ALTITUDE_UNITS_PER_FOOT,
-  };
-  drawTapeMarks(painter, scale, {
-    minimumValue: Number.NEGATIVE_INFINITY,
-    tickStep: 20,
-    labelStep: 100,
-    tickX: tape.x,
-    direction: 1,
-    color: isAltitudeReliable ? "primaryText" : "staleText",
-  });
+  const scale = { ...getAltitudeScale(tape), value: altitudeFt };
+  drawTapeMarks(painter, scale, faces.altitudeTicks, isAltitudeReliable);
   drawSprite(painter, faces.altitudeBox);
   drawReadoutDigits(painter, box, altitudeFt, digitColor);
   if (altitudeBugFt !== null) {

@@ -38,7 +38,7 @@ function drawCompassScale(painter: Painter, halfWidth: number, trackDeg: number,
     drawRect(painter, tick, { color, opacity: calculateFadeOpacity(edgeDistance) });
 
     const opacity = calculateFadeOpacity(
-      Math.min(edgeDistance + 8, Math.abs(x) - BOX.halfWidth) - LABEL_HALF_WIDTH
+      Math.min(edgeDistance + 2, Math.abs(x) - BOX.halfWidth) - LABEL_HALF_WIDTH
     );
     if (isLabelled && opacity > 0) {
       const letter = CARDINAL_LETTERS[normalizeBearing(markDeg)];

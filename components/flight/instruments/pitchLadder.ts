@@ -90,12 +90,12 @@ function drawMark(painter: Painter, mark: LadderMark) {
 
 /** Returns the areas in which another instrument would cover part of a label. */
 function getOccupiedRects(
-  { horizon, slipIndicator, turnCues }: FlightLayout,
+  { headingStrip, slipIndicator, turnCues }: FlightLayout,
   deviationDeg: number | null
 ): Rect[] {
-  const bottomRow = { ...horizon, y: slipIndicator.y };
+  const fixedRects = [slipIndicator, headingStrip];
   const direction = getTurnDirection(deviationDeg ?? 0);
-  return direction === "onCourse" ? [bottomRow] : [bottomRow, turnCues[direction]];
+  return direction === "onCourse" ? fixedRects : [...fixedRects, turnCues[direction]];
 }
 
 function listVisibleMarks(layout: FlightLayout, pitchDeg: number, rollRad: number): LadderMark[] {

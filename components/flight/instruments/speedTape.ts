@@ -15,6 +15,7 @@ import {
   drawTapeMarks,
   getTapeWindow,
   getTapeY,
+  type ScrolledScale,
   type TapeScale,
 } from "@/components/flight/instruments/tape";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
@@ -38,7 +39,7 @@ const BAND_STYLES = {
 
 function drawSpeedBands(
   painter: Painter,
-  scale: TapeScale,
+  scale: ScrolledScale,
   { speedBands, speedFactor }: FlightScene
 ) {
   const { window } = scale;
@@ -73,7 +74,7 @@ function drawSpeedBands(
   painter.canvas.restore();
 }
 
-function drawSpeedTrend(painter: Painter, scale: TapeScale, trend: number) {
+function drawSpeedTrend(painter: Painter, scale: ScrolledScale, trend: number) {
   const { window } = scale;
   const startY = getTapeY(scale, scale.value);
   const endY = clampToRange(
@@ -89,6 +90,20 @@ function drawSpeedTrend(painter: Painter, scale: TapeScale, trend: number) {
   };
   drawRect(painter, rect, { color: "overlayBackground", strokeWidth: 2 });
   drawRect(painter, rect, { color: "overlayGuidance" });
+}
+
+/** The scale is in display units, of which a knot has `speedFactor`. */
+export function getSpeedScale(tape: Rect, speedFactor: number): TapeScale {
+  const window = getTapeWindow(tape);
+  return {
+    window,
+    unitsPerValue: window.height / 2 / (SPEED_TAPE_RANGE_KT * speedFactor),
+    minimumValue: 0,
+    tickStep: 5,
+    labelStep: 10,
+    tickX: tape.x + tape.width - TICK_INSET,
+    direction: -1,
+  };
 }
 
 export function getSpeedBox(tape: Rect): ReadoutBox {
@@ -140,25 +155,13 @@ export function drawSpeedTape(
 ): void {
   const { layout, speedFactor } = scene;
   const tape = layout.speedTape;
-  const window = getTapeWindow(tape);
   const speed = readings.groundSpeedKt === null ? null : readings.groundSpeedKt * speedFactor;
   const isReliable = readings.gpsQuality === "good";
 
   drawSprite(painter, scene.faces.speedTape);
   if (speed !== null) {
-    const scale = {
-      window,
-      value: speed,
-      unitsPerValue: window.height / 2 / (SPEED_TAPE_RANGE_KT * speedFactor),
-    };
-    drawTapeMarks(painter, scale, {
-      minimumValue: 0,
-      tickStep: 5,
-      labelStep: 10,
-      tickX: window.x + window.width - TICK_INSET,
-      direction: -1,
-      color: isReliable ? "primaryText" : "staleText",
-    });
+    const scale = { ...getSpeedScale(tape, speedFactor), value: speed };
+    drawTapeMarks(painter, scale, scene.faces.speedTicks, isReliable);
     drawSpeedBands(painter, scale, scene);
     if (Math.abs(readings.speedTrendKt) >= MIN_VISIBLE_TREND_KT) {
       drawSpeedTrend(painter, scale, readings.speedTrendKt * speedFactor);
