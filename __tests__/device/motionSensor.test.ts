@@ -8,11 +8,11 @@ async function subscribeToSensor(platform, orientationName = "LANDSCAPE_RIGHT") 
   const orientationModule = createFakeOrientationModule(ORIENTATIONS[orientationName]);
   const sensor = createMotionSensor(platform, motionModule, orientationModule);
   const rotationsDeg: number[] = [];
-  const subscribe = () =>
+  const startSubscription = () =>
     sensor.subscribe((reading) => rotationsDeg.push(reading.screenRotationDeg));
-  const unsubscribe = subscribe();
+  const unsubscribe = startSubscription();
   await Promise.resolve();
-  return { motionModule, orientationModule, rotationsDeg, subscribe, unsubscribe };
+  return { motionModule, orientationModule, rotationsDeg, startSubscription, unsubscribe };
 }
 
 test.each([
@@ -77,7 +77,7 @@ describe("on iOS", () => {
     sensor.orientationModule.setOrientation(ORIENTATIONS.UNKNOWN);
     sensor.unsubscribe();
 
-    sensor.subscribe();
+    sensor.startSubscription();
     await Promise.resolve();
     sensor.motionModule.emitPayload(createUprightPayload());
 

@@ -12,13 +12,17 @@ function findExportedWorklets() {
   );
 }
 
+function isSkiaObject(value) {
+  return value === global.SkiaApi || value.__typename__ !== undefined;
+}
+
 /** Returns the path of each value reachable from `value` that the UI runtime could not use. */
 function findUnusableCaptures(value, capturePath) {
   if (typeof value === "function" && value.__workletHash === undefined) {
     return [capturePath];
   }
   const children = typeof value === "function" ? value.__closure : value;
-  if (typeof children !== "object" || children === null || children === global.SkiaApi) {
+  if (typeof children !== "object" || children === null || isSkiaObject(children)) {
     return value === undefined ? [capturePath] : [];
   }
   return Object.entries(children).flatMap(([name, child]) =>

@@ -1,6 +1,12 @@
 "worklet";
 
-import { ClipOp, Skia, type SkPaint, type SkPicture } from "@shopify/react-native-skia";
+import {
+  ClipOp,
+  Skia,
+  type SkPaint,
+  type SkPath,
+  type SkPicture,
+} from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
 import type { ColorName } from "@/constants/palettes";
 import type { Point, Rect } from "@/types/geometry";
@@ -89,6 +95,22 @@ export function drawPolygon(painter: Painter, points: Point[], ...styles: ShapeS
     painter.canvas.drawPath(path, configurePaint(painter, style));
   }
   path.dispose();
+}
+
+/** Draws a path that was built once around the origin, which is cheaper than `drawPolygon`. */
+export function drawMarker(
+  painter: Painter,
+  path: SkPath,
+  { x, y, rotationDeg = 0 }: Point & { rotationDeg?: number },
+  ...styles: ShapeStyle[]
+): void {
+  painter.canvas.save();
+  painter.canvas.translate(x, y);
+  painter.canvas.rotate(rotationDeg, 0, 0);
+  for (const style of styles) {
+    painter.canvas.drawPath(path, configurePaint(painter, style));
+  }
+  painter.canvas.restore();
 }
 
 export function drawPictureAt(painter: Painter, picture: SkPicture, origin: Point): void {

@@ -1,11 +1,12 @@
 "worklet";
 
+import { Skia } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
 import {
   clipToRect,
   drawLine,
+  drawMarker,
   drawPictureAt,
-  drawPolygon,
   drawRect,
 } from "@/components/drawing/shapes";
 import { drawSprite } from "@/components/drawing/sprites";
@@ -23,6 +24,8 @@ import { clampToRange } from "@/utils/numbers";
 
 /** Depth of the sky or ground that stays visible at any pitch. */
 const MIN_VISIBLE_STRIP = 26;
+const ROLL_POINTER = Skia.Path.Polygon([ORIGIN, { x: -10, y: 17 }, { x: 10, y: 17 }], true);
+const STANDARD_RATE_MARK = Skia.Path.Polygon([ORIGIN, { x: -6, y: -12 }, { x: 6, y: -12 }], true);
 
 /** Returns how far from the centre the sky-ground boundary may move before it leaves the display. */
 function calculateMaxHorizonOffset(
@@ -40,13 +43,9 @@ function calculateMaxHorizonOffset(
 }
 
 function drawStandardRateMarks(painter: Painter, radius: number, bankDeg: number) {
-  for (const angleDeg of [-bankDeg, bankDeg]) {
-    const triangle = [
-      getPointOnCircle(ORIGIN, radius + 1, angleDeg),
-      getPointOnCircle(ORIGIN, radius + 13, angleDeg - 2.2),
-      getPointOnCircle(ORIGIN, radius + 13, angleDeg + 2.2),
-    ];
-    drawPolygon(painter, triangle, { color: "overlayNormal" });
+  for (const rotationDeg of [-bankDeg, bankDeg]) {
+    const tip = getPointOnCircle(ORIGIN, radius + 1, rotationDeg);
+    drawMarker(painter, STANDARD_RATE_MARK, { ...tip, rotationDeg }, { color: "overlayNormal" });
   }
 }
 
@@ -82,8 +81,7 @@ function drawHorizon(painter: Painter, scene: FlightScene, readings: FlightReadi
 
 function drawRollPointer(painter: Painter, { center, rollArcRadius }: FlightLayout) {
   const tip = { x: center.x, y: center.y - rollArcRadius + 2 };
-  const triangle = [tip, { x: tip.x - 10, y: tip.y + 17 }, { x: tip.x + 10, y: tip.y + 17 }];
-  drawPolygon(painter, triangle, { color: "aircraftSymbol" }, SYMBOL_OUTLINE);
+  drawMarker(painter, ROLL_POINTER, tip, { color: "aircraftSymbol" }, SYMBOL_OUTLINE);
 }
 
 function drawFailureCross(painter: Painter, { x, y, width, height }: Rect) {

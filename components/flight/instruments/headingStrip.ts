@@ -1,7 +1,8 @@
 "worklet";
 
+import { Skia } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
-import { drawCircle, drawPolygon, drawRect } from "@/components/drawing/shapes";
+import { drawCircle, drawMarker, drawRect } from "@/components/drawing/shapes";
 import { drawSprite } from "@/components/drawing/sprites";
 import { drawText } from "@/components/drawing/text";
 import type { FlightScene } from "@/components/flight/flightScene";
@@ -24,6 +25,15 @@ const LABEL_HALF_WIDTH = 15;
 const BOX = { halfWidth: 61, top: 10, bottom: 44 };
 const TEXT_Y = (BOX.top + BOX.bottom) / 2;
 const CDI_Y = 54;
+const CDI_NEEDLE = Skia.Path.Polygon(
+  [
+    { x: -11, y: 0 },
+    { x: 0, y: -9 },
+    { x: 11, y: 0 },
+    { x: 0, y: 9 },
+  ],
+  true
+);
 
 // The functions below draw with the origin at the centre of the strip's top edge.
 
@@ -55,13 +65,7 @@ function drawCompassScale(painter: Painter, halfWidth: number, trackDeg: number,
 
 function drawCdiNeedle(painter: Painter, deviationDeg: number) {
   const x = calculateCdiDeflection(deviationDeg) * CDI_HALF_WIDTH;
-  const diamond = [
-    { x: x - 11, y: CDI_Y },
-    { x, y: CDI_Y - 9 },
-    { x: x + 11, y: CDI_Y },
-    { x, y: CDI_Y + 9 },
-  ];
-  drawPolygon(painter, diamond, { color: "guidance" });
+  drawMarker(painter, CDI_NEEDLE, { x, y: CDI_Y }, { color: "guidance" });
 }
 
 /** Draws the track box and the CDI scale. */
