@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { Dimensions, Text } from "react-native";
 import { AppRoot } from "@/AppRoot";
 import { createPreviewServices } from "@/dev/createPreviewServices";
 import { EmptyCanvas } from "@/dev/EmptyCanvas";
@@ -9,6 +9,9 @@ const scenarioName = query.get("scenario");
 const scenario = scenarioName === null ? {} : SCENARIOS[scenarioName];
 const theme = query.get("theme") === "day" ? "day" : "dark";
 const services = scenario && createPreviewServices(scenario, theme);
+
+// A browser has no system text size. The large-text screenshots set the value that layouts read.
+Dimensions.get("window").fontScale = Number(query.get("fontScale") ?? 1);
 
 export function PreviewRoot() {
   if (scenarioName === "empty-canvas") {

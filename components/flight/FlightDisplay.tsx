@@ -1,17 +1,14 @@
-import { useMemo } from "react";
 import { View } from "react-native";
 import { EngineStrip } from "@/components/engine/EngineStrip";
 import { FlightBanner } from "@/components/flight/FlightBanner";
 import { FlightCanvas } from "@/components/flight/FlightCanvas";
 import { FlightFlags } from "@/components/flight/FlightFlags";
 import { FlightWatermark } from "@/components/flight/FlightWatermark";
-import { calculateFlightLayout } from "@/components/flight/flightLayout";
 import { InstrumentTargets, type SelectorActions } from "@/components/flight/InstrumentTargets";
 import { StatusChip } from "@/components/flight/StatusChip";
-import { useHasEngineData } from "@/hooks/useEngineTelemetry";
+import { useFlightLayout } from "@/components/flight/useFlightLayout";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
-import { useViewport } from "@/hooks/useViewport";
 import type { VSpeeds } from "@/types/aircraft";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
@@ -27,13 +24,8 @@ export function FlightDisplay({
   onDemoBannerChange,
   ...selectorActions
 }: FlightDisplayProps) {
-  const viewport = useViewport();
+  const { layout, hasEngineStrip } = useFlightLayout();
   const isVisible = useIsPageVisible("flight");
-  const hasEngineStrip = useHasEngineData() && viewport.isTablet;
-  const layout = useMemo(
-    () => calculateFlightLayout(viewport, hasEngineStrip),
-    [viewport, hasEngineStrip]
-  );
   const noGpsReason = useFlightTelemetry((state) =>
     state.readings.gpsQuality === "none" ? state.locationAccess : null
   );

@@ -3,11 +3,13 @@ import type { FlightLayout } from "@/components/flight/flightLayout";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import { getTurnDirection } from "@/domain/flight/guidance";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { usePalette } from "@/hooks/usePalette";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
 /** Puts the demo watermark in the turn cue slot that is not in use. */
 export function FlightWatermark({ layout }: { layout: FlightLayout }) {
   const { scale, turnCues } = layout;
+  const palette = usePalette();
   const isCueOnLeft = useFlightTelemetry(
     (state) => getTurnDirection(state.readings.courseDeviationDeg ?? 0) === "left"
   );
@@ -15,7 +17,15 @@ export function FlightWatermark({ layout }: { layout: FlightLayout }) {
     <View
       style={[getAbsoluteStyle(isCueOnLeft ? turnCues.right : turnCues.left, scale), styles.slot]}
     >
-      <DemoWatermark color="overlayText" size={31 * scale} />
+      <DemoWatermark
+        color="overlayText"
+        size={31 * scale}
+        style={{
+          textShadowColor: palette.overlayBackground,
+          textShadowRadius: 4,
+          textShadowOffset: { width: 0, height: 1 },
+        }}
+      />
     </View>
   );
 }

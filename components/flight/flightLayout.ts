@@ -23,7 +23,6 @@ const G_METER_SIZE = { width: 68, height: 42 };
 const MAX_ROLL_ARC_RADIUS = 200;
 /** Clearance outside the roll arc for its ticks. */
 const ROLL_ARC_MARGIN = 22;
-const MAX_TAPE_HEIGHT = 560;
 
 /** Positions in canvas units; one unit is `scale` points. */
 export interface FlightLayout {
@@ -72,9 +71,8 @@ function calculateScale({ width, height, insets }: Viewport): number {
 }
 
 function layOutHorizonParts({ left, right, top, bottom }: Bounds) {
-  const firstTapeY = top + PILL_HEIGHT + 6;
-  const tapeHeight = Math.min(bottom - firstTapeY, MAX_TAPE_HEIGHT);
-  const tapeY = (firstTapeY + bottom - tapeHeight) / 2;
+  const tapeY = top + PILL_HEIGHT + 6;
+  const tapeHeight = bottom - tapeY;
   const center = { x: (left + right) / 2, y: tapeY + (TAPE_HEADER_HEIGHT + tapeHeight) / 2 };
   const altitudeTapeX = right - ALTITUDE_TAPE_WIDTH;
   const halfWidth = altitudeTapeX - center.x;

@@ -47,7 +47,7 @@ export function SelectorKey({
       >
         {icon ? <AppIcon color={colors.icon} name={icon} size={22 * scale} /> : null}
         {labelStyle !== "hidden" && (
-          <InstrumentText color={colors.text} size={(labelStyle === "numeral" ? 20 : 16) * scale}>
+          <InstrumentText color={colors.text} size={(labelStyle === "numeral" ? 19 : 16) * scale}>
             {label}
           </InstrumentText>
         )}

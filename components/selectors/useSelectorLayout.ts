@@ -1,4 +1,4 @@
-import { calculateFlightLayout } from "@/components/flight/flightLayout";
+import { useFlightLayout } from "@/components/flight/useFlightLayout";
 import { GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 import { getAbsoluteStyle } from "@/utils/geometry";
@@ -10,14 +10,15 @@ const KEY_SPACING = 6;
 
 /** Returns the measurements, in points, of a selector that fits between the speed and altitude tapes. */
 export function useSelectorLayout() {
-  const viewport = useViewport();
-  const { scale, size, attitude } = calculateFlightLayout(viewport, false);
-  const usableHeight =
-    size.height - (viewport.insets.bottom + PAGE_DOTS_HEIGHT) / scale - attitude.y;
+  const { insets, isTablet } = useViewport();
+  const { scale, size, attitude, turnCues } = useFlightLayout().layout;
+  // On a phone the keys need the whole height, so the panel also covers the cue and the strip.
+  const bottom = isTablet
+    ? turnCues.left.y - GAPS.xs
+    : size.height - (insets.bottom + PAGE_DOTS_HEIGHT) / scale;
+  const containerHeight = bottom - attitude.y;
   const width = Math.min(MAX_PANEL_SIZE.width, attitude.width - 2 * GAPS.sm);
-  const height = Math.min(MAX_PANEL_SIZE.height, usableHeight);
-  // On a phone the panel is taller than the horizon and also covers the heading strip.
-  const containerHeight = height <= attitude.height ? attitude.height : usableHeight;
+  const height = Math.min(MAX_PANEL_SIZE.height, containerHeight);
   const rect = {
     x: attitude.x + (attitude.width - width) / 2,
     y: attitude.y + (containerHeight - height) / 2,

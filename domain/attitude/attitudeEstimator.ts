@@ -45,7 +45,7 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     imuMonitor = null;
     filter = null;
     outOfOrderCount = 0;
-    integrityMonitor.reset();
+    integrityMonitor.resetStatus();
   }
 
   function hasLostContinuity(timeS: number): boolean {

@@ -42,7 +42,7 @@ export interface IntegrityMonitor {
   /** Returns false when the filter has failed and must be replaced. */
   checkHealth: (health: FilterHealth, timeS: number) => boolean;
   /** Declares that the filter was discarded. */
-  reset: () => void;
+  resetStatus: () => void;
   getStatus: (timeS: number) => AttitudeStatus;
 }
 
@@ -53,7 +53,7 @@ export function createIntegrityMonitor(): IntegrityMonitor {
   /** Null once a new attitude has been displayed. */
   let failureTimeS: number | null = null;
 
-  function reset(): void {
+  function resetStatus(): void {
     status = "aligning";
     faultScore = 0;
     lastFix = null;
@@ -97,7 +97,7 @@ export function createIntegrityMonitor(): IntegrityMonitor {
         health.tiltSigmaRad < FAILED_TILT_SIGMA_RAD &&
         health.gravityDisagreementS < FAILED_GRAVITY_DISAGREEMENT_S;
       if (!isUsable) {
-        reset();
+        resetStatus();
         failureTimeS = timeS;
         return false;
       }
@@ -107,7 +107,7 @@ export function createIntegrityMonitor(): IntegrityMonitor {
       }
       return true;
     },
-    reset,
+    resetStatus,
     getStatus: (timeS) => (isFailureHeld(timeS) ? "failed" : status),
   };
 }

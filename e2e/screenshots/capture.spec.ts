@@ -27,10 +27,12 @@ const WINDOWS = [
 
 /** A browser has no system text size, so this enlarges the text that follows it on a device. */
 function scaleText(textScale) {
+  const fixedSizeTestIds = ["flight-page", "engine-page", "selector", "demo-watermark"];
   const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input")].filter(
     (element) =>
-      !element.closest(
-        "[data-testid=flight-page], [data-testid=engine-page], [data-testid=selector]"
+      !(
+        element.dataset.isScaled ||
+        fixedSizeTestIds.some((testId) => element.closest(`[data-testid=${testId}]`))
       )
   );
   const fontSizes = elements.map((element) =>
@@ -38,6 +40,7 @@ function scaleText(textScale) {
   );
   for (const [index, element] of elements.entries()) {
     element.style.fontSize = `${fontSizes[index] * textScale}px`;
+    element.dataset.isScaled = "true";
   }
 }
 
@@ -47,10 +50,19 @@ async function advanceClock(page, durationMs) {
   }
 }
 
-async function openState(page, state, theme) {
+async function applyTextScale(page, textScale) {
+  if (textScale !== 1) {
+    await page.evaluate(scaleText, textScale);
+    await page.clock.runFor(100);
+  }
+}
+
+async function openState(page, state, { theme, textScale }) {
   await page.clock.install({ time: START_TIME.getTime() - 60_000 });
   await page.clock.pauseAt(START_TIME);
-  await page.goto(`${state.path ?? "/"}?scenario=${state.scenario}&theme=${theme}`);
+  await page.goto(
+    `${state.path ?? "/"}?scenario=${state.scenario}&theme=${theme}&fontScale=${textScale}`
+  );
   await page.locator("[role=button]").first().waitFor({ state: "attached" });
   if (state.pageIndex) {
     await page.getByTestId("pager").evaluate((pager, pageIndex) => {
@@ -59,11 +71,13 @@ async function openState(page, state, theme) {
     }, state.pageIndex);
   }
   await advanceClock(page, state.elapsedMs ?? 1500);
+  await applyTextScale(page, textScale);
   await state.prepare?.(page);
+  await applyTextScale(page, textScale);
   await page.clock.runFor(100);
 }
 
-for (const { name: windowName, width, height, themes, insets = {}, textScale } of WINDOWS) {
+for (const { name: windowName, width, height, themes, insets = {}, textScale = 1 } of WINDOWS) {
   test.describe(() => {
     test.use({
       viewport: { width, height },
@@ -77,10 +91,7 @@ for (const { name: windowName, width, height, themes, insets = {}, textScale } o
         test(fileName, async ({ page }) => {
           const session = await page.context().newCDPSession(page);
           await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-          await openState(page, state, theme);
-          if (textScale) {
-            await page.evaluate(scaleText, textScale);
-          }
+          await openState(page, state, { theme, textScale });
           await page.screenshot({ path: `screenshots/${fileName}`, animations: "disabled" });
           await expect(page.locator("#root")).not.toContainText(/NaN|undefined/);
         });

@@ -38,7 +38,16 @@ const SETTINGS_PAGE_STATES: ScreenState[] = [
   { name: "settings-none-active", scenario: "settings-none-active" },
   { name: "settings-demo", scenario: "settings-demo" },
   { name: "settings-longest-names", scenario: "settings-longest-names" },
-  { name: "settings-profile-limit", scenario: "settings-profile-limit", prepare: scrollToEnd },
+  {
+    name: "settings-profile-limit",
+    scenario: "settings-profile-limit",
+    async prepare(page) {
+      await scrollToEnd(page);
+      await page
+        .getByText(/holds up to/)
+        .evaluate((element) => element.scrollIntoView({ block: "end" }));
+    },
+  },
   {
     name: "settings-units",
     scenario: "settings",

@@ -21,8 +21,8 @@ const HEIGHT_RATIO = 1.62;
 const MIN_LABELLED_OIL_BODY = { width: 185, height: 130 };
 
 /** Sizes in radii. The tachometer's four digits leave less space for its pointer. */
-const TACHOMETER_RATIOS = { readoutSize: 0.54, readoutWidth: 1.26, pointerLength: 0.29 };
-const OIL_DIAL_RATIOS = { readoutSize: 0.6, readoutWidth: 1.06, pointerLength: 0.37 };
+const TACHOMETER_RATIOS = { readoutSize: 0.54, readoutWidth: 1.14, pointerLength: 0.29 };
+const OIL_DIAL_RATIOS = { readoutSize: 0.6, readoutWidth: 0.98, pointerLength: 0.37 };
 
 interface DialCardOptions {
   channel: "rpm" | "oilPress" | "oilTemp";

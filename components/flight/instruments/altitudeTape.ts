@@ -34,9 +34,9 @@ export const ALTITUDE_UNITS_PER_FOOT = 0.46;
 const HEADER_BUG_SCALE = 0.55;
 
 function drawBugSetting(painter: Painter, tape: Rect, bugFt: number, color: ColorName) {
-  const text = formatNumber(bugFt);
-  drawTapeHeaderText(painter, tape, text, { align: "right", inset: 8, color });
-  const iconX = tape.x + tape.width - 16 - measureTextWidth(painter, text, { size: 14 });
+  const text = `${formatNumber(bugFt)} ${INSTRUMENT_TEXT.feet}`;
+  drawTapeHeaderText(painter, tape, text, { align: "right", inset: 6, color });
+  const iconX = tape.x + tape.width - 14 - measureTextWidth(painter, text, { size: 14 });
   painter.canvas.save();
   painter.canvas.translate(iconX, tape.y + TAPE_HEADER_HEIGHT / 2);
   painter.canvas.scale(HEADER_BUG_SCALE, HEADER_BUG_SCALE);
@@ -59,6 +59,11 @@ function drawHeaderState(
     });
   }
   if (altitudeBugFt === null) {
+    drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.feet, {
+      align: "left",
+      inset: 71,
+      color: "overlaySecondaryText",
+    });
     drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.verticalSpeed, {
       align: "right",
       inset: 9,
@@ -81,7 +86,7 @@ function drawAltitudeBug(painter: Painter, scale: ScrolledScale, bugFt: number) 
     window.y + BUG_HALF_WIDTH,
     window.y + window.height - BUG_HALF_WIDTH - 4
   );
-  drawSelectionBug(painter, { x: window.x, y }, -90, "accent");
+  drawSelectionBug(painter, { x: window.x + 2, y }, -90, "accent");
 }
 
 function getVsiRect(tape: Rect): Rect {
@@ -118,11 +123,6 @@ export function drawAltitudeTapeFace(painter: Painter, tape: Rect): void {
     align: "left",
     inset: 9,
     color: "overlayText",
-  });
-  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.feet, {
-    align: "left",
-    inset: 71,
-    color: "overlaySecondaryText",
   });
   drawVsiScale(painter, getVsiRect(tape));
 }

@@ -90,10 +90,11 @@ function drawMark(painter: Painter, mark: LadderMark) {
 
 /** Returns the areas in which another instrument would cover part of a label. */
 function getOccupiedRects(
-  { headingStrip, slipIndicator, turnCues }: FlightLayout,
+  { center, rollArcRadius, headingStrip, slipIndicator, turnCues }: FlightLayout,
   deviationDeg: number | null
 ): Rect[] {
-  const fixedRects = [slipIndicator, headingStrip];
+  const rollPointer = { x: center.x - 12, y: center.y - rollArcRadius, width: 24, height: 22 };
+  const fixedRects = [rollPointer, slipIndicator, headingStrip];
   const direction = getTurnDirection(deviationDeg ?? 0);
   return direction === "onCourse" ? fixedRects : [...fixedRects, turnCues[direction]];
 }

@@ -4,6 +4,7 @@ import type { Painter } from "@/components/drawing/drawingTools";
 import { drawPolygon, drawRect } from "@/components/drawing/shapes";
 import { drawText } from "@/components/drawing/text";
 import { type FlightLayout, PILL_HEIGHT } from "@/components/flight/flightLayout";
+import { SYMBOL_OUTLINE } from "@/components/flight/instruments/aircraftSymbol";
 import { getTurnDirection } from "@/domain/flight/guidance";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
@@ -55,7 +56,7 @@ function drawTurnArrow(painter: Painter, slot: Rect, label: string, deviationDeg
 
   drawRect(painter, shaft, { color: "overlayBackground", cornerRadius: 4 });
   drawRect(painter, shaft, { color: "overlayGuidance", strokeWidth: 2, cornerRadius: 4 });
-  drawPolygon(painter, head, { color: "overlayGuidance" });
+  drawPolygon(painter, head, { color: "overlayGuidance" }, SYMBOL_OUTLINE);
   drawText(painter, label, { x: textX, y: center.y - 16 }, { size: 14, color: "overlayGuidance" });
   drawText(
     painter,
