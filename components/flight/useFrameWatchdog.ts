@@ -1,6 +1,7 @@
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import {
   type DerivedValue,
+  type FrameInfo,
   type SharedValue,
   useAnimatedReaction,
   useDerivedValue,
@@ -38,11 +39,17 @@ export function useFrameWatchdog(
     () => frame.get(),
     () => frameAgeMs.set(0)
   );
-  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
-    frameAgeMs.set(
-      frameAgeMs.get() + Math.min(timeSincePreviousFrame ?? 0, MAX_DISPLAY_INTERVAL_MS)
-    );
-  }, false);
+  // Memoized, because Reanimated registers the frame callback again whenever it changes.
+  const increaseFrameAge = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      "worklet";
+      frameAgeMs.set(
+        frameAgeMs.get() + Math.min(timeSincePreviousFrame ?? 0, MAX_DISPLAY_INTERVAL_MS)
+      );
+    },
+    [frameAgeMs]
+  );
+  const { setActive } = useFrameCallback(increaseFrameAge, false);
   useEffect(() => setActive(isVisible), [setActive, isVisible]);
 
   return useDerivedValue(() =>

@@ -42,7 +42,7 @@ test("no sample puts NaN, Infinity, undefined or -0 on the display", async () =>
     app.flightSource.script = () => fields;
     const drawnTexts = await collectDrawnTexts(() => advanceTime(1000));
 
-    expect(drawnTexts).toContain("GS");
+    expect(drawnTexts).toContain("VS · FPM");
     expect([...drawnTexts, ...getViewTexts()].join("\n")).not.toMatch(
       /NaN|Infinity|undefined|[-−]0(\.0+)?(?![.\d])/
     );
