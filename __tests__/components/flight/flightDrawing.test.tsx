@@ -142,7 +142,7 @@ describe("tapes", () => {
 
     const bar = canvas.findColorBounds(PALETTE.guidance, altitudeTape);
 
-    expect(bar.bottom).toBeLessThan(center.y);
+    expect(bar.bottom).toBe(Math.floor(center.y));
   });
 
   test("parks an off-scale altitude bug at the top of the tape", async () => {

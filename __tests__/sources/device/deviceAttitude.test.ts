@@ -40,7 +40,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 
       device.advanceFlight(20);
 
-      expect(getAttitudeErrorDeg(device, { rollDeg: -20, pitchDeg: 0 })).toBeLessThan(1);
+      expect(getAttitudeErrorDeg(device, { rollDeg: -20, pitchDeg: 0 })).toBeLessThan(0.5);
     }
   );
 
