@@ -13,5 +13,7 @@ export const DEFAULT_SETTINGS: AppSettings = {
   attitudeOffsetRoll: 0,
   disclaimerAcceptedAt: null,
   trackReference: "magnetic",
+  mountType: "fixed",
+  isSoundEnabled: true,
   altitudeBugFt: null,
 };

@@ -1,5 +1,6 @@
 import { Dimensions, Text } from "react-native";
 import { AppRoot } from "@/AppRoot";
+import { THEME_NAMES } from "@/constants/palettes";
 import { createPreviewServices } from "@/dev/createPreviewServices";
 import { EmptyCanvas } from "@/dev/EmptyCanvas";
 import { SCENARIOS } from "@/dev/scenarios/allScenarios";
@@ -7,7 +8,7 @@ import { SCENARIOS } from "@/dev/scenarios/allScenarios";
 const query = new URLSearchParams(window.location.search);
 const scenarioName = query.get("scenario");
 const scenario = scenarioName === null ? {} : SCENARIOS[scenarioName];
-const theme = query.get("theme") === "day" ? "day" : "dark";
+const theme = THEME_NAMES.find((name) => name === query.get("theme")) ?? "dark";
 const services = scenario && createPreviewServices(scenario, theme);
 
 // A browser has no system text size. The large-text screenshots set the value that layouts read.

@@ -11,7 +11,7 @@ export const appSettingsSchema: z.ZodType<AppSettings> = z.object({
   temperatureUnit: z.enum(["celsius", "fahrenheit"]).default(DEFAULT_SETTINGS.temperatureUnit),
   pressureUnit: z.enum(["psi", "bar"]).default(DEFAULT_SETTINGS.pressureUnit),
   volumeUnit: z.enum(["litre", "usGallon"]).default(DEFAULT_SETTINGS.volumeUnit),
-  theme: z.enum(["dark", "day"]),
+  theme: z.enum(["dark", "day", "night"]),
   demoMode: z.boolean(),
   sensorSource: z.enum(["none", "module"]),
   attitudeOffsetPitch: offsetAngleSchema,
@@ -21,6 +21,8 @@ export const appSettingsSchema: z.ZodType<AppSettings> = z.object({
     .nullable()
     .default(DEFAULT_SETTINGS.disclaimerAcceptedAt),
   trackReference: z.enum(["magnetic", "true"]).default(DEFAULT_SETTINGS.trackReference),
+  mountType: z.enum(["fixed", "yoke"]).default(DEFAULT_SETTINGS.mountType),
+  isSoundEnabled: z.boolean().default(DEFAULT_SETTINGS.isSoundEnabled),
   altitudeBugFt: z.number().nullable().default(DEFAULT_SETTINGS.altitudeBugFt),
 });
 

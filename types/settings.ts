@@ -4,7 +4,8 @@ type PressureUnit = "psi" | "bar";
 export type VolumeUnit = "litre" | "usGallon";
 export type Unit = SpeedUnit | TemperatureUnit | PressureUnit | VolumeUnit;
 
-export type ThemeName = "dark" | "day";
+export type ThemeName = "dark" | "day" | "night";
+export type MountType = "fixed" | "yoke";
 export type TrackReference = "magnetic" | "true";
 type SensorSourceName = "none" | "module";
 
@@ -27,6 +28,8 @@ export interface AppSettings extends DisplayUnits {
   /** ISO 8601. */
   disclaimerAcceptedAt: string | null;
   trackReference: TrackReference;
+  mountType: MountType;
+  isSoundEnabled: boolean;
   /** Null while the altitude bug is off. */
   altitudeBugFt: number | null;
 }

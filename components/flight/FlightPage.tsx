@@ -16,7 +16,7 @@ export function FlightPage(selectorActions: SelectorActions) {
   }
 
   if (aircraft === null) {
-    return <NoAircraftPrompt detail={FLIGHT_TEXT.noAircraftDetail} icon="airplane" />;
+    return <NoAircraftPrompt detail={FLIGHT_TEXT.noAircraftDetail} icon="aircraft" />;
   }
   return (
     <FlightDisplay

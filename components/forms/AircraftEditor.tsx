@@ -46,7 +46,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
     >
       <View style={[isSideBySide && styles.columns, { gap: sectionGap }]}>
         <FormSection
-          icon="airplane-outline"
+          icon="aircraft"
           style={isSideBySide && styles.identityColumn}
           title={TEXT.identityHeading}
         >

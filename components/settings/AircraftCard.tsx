@@ -35,9 +35,9 @@ function AircraftRadio({ aircraft, isActive }: { aircraft: Aircraft; isActive: b
       style={({ pressed }) => [styles.radio, pressed && PRESSED_STYLE]}
     >
       {isActive ? (
-        <IconTile color="textOnAccent" fill="accent" icon="airplane" />
+        <IconTile color="textOnAccent" fill="accent" icon="aircraft" />
       ) : (
-        <IconTile color="secondaryText" fill="raisedPanel" icon="airplane-outline" />
+        <IconTile color="secondaryText" fill="raisedPanel" icon="aircraft" />
       )}
       <View style={styles.text}>
         <View style={styles.nameRow}>

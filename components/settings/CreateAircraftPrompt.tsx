@@ -28,7 +28,7 @@ export function CreateAircraftPrompt({ profileCount }: { profileCount: number })
 
   if (isEmpty) {
     return (
-      <MessagePanel detail={TEXT.emptyDetail} icon="airplane" title={TEXT.emptyTitle}>
+      <MessagePanel detail={TEXT.emptyDetail} icon="aircraft" title={TEXT.emptyTitle}>
         {createButton}
       </MessagePanel>
     );
