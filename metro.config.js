@@ -1,4 +1,4 @@
-require("./scripts/polyfillNode20");
+require("./polyfillNode20");
 const { getDefaultConfig } = require("expo/metro-config");
 
 module.exports = getDefaultConfig(__dirname);

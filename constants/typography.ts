@@ -1,9 +1,9 @@
-export const FONT_FAMILIES = {
+import type { FontWeightName } from "@/types/fonts";
+
+export const FONT_FAMILIES: Record<FontWeightName, string> = {
   medium: "Roboto_500Medium",
   bold: "Roboto_700Bold",
-} as const;
-
-export type FontWeightName = keyof typeof FONT_FAMILIES;
+};
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 36, letterSpacing: -0.5 },

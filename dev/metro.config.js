@@ -1,4 +1,4 @@
-require("../scripts/polyfillNode20");
+require("../polyfillNode20");
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 

@@ -1,4 +1,5 @@
 import type { SkTypeface } from "@shopify/react-native-skia";
-import type { FontWeightName } from "@/constants/typography";
+
+export type FontWeightName = "medium" | "bold";
 
 export type InstrumentTypefaces = Record<FontWeightName, SkTypeface>;

@@ -12,8 +12,7 @@ import {
   StrokeJoin,
 } from "@shopify/react-native-skia";
 import type { ColorName, Palette } from "@/constants/palettes";
-import type { FontWeightName } from "@/constants/typography";
-import type { InstrumentTypefaces } from "@/types/fonts";
+import type { FontWeightName, InstrumentTypefaces } from "@/types/fonts";
 
 interface MeasuredFont {
   font: SkFont;

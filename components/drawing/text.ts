@@ -3,7 +3,7 @@
 import type { DrawingTools, Painter } from "@/components/drawing/drawingTools";
 import { configurePaint } from "@/components/drawing/shapes";
 import type { ColorName } from "@/constants/palettes";
-import type { FontWeightName } from "@/constants/typography";
+import type { FontWeightName } from "@/types/fonts";
 import type { Point } from "@/types/geometry";
 
 interface FontStyle {

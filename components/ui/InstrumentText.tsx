@@ -1,7 +1,8 @@
 import type { TextProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import type { ColorName } from "@/constants/palettes";
-import { FONT_FAMILIES, type FontWeightName } from "@/constants/typography";
+import { FONT_FAMILIES } from "@/constants/typography";
+import type { FontWeightName } from "@/types/fonts";
 
 interface InstrumentTextProps extends TextProps {
   /** Points. */
