@@ -20,12 +20,29 @@ export interface GpsMeasurement {
   horizontalAccuracyM: number;
 }
 
+/** Over the ground, at the time of the latest IMU sample: the latency of GPS is removed. */
+export interface VelocityEstimate {
+  speedMps: number;
+  /** 0 to 360. */
+  trueTrackDeg: number;
+  /** Positive up. */
+  verticalSpeedMps: number;
+  /** Angle of the velocity above the horizontal. */
+  flightPathDeg: number;
+  /** Null while the fixes have no altitude that agrees with the motion sensors. */
+  altitudeM: number | null;
+}
+
 export interface AttitudeEstimate {
   /** Positive right wing down, -180 to 180. */
   rollDeg: number;
   /** Positive nose up, -90 to 90. */
   pitchDeg: number;
   status: AttitudeStatus;
+  /** Null unless the status is `aided` and the filter is navigating, which starts at 3 m/s. */
+  velocity: VelocityEstimate | null;
+  /** The fixes contradict the motion sensors, so their speed, track and altitude are unreliable. */
+  isGpsRejected: boolean;
 }
 
 export interface AttitudeEstimator {

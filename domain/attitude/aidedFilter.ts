@@ -30,7 +30,7 @@ import {
   subtractVectors,
   ZERO_VECTOR,
 } from "@/domain/attitude/vectorMath";
-import type { GpsMeasurement, Quaternion } from "@/types/attitude";
+import type { GpsMeasurement, Quaternion, VelocityEstimate } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
 /** The covariance is the expensive part, and changes little in this time. */
@@ -47,6 +47,8 @@ export interface AidedFilter {
   addStep: (step: ImuStep, fix: GpsMeasurement | null) => FilterHealth | null;
   /** Maps body axes, with the mount yaw removed, to earth axes. */
   getAttitude: () => Quaternion;
+  /** Null unless the filter is navigating. */
+  getVelocity: () => VelocityEstimate | null;
   getCovariance: () => number[][];
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
@@ -160,6 +162,7 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
       navigation
         ? composeRotations(filter.state.attitude, navigation.getYawRemoval())
         : filter.state.attitude,
+    getVelocity: () => navigation?.getVelocity() ?? null,
     getCovariance: () => filter.covariance.to2DArray(),
     rotateBodyAxes(rotation) {
       const { state } = filter;

@@ -19,6 +19,8 @@ const OUTLIER_SINK_RATE_SIGMA_MPS = 1;
 
 export interface AltitudeAiding {
   correctFilter: (altitudeM: number, motion: MotionSinceFix) => void;
+  /** The altitude that a fix without latency would report, or null before the first one. */
+  getAltitudeM: () => number | null;
 }
 
 /** Corrects vertical speed from GPS altitude. Only changes matter, so a jump resets the altitude. */
@@ -47,5 +49,6 @@ export function createAltitudeAiding(filter: KalmanFilter): AltitudeAiding {
         addUncertainty(filter, { downVelocity: OUTLIER_SINK_RATE_SIGMA_MPS });
       }
     },
+    getAltitudeM: () => (hasAltitude ? filter.state.altitudeM + filter.state.altitudeDriftM : null),
   };
 }

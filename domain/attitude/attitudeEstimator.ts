@@ -101,7 +101,14 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     addGpsMeasurement: fixBuffer.addFix,
     getEstimate() {
       const { rollDeg, pitchDeg } = calculateRollAndPitch(attitude);
-      return { rollDeg, pitchDeg, status: integrityMonitor.getStatus(imuMonitor?.getTimeS() ?? 0) };
+      const status = integrityMonitor.getStatus(imuMonitor?.getTimeS() ?? 0);
+      return {
+        rollDeg,
+        pitchDeg,
+        status,
+        velocity: status === "aided" ? (filter?.getVelocity() ?? null) : null,
+        isGpsRejected: integrityMonitor.isGpsRejected(),
+      };
     },
     rotateBodyAxes(rotation) {
       attitude = composeRotations(attitude, invertRotation(rotation));

@@ -44,6 +44,7 @@ export interface IntegrityMonitor {
   /** Declares that the filter was discarded. */
   resetStatus: () => void;
   getStatus: (timeS: number) => AttitudeStatus;
+  isGpsRejected: () => boolean;
 }
 
 export function createIntegrityMonitor(): IntegrityMonitor {
@@ -109,5 +110,6 @@ export function createIntegrityMonitor(): IntegrityMonitor {
     },
     resetStatus,
     getStatus: (timeS) => (isFailureHeld(timeS) ? "failed" : status),
+    isGpsRejected: () => lastFix?.result === "jump",
   };
 }

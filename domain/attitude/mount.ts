@@ -19,7 +19,9 @@ export function createMountRotation(offset: MountOffset): Quaternion {
 }
 
 /** Returns the unit gravity vector in aircraft axes. */
-export function calculateDownVector(attitude: Omit<AttitudeEstimate, "status">): Vector3 {
+export function calculateDownVector(
+  attitude: Pick<AttitudeEstimate, "rollDeg" | "pitchDeg">
+): Vector3 {
   const rollRad = convertToRadians(attitude.rollDeg);
   const pitchRad = convertToRadians(attitude.pitchDeg);
   return [

@@ -12,8 +12,8 @@ import type { ImuInterval } from "@/domain/attitude/propagation";
 import { GPS_TIMEOUT_S } from "@/domain/attitude/sampleValidation";
 import { composeRotations, createRotation, ZERO_VECTOR } from "@/domain/attitude/vectorMath";
 import { createVelocityAiding, resetHorizontalVelocity } from "@/domain/attitude/velocityAiding";
-import type { GpsMeasurement, Quaternion, Vector3 } from "@/types/attitude";
-import { convertToRadians } from "@/utils/angles";
+import type { GpsMeasurement, Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
+import { convertToDegrees, convertToRadians, normalizeBearing } from "@/utils/angles";
 
 /** The heading of the device differs from the track by the crab angle and the mount yaw. */
 const INITIAL_HEADING_SIGMA_RAD = convertToRadians(20);
@@ -29,6 +29,7 @@ export interface Navigation {
   applyFix: (fix: GpsMeasurement, timeS: number) => FixResult;
   applyConstraints: (interval: ImuInterval, timeS: number) => void;
   hasExpired: (timeS: number) => boolean;
+  getVelocity: () => VelocityEstimate;
   getYawRemoval: () => Quaternion;
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
@@ -74,6 +75,17 @@ export function startNavigation(
       }
     },
     hasExpired: (timeS) => timeS - Math.max(lastFixTimeS, lastAirflowTimeS) > UNCORRECTED_TIMEOUT_S,
+    getVelocity() {
+      const [northMps, eastMps, downMps] = filter.state.velocityMps;
+      const speedMps = Math.hypot(northMps, eastMps);
+      return {
+        speedMps,
+        trueTrackDeg: normalizeBearing(convertToDegrees(Math.atan2(eastMps, northMps))),
+        verticalSpeedMps: -downMps,
+        flightPathDeg: convertToDegrees(Math.atan2(-downMps, speedMps)),
+        altitudeM: altitudeAiding.getAltitudeM(),
+      };
+    },
     getYawRemoval: airflowAiding.getYawRemoval,
     rotateBodyAxes: airflowAiding.rotateBodyAxes,
   };
