@@ -13,7 +13,6 @@ interface ModuleSubscription {
 
 /** The part of expo-sensors' `DeviceMotion` that the adapter uses. */
 export interface MotionModule {
-  isAvailableAsync: () => Promise<boolean>;
   setUpdateInterval: (intervalMs: number) => void;
   addListener: (listener: (payload: MotionPayload) => void) => ModuleSubscription;
 }
@@ -41,7 +40,6 @@ function createConvertingSensor(
   convertPayload: (payload: MotionPayload) => MotionReading | null
 ): MotionSensor {
   return {
-    checkAvailability: () => motionModule.isAvailableAsync(),
     subscribe(onReading) {
       motionModule.setUpdateInterval(updateIntervalMs);
       const subscription = motionModule.addListener((payload) => {

@@ -1,6 +1,9 @@
 import type { AttitudeStatus, MountOffset } from "@/types/attitude";
 import type { Unsubscribe } from "@/types/subscription";
 
+/** A reason to distrust the horizon that lies in the mount or its levelling. */
+export type MountFault = "checkLevel" | "mountMoving" | "needsLevelling";
+
 /**
  * The latest motion and GPS values. Times are `Clock.getMonotonicMs` values.
  * A source repeats old values with their old times; the consumer expires them.
@@ -18,9 +21,16 @@ export interface FlightSample {
   slipG: number;
   /** Filtered; 1 in level flight. */
   loadFactorG: number;
+  /** The device turns with the controls, so `rollDeg` is the direction of lift. */
+  isYokeMode: boolean;
+  mountFault: MountFault | null;
+  /** Angle of the velocity over the ground above the horizon; null without an estimate. */
+  flightPathDeg: number | null;
 
   /** Arrival of the latest GPS fix; null before the first. */
   fixTimeMs: number | null;
+  latitudeDeg: number | null;
+  longitudeDeg: number | null;
   groundSpeedKt: number | null;
   /** True track. */
   trackDeg: number | null;

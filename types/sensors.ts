@@ -17,7 +17,6 @@ export interface MotionReading {
 }
 
 export interface MotionSensor {
-  checkAvailability: () => Promise<boolean>;
   /** The same reading can be delivered more than once. */
   subscribe: (onReading: (reading: MotionReading) => void) => Unsubscribe;
 }

@@ -42,7 +42,7 @@ export function FlightFlags({ layout }: { layout: FlightLayout }) {
   const { scale } = layout;
   const engineAlertText = useEngineAlertText();
   const attitudeStatus = useFlightTelemetry((state) => state.readings.attitudeStatus);
-  const hasDriftWarning = useFlightTelemetry((state) => state.readings.hasDriftWarning);
+  const hasDriftWarning = useFlightTelemetry((state) => state.readings.attitudeFlag !== null);
   const driftWarningRect = engineAlertText === null ? layout.cornerFlag : layout.centerFlag;
 
   return (

@@ -17,6 +17,8 @@ const MAX_DISPLAY_INTERVAL_MS = 100;
 const EXPIRED_READINGS = {
   attitudeStatus: "failed",
   peakLoadFactorG: null,
+  flightPathDeg: null,
+  isTrackReliable: false,
   gpsQuality: "stale",
   speedTrendKt: 0,
   isAltitudeReliable: false,

@@ -7,12 +7,11 @@ export interface FakeMotionModule extends MotionModule {
   getUpdateIntervalMs: () => number | null;
 }
 
-export function createFakeMotionModule(isAvailable = true): FakeMotionModule {
+export function createFakeMotionModule(): FakeMotionModule {
   const listeners = new Set<(payload: MotionPayload) => void>();
   let updateIntervalMs: number | null = null;
 
   return {
-    isAvailableAsync: () => Promise.resolve(isAvailable),
     setUpdateInterval(intervalMs) {
       updateIntervalMs = intervalMs;
     },

@@ -65,7 +65,7 @@ export function createSimulatedDevice(
   }: SimulationOptions = {}
 ): SimulatedDevice {
   const installation = { platform, screenRotationDeg, mountPose };
-  const motionModule = createFakeMotionModule(hasMotionSensor);
+  const motionModule = createFakeMotionModule();
   const locationModule = createFakeLocationModule(locationAccess);
   const orientationModule = createFakeOrientationModule(
     IOS_ORIENTATION_BY_ROTATION[screenRotationDeg]

@@ -9,11 +9,14 @@ import {
 } from "@/domain/flight/guidance";
 import { roundVerticalSpeed } from "@/domain/sensors/verticalSpeed";
 import type { AttitudeStatus } from "@/types/attitude";
+import type { MountFault } from "@/types/flight";
 import { normalizeBearing } from "@/utils/angles";
 
 const MIN_RESOLVED_SPEED_KT = 3;
 const SPEED_TREND_HORIZON_S = 6;
-const DRIFT_WARNING_DELAY_MS = 60_000;
+const SUSTAINED_TURN_DELAY_MS = 60_000;
+/** At a lower groundspeed, the error of the vertical velocity dominates the flight path angle. */
+const MIN_FLIGHT_PATH_SPEED_KT = 30;
 
 const MISSING_GPS_VALUES: GpsValues = {
   groundSpeedKt: null,
@@ -21,6 +24,9 @@ const MISSING_GPS_VALUES: GpsValues = {
   altitudeFt: null,
   verticalSpeedFpm: null,
 };
+
+/** `mayDrift`: GPS does not aid the attitude. `sustainedTurn`: a reminder after 60 s of bank. */
+export type AttitudeFlag = MountFault | "mayDrift" | "sustainedTurn";
 
 /** The angles and forces have meaning only while `isAttitudeUsable(attitudeStatus)`. */
 interface MotionReadings {
@@ -31,7 +37,10 @@ interface MotionReadings {
   loadFactorG: number;
   /** Null while the G-meter is hidden. */
   peakLoadFactorG: number | null;
-  hasDriftWarning: boolean;
+  attitudeFlag: AttitudeFlag | null;
+  isYokeMode: boolean;
+  /** Null unless the attitude is aided and the groundspeed is above 30 kt. */
+  flightPathDeg: number | null;
 }
 
 interface SpeedReadings {
@@ -53,6 +62,10 @@ interface AltitudeReadings {
 interface TrackReadings {
   /** In the selected reference, as is `courseDeg`. */
   trackDeg: number | null;
+  /** True with a good fix at 20 kt or more. */
+  isTrackReliable: boolean;
+  /** East positive, whichever reference is selected. */
+  magneticVariationDeg: number;
   courseDeg: number;
   /** Null while the track is unreliable. */
   courseDeviationDeg: number | null;
@@ -65,6 +78,9 @@ export interface FlightReadings
     AltitudeReadings,
     TrackReadings {
   gpsQuality: GpsQuality;
+  /** The last known position. It is current only while `gpsQuality` is `good`. */
+  latitudeDeg: number | null;
+  longitudeDeg: number | null;
   /** Null unless the fix is stale. */
   staleFixAgeS: number | null;
   flightTimeS: number | null;
@@ -75,14 +91,37 @@ function isGuidanceAvailable(gpsQuality: GpsQuality, speedKt: number | null): sp
   return gpsQuality === "good" && speedKt !== null && speedKt >= MIN_GUIDANCE_SPEED_KT;
 }
 
+function selectAttitudeFlag(
+  { attitudeStatus, gpsQuality, bankedSinceMs }: FlightMonitor,
+  { sample, nowMs }: FlightInput
+): AttitudeFlag | null {
+  if (sample?.source !== "device" || attitudeStatus === "failed") {
+    return null;
+  }
+  if (sample.mountFault !== null) {
+    return sample.mountFault;
+  }
+  if (attitudeStatus === "unaided" || (attitudeStatus === "aided" && gpsQuality !== "good")) {
+    return "mayDrift";
+  }
+  const isSustainedTurn =
+    bankedSinceMs !== null && nowMs - bankedSinceMs >= SUSTAINED_TURN_DELAY_MS;
+  return isSustainedTurn ? "sustainedTurn" : null;
+}
+
 function deriveMotionReadings(
   monitor: FlightMonitor,
-  { sample, nowMs }: FlightInput
+  input: FlightInput,
+  values: GpsValues
 ): MotionReadings {
-  const { attitudeStatus, bankedSinceMs } = monitor;
-  const isSustainedTurn = bankedSinceMs !== null && nowMs - bankedSinceMs >= DRIFT_WARNING_DELAY_MS;
-  const lacksAiding =
-    attitudeStatus === "unaided" || (attitudeStatus === "aided" && monitor.gpsQuality !== "good");
+  const { sample } = input;
+  const { attitudeStatus } = monitor;
+  const hasFlightPath =
+    attitudeStatus === "aided" &&
+    sample?.mountFault === null &&
+    monitor.gpsQuality === "good" &&
+    monitor.isAltitudeReliable &&
+    (values.groundSpeedKt ?? 0) > MIN_FLIGHT_PATH_SPEED_KT;
   return {
     attitudeStatus,
     pitchDeg: sample?.pitchDeg ?? 0,
@@ -90,7 +129,9 @@ function deriveMotionReadings(
     slipG: sample?.slipG ?? 0,
     loadFactorG: sample?.loadFactorG ?? 1,
     peakLoadFactorG: monitor.loadFactorPeak?.peakG ?? null,
-    hasDriftWarning: sample?.source === "device" && (lacksAiding || isSustainedTurn),
+    attitudeFlag: selectAttitudeFlag(monitor, input),
+    isYokeMode: sample?.isYokeMode ?? false,
+    flightPathDeg: hasFlightPath ? sample.flightPathDeg : null,
   };
 }
 
@@ -149,16 +190,25 @@ function deriveTrackReadings(
   values: GpsValues
 ): TrackReadings {
   const { sample, settings, courseDeg } = input;
-  if (sample === null || values.trackDeg === null) {
-    return { trackDeg: null, courseDeg, courseDeviationDeg: null };
+  const magneticVariationDeg = sample?.magneticVariationDeg ?? 0;
+  if (values.trackDeg === null) {
+    return {
+      trackDeg: null,
+      isTrackReliable: false,
+      magneticVariationDeg,
+      courseDeg,
+      courseDeviationDeg: null,
+    };
   }
-  const variationDeg = settings.trackReference === "magnetic" ? sample.magneticVariationDeg : 0;
+  const variationDeg = settings.trackReference === "magnetic" ? magneticVariationDeg : 0;
   const trackDeg = normalizeBearing(values.trackDeg - variationDeg);
-  const isReliable = isGuidanceAvailable(monitor.gpsQuality, values.groundSpeedKt);
+  const isTrackReliable = isGuidanceAvailable(monitor.gpsQuality, values.groundSpeedKt);
   return {
     trackDeg,
+    isTrackReliable,
+    magneticVariationDeg,
     courseDeg,
-    courseDeviationDeg: isReliable ? calculateCourseDeviation(courseDeg, trackDeg) : null,
+    courseDeviationDeg: isTrackReliable ? calculateCourseDeviation(courseDeg, trackDeg) : null,
   };
 }
 
@@ -168,11 +218,13 @@ export function deriveFlightReadings(monitor: FlightMonitor, input: FlightInput)
     interpolation === null ? MISSING_GPS_VALUES : interpolateGpsValues(interpolation, input.nowMs);
   const isStale = gpsQuality === "stale" && interpolation !== null;
   return {
-    ...deriveMotionReadings(monitor, input),
+    ...deriveMotionReadings(monitor, input, values),
     ...deriveSpeedReadings(monitor, input, values),
     ...deriveAltitudeReadings(monitor, input, values),
     ...deriveTrackReadings(monitor, input, values),
     gpsQuality,
+    latitudeDeg: gpsQuality === "none" ? null : (input.sample?.latitudeDeg ?? null),
+    longitudeDeg: gpsQuality === "none" ? null : (input.sample?.longitudeDeg ?? null),
     staleFixAgeS: isStale ? Math.floor((input.nowMs - interpolation.fixTimeMs) / 1000) : null,
     flightTimeS: getFlightTimeS(timer, input.epochMs),
     isTimerRunning: isTimerRunning(timer),

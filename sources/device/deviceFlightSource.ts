@@ -36,10 +36,15 @@ function subscribeToSensors(
   const fixPipeline = createFixPipeline();
   let motionValues = NO_MOTION_VALUES;
   let fixValues = NO_FIX_VALUES;
-  let isDisposed = false;
 
   function emitSample(nowMs: number) {
-    listener.onSample({ time: nowMs, source: "device", ...motionValues, ...fixValues });
+    listener.onSample({
+      time: nowMs,
+      source: "device",
+      flightPathDeg: null,
+      ...motionValues,
+      ...fixValues,
+    });
   }
 
   const unsubscribeFromMotion = motionSensor.subscribe((reading) => {
@@ -48,13 +53,6 @@ function subscribeToSensors(
     if (values) {
       motionValues = values;
       emitSample(nowMs);
-    }
-  });
-
-  motionSensor.checkAvailability().then((isAvailable) => {
-    if (!(isAvailable || isDisposed)) {
-      motionValues = { ...NO_MOTION_VALUES, attitudeStatus: "failed" };
-      emitSample(clock.getMonotonicMs());
     }
   });
 
@@ -86,7 +84,6 @@ function subscribeToSensors(
     motionPipeline,
     locationSupervisor,
     dispose() {
-      isDisposed = true;
       unsubscribeFromLifecycle();
       unsubscribeFromMotion();
       locationSupervisor.dispose();

@@ -10,6 +10,8 @@ import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
 type FixValues = Pick<
   FlightSample,
   | "fixTimeMs"
+  | "latitudeDeg"
+  | "longitudeDeg"
   | "groundSpeedKt"
   | "trackDeg"
   | "altitudeFt"
@@ -21,6 +23,8 @@ type FixValues = Pick<
 
 export const NO_FIX_VALUES: FixValues = {
   fixTimeMs: null,
+  latitudeDeg: null,
+  longitudeDeg: null,
   groundSpeedKt: null,
   trackDeg: null,
   altitudeFt: null,
@@ -63,6 +67,8 @@ export function createFixPipeline(): FixPipeline {
       return {
         values: {
           fixTimeMs: nowMs,
+          latitudeDeg: fix.latitudeDeg,
+          longitudeDeg: fix.longitudeDeg,
           groundSpeedKt: speedMps === null ? null : speedMps / MPS_PER_KNOT,
           trackDeg: trueTrackDeg,
           altitudeFt,

@@ -23,7 +23,14 @@ const FILTER_SETTLING_TIME_MS = 2000;
 
 type MotionValues = Pick<
   FlightSample,
-  "motionTimeMs" | "attitudeStatus" | "pitchDeg" | "rollDeg" | "slipG" | "loadFactorG"
+  | "motionTimeMs"
+  | "attitudeStatus"
+  | "pitchDeg"
+  | "rollDeg"
+  | "slipG"
+  | "loadFactorG"
+  | "isYokeMode"
+  | "mountFault"
 >;
 
 export const NO_MOTION_VALUES: MotionValues = {
@@ -33,6 +40,8 @@ export const NO_MOTION_VALUES: MotionValues = {
   rollDeg: 0,
   slipG: 0,
   loadFactorG: 1,
+  isYokeMode: false,
+  mountFault: null,
 };
 
 /** Each `nowMs` is a `Clock.getMonotonicMs` value. */
@@ -100,6 +109,8 @@ export function createMotionPipeline(
         rollDeg: estimate.rollDeg,
         slipG: filter.getSlipG(),
         loadFactorG: filter.getLoadFactorG(),
+        isYokeMode: false,
+        mountFault: null,
       };
     },
 

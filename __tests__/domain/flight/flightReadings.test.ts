@@ -92,14 +92,32 @@ describe("attitude", () => {
   );
 
   test.each([
-    [{ rollDeg: -10.1 }, 60_000, true],
-    [{ rollDeg: 10.1 }, 59_999, false],
-    [{ rollDeg: 10 }, 60_000, false],
-    [{ rollDeg: 25, source: "demo" }, 60_000, false],
-    [{ attitudeStatus: "unaided" }, 0, true],
-    [{ fixTimeMs: 0 }, 5000, true],
-  ])("%j after %d ms warns of drift: %s", (fields, nowMs, hasWarning) => {
-    expect(deriveReadings(fields, { nowMs }).hasDriftWarning).toBe(hasWarning);
+    [{ rollDeg: -10.1 }, 60_000, "sustainedTurn"],
+    [{ rollDeg: 10.1 }, 59_999, null],
+    [{ rollDeg: 10 }, 60_000, null],
+    [{ rollDeg: 25, source: "demo" }, 60_000, null],
+    [{ attitudeStatus: "unaided" }, 0, "mayDrift"],
+    [{ fixTimeMs: 0 }, 5000, "mayDrift"],
+    [{ attitudeStatus: "unaided", mountFault: "checkLevel" }, 0, "checkLevel"],
+    [{ attitudeStatus: "failed", mountFault: "checkLevel" }, 0, null],
+  ])("%j after %d ms has the flag %s", (fields, nowMs, expectedFlag) => {
+    expect(deriveReadings(fields, { nowMs }).attitudeFlag).toBe(expectedFlag);
+  });
+});
+
+describe("flight path angle", () => {
+  test("is present above 30 kt", () => {
+    expect(deriveReadings({ flightPathDeg: 4, groundSpeedKt: 30.1 }).flightPathDeg).toBe(4);
+  });
+
+  test.each([
+    { groundSpeedKt: 30 },
+    { attitudeStatus: "unaided" },
+    { mountFault: "checkLevel" },
+    { gpsAccuracyM: 80 },
+    { verticalAccuracyM: 80 },
+  ])("is null with %j", (fields) => {
+    expect(deriveReadings({ flightPathDeg: 4, ...fields }).flightPathDeg).toBeNull();
   });
 });
 

@@ -31,13 +31,12 @@ test("has no GPS values before the first fix", async () => {
   expect(samples.at(-1)).toMatchObject({ fixTimeMs: null, groundSpeedKt: null, altitudeFt: null });
 });
 
-test("fails attitude and keeps GPS values without a motion sensor", async () => {
+test("reports GPS values and no motion time without a motion sensor", async () => {
   const { advanceFlight, samples } = await subscribeToSimulatedDevice({ hasMotionSensor: false });
 
   advanceFlight(3);
 
   expect(samples.at(-1)).toMatchObject({
-    attitudeStatus: "failed",
     motionTimeMs: null,
     groundSpeedKt: expect.closeTo(90),
   });

@@ -6,6 +6,8 @@ test("converts a fix to knots and feet, stamped with the monotonic time", () => 
 
   expect(values).toEqual({
     fixTimeMs: 1234,
+    latitudeDeg: 43.984,
+    longitudeDeg: -88.557,
     groundSpeedKt: expect.closeTo(90),
     trackDeg: 70,
     altitudeFt: expect.closeTo(1749, 0),
