@@ -1,14 +1,13 @@
 import { useRouter } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { EngineBanner } from "@/components/engine/EngineBanner";
 import { GaugeCards } from "@/components/engine/GaugeCards";
 import { layOutPanel } from "@/components/engine/layout/panelLayout";
+import { NoLimitsBanner } from "@/components/engine/NoLimitsBanner";
 import { NoTanksPrompt } from "@/components/engine/NoTanksPrompt";
 import { TankOverlay } from "@/components/engine/TankOverlay";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
-import { useHasEngineData } from "@/hooks/useEngineTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { useViewport } from "@/hooks/useViewport";
 import { getAbsoluteStyle } from "@/utils/geometry";
@@ -20,8 +19,7 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
   const router = useRouter();
   const viewport = useViewport();
   const isVisible = useIsPageVisible("engine");
-  const hasData = useHasEngineData();
-  const hasBanner = !hasData || aircraft.limits === null;
+  const hasBanner = aircraft.limits === null;
   const { scale, cards, tankCells, fuelBodyRect, bannerRect, watermarkRect } = useMemo(
     () => layOutPanel(viewport, configuration, hasBanner),
     [viewport, configuration, hasBanner]
@@ -36,9 +34,7 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
 
   return (
     <>
-      {hasBanner ? (
-        <EngineBanner aircraft={aircraft} hasData={hasData} rect={bannerRect} scale={scale} />
-      ) : null}
+      {hasBanner ? <NoLimitsBanner aircraft={aircraft} rect={bannerRect} scale={scale} /> : null}
       <GaugeCards
         cards={cards}
         configuration={configuration}

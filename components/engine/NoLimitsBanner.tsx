@@ -1,0 +1,33 @@
+import { useRouter } from "expo-router";
+import { InstrumentBanner } from "@/components/ui/InstrumentBanner";
+import { ENGINE_TEXT } from "@/i18n/engineText";
+import type { Aircraft } from "@/types/aircraft";
+import type { Rect } from "@/types/geometry";
+import { getAbsoluteStyle } from "@/utils/geometry";
+
+interface NoLimitsBannerProps {
+  aircraft: Aircraft;
+  rect: Rect;
+  scale: number;
+}
+
+export function NoLimitsBanner({ aircraft, rect, scale }: NoLimitsBannerProps) {
+  const router = useRouter();
+
+  function openLimitsEditor() {
+    router.navigate({
+      pathname: "/aircraft/[profileId]/limits",
+      params: { profileId: aircraft.profile.id },
+    });
+  }
+
+  return (
+    <InstrumentBanner
+      {...ENGINE_TEXT.noLimits}
+      actions={[{ label: ENGINE_TEXT.setLimits, variant: "primary", onPress: openLimitsEditor }]}
+      border="cautionBand"
+      scale={scale}
+      style={getAbsoluteStyle(rect, scale)}
+    />
+  );
+}
