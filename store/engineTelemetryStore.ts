@@ -1,14 +1,17 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { type EngineAlerts, NO_ALERTS, updateEngineAlerts } from "@/domain/engine/alerts";
-import { type EngineReadings, MISSING_READINGS, sanitizeReadings } from "@/domain/engine/readings";
+import {
+  ENGINE_DATA_TIMEOUT_MS,
+  type EngineReadings,
+  MISSING_READINGS,
+  sanitizeReadings,
+} from "@/domain/engine/readings";
 import type { DisplayedAircraftStore } from "@/store/displayedAircraftStore";
 import type { Aircraft } from "@/types/aircraft";
 import type { EngineSource } from "@/types/engine";
 import type { Clock } from "@/types/services";
 import type { Unsubscribe } from "@/types/subscription";
-
-const ENGINE_DATA_TIMEOUT_MS = 3000;
 
 export interface EngineTelemetryState {
   /** False before the first sample and after the timeout, when every reading is missing. */

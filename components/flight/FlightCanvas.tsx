@@ -4,8 +4,7 @@ import { useDrawingTools } from "@/components/drawing/useDrawingTools";
 import { drawFlightDisplay } from "@/components/flight/drawFlightDisplay";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import { createFlightScene } from "@/components/flight/flightScene";
-import { useFrameWatchdog } from "@/components/flight/useFrameWatchdog";
-import { useFlightFrame } from "@/hooks/useFlightTelemetry";
+import { useExpiringFlightFrame } from "@/components/flight/useExpiringFlightFrame";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { usePreferences } from "@/hooks/usePreferences";
 import type { VSpeeds } from "@/types/aircraft";
@@ -21,7 +20,7 @@ export function FlightCanvas({ layout, speeds, hasBanner }: FlightCanvasProps) {
   const speedUnit = usePreferences((state) => state.settings.speedUnit);
   const trackReference = usePreferences((state) => state.settings.trackReference);
   const isVisible = useIsPageVisible("flight");
-  const frame = useFrameWatchdog(useFlightFrame(isVisible), isVisible);
+  const frame = useExpiringFlightFrame(isVisible);
   const scene = useMemo(
     () => createFlightScene(tools, { layout, speeds, speedUnit, trackReference, hasBanner }),
     [tools, layout, speeds, speedUnit, trackReference, hasBanner]

@@ -3,6 +3,8 @@ import { filterToRange } from "@/utils/numbers";
 
 export type EngineReadings = Omit<EngineSample, "time" | "source">;
 
+export const ENGINE_DATA_TIMEOUT_MS = 3000;
+
 export const MISSING_READINGS: EngineReadings = {
   rpm: null,
   oilPress: null,
