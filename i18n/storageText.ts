@@ -1,3 +1,5 @@
+import type { AppSettings } from "@/types/settings";
+
 const MAX_LISTED_NAME_COUNT = 3;
 
 function formatNameList(names: readonly string[]): string {
@@ -16,6 +18,23 @@ export const STORAGE_TEXT = {
     formatLimits: (aircraftName: string) => `the engine limits of ${aircraftName}`,
     formatTanks: (aircraftName: string) => `the tanks of ${aircraftName}`,
   },
+  settingNames: {
+    activeProfileId: "which aircraft is active",
+    speedUnit: "your speed unit",
+    temperatureUnit: "your temperature unit",
+    pressureUnit: "your pressure unit",
+    volumeUnit: "your fuel unit",
+    theme: "your theme",
+    demoMode: "the demo setting",
+    sensorSource: "your sensor source",
+    attitudeOffsetPitch: "your attitude level in pitch",
+    attitudeOffsetRoll: "your attitude level in roll",
+    disclaimerAcceptedAt: "when you accepted the notice",
+    trackReference: "your track reference",
+    mountType: "your mount type",
+    isSoundEnabled: "the sound setting",
+    altitudeBugFt: "your altitude bug",
+  } satisfies Record<keyof AppSettings, string>,
   formatReadFailure: (recordNames: readonly string[]) =>
     `Could not read ${formatNameList(recordNames)}. Check your setup before you fly.`,
   writeFailures: {
@@ -26,6 +45,11 @@ export const STORAGE_TEXT = {
     delete: "Could not delete the aircraft. Nothing was changed.",
     limits: "Could not save the engine limits. Check this device's free space and try again.",
     tanks: "Could not save the tanks. Check this device's free space and try again.",
+  },
+  settingsRecovered: "Your saved settings are back in use.",
+  stillUnread: {
+    settings:
+      "Your saved settings still cannot be read, so defaults are in use. Check units and level.",
   },
   profilesStillUnreadable:
     "Could not save, because your other aircraft cannot be read. Restart KitGlass and try again.",

@@ -2,29 +2,45 @@ import { z } from "zod";
 import { DEFAULT_SETTINGS } from "@/constants/defaultSettings";
 import type { AppSettings, CourseState } from "@/types/settings";
 
+type SettingName = keyof AppSettings;
+
 const offsetAngleSchema = z.number().min(-180).max(180);
 
-/** A field with a default may be absent from a stored record. */
-export const appSettingsSchema: z.ZodType<AppSettings> = z.object({
-  activeProfileId: z.string().nullable().default(DEFAULT_SETTINGS.activeProfileId),
+const SETTING_SCHEMAS: { [Name in SettingName]: z.ZodType<AppSettings[Name]> } = {
+  activeProfileId: z.string().nullable(),
   speedUnit: z.enum(["kt", "mph"]),
-  temperatureUnit: z.enum(["celsius", "fahrenheit"]).default(DEFAULT_SETTINGS.temperatureUnit),
-  pressureUnit: z.enum(["psi", "bar"]).default(DEFAULT_SETTINGS.pressureUnit),
-  volumeUnit: z.enum(["litre", "usGallon"]).default(DEFAULT_SETTINGS.volumeUnit),
+  temperatureUnit: z.enum(["celsius", "fahrenheit"]),
+  pressureUnit: z.enum(["psi", "bar"]),
+  volumeUnit: z.enum(["litre", "usGallon"]),
   theme: z.enum(["dark", "day", "night"]),
   demoMode: z.boolean(),
   sensorSource: z.enum(["none", "module"]),
   attitudeOffsetPitch: offsetAngleSchema,
   attitudeOffsetRoll: offsetAngleSchema,
-  disclaimerAcceptedAt: z.iso
-    .datetime({ offset: true })
-    .nullable()
-    .default(DEFAULT_SETTINGS.disclaimerAcceptedAt),
-  trackReference: z.enum(["magnetic", "true"]).default(DEFAULT_SETTINGS.trackReference),
-  mountType: z.enum(["fixed", "yoke"]).default(DEFAULT_SETTINGS.mountType),
-  isSoundEnabled: z.boolean().default(DEFAULT_SETTINGS.isSoundEnabled),
-  altitudeBugFt: z.number().nullable().default(DEFAULT_SETTINGS.altitudeBugFt),
-});
+  disclaimerAcceptedAt: z.iso.datetime({ offset: true }).nullable(),
+  trackReference: z.enum(["magnetic", "true"]),
+  mountType: z.enum(["fixed", "yoke"]),
+  isSoundEnabled: z.boolean(),
+  altitudeBugFt: z.number().nullable(),
+};
+
+/** Accepts any object: `parseSettings` validates each field separately. */
+export const settingsRecordSchema = z.looseObject({});
+
+/** Returns the settings in `record`, with the default in place of each absent or invalid field. */
+export function parseSettings(record: Record<string, unknown> | null) {
+  const settings = { ...DEFAULT_SETTINGS };
+  const invalidNames: SettingName[] = [];
+  for (const name of Object.keys(SETTING_SCHEMAS) as SettingName[]) {
+    const result = SETTING_SCHEMAS[name].safeParse(record?.[name]);
+    if (result.success) {
+      Object.assign(settings, { [name]: result.data });
+    } else if (record?.[name] !== undefined) {
+      invalidNames.push(name);
+    }
+  }
+  return { settings, invalidNames };
+}
 
 export const courseStateSchema: z.ZodType<CourseState> = z.object({
   courseDeg: z.int().min(0).max(359),

@@ -51,6 +51,8 @@ async function readDependentRecords(records: RecordStorage, profile: AircraftPro
     profile,
     limits: limitsRead.value,
     tanks: [...(tanksRead.value ?? [])].sort((first, second) => first.order - second.order),
+    limitsError: limitsRead.error ?? undefined,
+    tanksError: tanksRead.error ?? undefined,
   };
   const unreadableNames = [
     limitsRead.error && STORAGE_TEXT.recordNames.formatLimits(profile.name),

@@ -1,4 +1,4 @@
-type EnqueueTask = <Result>(runTask: () => Promise<Result>) => Promise<Result>;
+export type EnqueueTask = <Result>(runTask: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. */
 export function createTaskQueue(): EnqueueTask {
@@ -7,20 +7,5 @@ export function createTaskQueue(): EnqueueTask {
     const result = queueTail.then(runTask);
     queueTail = Promise.allSettled([result]);
     return result;
-  };
-}
-
-/** Returns a function that enqueues `runTask`. Calls made before the task starts share that run. */
-export function coalesceTask(
-  enqueueTask: EnqueueTask,
-  runTask: () => Promise<void>
-): () => Promise<void> {
-  let pendingRun: Promise<void> | null = null;
-  return () => {
-    pendingRun ??= enqueueTask(() => {
-      pendingRun = null;
-      return runTask();
-    });
-    return pendingRun;
   };
 }

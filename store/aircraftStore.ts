@@ -9,6 +9,8 @@ import type { Aircraft, LimitsInput, ProfileInput, TankInput } from "@/types/air
 import type { AppServices } from "@/types/services";
 import type { ShowToast } from "@/types/toast";
 
+type DeletionListener = (profileId: string) => Promise<unknown>;
+
 /**
  * Operations run one at a time and never reject. Each resolves to true once the change is stored;
  * otherwise it shows an error toast, leaves `aircraftList` unchanged and resolves to false.
@@ -22,6 +24,11 @@ export interface AircraftState {
   deleteProfile: (profileId: string) => Promise<boolean>;
   saveLimits: (profileId: string, input: LimitsInput) => Promise<boolean>;
   saveTanks: (profileId: string, inputs: readonly TankInput[]) => Promise<boolean>;
+  /**
+   * Registers a store that keeps records per aircraft. `removeRecords` is called once a deletion is
+   * committed, and `deleteProfile` waits for it. A rejection is ignored.
+   */
+  addDeletionListener: (removeRecords: DeletionListener) => void;
 }
 
 export type AircraftStore = StoreApi<AircraftState>;
@@ -45,6 +52,7 @@ export function createAircraftStore({
   showToast,
 }: AircraftStoreOptions): AircraftStore {
   const enqueueTask = createTaskQueue();
+  const deletionListeners: DeletionListener[] = [];
   const { updateSettings } = preferences.getState();
   const getList = () => store.getState().aircraftList;
   const getActiveProfileId = () => preferences.getState().settings.activeProfileId;
@@ -128,6 +136,7 @@ export function createAircraftStore({
     const aircraftList = getList().filter((aircraft) => aircraft !== target);
     await repository.removeAircraft(profileId, aircraftList);
     store.setState({ aircraftList });
+    await Promise.allSettled(deletionListeners.map((removeRecords) => removeRecords(profileId)));
     if (getActiveProfileId() === profileId) {
       await updateSettings({ activeProfileId: null });
     }
@@ -162,6 +171,7 @@ export function createAircraftStore({
     deleteProfile: defineOperation(deleteProfile, writeFailures.delete),
     saveLimits: defineOperation(saveLimits, writeFailures.limits),
     saveTanks: defineOperation(saveTanks, writeFailures.tanks),
+    addDeletionListener: (removeRecords) => deletionListeners.push(removeRecords),
   }));
   return store;
 }

@@ -1,8 +1,11 @@
-import { DEFAULT_SETTINGS } from "@/constants/defaultSettings";
 import { STORAGE_TEXT } from "@/i18n/storageText";
 import { createAircraftRepository } from "@/storage/aircraftRepository";
-import { appSettingsSchema, courseStateSchema } from "@/storage/preferenceSchemas";
-import { createRecordStorage } from "@/storage/recordStorage";
+import {
+  courseStateSchema,
+  parseSettings,
+  settingsRecordSchema,
+} from "@/storage/preferenceSchemas";
+import { createRecordStorage, type RecordStorage } from "@/storage/recordStorage";
 import { COURSE_KEY, SETTINGS_KEY } from "@/storage/storageKeys";
 import { type AircraftStore, createAircraftStore } from "@/store/aircraftStore";
 import { createPreferencesStore, type PreferencesStore } from "@/store/preferencesStore";
@@ -15,36 +18,52 @@ interface PersistentStoreOptions extends Pick<AppServices, "storage" | "clock" |
   showToast: ShowToast;
 }
 
+interface PersistentStores {
+  records: RecordStorage;
+  preferences: PreferencesStore;
+  aircraft: AircraftStore;
+  /** Adds user-facing names of records that the launch could not read to the launch's toast. */
+  reportReadFailures: (recordNames: readonly string[]) => void;
+}
+
 /** Reads every key once and reports the unreadable ones in one toast. Never rejects or writes. */
 export async function loadPersistentStores({
   storage,
   clock,
   createUuid,
   showToast,
-}: PersistentStoreOptions): Promise<{ preferences: PreferencesStore; aircraft: AircraftStore }> {
+}: PersistentStoreOptions): Promise<PersistentStores> {
   const records = createRecordStorage(storage);
   const repository = createAircraftRepository(records);
   const [settingsRead, courseRead, aircraftRead] = await Promise.all([
-    records.readRecord(SETTINGS_KEY, appSettingsSchema),
+    records.readRecord(SETTINGS_KEY, settingsRecordSchema),
     records.readRecord(COURSE_KEY, courseStateSchema),
     repository.loadAircraft(),
   ]);
 
-  const unreadableNames = [
-    settingsRead.error && STORAGE_TEXT.recordNames.settings,
-    courseRead.error && STORAGE_TEXT.recordNames.course,
-    ...aircraftRead.unreadableNames,
-  ].filter((name) => name !== null);
-  if (unreadableNames.length > 0) {
-    showToast({ kind: "error", text: STORAGE_TEXT.formatReadFailure(unreadableNames) });
+  const reportedNames: string[] = [];
+  function reportReadFailures(recordNames: readonly string[]) {
+    if (recordNames.length > 0) {
+      reportedNames.push(...recordNames);
+      showToast({ kind: "error", text: STORAGE_TEXT.formatReadFailure(reportedNames) });
+    }
   }
 
-  const settings = settingsRead.value ?? DEFAULT_SETTINGS;
-  const isActiveProfileKnown = aircraftRead.aircraftList.some(
-    ({ profile }) => profile.id === settings.activeProfileId
+  const { settings, invalidNames } = parseSettings(settingsRead.value);
+  reportReadFailures(
+    [
+      settingsRead.error && STORAGE_TEXT.recordNames.settings,
+      ...invalidNames.map((name) => STORAGE_TEXT.settingNames[name]),
+      courseRead.error && STORAGE_TEXT.recordNames.course,
+      ...aircraftRead.unreadableNames,
+    ].filter((name) => name !== null)
   );
+
+  const mayActiveProfileExist =
+    aircraftRead.isProfilesReadRejected ||
+    aircraftRead.aircraftList.some(({ profile }) => profile.id === settings.activeProfileId);
   const preferences = createPreferencesStore({
-    initialSettings: isActiveProfileKnown ? settings : { ...settings, activeProfileId: null },
+    initialSettings: mayActiveProfileExist ? settings : { ...settings, activeProfileId: null },
     initialCourseDeg: courseRead.value?.courseDeg ?? DEFAULT_COURSE_DEG,
     records,
     showToast,
@@ -57,5 +76,5 @@ export async function loadPersistentStores({
     createUuid,
     showToast,
   });
-  return { preferences, aircraft };
+  return { records, preferences, aircraft, reportReadFailures };
 }

@@ -1,3 +1,5 @@
+import type { ReadError } from "@/types/storage";
+
 /** V-speeds in knots. */
 export interface VSpeeds {
   vs0: number;
@@ -50,6 +52,10 @@ export interface Aircraft {
   profile: AircraftProfile;
   limits: EngineLimits | null;
   tanks: readonly FuelTank[];
+  /** Present when `limits` is null because its record could not be read. */
+  limitsError?: ReadError;
+  /** Present when `tanks` is empty because its record could not be read. */
+  tanksError?: ReadError;
 }
 
 export type ProfileInput = Omit<AircraftProfile, "id" | "createdAt" | "updatedAt">;
