@@ -1,11 +1,11 @@
 import {
-  calculateSmoothingWeight,
   createSensorChannel,
   isChannelStuck,
   type SensorChannel,
   updateSensorChannel,
 } from "@/domain/attitude/sensorChannel";
 import { interpolateVectors, mapAxes, rotateVector } from "@/domain/attitude/vectorMath";
+import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
 import type { ImuSample, Quaternion, Vector3 } from "@/types/attitude";
 
 /** One sensor over the time between two samples, in body axes. */
@@ -89,7 +89,7 @@ function createSensorMonitor(model: SensorModel, firstReading: Vector3) {
     addReading(reading: Vector3, timing: { durationS: number; elapsedS: number }): SensorStep {
       const { durationS, elapsedS } = timing;
       const mean = interpolateVectors(previous, reading, 0.5);
-      const weight = calculateSmoothingWeight(durationS, elapsedS, SMOOTHING_TIME_CONSTANT_S);
+      const weight = calculateLowPassWeight(durationS, SMOOTHING_TIME_CONSTANT_S, elapsedS);
       smoothed = interpolateVectors(smoothed, mean, weight);
       const integralVariance = mapAxes((index) => {
         updateSensorChannel(channels[index], previous[index], reading[index], timing);

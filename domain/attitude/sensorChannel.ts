@@ -1,3 +1,5 @@
+import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
+
 /** Long enough to average the noise, short enough to follow a change of engine power. */
 const NOISE_TIME_CONSTANT_S = 1;
 /** Noise reverses direction on about two samples in three, and smooth motion on almost none. */
@@ -32,15 +34,6 @@ export function createSensorChannel(): SensorChannel {
   };
 }
 
-/** Weight of a new value in a running mean, which is a plain mean until `timeConstantS` has elapsed. */
-export function calculateSmoothingWeight(
-  durationS: number,
-  elapsedS: number,
-  timeConstantS: number
-): number {
-  return durationS / Math.min(elapsedS, timeConstantS + durationS);
-}
-
 export function updateSensorChannel(
   channel: SensorChannel,
   previousValue: number,
@@ -56,7 +49,7 @@ export function updateSensorChannel(
     channel.repeatCount += 1;
     return;
   }
-  const weight = calculateSmoothingWeight(timing.durationS, timing.elapsedS, NOISE_TIME_CONSTANT_S);
+  const weight = calculateLowPassWeight(timing.durationS, NOISE_TIME_CONSTANT_S, timing.elapsedS);
   const isReversal = difference * channel.lastDifference < -(MIN_NOISE_DIFFERENCE ** 2);
   channel.noiseVariance += weight * (difference ** 2 / 2 - channel.noiseVariance);
   channel.reversalFraction += weight * (Number(isReversal) - channel.reversalFraction);

@@ -1,3 +1,4 @@
+import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
 import type { FlightSample } from "@/types/flight";
 import { normalizeBearing, normalizeSignedAngle } from "@/utils/angles";
 import { clampToRange } from "@/utils/numbers";
@@ -5,7 +6,7 @@ import { clampToRange } from "@/utils/numbers";
 const MAX_INTERPOLATION_DURATION_MS = 1000;
 /** After a longer gap between fixes the old values are not a meaningful start. */
 const MAX_FIX_INTERVAL_MS = 3000;
-const ACCELERATION_TIME_CONSTANT_MS = 2000;
+const ACCELERATION_TIME_CONSTANT_S = 2.5;
 
 export type GpsValues = Pick<
   FlightSample,
@@ -56,7 +57,7 @@ function filterAcceleration(
     return 0;
   }
   const measuredKtPerS = ((speedKt - previousSpeedKt) * 1000) / intervalMs;
-  const weight = intervalMs / (intervalMs + ACCELERATION_TIME_CONSTANT_MS);
+  const weight = calculateLowPassWeight(intervalMs / 1000, ACCELERATION_TIME_CONSTANT_S);
   return previous.accelerationKtPerS + weight * (measuredKtPerS - previous.accelerationKtPerS);
 }
 

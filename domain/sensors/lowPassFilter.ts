@@ -1,9 +1,16 @@
 import { vec3 } from "gl-matrix";
 import type { Quaternion, Vector3 } from "@/types/attitude";
 
-/** Returns the weight of a new input in a first-order low-pass filter, for any sample rate. */
-export function calculateLowPassWeight(stepS: number, timeConstantS: number): number {
-  return 1 - Math.exp(-stepS / timeConstantS);
+/**
+ * Returns the weight of a new input in a first-order low-pass filter, for any sample rate. With
+ * `elapsedS`, the time since the first input, the filter starts as an arithmetic mean.
+ */
+export function calculateLowPassWeight(
+  stepS: number,
+  timeConstantS: number,
+  elapsedS = Number.POSITIVE_INFINITY
+): number {
+  return Math.max(1 - Math.exp(-stepS / timeConstantS), stepS / elapsedS);
 }
 
 interface VectorLowPassFilter {

@@ -25,8 +25,8 @@ interface MotionFilter {
 
 /** Removes engine vibration from the values that come straight from the IMU. */
 export function createMotionFilter(): MotionFilter {
-  const slowForce = createVectorLowPassFilter(SLIP_TIME_CONSTANT_S, LEVEL_SPECIFIC_FORCE_MPS2);
-  const fastForce = createVectorLowPassFilter(
+  const slipFilter = createVectorLowPassFilter(SLIP_TIME_CONSTANT_S, LEVEL_SPECIFIC_FORCE_MPS2);
+  const loadFactorFilter = createVectorLowPassFilter(
     LOAD_FACTOR_TIME_CONSTANT_S,
     LEVEL_SPECIFIC_FORCE_MPS2
   );
@@ -36,8 +36,8 @@ export function createMotionFilter(): MotionFilter {
   return {
     addSample(sample, stepS) {
       const limitedStepS = Math.min(stepS, MAX_STEP_S);
-      slowForce.addInput(sample.specificForceMps2, limitedStepS);
-      fastForce.addInput(sample.specificForceMps2, limitedStepS);
+      slipFilter.addInput(sample.specificForceMps2, limitedStepS);
+      loadFactorFilter.addInput(sample.specificForceMps2, limitedStepS);
       angularRate.addInput(sample.angularRateRadPerS, limitedStepS);
       // Filtering before the magnitude cancels vibration. Filtering after it bridges the zero
       // crossings of a rocking motion.
@@ -46,13 +46,13 @@ export function createMotionFilter(): MotionFilter {
         (vec3.length(angularRate.output) - angularSpeedRadPerS);
     },
     rotateAxes(rotation) {
-      slowForce.rotateAxes(rotation);
-      fastForce.rotateAxes(rotation);
+      slipFilter.rotateAxes(rotation);
+      loadFactorFilter.rotateAxes(rotation);
       angularRate.rotateAxes(rotation);
     },
-    getSlipG: () => -slowForce.output[1] / STANDARD_GRAVITY_MPS2,
-    getLoadFactorG: () => -fastForce.output[2] / STANDARD_GRAVITY_MPS2,
-    getApparentDown: () => [-slowForce.output[0], -slowForce.output[1], -slowForce.output[2]],
+    getSlipG: () => -slipFilter.output[1] / STANDARD_GRAVITY_MPS2,
+    getLoadFactorG: () => -loadFactorFilter.output[2] / STANDARD_GRAVITY_MPS2,
+    getApparentDown: () => [-slipFilter.output[0], -slipFilter.output[1], -slipFilter.output[2]],
     getAngularSpeedDegPerS: () => convertToDegrees(angularSpeedRadPerS),
   };
 }

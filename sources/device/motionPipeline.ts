@@ -1,11 +1,11 @@
+import { rotateVector } from "@/domain/attitude/vectorMath";
+import { isAttitudeUsable, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
 import {
   calculateAxesChange,
   calculateDownVector,
   calculateMountOffset,
   createMountRotation,
-} from "@/domain/attitude/mount";
-import { rotateVector } from "@/domain/attitude/vectorMath";
-import { isAttitudeUsable, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
+} from "@/domain/mount/mountRotation";
 import { createMotionFilter } from "@/domain/sensors/motionFilter";
 import type {
   AttitudeEstimator,

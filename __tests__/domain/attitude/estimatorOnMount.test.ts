@@ -9,8 +9,8 @@ import {
   runFlight,
   TURNS,
 } from "@/__tests__/domain/attitude/simulatedFlight";
-import { calculateDownVector } from "@/domain/attitude/mount";
 import { rotateVector, scaleVector } from "@/domain/attitude/vectorMath";
+import { calculateDownVector } from "@/domain/mount/mountRotation";
 
 const YAWED_MOUNT = {
   ...TURNS,

@@ -5,7 +5,6 @@ import {
   simulateFlight,
 } from "@/benchmarks/attitude/flightSimulator";
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
-import { calculateDownVector } from "@/domain/attitude/mount";
 import {
   createRotation,
   rotateVector,
@@ -13,6 +12,7 @@ import {
   scaleVector,
   Z_AXIS,
 } from "@/domain/attitude/vectorMath";
+import { calculateDownVector } from "@/domain/mount/mountRotation";
 import type { AttitudeEstimate, AttitudeEstimator, Quaternion, Vector3 } from "@/types/attitude";
 import { convertToDegrees, convertToRadians } from "@/utils/angles";
 

@@ -1,12 +1,12 @@
 import { assert, double, property, record } from "fast-check";
 import { matchVector } from "@/__tests__/support/sensorFixtures";
+import { rotateVector } from "@/domain/attitude/vectorMath";
 import {
   calculateAxesChange,
   calculateDownVector,
   calculateMountOffset,
   createMountRotation,
-} from "@/domain/attitude/mount";
-import { rotateVector } from "@/domain/attitude/vectorMath";
+} from "@/domain/mount/mountRotation";
 
 const NO_MOUNT = createMountRotation({ pitchDeg: 0, rollDeg: 0 });
 const PROPERTY_OPTIONS = { seed: 1 };
