@@ -1,26 +1,48 @@
-/** `npm run replay -- <trace_directory>`: prints the app's attitude estimates for a trace as CSV. */
+/** `npm run replay`: prints what the flight display shows during a trace, as CSV. */
 import { resolve } from "node:path";
-import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
-import { replayTrace } from "@/scripts/replayTrace";
+import { parseArgs } from "node:util";
+import { z } from "zod";
+import { type DisplayRow, replayDisplay } from "@/scripts/replayDisplay";
 import { readSensorTrace, TraceFileError } from "@/scripts/replayTraceFiles";
 
-function printEstimates(traceDirectory: string): void {
-  const rows = replayTrace(readSensorTrace(traceDirectory), createAttitudeEstimator()).map(
-    ({ timeS, rollDeg, pitchDeg, status }) =>
-      `${timeS},${rollDeg.toFixed(3)},${pitchDeg.toFixed(3)},${status}`
-  );
-  console.log(["time_s,roll_deg,pitch_deg,attitude_status", ...rows].join("\n"));
+const USAGE = "Usage: npm run replay -- <trace_directory> [--mount fixed|yoke]";
+
+const COMMAND_SCHEMA = z.object({
+  positionals: z.tuple([z.string().min(1)]),
+  values: z.strictObject({ mount: z.enum(["fixed", "yoke"]).optional() }),
+});
+
+const COLUMNS: Record<string, (row: DisplayRow) => string | undefined> = {
+  time_s: (row) => String(row.timeS),
+  roll_deg: (row) => row.rollDeg.toFixed(3),
+  pitch_deg: (row) => row.pitchDeg.toFixed(3),
+  attitude_status: (row) => row.status,
+  speed_kt: (row) => row.speedKt?.toFixed(2),
+  track_true_deg: (row) => row.trueTrackDeg?.toFixed(2),
+  altitude_ft: (row) => row.altitudeFt?.toFixed(1),
+  vertical_speed_fpm: (row) => row.verticalSpeedFpm?.toFixed(0),
+  flight_path_deg: (row) => row.flightPathDeg?.toFixed(2),
+};
+
+function formatCsv(rows: DisplayRow[]): string {
+  const cellRows = rows.map((row) => Object.values(COLUMNS).map((formatCell) => formatCell(row)));
+  return [Object.keys(COLUMNS), ...cellRows].map((cells) => cells.join(",")).join("\n");
 }
 
 /** Returns the exit code. */
-function runReplay([traceDirectory, ...extraArguments]: string[]): number {
-  if (!traceDirectory || extraArguments.length > 0) {
-    console.error("Usage: npm run replay -- <trace_directory>");
+async function runReplay(): Promise<number> {
+  const command = COMMAND_SCHEMA.safeParse(
+    parseArgs({ options: { mount: { type: "string" } }, strict: false })
+  );
+  if (!command.success) {
+    console.error(USAGE);
     return 2;
   }
+  const { positionals, values } = command.data;
   try {
     // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
-    printEstimates(resolve(process.env.INIT_CWD ?? ".", traceDirectory));
+    const trace = readSensorTrace(resolve(process.env.INIT_CWD ?? ".", positionals[0]));
+    console.log(formatCsv(await replayDisplay(trace, values.mount)));
     return 0;
   } catch (error) {
     if (!(error instanceof TraceFileError)) {
@@ -37,4 +59,6 @@ process.stdout.on("error", (error: NodeJS.ErrnoException) => {
     throw error;
   }
 });
-process.exitCode = runReplay(process.argv.slice(2));
+runReplay().then((exitCode) => {
+  process.exitCode = exitCode;
+});

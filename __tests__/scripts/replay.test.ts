@@ -26,7 +26,7 @@ function runReplay(...commandArguments) {
 beforeEach(() => {
   traceDirectory = mkdtempSync(join(tmpdir(), "kitglass-trace-"));
   writeTraceFile("imu.csv.gz", [IMU_HEADER, ...IMU_ROWS]);
-  writeTraceFile("gps.csv.gz", [GPS_HEADER, "1,250,0,,4"]);
+  writeTraceFile("gps.csv.gz", [GPS_HEADER, "0.2,250,0,,4", "1.2,250,0,,4"]);
 });
 
 afterEach(() => rmSync(traceDirectory, { recursive: true }));
@@ -37,9 +37,11 @@ describe("the replay command", () => {
 
     const [header, ...rows] = stdout.trimEnd().split("\n");
     expect(status).toBe(0);
-    expect(header).toBe("time_s,roll_deg,pitch_deg,attitude_status");
+    expect(header).toBe(
+      "time_s,roll_deg,pitch_deg,attitude_status,speed_kt,track_true_deg,altitude_ft,vertical_speed_fpm,flight_path_deg"
+    );
     expect(rows).toHaveLength(IMU_ROWS.length);
-    expect(rows.at(-1)).toBe("1.98,45.000,0.000,aided");
+    expect(rows.at(-1)).toBe("1.98,45.000,0.000,aided,0.00,,820.2,,");
   });
 
   test("names a missing file and exits with 1", () => {
@@ -52,8 +54,15 @@ describe("the replay command", () => {
     });
   });
 
-  test("prints its usage and exits with 2 without a directory", () => {
-    expect(runReplay()).toMatchObject({ status: 2, stderr: expect.stringContaining("Usage") });
+  test.each([
+    ["no directory", []],
+    ["an unknown mount", ["trace", "--mount", "kneeboard"]],
+    ["an unknown option", ["trace", "--yoke"]],
+  ])("prints its usage and exits with 2 for %s", (_name, commandArguments) => {
+    expect(runReplay(...commandArguments)).toMatchObject({
+      status: 2,
+      stderr: expect.stringContaining("Usage"),
+    });
   });
 });
 
