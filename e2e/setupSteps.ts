@@ -1,5 +1,22 @@
+import { REPEAT_TAP_WINDOW_MS } from "@/domain/input/tapRules";
+
+export function getButton(page, name) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+/** Taps `locator`, then waits on the page's own timers until the tap guard accepts any next tap. */
+export async function tapAndWait(locator) {
+  await locator.tap();
+  await locator
+    .page()
+    .evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(() => setTimeout(resolve, delayMs), 0)),
+      REPEAT_TAP_WINDOW_MS
+    );
+}
+
 export function tapButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).tap();
+  return tapAndWait(getButton(page, name));
 }
 
 export function getInput(page, name) {

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { GAPS } from "@/constants/layout";
@@ -16,7 +17,7 @@ interface NoTanksPromptProps {
 /** Fills the empty fuel card with a link to the tanks editor. */
 export function NoTanksPrompt({ rect, scale, onEditTanks }: NoTanksPromptProps) {
   return (
-    <Pressable
+    <AppPressable
       aria-label={ENGINE_TEXT.addTanks}
       onPress={onEditTanks}
       role="button"
@@ -33,7 +34,7 @@ export function NoTanksPrompt({ rect, scale, onEditTanks }: NoTanksPromptProps) 
       <InstrumentText color="secondaryText" size={13 * scale} weight="medium">
         {ENGINE_TEXT.noTanks}
       </InstrumentText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

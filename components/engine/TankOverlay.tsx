@@ -1,9 +1,10 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   LINE_HEIGHT_RATIO,
   type OverlayTextLayout,
   type TankCell,
 } from "@/components/engine/layout/tankCells";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import type { ColorName } from "@/constants/palettes";
@@ -53,7 +54,7 @@ export function TankOverlay({ cell, scale, onEditTanks }: TankOverlayProps) {
     <>
       <OverlayText color="primaryText" layout={name} scale={scale} text={tank.name} />
       {tank.capacity === null && (
-        <Pressable
+        <AppPressable
           aria-label={ENGINE_TEXT.formatSetCapacityLabel(tank.name)}
           onPress={onEditTanks}
           role="button"
@@ -65,7 +66,7 @@ export function TankOverlay({ cell, scale, onEditTanks }: TankOverlayProps) {
             scale={scale}
             text={ENGINE_TEXT.setCapacity}
           />
-        </Pressable>
+        </AppPressable>
       )}
     </>
   );

@@ -39,6 +39,7 @@ export function KeypadEntry({ rules, onInput, onEnter, onCancel }: KeypadEntryPr
   function renderDigitKey(digit: string) {
     return (
       <SelectorKey
+        groupId="keypadDigits"
         key={digit}
         label={digit}
         labelStyle="numeral"

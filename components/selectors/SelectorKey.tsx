@@ -17,6 +17,8 @@ interface SelectorKeyProps {
   /** How the label is shown; a `hidden` one is only spoken. */
   labelStyle?: "word" | "numeral" | "hidden";
   isDisabled?: boolean;
+  /** See `useTapGuard`. */
+  groupId?: string;
 }
 
 /** A key that shares its row or column equally with its siblings. */
@@ -27,6 +29,7 @@ export function SelectorKey({
   icon,
   labelStyle = "word",
   isDisabled = false,
+  groupId,
 }: SelectorKeyProps) {
   const palette = usePalette();
   const { scale } = useSelectorLayout();
@@ -39,6 +42,7 @@ export function SelectorKey({
   return (
     <View style={styles.cell}>
       <TapTarget
+        groupId={groupId}
         isDisabled={isDisabled}
         label={label}
         onTap={onTap}

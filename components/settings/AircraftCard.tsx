@@ -1,10 +1,11 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SpeedBandPreview } from "@/components/forms/SpeedBandPreview";
 import { formatAircraftSummary, getSetupHint } from "@/components/settings/aircraftSummary";
 import { getEditorLinks } from "@/components/settings/editorLinks";
 import { SpeedSummary } from "@/components/settings/SpeedSummary";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
@@ -26,7 +27,7 @@ function AircraftRadio({ aircraft, isActive }: { aircraft: Aircraft; isActive: b
   const summary = formatAircraftSummary(aircraft, volumeUnit);
   const setupHint = getSetupHint(aircraft);
   return (
-    <Pressable
+    <AppPressable
       accessibilityHint={setupHint ? `${summary}. ${setupHint}` : summary}
       aria-checked={isActive}
       aria-label={name}
@@ -59,7 +60,7 @@ function AircraftRadio({ aircraft, isActive }: { aircraft: Aircraft; isActive: b
           </AppText>
         ) : null}
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -12,6 +12,7 @@ import { PALETTES } from "@/constants/palettes";
 import { AppContext, type AppContextValue, useAppContext } from "@/hooks/useAppContext";
 import { PaletteContext } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
+import { createTapHistory, TapHistoryContext } from "@/hooks/useTapGuard";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import { loadAppStores } from "@/store/appStores";
 import { startSourceSelection } from "@/store/sourceSelection";
@@ -23,6 +24,8 @@ function LoadedApp({ children }: PropsWithChildren) {
   const { services, stores } = useAppContext();
   const theme = usePreferences((state) => state.settings.theme);
 
+  const [tapHistory] = useState(createTapHistory);
+
   // A layout effect connects the sources before the pages' effects first read them.
   useLayoutEffect(() => startSourceSelection(stores, services), [services, stores]);
 
@@ -33,12 +36,14 @@ function LoadedApp({ children }: PropsWithChildren) {
 
   return (
     <PaletteContext value={PALETTES[theme]}>
-      <OverlayProvider>
-        <ToastProvider>
-          {children}
-          <ToastHost />
-        </ToastProvider>
-      </OverlayProvider>
+      <TapHistoryContext value={tapHistory}>
+        <OverlayProvider>
+          <ToastProvider>
+            {children}
+            <ToastHost />
+          </ToastProvider>
+        </OverlayProvider>
+      </TapHistoryContext>
     </PaletteContext>
   );
 }

@@ -1,5 +1,6 @@
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { DISABLED_STYLE, PRESSED_STYLE } from "@/constants/controlStates";
 import { CORNER_RADII, GAPS, OUTLINE_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
@@ -46,10 +47,10 @@ export function ActionButton({
   const palette = usePalette();
   const colors = BUTTON_VARIANT_COLORS[variant];
   return (
-    <Pressable
+    <AppPressable
       aria-label={accessibilityLabel ?? label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       role="button"
       style={({ pressed }) => [
         styles.button,
@@ -63,7 +64,7 @@ export function ActionButton({
       <AppText color={colors.text} style={styles.label} variant="label">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

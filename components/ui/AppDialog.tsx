@@ -1,6 +1,7 @@
 import { Overlay } from "@gluestack-ui/overlay";
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
@@ -24,7 +25,7 @@ export function AppDialog({ title, onClose, children }: AppDialogProps) {
   return (
     <Overlay isOpen onRequestClose={onClose}>
       <View aria-modal style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
-        <Pressable
+        <AppPressable
           aria-label={COMMON_TEXT.close}
           onPress={onClose}
           role="button"

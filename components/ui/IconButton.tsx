@@ -1,5 +1,6 @@
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { DISABLED_STYLE, PRESSED_STYLE } from "@/constants/controlStates";
 import { CORNER_RADII, TOUCH_TARGETS } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
@@ -22,10 +23,10 @@ export function IconButton({
   style,
 }: IconButtonProps) {
   return (
-    <Pressable
+    <AppPressable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       role="button"
       style={({ pressed }) => [
         styles.button,
@@ -35,7 +36,7 @@ export function IconButton({
       ]}
     >
       <AppIcon color={color} name={icon} size={24} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,5 +1,6 @@
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { BUTTON_VARIANT_COLORS, type ButtonVariant } from "@/components/ui/ActionButton";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
@@ -26,7 +27,7 @@ interface InstrumentBannerProps {
 function BannerButton({ action, scale }: { action: BannerAction; scale: number }) {
   const colors = BUTTON_VARIANT_COLORS[action.variant];
   return (
-    <Pressable
+    <AppPressable
       aria-label={action.label}
       onPress={() => action.onPress()}
       role="button"
@@ -44,7 +45,7 @@ function BannerButton({ action, scale }: { action: BannerAction; scale: number }
           {action.label}
         </InstrumentText>
       </Panel>
-    </Pressable>
+    </AppPressable>
   );
 }
 

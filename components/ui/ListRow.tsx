@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { GAPS, TOUCH_TARGETS } from "@/constants/layout";
@@ -51,16 +52,16 @@ export function PressableRow({
   ...rowProps
 }: PressableRowProps) {
   return (
-    <Pressable
+    <AppPressable
       accessibilityHint={accessibilityHint ?? rowProps.detail}
       aria-checked={isChecked}
       aria-label={rowProps.title}
-      onPress={() => onPress()}
+      onPress={onPress}
       role={role}
       style={({ pressed }) => pressed && PRESSED_STYLE}
     >
       <ListRow {...rowProps} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

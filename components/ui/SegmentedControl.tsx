@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
@@ -31,7 +32,7 @@ export function SegmentedControl<Value extends string>({
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Pressable
+          <AppPressable
             aria-checked={isSelected}
             aria-label={label}
             key={value}
@@ -44,7 +45,7 @@ export function SegmentedControl<Value extends string>({
                 {label}
               </AppText>
             </View>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </Panel>

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { type StyleProp, View, type ViewProps, type ViewStyle } from "react-native";
 import { GestureDetector, useTapGesture } from "react-native-gesture-handler";
+import { MAX_TAP_DISTANCE } from "@/domain/input/tapRules";
+import { useTapGuard } from "@/hooks/useTapGuard";
 
-/** A finger slides and lingers in turbulence; anything further is a page swipe. */
-const MAX_TAP_DISTANCE = 20;
+/** A tap lasts up to this long in turbulence. */
 const MAX_TAP_DURATION_MS = 1500;
 const ACTIVATE_ACTIONS = [{ name: "activate" }];
 
@@ -12,27 +13,35 @@ interface TapTargetProps extends ViewProps {
   label: string;
   onTap: () => void;
   isDisabled?: boolean;
+  /** See `useTapGuard`. */
+  groupId?: string;
   pressedStyle: StyleProp<ViewStyle>;
 }
 
-/** A button for use in flight, recognised natively by gesture-handler. */
+/** A button for use in flight, recognised natively by gesture-handler, behind the tap guard. */
 export function TapTarget({
   label,
   onTap,
   isDisabled = false,
+  groupId,
   style,
   pressedStyle,
   ...viewProps
 }: TapTargetProps) {
   const [isPressed, setIsPressed] = useState(false);
+  const { beginTouch, endTouch } = useTapGuard({ actionKey: label, groupId });
   const tapGesture = useTapGesture({
     testID: label,
     enabled: !isDisabled,
     disableReanimated: true,
     maxDistance: MAX_TAP_DISTANCE,
     maxDuration: MAX_TAP_DURATION_MS,
-    onBegin: () => setIsPressed(true),
-    onActivate: () => onTap(),
+    onBegin: ({ absoluteX, absoluteY }) => setIsPressed(beginTouch({ x: absoluteX, y: absoluteY })),
+    onActivate: ({ absoluteX, absoluteY }) => {
+      if (endTouch({ x: absoluteX, y: absoluteY })) {
+        onTap();
+      }
+    },
     onFinalize: () => setIsPressed(false),
   });
 

@@ -1,11 +1,7 @@
 import { expect } from "@playwright/test";
 import { test } from "@/e2e/previewTest";
-import { acceptNotice, createAircraft } from "@/e2e/setupSteps";
+import { acceptNotice, createAircraft, getButton, tapButton } from "@/e2e/setupSteps";
 import { dragFinger, swipeToPage } from "@/e2e/touchInput";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 test("acceptance check 7: course 270 and MPH survive a reload", async ({ page }) => {
   await page.goto("/");
@@ -14,7 +10,7 @@ test("acceptance check 7: course 270 and MPH survive a reload", async ({ page })
   await swipeToPage(page, "right", "Engine panel");
   await swipeToPage(page, "right", "Flight display");
   for (const name of ["Course", "Type", "2", "7", "0", "Enter", "Done", "Groundspeed"]) {
-    await getButton(page, name).tap();
+    await tapButton(page, name);
   }
   await expect(getButton(page, "Groundspeed")).toHaveAttribute("aria-valuetext", /MPH/);
 
@@ -41,7 +37,7 @@ test("a horizontal drag on the course dial sets the course instead of turning th
   page,
 }) => {
   await page.goto("/?scenario=taxi");
-  await getButton(page, "Track").tap();
+  await tapButton(page, "Track");
   const { x, y, width, height } = await page.getByLabel("Compass rose").boundingBox();
 
   await dragFinger(

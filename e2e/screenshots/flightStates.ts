@@ -1,3 +1,4 @@
+import { tapButtons } from "@/e2e/screenshots/pausedClockSteps";
 import type { ScreenState } from "@/e2e/screenshots/screenState";
 
 const STATIC_SCENARIOS = [
@@ -25,15 +26,6 @@ const SETTLING_SCENARIOS = [
   "location-services-off",
   "no-motion-sensor",
 ];
-
-function tapButtons(...names) {
-  return async (page) => {
-    for (const name of names) {
-      await page.getByRole("button", { name, exact: true }).tap();
-      await page.clock.runFor(50);
-    }
-  };
-}
 
 function holdAttitudeIndicator(durationMs) {
   return async (page) => {
