@@ -1,7 +1,16 @@
 import { PALETTES } from "@/constants/palettes";
 
 const PANEL_COLOR_NAMES = ["screen", "panel", "raisedPanel", "accentPanel"];
-const HORIZON_COLORS = ["skyZenith", "skyHorizon", "groundHorizon", "groundNadir"];
+/** Rows of text colour and minimum ratio. */
+const GLASS_TEXT_RULES = [
+  ["overlayText", 7],
+  ["overlaySecondaryText", 4.5],
+  ["overlayStaleText", 4.5],
+  ["overlayAccent", 4.5],
+  ["overlayNormal", 4.5],
+  ["overlayCaution", 4.5],
+  ["overlayWarning", 4.5],
+];
 
 /** Rows of minimum ratio, text colours and the backgrounds that they appear on. */
 const CONTRAST_RULES = [
@@ -16,7 +25,7 @@ const CONTRAST_RULES = [
     4.5,
     [
       "overlaySecondaryText",
-      "overlayStaleText",
+      "readoutStaleText",
       "overlayAccent",
       "overlayGuidance",
       "overlayNormal",
@@ -68,17 +77,17 @@ describe.each(Object.entries(PALETTES))("the %s palette", (_themeName, palette) 
     }
   );
 
-  test.each(HORIZON_COLORS)(
-    "stale tape labels over %s have a contrast of at least 4.5",
-    (horizonName) => {
-      const tapeColor = blendColors(
-        parseColor(palette.tapeBackground),
-        parseColor(palette[horizonName])
+  test.each(GLASS_TEXT_RULES)(
+    "%s on glass over the lightest sky and ground has a contrast of at least %d",
+    (textName, minimumRatio) => {
+      const contrasts = [palette.skyHorizon, palette.groundHorizon].map((horizonColor) =>
+        calculateContrast(
+          parseColor(palette[textName]),
+          blendColors(parseColor(palette.glass), parseColor(horizonColor))
+        )
       );
 
-      expect(calculateContrast(parseColor(palette.staleText), tapeColor)).toBeGreaterThanOrEqual(
-        4.5
-      );
+      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(minimumRatio);
     }
   );
 });
