@@ -14,6 +14,7 @@ export const DEFAULT_SETTINGS: AppSettings = {
   disclaimerAcceptedAt: null,
   trackReference: "magnetic",
   mountType: "fixed",
+  yokeDeclinedFlightId: null,
   isSoundEnabled: true,
   altitudeBugFt: null,
 };

@@ -7,6 +7,7 @@ import type {
   MountMeasurement,
 } from "@/types/flight";
 import type { Clock } from "@/types/services";
+import type { MountType } from "@/types/settings";
 
 const SAMPLE_INTERVAL_MS = 100;
 
@@ -17,6 +18,7 @@ interface ScriptedFlightSource extends DeviceFlightSource {
   script: FlightScript;
   mountMeasurement: MountMeasurement;
   mountOffset: MountOffset | null;
+  mountType: MountType;
   listeners: Set<FlightSourceListener>;
   emitSample: (fields?: Partial<FlightSample>) => void;
   setLocationAccess: (access: LocationAccess) => void;
@@ -77,10 +79,12 @@ export function createScriptedFlightSource(
     script,
     mountMeasurement: { status: "measured", offset: { pitchDeg: 12, rollDeg: -1.5 } },
     mountOffset: null,
+    mountType: "fixed",
     listeners: new Set(),
     emitSample(fields) {
       for (const listener of source.listeners) {
-        listener.onSample(createFlightSample(clock.getMonotonicMs(), fields));
+        const isYokeMode = source.mountType === "yoke";
+        listener.onSample(createFlightSample(clock.getMonotonicMs(), { isYokeMode, ...fields }));
       }
     },
     setLocationAccess(access) {
@@ -108,6 +112,9 @@ export function createScriptedFlightSource(
     },
     setMountOffset(offset) {
       source.mountOffset = offset;
+    },
+    setMountType(mountType) {
+      source.mountType = mountType;
     },
     measureMountOffset: () => source.mountMeasurement,
     requestLocationPermission() {

@@ -1,6 +1,6 @@
 import { useAppContext } from "@/hooks/useAppContext";
 import { useShowToast } from "@/hooks/useShowToast";
-import { FLIGHT_TEXT } from "@/i18n/flightText";
+import { MOUNT_TEXT } from "@/i18n/mountText";
 import type { MountOffset } from "@/types/attitude";
 
 /** Returns the two actions that change the mount offset. Each reports its result in a toast. */
@@ -15,7 +15,7 @@ export function useLevelAttitude() {
       kind: "info",
       text: confirmation,
       action: {
-        label: FLIGHT_TEXT.level.undo,
+        label: MOUNT_TEXT.undo,
         onPress: () => updateSettings({ attitudeOffsetPitch, attitudeOffsetRoll }),
       },
     });
@@ -24,19 +24,19 @@ export function useLevelAttitude() {
 
   function levelAttitude() {
     if (stores.preferences.getState().settings.demoMode) {
-      showToast({ kind: "error", text: FLIGHT_TEXT.level.refusals.demo });
+      showToast({ kind: "error", text: MOUNT_TEXT.levellingRefusals.demo });
       return;
     }
     const measurement = services.flightSource.measureMountOffset();
     if (measurement.status === "measured") {
-      saveMountOffset(measurement.offset, FLIGHT_TEXT.level.levelled);
+      saveMountOffset(measurement.offset, MOUNT_TEXT.levelled);
     } else {
-      showToast({ kind: "error", text: FLIGHT_TEXT.level.refusals[measurement.status] });
+      showToast({ kind: "error", text: MOUNT_TEXT.levellingRefusals[measurement.status] });
     }
   }
 
   function resetAttitude() {
-    saveMountOffset({ pitchDeg: 0, rollDeg: 0 }, FLIGHT_TEXT.level.reset);
+    saveMountOffset({ pitchDeg: 0, rollDeg: 0 }, MOUNT_TEXT.reset);
   }
 
   return { levelAttitude, resetAttitude };

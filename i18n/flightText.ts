@@ -43,14 +43,6 @@ export const FLIGHT_TEXT = {
   level: {
     action: "Level the horizon",
     progress: "Hold to level",
-    levelled: "Horizon levelled to this mount.",
-    reset: "Attitude level reset.",
-    undo: "Undo",
-    refusals: {
-      demo: "Exit the demo to level the horizon.",
-      moving: "Not levelled: the device is moving. Hold steady and try again.",
-      noMotionData: "Not levelled: there is no attitude reading yet.",
-    },
   },
 } as const;
 

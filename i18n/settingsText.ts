@@ -67,7 +67,7 @@ export const NOTICE_TEXT = {
   attitude: {
     title: "Attitude can drift in sustained turns",
     detail:
-      "It needs a mount fixed to the airframe and square to the panel. A yoke mount moves the horizon.",
+      "It needs a firm mount, levelled in your aircraft. On a yoke, bank reads wrong in a slip.",
   },
   privacy: "Works offline and collects no data.",
 } as const;

@@ -32,6 +32,7 @@ export const STORAGE_TEXT = {
     disclaimerAcceptedAt: "when you accepted the notice",
     trackReference: "your track reference",
     mountType: "your mount type",
+    yokeDeclinedFlightId: "your last choice of mount",
     isSoundEnabled: "the sound setting",
     altitudeBugFt: "your altitude bug",
   } satisfies Record<keyof AppSettings, string>,

@@ -8,6 +8,7 @@ import type { SensorTrace } from "@/scripts/replayTraceFiles";
 import { createTraceSensors } from "@/scripts/replayTraceSensors";
 import { createDeviceFlightSource } from "@/sources/device/deviceFlightSource";
 import { createFlightTelemetryStore } from "@/store/flightTelemetryStore";
+import { startMountSupervisor } from "@/store/mountSupervisor";
 import { loadPersistentStores } from "@/store/persistentStores";
 import type { MountType } from "@/types/settings";
 
@@ -66,6 +67,13 @@ export async function replayDisplay(
     preferences,
     triggerHapticPulse: () => undefined,
   });
+  const stopMountSupervisor = startMountSupervisor({
+    flightSource,
+    preferences,
+    flightTelemetry: telemetry,
+    showToast: () => undefined,
+    getFlightId: () => "replay",
+  });
   const disconnectSource = telemetry.getState().connectSource(flightSource);
   // The location watch starts after an asynchronous permission check.
   await setImmediate();
@@ -78,5 +86,6 @@ export async function replayDisplay(
     }
   }
   disconnectSource();
+  stopMountSupervisor();
   return rows;
 }

@@ -20,6 +20,7 @@ const SETTING_SCHEMAS: { [Name in SettingName]: z.ZodType<AppSettings[Name]> } =
   disclaimerAcceptedAt: z.iso.datetime({ offset: true }).nullable(),
   trackReference: z.enum(["magnetic", "true"]),
   mountType: z.enum(["fixed", "yoke"]),
+  yokeDeclinedFlightId: z.string().nullable(),
   isSoundEnabled: z.boolean(),
   altitudeBugFt: z.number().nullable(),
 };

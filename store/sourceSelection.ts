@@ -1,6 +1,7 @@
 import { createDemoSources } from "@/sources/demoSources";
 import { noneEngineSource } from "@/sources/noneEngineSource";
 import type { AppStores } from "@/store/appStores";
+import { startMountSupervisor } from "@/store/mountSupervisor";
 import type { AppServices } from "@/types/services";
 import type { Unsubscribe } from "@/types/subscription";
 
@@ -54,29 +55,21 @@ export function startSourceSelection(stores: AppStores, services: SourceServices
     }
   }
 
-  function applyMountOffset() {
-    const { attitudeOffsetPitch, attitudeOffsetRoll } = stores.preferences.getState().settings;
-    flightSource.setMountOffset({ pitchDeg: attitudeOffsetPitch, rollDeg: attitudeOffsetRoll });
-  }
-
   const unsubscribeLifecycle = lifecycle.subscribe(selectSources);
-  const unsubscribePreferences = stores.preferences.subscribe(
-    ({ settings }, { settings: previousSettings }) => {
-      if (
-        settings.attitudeOffsetPitch !== previousSettings.attitudeOffsetPitch ||
-        settings.attitudeOffsetRoll !== previousSettings.attitudeOffsetRoll
-      ) {
-        applyMountOffset();
-      }
-      selectSources();
-    }
-  );
-  applyMountOffset();
+  const stopMountSupervisor = startMountSupervisor({
+    flightSource,
+    preferences: stores.preferences,
+    flightTelemetry: stores.flightTelemetry,
+    showToast: stores.toast.getState().showToast,
+    getFlightId: () => null,
+  });
+  const unsubscribePreferences = stores.preferences.subscribe(selectSources);
   selectSources();
 
   return () => {
     unsubscribeLifecycle();
     unsubscribePreferences();
+    stopMountSupervisor();
     disconnectSources();
   };
 }

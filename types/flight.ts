@@ -1,8 +1,9 @@
 import type { AttitudeStatus, MountOffset } from "@/types/attitude";
+import type { MountType } from "@/types/settings";
 import type { Unsubscribe } from "@/types/subscription";
 
-/** A reason to distrust the horizon that lies in the mount or its levelling. */
-export type MountFault = "checkLevel" | "mountMoving" | "needsLevelling";
+/** A reason to distrust the horizon that lies in the mount or its levelling; see docs/mount.md. */
+export type MountFault = "needsLevelling" | "checkLevel" | "mountMoving" | "checkBank";
 
 /**
  * The latest motion and GPS values. Times are `Clock.getMonotonicMs` values.
@@ -55,12 +56,24 @@ export interface FlightSource {
   subscribe: (listener: FlightSourceListener) => Unsubscribe;
 }
 
+export type LevellingRefusal =
+  | "noMotionData"
+  | "moving"
+  | "notGravity"
+  | "notUpright"
+  | "rolling"
+  | "unconfirmed"
+  | "turning"
+  | "climbing"
+  | "accelerating";
+
 export type MountMeasurement =
   | { status: "measured"; offset: MountOffset }
-  | { status: "moving" | "noMotionData" };
+  | { status: LevellingRefusal };
 
 export interface DeviceFlightSource extends FlightSource {
   setMountOffset: (offset: MountOffset) => void;
+  setMountType: (mountType: MountType) => void;
   /** Returns the offset at which the current device pose reads level, without applying it. */
   measureMountOffset: () => MountMeasurement;
   /** Shows the system prompt and applies the answer to a running subscription. Never rejects. */

@@ -29,6 +29,8 @@ export interface AppSettings extends DisplayUnits {
   disclaimerAcceptedAt: string | null;
   trackReference: TrackReference;
   mountType: MountType;
+  /** The flight in which the pilot changed from Yoke to Fixed. It gets no automatic change. */
+  yokeDeclinedFlightId: string | null;
   isSoundEnabled: boolean;
   /** Null while the altitude bug is off. */
   altitudeBugFt: number | null;

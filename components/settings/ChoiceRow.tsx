@@ -3,7 +3,7 @@ import { SegmentedControl, type SegmentOption } from "@/components/ui/SegmentedC
 import { usePreferences } from "@/hooks/usePreferences";
 import type { AppSettings, DisplayUnits } from "@/types/settings";
 
-type ChoiceKey = keyof DisplayUnits | "theme" | "trackReference";
+type ChoiceKey = keyof DisplayUnits | "theme" | "trackReference" | "mountType";
 
 interface ChoiceRowProps<Key extends ChoiceKey> extends ListRowContent {
   settingKey: Key;

@@ -1,5 +1,6 @@
 import { AttitudeLevelRow } from "@/components/settings/AttitudeLevelRow";
 import { ChoiceRow } from "@/components/settings/ChoiceRow";
+import { MountRow } from "@/components/settings/MountRow";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -65,6 +66,7 @@ function SensorsSection() {
         title={SENSOR_SOURCE_TEXT.title}
         value={SENSOR_SOURCE_TEXT.sources[sensorSource].shortTitle}
       />
+      <MountRow />
       <AttitudeLevelRow />
     </ListGroup>
   );

@@ -13,6 +13,7 @@ import type { AttitudeEstimator, MountOffset } from "@/types/attitude";
 import type { DeviceFlightSource, FlightSourceListener } from "@/types/flight";
 import type { LocationSensor, MotionSensor } from "@/types/sensors";
 import type { AppLifecycle, Clock } from "@/types/services";
+import type { MountType } from "@/types/settings";
 
 interface DeviceFlightSourceDependencies {
   clock: Clock;
@@ -98,10 +99,12 @@ export function createDeviceFlightSource(
   const { clock, locationSensor, createEstimator = createAttitudeEstimator } = dependencies;
   const subscriptions = new Set<SensorSubscription>();
   let mountOffset: MountOffset = { pitchDeg: 0, rollDeg: 0 };
+  let mountType: MountType = "fixed";
 
   return {
     subscribe(listener) {
       const motionPipeline = createMotionPipeline(createEstimator(), mountOffset);
+      motionPipeline.setMountType(mountType);
       const subscription = subscribeToSensors(dependencies, motionPipeline, listener);
       subscriptions.add(subscription);
       return () => {
@@ -114,6 +117,13 @@ export function createDeviceFlightSource(
       mountOffset = offset;
       for (const { motionPipeline } of subscriptions) {
         motionPipeline.setMountOffset(offset);
+      }
+    },
+
+    setMountType(type) {
+      mountType = type;
+      for (const { motionPipeline } of subscriptions) {
+        motionPipeline.setMountType(type);
       }
     },
 

@@ -8,6 +8,7 @@ import {
 } from "@/domain/mount/mountRotation";
 import { createMotionFilter } from "@/domain/sensors/motionFilter";
 import type {
+  AttitudeEstimate,
   AttitudeEstimator,
   GpsMeasurement,
   ImuSample,
@@ -16,6 +17,7 @@ import type {
 } from "@/types/attitude";
 import type { FlightSample, MountMeasurement } from "@/types/flight";
 import type { MotionReading } from "@/types/sensors";
+import type { MountType } from "@/types/settings";
 
 const MAX_LEVELLING_RATE_DEG_PER_S = 2;
 /** The motion filter is within 1% of a constant input after this much uninterrupted data. */
@@ -31,7 +33,8 @@ type MotionValues = Pick<
   | "loadFactorG"
   | "isYokeMode"
   | "mountFault"
->;
+> &
+  Pick<AttitudeEstimate, "velocity" | "isGpsRejected">;
 
 export const NO_MOTION_VALUES: MotionValues = {
   motionTimeMs: null,
@@ -42,6 +45,8 @@ export const NO_MOTION_VALUES: MotionValues = {
   loadFactorG: 1,
   isYokeMode: false,
   mountFault: null,
+  velocity: null,
+  isGpsRejected: false,
 };
 
 /** Each `nowMs` is a `Clock.getMonotonicMs` value. */
@@ -50,6 +55,7 @@ export interface MotionPipeline {
   addReading: (reading: MotionReading, nowMs: number) => MotionValues | null;
   addGpsMeasurement: (measurement: Omit<GpsMeasurement, "timeS">, nowMs: number) => void;
   setMountOffset: (offset: MountOffset) => void;
+  setMountType: (mountType: MountType) => void;
   measureMountOffset: (nowMs: number) => MountMeasurement;
 }
 
@@ -60,6 +66,7 @@ export function createMotionPipeline(
 ): MotionPipeline {
   const filter = createMotionFilter();
   let mount = createMountRotation(initialOffset);
+  let mountType: MountType = "fixed";
   let previousReading: MotionReading | null = null;
   let arrivalTimeMs = Number.NEGATIVE_INFINITY;
   let settledTimeMs = Number.POSITIVE_INFINITY;
@@ -109,8 +116,10 @@ export function createMotionPipeline(
         rollDeg: estimate.rollDeg,
         slipG: filter.getSlipG(),
         loadFactorG: filter.getLoadFactorG(),
-        isYokeMode: false,
+        isYokeMode: mountType === "yoke",
         mountFault: null,
+        velocity: estimate.velocity,
+        isGpsRejected: estimate.isGpsRejected,
       };
     },
 
@@ -129,6 +138,10 @@ export function createMotionPipeline(
         rotateAxes(calculateAxesChange(mount, nextMount, 0));
       }
       mount = nextMount;
+    },
+
+    setMountType(type) {
+      mountType = type;
     },
 
     measureMountOffset(nowMs) {
