@@ -1,6 +1,7 @@
 export const SETTINGS_KEY = "settings";
 export const COURSE_KEY = "course";
 export const PROFILES_KEY = "profiles";
+export const CURRENT_FLIGHT_KEY = "currentFlight";
 
 export function getLimitsKey(profileId: string): string {
   return `limits:${profileId}`;

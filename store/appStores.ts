@@ -1,4 +1,5 @@
 import type { AircraftStore } from "@/store/aircraftStore";
+import { type CurrentFlightStore, loadCurrentFlightStore } from "@/store/currentFlightStore";
 import {
   createDisplayedAircraftStore,
   type DisplayedAircraftStore,
@@ -22,6 +23,7 @@ export interface AppStores {
   displayedAircraft: DisplayedAircraftStore;
   flightTelemetry: FlightTelemetryStore;
   engineTelemetry: EngineTelemetryStore;
+  currentFlight: CurrentFlightStore;
   toast: ToastStore;
 }
 
@@ -36,19 +38,31 @@ export async function loadAppStores({
 >): Promise<AppStores> {
   const toast = createToastStore();
   const { showToast } = toast.getState();
-  const { preferences, aircraft } = await loadPersistentStores({
+  const { records, preferences, aircraft, reportReadFailures } = await loadPersistentStores({
     storage,
     clock,
     createUuid,
     showToast,
   });
   const displayedAircraft = createDisplayedAircraftStore(preferences, aircraft);
+  const flightTelemetry = createFlightTelemetryStore({ clock, preferences, triggerHapticPulse });
+  const currentFlight = await loadCurrentFlightStore({
+    clock,
+    createUuid,
+    records,
+    preferences,
+    flightTelemetry,
+    getAltitudeBugFt: () => preferences.getState().settings.altitudeBugFt,
+    showToast,
+    reportReadFailures,
+  });
   return {
     preferences,
     aircraft,
     displayedAircraft,
-    flightTelemetry: createFlightTelemetryStore({ clock, preferences, triggerHapticPulse }),
+    flightTelemetry,
     engineTelemetry: createEngineTelemetryStore({ clock, displayedAircraft, triggerHapticPulse }),
+    currentFlight,
     toast,
   };
 }

@@ -44,7 +44,9 @@ export function startSourceSelection(stores: AppStores, services: SourceServices
 
   function selectSources() {
     const { disclaimerAcceptedAt, demoMode, sensorSource } = stores.preferences.getState().settings;
-    if (disclaimerAcceptedAt === null || lifecycle.getState() === "background") {
+    const isInBackground = lifecycle.getState() === "background";
+    stores.currentFlight.getState().setIsInBackground(isInBackground);
+    if (disclaimerAcceptedAt === null || isInBackground) {
       disconnectSources();
     } else if (demoMode) {
       setFlightSource(demoSources.flightSource);

@@ -1,0 +1,208 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { createObservation, EMPTY_OBSERVATION } from "@/domain/currentFlight/flightObservation";
+import {
+  createFlightRecord,
+  flightRecordSchema,
+  mergeStoredTracker,
+  restoreFlightTracker,
+  resumeFlightTracker,
+} from "@/domain/currentFlight/flightRecord";
+import {
+  type AircraftStatus,
+  type DisplayedFlightStatus,
+  deriveAircraftStatus,
+  deriveDisplayedStatus,
+} from "@/domain/currentFlight/flightStatus";
+import {
+  applySensorGap,
+  type FlightTracker,
+  INITIAL_FLIGHT_TRACKER,
+  updateFlightTracker,
+} from "@/domain/currentFlight/flightTracker";
+import { CURRENT_FLIGHT_TEXT } from "@/i18n/currentFlightText";
+import type { RecordStorage } from "@/storage/recordStorage";
+import { createRecordWriter } from "@/storage/recordWriter";
+import { CURRENT_FLIGHT_KEY } from "@/storage/storageKeys";
+import type { FlightTelemetryStore } from "@/store/flightTelemetryStore";
+import type { PreferencesStore } from "@/store/preferencesStore";
+import type { LandedFlight } from "@/types/currentFlight";
+import type { AppServices } from "@/types/services";
+import type { ShowToast } from "@/types/toast";
+
+/** Limits 60 Hz samples to about 10 updates a second, and passes every sample of a 10 Hz source. */
+const MIN_UPDATE_INTERVAL_MS = 90;
+const WRITE_INTERVAL_MS = 30_000;
+
+interface Trackers {
+  realTracker: FlightTracker;
+  /** Null outside the demo. */
+  demoTracker: FlightTracker | null;
+}
+
+export interface CurrentFlightState extends Trackers, AircraftStatus, DisplayedFlightStatus {
+  /** Removes `flight` from `unloggedFlights`. A later, longer version of it stays. */
+  confirmFlightLogged: (flight: LandedFlight) => void;
+  /** Call before the sources stop and before they start again. */
+  setIsInBackground: (isInBackground: boolean) => void;
+}
+
+export type CurrentFlightStore = StoreApi<CurrentFlightState>;
+
+interface CurrentFlightOptions extends Pick<AppServices, "clock" | "createUuid"> {
+  records: RecordStorage;
+  preferences: PreferencesStore;
+  flightTelemetry: FlightTelemetryStore;
+  /** Returns the displayed bug, which is the demo's own in the demo. */
+  getAltitudeBugFt: () => number | null;
+  showToast: ShowToast;
+  reportReadFailures: (recordNames: readonly string[]) => void;
+}
+
+/** A change of one of these values is written at once. */
+function selectRecordPhases({ airborne, taxiBack, altitudeAlert, unloggedFlights }: FlightTracker) {
+  const isArmed = airborne !== null && altitudeAlert.phase !== "approaching";
+  return [
+    airborne?.flight.id,
+    taxiBack?.flight.id,
+    isArmed && altitudeAlert.bugFt,
+    unloggedFlights,
+  ];
+}
+
+export async function loadCurrentFlightStore({
+  clock,
+  createUuid,
+  records,
+  preferences,
+  flightTelemetry,
+  getAltitudeBugFt,
+  showToast,
+  reportReadFailures,
+}: CurrentFlightOptions): Promise<CurrentFlightStore> {
+  const { value: record, error } = await records.readRecord(CURRENT_FLIGHT_KEY, flightRecordSchema);
+  reportReadFailures(error === null ? [] : [CURRENT_FLIGHT_TEXT.recordName]);
+
+  let isInBackground = false;
+  let lastUpdate = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
+
+  function deriveState({ realTracker, demoTracker }: Trackers) {
+    return {
+      realTracker,
+      demoTracker,
+      ...deriveAircraftStatus(realTracker),
+      ...deriveDisplayedStatus(demoTracker ?? realTracker, getAltitudeBugFt()),
+    };
+  }
+
+  function setRealTracker(realTracker: FlightTracker) {
+    store.setState(({ demoTracker }) => deriveState({ realTracker, demoTracker }));
+  }
+
+  /** The monotonic clock can pause in the background, so the wall clock counts there too. */
+  function takeElapsedMs(): number {
+    const previous = lastUpdate;
+    lastUpdate = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
+    const wallClockMs = isInBackground ? lastUpdate.epochMs - previous.epochMs : 0;
+    return Math.max(lastUpdate.monotonicMs - previous.monotonicMs, wallClockMs);
+  }
+
+  function updateTrackers() {
+    const elapsedMs = takeElapsedMs();
+    const { demoMode, activeProfileId } = preferences.getState().settings;
+    const { sample, readings } = flightTelemetry.getState();
+    // At a demo switch, the telemetry can still hold a sample of the previous source.
+    const isSampleCurrent = sample?.source === (demoMode ? "demo" : "device");
+
+    function updateDisplayedTracker(tracker: FlightTracker) {
+      return isInBackground
+        ? applySensorGap(tracker, elapsedMs)
+        : updateFlightTracker(tracker, {
+            elapsedMs,
+            observation: isSampleCurrent ? createObservation(readings) : EMPTY_OBSERVATION,
+            altitudeBugFt: getAltitudeBugFt(),
+            epochMs: lastUpdate.epochMs,
+            profileId: activeProfileId,
+            createFlightId: createUuid,
+          });
+    }
+
+    const { realTracker, demoTracker } = store.getState();
+    store.setState(
+      deriveState(
+        demoMode
+          ? {
+              realTracker: applySensorGap(realTracker, elapsedMs),
+              demoTracker: updateDisplayedTracker(demoTracker ?? INITIAL_FLIGHT_TRACKER),
+            }
+          : { realTracker: updateDisplayedTracker(realTracker), demoTracker: null }
+      )
+    );
+  }
+
+  const store = createStore<CurrentFlightState>(() => ({
+    ...deriveState({
+      realTracker: resumeFlightTracker(record, lastUpdate.epochMs),
+      demoTracker: preferences.getState().settings.demoMode ? INITIAL_FLIGHT_TRACKER : null,
+    }),
+    confirmFlightLogged({ id, durationMs }) {
+      const { realTracker } = store.getState();
+      const unloggedFlights = realTracker.unloggedFlights.filter(
+        (flight) => flight.id !== id || flight.durationMs !== durationMs
+      );
+      setRealTracker({ ...realTracker, unloggedFlights });
+    },
+    setIsInBackground(nextIsInBackground) {
+      if (nextIsInBackground !== isInBackground) {
+        updateTrackers();
+        isInBackground = nextIsInBackground;
+      }
+    },
+  }));
+
+  flightTelemetry.subscribe(({ sample }, { sample: previousSample }) => {
+    const isDue = clock.getMonotonicMs() - lastUpdate.monotonicMs >= MIN_UPDATE_INTERVAL_MS;
+    if (isDue || sample?.source !== previousSample?.source) {
+      updateTrackers();
+    }
+  });
+
+  let writtenPhases = selectRecordPhases(restoreFlightTracker(record));
+  let lastWriteMs = Number.NEGATIVE_INFINITY;
+  let needsRetry = false;
+  let hasReportedFailure = false;
+
+  const writeRecord = createRecordWriter({
+    records,
+    key: CURRENT_FLIGHT_KEY,
+    schema: flightRecordSchema,
+    getValue: () => createFlightRecord(store.getState().realTracker, lastUpdate.epochMs),
+    onLateRead(storedRecord) {
+      const storedTracker = resumeFlightTracker(storedRecord, lastUpdate.epochMs);
+      setRealTracker(mergeStoredTracker(store.getState().realTracker, storedTracker));
+    },
+    onFailure() {
+      needsRetry = true;
+      // Each retry would otherwise cover the instruments with the same toast.
+      if (!hasReportedFailure) {
+        hasReportedFailure = true;
+        showToast({ kind: "error", text: CURRENT_FLIGHT_TEXT.writeFailure });
+      }
+    },
+  });
+
+  store.subscribe(({ realTracker }) => {
+    const phases = selectRecordPhases(realTracker);
+    const nowMs = clock.getMonotonicMs();
+    const isDue =
+      (realTracker.airborne !== null || needsRetry) && nowMs - lastWriteMs >= WRITE_INTERVAL_MS;
+    if (isDue || !shallow(phases, writtenPhases)) {
+      writtenPhases = phases;
+      lastWriteMs = nowMs;
+      needsRetry = false;
+      writeRecord();
+    }
+  });
+
+  return store;
+}
