@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
-import { Location, LocationProfile } from "expo-location/next";
 import {
   addOrientationChangeListener,
   getOrientationAsync,
@@ -15,11 +14,12 @@ import { enterFullScreen } from "@/device/fullScreen";
 import { triggerHapticPulse } from "@/device/haptics";
 import { ignoreRejection } from "@/device/ignoreRejection";
 import { loadFonts } from "@/device/loadFonts";
-import { createLocationSensor } from "@/device/locationSensor";
+import { selectLocationSensor } from "@/device/locationSensorSelection";
 import { createMotionSensor } from "@/device/motionSensor";
 import { NativePager } from "@/device/NativePager";
 import { openSystemSettings } from "@/device/systemSettings";
 import { acquireWakeLock } from "@/device/wakeLock";
+import { loadGeoid } from "@/domain/sensors/seaLevelAltitude";
 import { createDeviceFlightSource } from "@/sources/device/deviceFlightSource";
 import { noneEngineSource } from "@/sources/noneEngineSource";
 import type { AppServices } from "@/types/services";
@@ -29,6 +29,11 @@ import { systemClock } from "@/utils/systemClock";
 /** Call before the first render: it also holds the splash screen until `hideSplashScreen`. */
 export function createDeviceServices(): AppServices {
   ignoreRejection(preventAutoHideAsync());
+  const platform = Platform.OS === "ios" ? "ios" : "android";
+  // Any Android fix can need the geoid, and loading it then would interrupt the motion readings.
+  if (platform === "android") {
+    loadGeoid();
+  }
 
   return {
     appVersion: Constants.expoConfig?.version ?? MISSING_VALUE,
@@ -38,8 +43,8 @@ export function createDeviceServices(): AppServices {
     flightSource: createDeviceFlightSource({
       clock: systemClock,
       lifecycle: appLifecycle,
-      locationSensor: createLocationSensor({ Location, LocationProfile }),
-      motionSensor: createMotionSensor(Platform.OS === "ios" ? "ios" : "android", DeviceMotion, {
+      locationSensor: selectLocationSensor(platform),
+      motionSensor: createMotionSensor(platform, DeviceMotion, {
         Orientation,
         getOrientationAsync,
         addOrientationChangeListener,

@@ -57,7 +57,7 @@ function subscribeToSensors(
     }
   });
 
-  const locationSupervisor = startLocationSupervisor(locationSensor, {
+  const locationSupervisor = startLocationSupervisor(locationSensor, clock, {
     onAccess(access) {
       if (access !== "granted") {
         fixValues = NO_FIX_VALUES;

@@ -1,9 +1,19 @@
 import type { LocationAccess } from "@/types/flight";
 import type { LocationFix, LocationSensor } from "@/types/sensors";
+import type { Clock } from "@/types/services";
 import type { Unsubscribe } from "@/types/subscription";
 
 const RETRY_DELAY_MS = 2000;
 const WATCH_SILENCE_TIMEOUT_MS = 10_000;
+/**
+ * iOS suspends the watch of a stationary device, and expo-location cannot prevent that. A watch
+ * that is replaced after this silence delivers again before the last fix is stale.
+ */
+const STATIONARY_SILENCE_TIMEOUT_MS = 2500;
+/** Above the speed noise of a receiver at rest. */
+const MAX_STATIONARY_SPEED_MPS = 1;
+/** A fix that is this much later after its measurement than the previous fix comes from a cache. */
+const MAX_ADDED_LATENCY_MS = 1500;
 
 interface LocationListener {
   onAccess: (access: LocationAccess) => void;
@@ -16,32 +26,31 @@ export interface LocationSupervisor {
   dispose: () => void;
 }
 
-/**
- * Returns a predicate for the fixes of one watch. The first fix can be cached, so it only sets
- * the reference time. So does an earlier timestamp, because the wall clock can step backwards.
- */
-function createNewFixPredicate(): (fix: LocationFix) => boolean {
-  let previousEpochMs = Number.POSITIVE_INFINITY;
-  let acceptedEpochMs: number | null = null;
-  return ({ epochMs }) => {
-    const isNew = epochMs > previousEpochMs && epochMs !== acceptedEpochMs;
-    previousEpochMs = epochMs;
-    if (isNew) {
-      acceptedEpochMs = epochMs;
-    }
-    return isNew;
-  };
+interface AcceptedFix {
+  epochMs: number;
+  arrivalMs: number;
+}
+
+/** Compares intervals only, so the date of the receiver can be wrong. */
+function isSuccessorFix(accepted: AcceptedFix | null, epochMs: number, nowMs: number): boolean {
+  return (
+    accepted !== null &&
+    epochMs > accepted.epochMs &&
+    Math.abs(nowMs - accepted.arrivalMs - (epochMs - accepted.epochMs)) <= MAX_ADDED_LATENCY_MS
+  );
 }
 
 /** Keeps a location watch running whenever access permits, and reports new fixes only. */
 export function startLocationSupervisor(
   sensor: LocationSensor,
+  clock: Clock,
   listener: LocationListener
 ): LocationSupervisor {
   let stopWatch: Unsubscribe | null = null;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   /** An access check applies only if no refresh or disposal has followed its start. */
   let generation = 0;
+  let acceptedFix: AcceptedFix | null = null;
 
   function cancelRefresh() {
     generation += 1;
@@ -53,14 +62,26 @@ export function startLocationSupervisor(
     refreshTimer = setTimeout(refreshWatch, delayMs);
   }
 
+  function acceptFix(fix: LocationFix, nowMs: number) {
+    acceptedFix = { epochMs: fix.epochMs, arrivalMs: nowMs };
+    const isStationary = (fix.speedMps ?? 0) < MAX_STATIONARY_SPEED_MPS;
+    scheduleRefresh(isStationary ? STATIONARY_SILENCE_TIMEOUT_MS : WATCH_SILENCE_TIMEOUT_MS);
+    listener.onFix(fix);
+  }
+
   function startWatch(): Unsubscribe {
-    const isNewFix = createNewFixPredicate();
+    let previousEpochMs = Number.POSITIVE_INFINITY;
     scheduleRefresh(WATCH_SILENCE_TIMEOUT_MS);
     return sensor.startWatch({
       onFix(fix) {
-        if (isNewFix(fix)) {
-          scheduleRefresh(WATCH_SILENCE_TIMEOUT_MS);
-          listener.onFix(fix);
+        const { epochMs } = fix;
+        const nowMs = clock.getMonotonicMs();
+        // The first fix of a watch can be cached, and so can one with an earlier timestamp. Either
+        // becomes the reference for the next fix, because the date can also have changed.
+        const hasAdvanced = epochMs > previousEpochMs && epochMs !== acceptedFix?.epochMs;
+        previousEpochMs = epochMs;
+        if (hasAdvanced || isSuccessorFix(acceptedFix, epochMs, nowMs)) {
+          acceptFix(fix, nowMs);
         }
       },
       onError: () => scheduleRefresh(RETRY_DELAY_MS),

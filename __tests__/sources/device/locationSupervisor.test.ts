@@ -2,13 +2,14 @@ import { createPosition } from "@/__tests__/support/sensorFixtures";
 import { createFakeLocationModule } from "@/dev/sensors/fakeLocationModule";
 import { createLocationSensor } from "@/device/locationSensor";
 import { startLocationSupervisor } from "@/sources/device/locationSupervisor";
+import { systemClock } from "@/utils/systemClock";
 
 async function startSupervisor(access = "granted") {
   const locationModule = createFakeLocationModule(access);
   const watchPosition = jest.spyOn(locationModule.Location, "watchPosition");
   const accesses: string[] = [];
   const fixTimesMs: number[] = [];
-  const supervisor = startLocationSupervisor(createLocationSensor(locationModule), {
+  const supervisor = startLocationSupervisor(createLocationSensor(locationModule), systemClock, {
     onAccess: (nextAccess) => accesses.push(nextAccess),
     onFix: (fix) => fixTimesMs.push(fix.epochMs),
   });
@@ -47,6 +48,38 @@ test("ignores the first fix of a replacement watch", async () => {
   emitPositions(2000, 3000);
 
   expect(fixTimesMs).toEqual([3000]);
+});
+
+test.each([
+  ["accepts a current fix", 62_000, [2000, 62_000]],
+  ["ignores a fix that is 30 s old", 32_000, [2000]],
+])(
+  "a replacement watch %s as its first, 60 s after the last fix",
+  async (_description, timestamp, expected) => {
+    const { emitPositions, fixTimesMs } = await startSupervisor();
+    emitPositions(1000, 2000);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+    emitPositions(timestamp);
+
+    expect(fixTimesMs).toEqual(expected);
+  }
+);
+
+test("obtains a fix every 2.5 s from a stationary device that suspends each watch after one fix", async () => {
+  const { locationModule, watchPosition, fixTimesMs } = await startSupervisor();
+  const createStationaryPosition = () => createPosition({ timestamp: Date.now(), speed: 0 });
+  locationModule.emitPosition(createStationaryPosition());
+  await jest.advanceTimersByTimeAsync(1000);
+  locationModule.emitPosition(createStationaryPosition());
+  watchPosition.mockImplementation(({ onPosition }) => {
+    onPosition(createStationaryPosition());
+    return { dispose: jest.fn() };
+  });
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(fixTimesMs.map((timeMs) => timeMs - fixTimesMs[0])).toEqual([0, 2500, 5000, 7500, 10_000]);
 });
 
 test.each(["undetermined", "denied", "approximate", "servicesOff"])(
