@@ -14,6 +14,9 @@ export const TOUCH_TARGETS = { standard: 44, inFlight: 52 } as const;
 
 export const OUTLINE_WIDTH = 1;
 
+/** Pages and editors centre their content in at most this many points. */
+export const MAX_CONTENT_WIDTH = 1080;
+
 /** Height that each pager page leaves free for the page dots, above the bottom safe-area inset. */
 export const PAGE_DOTS_HEIGHT = 16;
 

@@ -7,8 +7,9 @@ export const FONT_FAMILIES: Record<FontWeightName, string> = {
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 36, letterSpacing: -0.5 },
+  largeNumeral: { fontFamily: FONT_FAMILIES.bold, fontSize: 28 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 22 },
-  numeral: { fontFamily: FONT_FAMILIES.bold, fontSize: 20 },
+  numeral: { fontFamily: FONT_FAMILIES.bold, fontSize: 22 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18 },
   label: { fontFamily: FONT_FAMILIES.bold, fontSize: 16 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 16 },

@@ -55,14 +55,24 @@ export const FIELD_ERROR_TEXT = {
 
 export const EDITOR_TEXT = {
   save: "Save",
+  saving: "Saving…",
   previousField: "Previous field",
   nextField: "Next field",
   hide: "Hide",
   hideKeyboard: "Hide keyboard",
-  discardTitle: "Discard your changes?",
-  discardDetail: "What you entered has not been saved.",
-  keepEditing: "Keep editing",
-  discard: "Discard",
+  unsavedExit: {
+    title: "Discard your changes?",
+    detail: "What you entered has not been saved.",
+    cancelLabel: "Keep editing",
+    confirmLabel: "Discard",
+  },
+  savingExit: {
+    title: "Still saving",
+    detail:
+      "Saving continues if you leave. If it fails, you will have to enter your changes again.",
+    cancelLabel: "Wait",
+    confirmLabel: "Leave",
+  },
   /** A value copied from a manual in the other unit can pass validation, so each editor asks. */
   formatUnitHint: (selectedUnit: Unit) =>
     `Manual in ${OTHER_UNIT_NAMES[selectedUnit]}? Switch in Settings.`,

@@ -29,7 +29,7 @@ export const SETTINGS_TEXT = {
     heading: "Display",
     speed: "Speed",
     theme: "Theme",
-    themes: { dark: "Dark", day: "Day" },
+    themes: { day: "Day", dark: "Dark", night: "Night" },
     trackReference: "Track reference",
     trackReferences: { magnetic: "Mag", true: "True" },
     demoMode: "Demo mode",

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import {
   type FieldErrors,
   type FieldValues,
@@ -9,15 +9,16 @@ import {
   useFormState,
 } from "react-hook-form";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ExitDialog } from "@/components/forms/ExitDialog";
 import { EditorContext } from "@/components/forms/editorContext";
 import { KeyboardControls } from "@/components/forms/KeyboardControls";
 import { useEditorExit } from "@/components/forms/useEditorExit";
 import { useFieldNavigation } from "@/components/forms/useFieldNavigation";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { useLiveValidation } from "@/components/forms/useLiveValidation";
-import { type RowRef, useRowReveal } from "@/components/forms/useRowReveal";
+import { useSaveState } from "@/components/forms/useSaveState";
+import { type RowRef, useScrollRowIntoView } from "@/components/forms/useScrollRowIntoView";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { FormField } from "@/domain/aircraft/formFields";
 import { EDITOR_TEXT } from "@/i18n/formText";
@@ -46,32 +47,27 @@ function EditorFrame<Values extends FieldValues, Output>({
   const { isDirty } = useFormState();
   const { sectionGap, contentPadding } = useFormLayout();
   const { isConfirming, requestClose, forceClose, cancelClose } = useEditorExit(isDirty);
-  const { scrollViewRef, contentRef, scrollViewProps, visibleHeight, trackRow, revealTrackedRow } =
-    useRowReveal();
+  const {
+    scrollViewRef,
+    contentRef,
+    scrollViewProps,
+    visibleHeight,
+    trackRow,
+    scrollToTrackedRow,
+  } = useScrollRowIntoView();
   const navigation = useFieldNavigation(fields);
   const validateFilledFields = useLiveValidation(fields);
-  // A ref, because a second tap can arrive before a state change has rendered.
-  const isSaveLockedRef = useRef(false);
-
-  async function saveOutput(output: Output) {
-    if (isSaveLockedRef.current) {
-      return;
-    }
-    isSaveLockedRef.current = true;
+  const { isSaving, saveOutput } = useSaveState((output: Output) => {
     navigation.stopEditing();
-    if (await onSave(output)) {
-      forceClose();
-    } else {
-      isSaveLockedRef.current = false;
-    }
-  }
+    return onSave(output);
+  }, forceClose);
 
   function focusFirstError(errors: FieldErrors) {
     const invalidField = fields.find(({ path }) => get(errors, path));
     if (invalidField) {
       setFocus(invalidField.path);
       // A field that already has the focus emits no focus event, and may be scrolled out of view.
-      revealTrackedRow();
+      scrollToTrackedRow();
     }
   }
 
@@ -81,6 +77,7 @@ function EditorFrame<Values extends FieldValues, Output>({
 
   const isolatedField = visibleHeight < MULTI_ROW_MIN_HEIGHT ? navigation.activeField : undefined;
   const editor = {
+    isSaving,
     isolatedPath: isolatedField?.path ?? null,
     lastFieldPath: fields.at(-1)?.path,
     onFieldFocus(path: string, rowRef: RowRef) {
@@ -92,7 +89,7 @@ function EditorFrame<Values extends FieldValues, Output>({
       validateFilledFields();
     },
     onFieldSubmit: () => navigation.moveFocus(1),
-    onRowLayout: revealTrackedRow,
+    onRowLayout: scrollToTrackedRow,
   };
 
   return (
@@ -101,7 +98,8 @@ function EditorFrame<Values extends FieldValues, Output>({
       <ScreenHeader onBack={requestClose} title={isolatedField?.name ?? title}>
         {navigation.activeField ? <KeyboardControls navigation={navigation} /> : null}
         <ActionButton
-          label={EDITOR_TEXT.save}
+          isBusy={isSaving}
+          label={isSaving ? EDITOR_TEXT.saving : EDITOR_TEXT.save}
           onPress={submitForm}
           style={styles.saveButton}
           variant="primary"
@@ -114,19 +112,16 @@ function EditorFrame<Values extends FieldValues, Output>({
         ref={scrollViewRef}
         testID="editor-scroll-view"
       >
-        <View collapsable={false} ref={contentRef} style={[contentPadding, { gap: sectionGap }]}>
+        <View
+          collapsable={false}
+          ref={contentRef}
+          style={[contentPadding, { gap: sectionGap }, isSaving && styles.locked]}
+        >
           <EditorContext value={editor}>{children}</EditorContext>
         </View>
       </ScrollView>
       {isConfirming ? (
-        <ConfirmDialog
-          cancelLabel={EDITOR_TEXT.keepEditing}
-          confirmLabel={EDITOR_TEXT.discard}
-          detail={EDITOR_TEXT.discardDetail}
-          onCancel={cancelClose}
-          onConfirm={forceClose}
-          title={EDITOR_TEXT.discardTitle}
-        />
+        <ExitDialog isSaving={isSaving} onCancel={cancelClose} onConfirm={forceClose} />
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -145,5 +140,6 @@ export function EditorScreen<Values extends FieldValues, Output>(
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  locked: { pointerEvents: "none" },
   saveButton: { minWidth: 112 },
 });

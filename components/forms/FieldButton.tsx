@@ -1,13 +1,19 @@
 import type { ComponentProps } from "react";
+import { useEditorContext } from "@/components/forms/editorContext";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { IconButton } from "@/components/ui/IconButton";
 import { OUTLINE_WIDTH } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 
 /** A filled icon button with the height of an input. */
-export function FieldButton({ style, ...buttonProps }: ComponentProps<typeof IconButton>) {
+export function FieldButton({
+  style,
+  isDisabled,
+  ...buttonProps
+}: ComponentProps<typeof IconButton>) {
   const palette = usePalette();
   const { controlHeight } = useFormLayout();
+  const { isSaving } = useEditorContext();
   const frame = {
     width: controlHeight,
     height: controlHeight,
@@ -15,5 +21,12 @@ export function FieldButton({ style, ...buttonProps }: ComponentProps<typeof Ico
     borderColor: palette.outline,
     backgroundColor: palette.raisedPanel,
   };
-  return <IconButton {...buttonProps} style={[frame, style]} />;
+  return (
+    <IconButton
+      color="accent"
+      {...buttonProps}
+      isDisabled={isDisabled || isSaving}
+      style={[frame, style]}
+    />
+  );
 }

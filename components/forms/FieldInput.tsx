@@ -4,14 +4,14 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { useEditorContext } from "@/components/forms/editorContext";
 import { INPUT_KIND_PROPS } from "@/components/forms/inputKindProps";
 import { useFormLayout } from "@/components/forms/useFormLayout";
-import type { RowRef } from "@/components/forms/useRowReveal";
+import type { RowRef } from "@/components/forms/useScrollRowIntoView";
 import { AppText } from "@/components/ui/AppText";
+import { useInputThemeProps } from "@/components/ui/useInputThemeProps";
 import { CORNER_RADII, GAPS, OUTLINE_WIDTH } from "@/constants/layout";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { getUnitSymbol } from "@/domain/aircraft/fieldUnits";
 import type { FormField } from "@/domain/aircraft/formFields";
 import { usePalette } from "@/hooks/usePalette";
-import { usePreferences } from "@/hooks/usePreferences";
 
 /** The content of an empty input: its error, or else its placeholder. */
 function EmptyInputText({
@@ -39,9 +39,9 @@ function EmptyInputText({
 export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef }) {
   const { path, name, inputKind, unit, placeholder } = field;
   const palette = usePalette();
-  const theme = usePreferences((state) => state.settings.theme);
+  const themeProps = useInputThemeProps();
   const { controlHeight } = useFormLayout();
-  const { lastFieldPath, onFieldFocus, onFieldBlur, onFieldSubmit } = useEditorContext();
+  const { isSaving, lastFieldPath, onFieldFocus, onFieldBlur, onFieldSubmit } = useEditorContext();
   const {
     field: { ref: registerInput, value, onChange },
     fieldState: { error },
@@ -60,9 +60,8 @@ export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef
         aria-label={name}
         autoComplete="off"
         autoCorrect={false}
-        cursorColor={palette.accent}
         disableFullscreenUI
-        keyboardAppearance={theme === "dark" ? "dark" : "light"}
+        editable={!isSaving}
         onBlur={() => {
           setIsFocused(false);
           onFieldBlur();
@@ -81,7 +80,7 @@ export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef
           {
             minHeight: controlHeight,
             paddingRight: GAPS.md + unitWidth,
-            color: palette.primaryText,
+            color: unit ? palette.accent : palette.primaryText,
             backgroundColor: palette.screen,
             borderColor,
             outlineColor: borderColor,
@@ -90,6 +89,7 @@ export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef
         ]}
         submitBehavior="submit"
         value={value}
+        {...themeProps}
         {...INPUT_KIND_PROPS[inputKind]}
       />
       <View style={styles.overlay}>

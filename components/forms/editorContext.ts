@@ -1,7 +1,8 @@
 import { createContext, use } from "react";
-import type { RowRef } from "@/components/forms/useRowReveal";
+import type { RowRef } from "@/components/forms/useScrollRowIntoView";
 
 interface EditorContextValue {
+  isSaving: boolean;
   /** The path of the edited field while the keyboard leaves room for one row only; else null. */
   isolatedPath: string | null;
   lastFieldPath: string | undefined;

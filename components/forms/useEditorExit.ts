@@ -1,16 +1,20 @@
-import { usePreventRemove, useRouter } from "expo-router";
+import { useNavigation, usePreventRemove, useRouter } from "expo-router";
 import { useState } from "react";
 
-/** Intercepts every way back, the system's included, while the editor has unsaved changes. */
+/** Intercepts every back navigation, the system's included, while the editor has unsaved changes. */
 export function useEditorExit(hasUnsavedChanges: boolean) {
   const router = useRouter();
+  const navigation = useNavigation();
   const [exitState, setExitState] = useState<"editing" | "confirming" | "closed">("editing");
   const disablePrevention = usePreventRemove(hasUnsavedChanges && exitState !== "closed", () =>
     setExitState("confirming")
   );
 
   function requestClose() {
-    router.dismissTo("/");
+    // A save can complete after its editor has closed, and must not close a later screen.
+    if (navigation.isFocused()) {
+      router.dismissTo("/");
+    }
   }
 
   function forceClose() {

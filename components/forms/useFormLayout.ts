@@ -1,8 +1,7 @@
 import { useWindowDimensions } from "react-native";
-import { GAPS } from "@/constants/layout";
+import { GAPS, MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 
-const MAX_CONTENT_WIDTH = 1080;
 const NARROW_MAX_WIDTH = 480;
 
 /** Returns the spacing of an editor, whose content is centred inside the safe area. */
@@ -27,7 +26,6 @@ export function useFormLayout() {
     controlHeight: isTablet ? 56 : 48,
     contentPadding: {
       paddingHorizontal: sideMargin,
-      paddingTop: sectionGap,
       paddingBottom: Math.max(sectionGap, insets.bottom),
     },
   };

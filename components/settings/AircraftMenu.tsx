@@ -61,6 +61,7 @@ export function AircraftMenu({ aircraft, onClose }: { aircraft: Aircraft; onClos
           label={TEXT.delete}
           onPress={() => setIsConfirmingDelete(true)}
           style={styles.button}
+          variant="danger"
         />
         <ActionButton
           icon="copy-outline"

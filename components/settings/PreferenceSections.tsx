@@ -5,6 +5,7 @@ import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { THEME_NAMES } from "@/constants/palettes";
 import { usePreferences } from "@/hooks/usePreferences";
 import { SENSOR_SOURCE_TEXT, SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Unit } from "@/types/settings";
@@ -28,10 +29,7 @@ function DisplaySection() {
       />
       <ChoiceRow
         icon="sunny-outline"
-        options={[
-          { value: "dark", label: text.themes.dark },
-          { value: "day", label: text.themes.day },
-        ]}
+        options={THEME_NAMES.map((value) => ({ value, label: text.themes[value] }))}
         settingKey="theme"
         title={text.theme}
       />

@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
@@ -7,15 +7,17 @@ import { CORNER_RADII, GAPS, OUTLINE_WIDTH, TOUCH_TARGETS } from "@/constants/la
 import type { ColorName } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
-export type ButtonVariant = "primary" | "secondary" | "outlined" | "destructive";
+export type ButtonVariant = "primary" | "secondary" | "outlined" | "danger" | "destructive";
 
 export const BUTTON_VARIANT_COLORS: Record<
   ButtonVariant,
   Record<"fill" | "border" | "text" | "icon", ColorName>
 > = {
   primary: { fill: "accent", border: "accent", text: "textOnAccent", icon: "textOnAccent" },
-  secondary: { fill: "raisedPanel", border: "outline", text: "primaryText", icon: "accent" },
+  secondary: { fill: "raisedPanel", border: "outline", text: "accent", icon: "accent" },
   outlined: { fill: "screen", border: "outline", text: "accent", icon: "accent" },
+  /** Leads to the confirmation, whose button is `destructive`. */
+  danger: { fill: "raisedPanel", border: "outline", text: "warningText", icon: "warningText" },
   destructive: {
     fill: "warningFill",
     border: "warningFill",
@@ -30,6 +32,8 @@ interface ActionButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Shows a progress indicator and ignores taps. */
+  isBusy?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -41,6 +45,7 @@ export function ActionButton({
   variant = "secondary",
   icon,
   isDisabled = false,
+  isBusy = false,
   accessibilityLabel,
   style,
 }: ActionButtonProps) {
@@ -48,8 +53,9 @@ export function ActionButton({
   const colors = BUTTON_VARIANT_COLORS[variant];
   return (
     <AppPressable
+      aria-busy={isBusy}
       aria-label={accessibilityLabel ?? label}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
       onPress={onPress}
       role="button"
       style={({ pressed }) => [
@@ -60,7 +66,8 @@ export function ActionButton({
         style,
       ]}
     >
-      {icon ? <AppIcon color={colors.icon} name={icon} size={20} /> : null}
+      {isBusy ? <ActivityIndicator aria-hidden color={palette[colors.icon]} /> : null}
+      {icon && !isBusy ? <AppIcon color={colors.icon} name={icon} size={20} /> : null}
       <AppText color={colors.text} style={styles.label} variant="label">
         {label}
       </AppText>

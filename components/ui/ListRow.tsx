@@ -22,7 +22,7 @@ export function ListRow({ icon, title, detail, children }: ListRowProps) {
     <View style={styles.row}>
       <AppIcon name={icon} />
       <View style={styles.text}>
-        <AppText>{title}</AppText>
+        <AppText variant="label">{title}</AppText>
         {detail ? (
           <AppText color="secondaryText" variant="caption">
             {detail}

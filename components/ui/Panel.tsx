@@ -4,19 +4,31 @@ import type { ColorName } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
 interface PanelProps extends ViewProps {
+  /** A flat colour in place of the gradient. */
   fill?: ColorName;
+  /** The colour that the gradient starts from: `accentPanel` marks the selected card. */
+  topFill?: ColorName;
   border?: ColorName;
 }
 
-/** A flat tonal surface with a hairline border. */
-export function Panel({ fill = "panel", border = "outline", style, ...viewProps }: PanelProps) {
+/** A surface with a hairline border and a vertical gradient from `topFill` to the panel colour. */
+export function Panel({
+  fill,
+  topFill = "panelTop",
+  border = "outline",
+  style,
+  ...viewProps
+}: PanelProps) {
   const palette = usePalette();
   return (
     <View
       {...viewProps}
       style={[
         styles.panel,
-        { backgroundColor: palette[fill], borderColor: palette[border] },
+        { backgroundColor: palette[fill ?? "panel"], borderColor: palette[border] },
+        fill === undefined && {
+          backgroundImage: `linear-gradient(${palette[topFill]}, ${palette.panel})`,
+        },
         style,
       ]}
     />

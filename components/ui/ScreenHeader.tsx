@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import { IconButton } from "@/components/ui/IconButton";
-import { GAPS, OUTLINE_WIDTH } from "@/constants/layout";
-import { usePalette } from "@/hooks/usePalette";
+import { GAPS } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 import { COMMON_TEXT } from "@/i18n/commonText";
 
@@ -16,14 +15,12 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
-  const palette = usePalette();
   const { insets } = useViewport();
   return (
     <View
       style={[
         styles.header,
         {
-          borderColor: palette.outline,
           paddingTop: insets.top + GAPS.sm,
           paddingLeft: Math.max(insets.left, GAPS.md),
           paddingRight: Math.max(insets.right, GAPS.md),
@@ -46,7 +43,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: GAPS.sm,
     paddingBottom: GAPS.sm,
-    borderBottomWidth: OUTLINE_WIDTH,
   },
   title: { flex: 1 },
 });

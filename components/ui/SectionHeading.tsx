@@ -11,5 +11,5 @@ export function SectionHeading({ title }: { title: string }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginBottom: GAPS.sm },
+  heading: { marginBottom: GAPS.sm, marginLeft: GAPS.xs },
 });

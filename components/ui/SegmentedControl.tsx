@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             style={({ pressed }) => [styles.segment, pressed && PRESSED_STYLE]}
           >
             <View style={[styles.highlight, isSelected && { backgroundColor: palette.accent }]}>
-              <AppText color={isSelected ? "textOnAccent" : "secondaryText"} variant="label">
+              <AppText color={isSelected ? "textOnAccent" : "primaryText"} variant="label">
                 {label}
               </AppText>
             </View>
@@ -54,7 +54,12 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: "row", borderRadius: CORNER_RADII.control },
-  segment: { minWidth: 62, minHeight: TOUCH_TARGETS.standard, padding: HIGHLIGHT_INSET },
+  segment: {
+    flexGrow: 1,
+    minWidth: 56,
+    minHeight: TOUCH_TARGETS.standard,
+    padding: HIGHLIGHT_INSET,
+  },
   highlight: {
     flexGrow: 1,
     alignItems: "center",

@@ -36,7 +36,7 @@ describe.each([
     };
 
     await pressButton("Save");
-    await pressButton("Save");
+    await pressButton("Saving…");
     await advanceTime(200);
 
     expect(app.storage.writtenKeys).toEqual([storageKey]);

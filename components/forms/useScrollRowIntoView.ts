@@ -5,14 +5,14 @@ import { GAPS } from "@/constants/layout";
 export type RowRef = RefObject<ViewInstance | null>;
 
 /** Keeps one row of a scroll view visible while the keyboard or an error changes the layout. */
-export function useRowReveal() {
+export function useScrollRowIntoView() {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const trackedRowRef = useRef<RowRef | null>(null);
   const scrollWindowRef = useRef({ offset: 0, height: 0 });
   const [visibleHeight, setVisibleHeight] = useState(Number.POSITIVE_INFINITY);
 
-  function revealTrackedRow() {
+  function scrollToTrackedRow() {
     if (contentRef.current === null) {
       return;
     }
@@ -33,7 +33,7 @@ export function useRowReveal() {
 
   function trackRow(rowRef: RowRef | null) {
     trackedRowRef.current = rowRef;
-    revealTrackedRow();
+    scrollToTrackedRow();
   }
 
   const scrollViewProps: ScrollViewProps = {
@@ -44,10 +44,17 @@ export function useRowReveal() {
     onLayout: ({ nativeEvent }) => {
       scrollWindowRef.current.height = nativeEvent.layout.height;
       setVisibleHeight(nativeEvent.layout.height);
-      revealTrackedRow();
+      scrollToTrackedRow();
     },
-    onContentSizeChange: revealTrackedRow,
+    onContentSizeChange: scrollToTrackedRow,
   };
 
-  return { scrollViewRef, contentRef, scrollViewProps, visibleHeight, trackRow, revealTrackedRow };
+  return {
+    scrollViewRef,
+    contentRef,
+    scrollViewProps,
+    visibleHeight,
+    trackRow,
+    scrollToTrackedRow,
+  };
 }
