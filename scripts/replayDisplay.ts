@@ -62,11 +62,7 @@ export async function replayDisplay(
   await preferences.getState().updateSettings({ mountType, trackReference: "true" });
   const lifecycle = createManualLifecycle();
   const flightSource = createDeviceFlightSource({ clock, lifecycle, locationSensor, motionSensor });
-  const telemetry = createFlightTelemetryStore({
-    clock,
-    preferences,
-    triggerHapticPulse: () => undefined,
-  });
+  const telemetry = createFlightTelemetryStore({ clock, preferences });
   const stopMountSupervisor = startMountSupervisor({
     flightSource,
     preferences,

@@ -1,4 +1,5 @@
 import type { AircraftStore } from "@/store/aircraftStore";
+import { connectAlertHaptics } from "@/store/alertHaptics";
 import { type CurrentFlightStore, loadCurrentFlightStore } from "@/store/currentFlightStore";
 import {
   createDisplayedAircraftStore,
@@ -45,7 +46,8 @@ export async function loadAppStores({
     showToast,
   });
   const displayedAircraft = createDisplayedAircraftStore(preferences, aircraft);
-  const flightTelemetry = createFlightTelemetryStore({ clock, preferences, triggerHapticPulse });
+  const flightTelemetry = createFlightTelemetryStore({ clock, preferences });
+  const engineTelemetry = createEngineTelemetryStore({ clock, displayedAircraft });
   const currentFlight = await loadCurrentFlightStore({
     clock,
     createUuid,
@@ -56,12 +58,13 @@ export async function loadAppStores({
     showToast,
     reportReadFailures,
   });
+  connectAlertHaptics({ currentFlight, engineTelemetry, triggerHapticPulse });
   return {
     preferences,
     aircraft,
     displayedAircraft,
     flightTelemetry,
-    engineTelemetry: createEngineTelemetryStore({ clock, displayedAircraft, triggerHapticPulse }),
+    engineTelemetry,
     currentFlight,
     toast,
   };

@@ -28,7 +28,6 @@ export type EngineTelemetryStore = StoreApi<EngineTelemetryState>;
 interface EngineTelemetryOptions {
   clock: Clock;
   displayedAircraft: DisplayedAircraftStore;
-  triggerHapticPulse: () => void;
 }
 
 const EMPTY_TELEMETRY = { hasData: false, readings: MISSING_READINGS, alerts: NO_ALERTS };
@@ -40,7 +39,6 @@ function selectAlertInputs(aircraft: Aircraft | null) {
 export function createEngineTelemetryStore({
   clock,
   displayedAircraft,
-  triggerHapticPulse,
 }: EngineTelemetryOptions): EngineTelemetryStore {
   const store = createStore<EngineTelemetryState>(() => ({ ...EMPTY_TELEMETRY, connectSource }));
 
@@ -55,9 +53,6 @@ export function createEngineTelemetryStore({
         ? NO_ALERTS
         : updateEngineAlerts(previousAlerts, readings, aircraft, clock.getMonotonicMs());
     store.setState({ hasData, readings, alerts });
-    if (alerts.rpm.level === "warning" && previousAlerts.rpm.level !== "warning") {
-      triggerHapticPulse();
-    }
   }
 
   function connectSource(source: EngineSource): Unsubscribe {

@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import {
-  createFlightMonitor,
-  type FlightMonitor,
-  updateFlightMonitor,
-} from "@/domain/flight/flightMonitor";
+import { createFlightMonitor, updateFlightMonitor } from "@/domain/flight/flightMonitor";
 import { deriveFlightReadings, type FlightReadings } from "@/domain/flight/flightReadings";
 import { sanitizeFlightSample } from "@/domain/flight/sampleValidation";
 import type { PreferencesStore } from "@/store/preferencesStore";
@@ -33,31 +29,18 @@ const EMPTY_OUTPUT: SourceOutput = { sample: null, locationAccess: "granted" };
 export function createFlightTelemetryStore({
   clock,
   preferences,
-  triggerHapticPulse,
-}: Pick<AppServices, "clock" | "triggerHapticPulse"> & {
+}: Pick<AppServices, "clock"> & {
   preferences: PreferencesStore;
 }): FlightTelemetryStore {
-  const suspendedMonitors = new Map<FlightSource, FlightMonitor>();
   let monitor = createFlightMonitor(clock.getMonotonicMs());
   let lastUpdateMs = clock.getMonotonicMs();
 
   function advanceMonitor({ sample, locationAccess }: SourceOutput) {
     const { settings, courseDeg } = preferences.getState();
     const nowMs = clock.getMonotonicMs();
-    const input = {
-      sample,
-      locationAccess,
-      settings,
-      courseDeg,
-      nowMs,
-      epochMs: clock.getEpochMs(),
-    };
-    const previousPhase = monitor.altitudeAlert.phase;
+    const input = { sample, locationAccess, settings, courseDeg, nowMs };
     monitor = updateFlightMonitor(monitor, input);
     lastUpdateMs = nowMs;
-    if (previousPhase === "captured" && monitor.altitudeAlert.phase === "deviating") {
-      triggerHapticPulse();
-    }
     return { sample, locationAccess, readings: deriveFlightReadings(monitor, input) };
   }
 
@@ -65,13 +48,13 @@ export function createFlightTelemetryStore({
     store.setState((state) => advanceMonitor({ ...state, ...changes }));
   }
 
-  function resetMonitor(suspendedMonitor?: FlightMonitor) {
-    monitor = createFlightMonitor(clock.getMonotonicMs(), suspendedMonitor);
+  function resetMonitor() {
+    monitor = createFlightMonitor(clock.getMonotonicMs());
     publishReadings(EMPTY_OUTPUT);
   }
 
   function connectSource(source: FlightSource): Unsubscribe {
-    resetMonitor(suspendedMonitors.get(source));
+    resetMonitor();
     const unsubscribeSource = source.subscribe({
       onSample: (sample) => publishReadings({ sample: sanitizeFlightSample(sample) }),
       onLocationAccess: (locationAccess) => publishReadings({ locationAccess }),
@@ -87,10 +70,6 @@ export function createFlightTelemetryStore({
       clearInterval(intervalId);
       unsubscribePreferences();
       unsubscribeSource();
-      // A real flight continues after the background or the demo; each demo starts a new one.
-      if (store.getState().sample?.source !== "demo") {
-        suspendedMonitors.set(source, monitor);
-      }
       resetMonitor();
     };
   }

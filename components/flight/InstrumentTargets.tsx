@@ -5,7 +5,7 @@ import { LevelTarget } from "@/components/flight/LevelTarget";
 import { describeFlightReadings } from "@/components/flight/spokenValues";
 import { TapTarget } from "@/components/ui/TapTarget";
 import { CORNER_RADII } from "@/constants/layout";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { usePolledFlightReading } from "@/hooks/useFlightTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { usePalette } from "@/hooks/usePalette";
@@ -31,7 +31,7 @@ export function InstrumentTargets({
   const courseDeg = usePreferences((state) => state.courseDeg);
   const updateSettings = usePreferences((state) => state.updateSettings);
   const describeReadings = useCallback(
-    (readings: FlightReadings) =>
+    (readings: FlightFrame) =>
       describeFlightReadings({ ...readings, courseDeg }, speedUnit, trackReference),
     [courseDeg, speedUnit, trackReference]
   );

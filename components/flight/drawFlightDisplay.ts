@@ -9,12 +9,12 @@ import { drawGMeter } from "@/components/flight/instruments/gMeter";
 import { drawHeadingStrip } from "@/components/flight/instruments/headingStrip";
 import { drawSpeedTape } from "@/components/flight/instruments/speedTape";
 import { drawTurnCue } from "@/components/flight/instruments/turnCue";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 
 export function drawFlightDisplay(
   painter: Painter,
   scene: FlightScene,
-  readings: FlightReadings
+  readings: FlightFrame
 ): void {
   drawAttitudeIndicator(painter, scene, readings);
   drawSpeedTape(painter, scene, readings);

@@ -1,10 +1,10 @@
 import { isAttitudeUsable } from "@/domain/flight/dataQuality";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
 import {
   calculateCdiDeflection,
   calculateSlipDeflection,
   getTurnDirection,
 } from "@/domain/flight/guidance";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { INSTRUMENT_TEXT, SPOKEN_FLIGHT_TEXT as TEXT } from "@/i18n/flightText";
 import type { SpeedUnit, TrackReference } from "@/types/settings";
 import {
@@ -38,7 +38,7 @@ function describeMotion({
   slipG,
   loadFactorG,
   peakLoadFactorG,
-}: FlightReadings) {
+}: FlightFrame) {
   if (!isAttitudeUsable(attitudeStatus)) {
     return { attitude: MISSING_VALUE, slip: null, loadFactor: null };
   }
@@ -55,7 +55,7 @@ function describeMotion({
   };
 }
 
-function describeSpeed({ groundSpeedKt, gpsQuality }: FlightReadings, unit: SpeedUnit): string {
+function describeSpeed({ groundSpeedKt, gpsQuality }: FlightFrame, unit: SpeedUnit): string {
   if (groundSpeedKt === null) {
     return MISSING_VALUE;
   }
@@ -70,17 +70,18 @@ function describeAltitude({
   altitudeFt,
   isAltitudeReliable,
   altitudeBugFt,
-  altitudeDeviation,
-}: FlightReadings): string {
+  altitudeBugState,
+}: FlightFrame): string {
   return joinPhrases(
     altitudeFt === null ? MISSING_VALUE : TEXT.formatFeet(formatNumber(altitudeFt)),
     altitudeFt !== null && !isAltitudeReliable && TEXT.unreliable,
     altitudeBugFt !== null && TEXT.formatBug(formatNumber(altitudeBugFt)),
-    altitudeDeviation && INSTRUMENT_TEXT.altitudeDeviations[altitudeDeviation]
+    (altitudeBugState === "high" || altitudeBugState === "low") &&
+      INSTRUMENT_TEXT.altitudeDeviations[altitudeBugState]
   );
 }
 
-function describeVerticalSpeed({ verticalSpeedFpm, isAltitudeReliable }: FlightReadings): string {
+function describeVerticalSpeed({ verticalSpeedFpm, isAltitudeReliable }: FlightFrame): string {
   if (verticalSpeedFpm === null) {
     return MISSING_VALUE;
   }
@@ -95,7 +96,7 @@ function describeBearing(bearingDeg: number, reference: TrackReference): string 
 }
 
 function describeTrack(
-  { trackDeg, courseDeviationDeg }: FlightReadings,
+  { trackDeg, courseDeviationDeg }: FlightFrame,
   reference: TrackReference
 ): string {
   if (trackDeg === null) {
@@ -118,7 +119,7 @@ function describeTurnCue(deviationDeg: number): string {
 
 /** Returns each instrument's value for a screen reader; null for an instrument that is hidden. */
 export function describeFlightReadings(
-  readings: FlightReadings,
+  readings: FlightFrame,
   speedUnit: SpeedUnit,
   reference: TrackReference
 ) {

@@ -1,7 +1,7 @@
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 import { useFrameWatchdog } from "@/components/drawing/useFrameWatchdog";
 import { MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { useFlightFrame } from "@/hooks/useFlightTelemetry";
 
 const EXPIRED_READINGS = {
@@ -12,12 +12,11 @@ const EXPIRED_READINGS = {
   gpsQuality: "stale",
   speedTrendKt: 0,
   isAltitudeReliable: false,
-  altitudeDeviation: null,
   courseDeviationDeg: null,
-} satisfies Partial<FlightReadings>;
+} satisfies Partial<FlightFrame>;
 
 /** Returns the flight readings, marked as failed and stale while the JavaScript thread is blocked. */
-export function useExpiringFlightFrame(isVisible: boolean): DerivedValue<FlightReadings> {
+export function useExpiringFlightFrame(isVisible: boolean): DerivedValue<FlightFrame> {
   const frame = useFlightFrame(isVisible);
   const isExpired = useFrameWatchdog(frame, { timeoutMs: MOTION_TIMEOUT_MS, isVisible });
   return useDerivedValue(() =>

@@ -3,8 +3,7 @@ import { BackHandler, StyleSheet, View } from "react-native";
 import { useSelectorLayout } from "@/components/selectors/useSelectorLayout";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII } from "@/constants/layout";
-import { MIN_GUIDANCE_SPEED_KT } from "@/domain/flight/guidance";
-import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { useCurrentFlight } from "@/hooks/useCurrentFlight";
 
 const INPUT_TIMEOUT_MS = 10_000;
 
@@ -32,10 +31,7 @@ function InputTimeout({ onTimeout }: { onTimeout: () => void }) {
  */
 export function SelectorPanel({ title, inputCount, onClose, children }: SelectorPanelProps) {
   const { panelStyle, scale } = useSelectorLayout();
-  const isInFlight = useFlightTelemetry(
-    ({ sample, readings }) =>
-      (sample?.groundSpeedKt ?? 0) > MIN_GUIDANCE_SPEED_KT || readings.isTimerRunning
-  );
+  const isKnownOnGround = useCurrentFlight((state) => state.isKnownOnGround);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -47,7 +43,7 @@ export function SelectorPanel({ title, inputCount, onClose, children }: Selector
 
   return (
     <View aria-modal style={StyleSheet.absoluteFill} testID="selector">
-      {isInFlight ? <InputTimeout key={inputCount} onTimeout={onClose} /> : null}
+      {isKnownOnGround ? null : <InputTimeout key={inputCount} onTimeout={onClose} />}
       <Panel
         aria-label={title}
         role="dialog"

@@ -1,20 +1,10 @@
 import {
-  type AltitudeAlert,
-  INITIAL_ALTITUDE_ALERT,
-  updateAltitudeAlert,
-} from "@/domain/flight/altitudeAlert";
-import {
   assessAttitudeStatus,
   assessGpsQuality,
   exceedsGpsErrorLimit,
   type GpsQuality,
   isAttitudeUsable,
 } from "@/domain/flight/dataQuality";
-import {
-  type FlightTimer,
-  INITIAL_FLIGHT_TIMER,
-  updateFlightTimer,
-} from "@/domain/flight/flightTimer";
 import { type GpsInterpolation, updateGpsInterpolation } from "@/domain/flight/gpsInterpolation";
 import { type LoadFactorPeak, updateLoadFactorPeak } from "@/domain/flight/loadFactorPeak";
 import type { AttitudeStatus } from "@/types/attitude";
@@ -30,10 +20,9 @@ export interface FlightInput {
   settings: Pick<AppSettings, "trackReference" | "altitudeBugFt">;
   courseDeg: number;
   nowMs: number;
-  epochMs: number;
 }
 
-/** Everything about a flight that depends on earlier samples or on elapsed time. */
+/** The part of the readings that depends on earlier samples or on elapsed time. */
 export interface FlightMonitor {
   connectedAtMs: number;
   attitudeStatus: AttitudeStatus;
@@ -42,15 +31,9 @@ export interface FlightMonitor {
   interpolation: GpsInterpolation | null;
   bankedSinceMs: number | null;
   loadFactorPeak: LoadFactorPeak | null;
-  altitudeAlert: AltitudeAlert;
-  timer: FlightTimer;
 }
 
-/** The timer and the altitude alert continue from `suspendedMonitor`; all sensor data starts invalid. */
-export function createFlightMonitor(
-  nowMs: number,
-  suspendedMonitor?: FlightMonitor
-): FlightMonitor {
+export function createFlightMonitor(nowMs: number): FlightMonitor {
   return {
     connectedAtMs: nowMs,
     attitudeStatus: "aligning",
@@ -59,8 +42,6 @@ export function createFlightMonitor(
     interpolation: null,
     bankedSinceMs: null,
     loadFactorPeak: null,
-    altitudeAlert: suspendedMonitor?.altitudeAlert ?? INITIAL_ALTITUDE_ALERT,
-    timer: suspendedMonitor?.timer ?? INITIAL_FLIGHT_TIMER,
   };
 }
 
@@ -86,11 +67,5 @@ export function updateFlightMonitor(monitor: FlightMonitor, input: FlightInput):
     bankedSinceMs: isBanked ? (monitor.bankedSinceMs ?? nowMs) : null,
     loadFactorPeak:
       motion && updateLoadFactorPeak(monitor.loadFactorPeak, motion.loadFactorG, nowMs),
-    altitudeAlert: updateAltitudeAlert(
-      monitor.altitudeAlert,
-      input.settings.altitudeBugFt,
-      reliableAltitudeFt
-    ),
-    timer: updateFlightTimer(monitor.timer, goodFix?.groundSpeedKt ?? null, input.epochMs),
   };
 }

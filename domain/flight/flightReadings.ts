@@ -1,6 +1,5 @@
 import { exceedsGpsErrorLimit, type GpsQuality } from "@/domain/flight/dataQuality";
 import type { FlightInput, FlightMonitor } from "@/domain/flight/flightMonitor";
-import { getFlightTimeS, isTimerRunning } from "@/domain/flight/flightTimer";
 import { type GpsValues, interpolateGpsValues } from "@/domain/flight/gpsInterpolation";
 import {
   calculateCourseDeviation,
@@ -56,7 +55,6 @@ interface AltitudeReadings {
   verticalSpeedFpm: number | null;
   isAltitudeReliable: boolean;
   altitudeBugFt: number | null;
-  altitudeDeviation: "high" | "low" | null;
 }
 
 interface TrackReadings {
@@ -83,8 +81,6 @@ export interface FlightReadings
   longitudeDeg: number | null;
   /** Null unless the fix is stale. */
   staleFixAgeS: number | null;
-  flightTimeS: number | null;
-  isTimerRunning: boolean;
 }
 
 function isGuidanceAvailable(gpsQuality: GpsQuality, speedKt: number | null): speedKt is number {
@@ -156,22 +152,9 @@ function deriveSpeedReadings(
   };
 }
 
-function getAltitudeDeviation(monitor: FlightMonitor, altitudeFt: number | null) {
-  const { bugFt, phase } = monitor.altitudeAlert;
-  if (
-    phase !== "deviating" ||
-    !monitor.isAltitudeReliable ||
-    bugFt === null ||
-    altitudeFt === null
-  ) {
-    return null;
-  }
-  return altitudeFt > bugFt ? "high" : "low";
-}
-
 function deriveAltitudeReadings(
   monitor: FlightMonitor,
-  { sample }: FlightInput,
+  { settings }: FlightInput,
   values: GpsValues
 ): AltitudeReadings {
   const { altitudeFt, verticalSpeedFpm } = values;
@@ -179,8 +162,7 @@ function deriveAltitudeReadings(
     altitudeFt,
     verticalSpeedFpm: verticalSpeedFpm === null ? null : roundVerticalSpeed(verticalSpeedFpm),
     isAltitudeReliable: monitor.isAltitudeReliable,
-    altitudeBugFt: monitor.altitudeAlert.bugFt,
-    altitudeDeviation: getAltitudeDeviation(monitor, sample?.altitudeFt ?? null),
+    altitudeBugFt: settings.altitudeBugFt,
   };
 }
 
@@ -213,7 +195,7 @@ function deriveTrackReadings(
 }
 
 export function deriveFlightReadings(monitor: FlightMonitor, input: FlightInput): FlightReadings {
-  const { gpsQuality, interpolation, timer } = monitor;
+  const { gpsQuality, interpolation } = monitor;
   const values =
     interpolation === null ? MISSING_GPS_VALUES : interpolateGpsValues(interpolation, input.nowMs);
   const isStale = gpsQuality === "stale" && interpolation !== null;
@@ -226,7 +208,5 @@ export function deriveFlightReadings(monitor: FlightMonitor, input: FlightInput)
     latitudeDeg: gpsQuality === "none" ? null : (input.sample?.latitudeDeg ?? null),
     longitudeDeg: gpsQuality === "none" ? null : (input.sample?.longitudeDeg ?? null),
     staleFixAgeS: isStale ? Math.floor((input.nowMs - interpolation.fixTimeMs) / 1000) : null,
-    flightTimeS: getFlightTimeS(timer, input.epochMs),
-    isTimerRunning: isTimerRunning(timer),
   };
 }

@@ -11,7 +11,6 @@ function deriveReadings(fields, { nowMs = 0, settings = {} } = {}) {
     settings: { ...DEFAULT_SETTINGS, ...settings },
     courseDeg: 90,
     nowMs: timeMs,
-    epochMs: timeMs,
   }));
   return deriveFlightReadings(
     inputs.reduce(updateFlightMonitor, createFlightMonitor(0)),

@@ -23,7 +23,7 @@ import {
 } from "@/components/flight/instruments/tape";
 import { drawVsiBar, drawVsiScale } from "@/components/flight/instruments/verticalSpeedIndicator";
 import type { ColorName } from "@/constants/palettes";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { formatNumber, MISSING_VALUE } from "@/utils/format";
@@ -47,8 +47,10 @@ function drawBugSetting(painter: Painter, tape: Rect, bugFt: number, color: Colo
 function drawHeaderState(
   painter: Painter,
   tape: Rect,
-  { altitudeBugFt, altitudeDeviation }: FlightReadings
+  { altitudeBugFt, altitudeBugState, isAltitudeReliable }: FlightFrame
 ) {
+  const isDeviating = altitudeBugState === "high" || altitudeBugState === "low";
+  const altitudeDeviation = isDeviating && isAltitudeReliable ? altitudeBugState : null;
   if (altitudeDeviation !== null) {
     const cueText = INSTRUMENT_TEXT.altitudeDeviations[altitudeDeviation];
     drawTapeHeader(painter, tape, "overlayCaution");
@@ -130,7 +132,7 @@ export function drawAltitudeTapeFace(painter: Painter, tape: Rect): void {
 export function drawAltitudeTape(
   painter: Painter,
   { layout, faces }: FlightScene,
-  readings: FlightReadings
+  readings: FlightFrame
 ): void {
   const { altitudeFt, altitudeBugFt, verticalSpeedFpm, isAltitudeReliable } = readings;
   const tape = layout.altitudeTape;

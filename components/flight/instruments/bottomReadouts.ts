@@ -6,7 +6,7 @@ import { drawSprite } from "@/components/drawing/sprites";
 import { drawText, measureTextWidth } from "@/components/drawing/text";
 import type { FlightScene } from "@/components/flight/flightScene";
 import { CORNER_RADII } from "@/constants/layout";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { formatBearing, formatElapsedTime, formatSignedNumber } from "@/utils/format";
@@ -46,7 +46,7 @@ function drawCourse(painter: Painter, rect: Rect, courseDeg: number) {
   });
 }
 
-function drawVerticalSpeed(painter: Painter, rect: Rect, readings: FlightReadings) {
+function drawVerticalSpeed(painter: Painter, rect: Rect, readings: FlightFrame) {
   const x = rect.x + rect.width;
   const color = readings.isAltitudeReliable ? "primaryText" : "staleText";
   drawText(
@@ -85,7 +85,7 @@ function drawFlightTime(painter: Painter, rect: Rect, flightTimeS: number, isRun
 export function drawBottomReadouts(
   painter: Painter,
   scene: FlightScene,
-  readings: FlightReadings
+  readings: FlightFrame
 ): void {
   const { horizon, courseButton, flightTime, verticalSpeed } = scene.layout;
   drawRect(painter, { ...horizon, y: horizon.height, height: 1 }, { color: "outline" });
