@@ -7,7 +7,8 @@ export interface StoredData {
   /** Defaults to one complete sample aircraft. The first is active. */
   aircraftList?: readonly Aircraft[];
   settings?: Partial<AppSettings>;
-  courseDeg?: number;
+  /** Null leaves the course off. */
+  courseDeg?: number | null;
   /** Raw text by key, which replaces the generated entry. */
   rawEntries?: Record<string, string>;
 }
@@ -26,7 +27,7 @@ export function createStorageEntries({
       activeProfileId: aircraftList[0]?.profile.id ?? null,
       ...settings,
     }),
-    course: JSON.stringify({ courseDeg }),
+    course: JSON.stringify(courseDeg === null ? { courseDeg: 0, isOn: false } : { courseDeg }),
     profiles: JSON.stringify(aircraftList.map(({ profile }) => profile)),
   };
   for (const { profile, limits, tanks } of aircraftList) {

@@ -3,20 +3,28 @@ import type { SharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
 import type { DisplayedFlightStatus } from "@/domain/currentFlight/flightStatus";
 import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { GuidanceReadings } from "@/domain/guidance/guidanceReadings";
 import { useAppContext } from "@/hooks/useAppContext";
 import { usePolledValue } from "@/hooks/usePolledValue";
 import { useStoreFrame } from "@/hooks/useStoreFrame";
-import type { CurrentFlightStore } from "@/store/currentFlightStore";
+import type { AppStores } from "@/store/appStores";
 import type { FlightTelemetryState } from "@/store/flightTelemetryStore";
 
-export type FlightFrame = FlightReadings & DisplayedFlightStatus;
+export type FlightFrame = FlightReadings & GuidanceReadings & DisplayedFlightStatus;
 
-function createFlightFrame(
-  readings: FlightReadings,
-  currentFlight: CurrentFlightStore
-): FlightFrame {
+function createFlightFrame({
+  flightTelemetry,
+  guidanceReadings,
+  currentFlight,
+}: AppStores): FlightFrame {
   const { flightTimeS, isTimerRunning, altitudeBugState } = currentFlight.getState();
-  return { ...readings, flightTimeS, isTimerRunning, altitudeBugState };
+  return {
+    ...flightTelemetry.getState().readings,
+    ...guidanceReadings.getState(),
+    flightTimeS,
+    isTimerRunning,
+    altitudeBugState,
+  };
 }
 
 /** For discrete state only: a slice that changes with each sample would render at 60 Hz. */
@@ -31,20 +39,17 @@ export function usePolledFlightReading<Value>(
   selectValue: (readings: FlightFrame) => Value,
   isVisible: boolean
 ): Value {
-  const { flightTelemetry, currentFlight } = useAppContext().stores;
+  const { stores } = useAppContext();
   const readValue = useCallback(
-    () => selectValue(createFlightFrame(flightTelemetry.getState().readings, currentFlight)),
-    [flightTelemetry, currentFlight, selectValue]
+    () => selectValue(createFlightFrame(stores)),
+    [stores, selectValue]
   );
   return usePolledValue(readValue, isVisible);
 }
 
 /** For drawing, at the sample rate. */
 export function useFlightFrame(isVisible: boolean): SharedValue<FlightFrame> {
-  const { flightTelemetry, currentFlight } = useAppContext().stores;
-  const selectFrame = useCallback(
-    ({ readings }: FlightTelemetryState) => createFlightFrame(readings, currentFlight),
-    [currentFlight]
-  );
-  return useStoreFrame(flightTelemetry, selectFrame, isVisible);
+  const { stores } = useAppContext();
+  const selectFrame = useCallback(() => createFlightFrame(stores), [stores]);
+  return useStoreFrame(stores.guidanceReadings, selectFrame, isVisible);
 }

@@ -41,10 +41,12 @@ interface TapGuardOptions {
   actionKey: string;
   /** Controls with one `groupId` count as one target, so that adjacent keys accept fast typing. */
   groupId?: string;
+  /** Pass false for a control whose second tap would undo its first. */
+  isRepeatable?: boolean;
 }
 
 /** Rejects a swipe, and a second tap on a control that the first one brought under the finger. */
-export function useTapGuard({ actionKey, groupId }: TapGuardOptions) {
+export function useTapGuard({ actionKey, groupId, isRepeatable = true }: TapGuardOptions) {
   const history = use(TapHistoryContext);
   const instanceId = useId();
   const touchRef = useRef<{ startPoint: Point; isAccepted: boolean } | null>(null);
@@ -67,7 +69,7 @@ export function useTapGuard({ actionKey, groupId }: TapGuardOptions) {
       touchRef.current = null;
       const isTap = touch.isAccepted && !isSwipe(touch.startPoint, point);
       if (isTap) {
-        history.recordTap({ targetId, point });
+        history.recordTap({ targetId: isRepeatable ? targetId : null, point });
       }
       return isTap;
     },

@@ -83,27 +83,3 @@ export const SPOKEN_FLIGHT_TEXT = {
   formatNeedle: (deflection: string) => `needle ${deflection}`,
   formatLoadFactor: (current: string, peak: string) => `${current} G, peak ${peak}`,
 } as const;
-
-export const SELECTOR_TEXT = {
-  type: "Type",
-  enter: "Enter",
-  deleteDigit: "Delete digit",
-  course: {
-    title: "Course dial",
-    compassRose: "Compass rose",
-    references: { magnetic: "Magnetic", true: "True" },
-    formatUseTrack: (track: string) => `Use track ${track}`,
-    prompt: "Course, 0 to 360",
-    rangeError: "Enter 0 to 360.",
-  },
-  altitudeBug: {
-    title: "Altitude bug",
-    off: "Off",
-    unit: "ft",
-    note: "This is GPS altitude, which differs from your altimeter.",
-    useCurrent: "Use current",
-    clear: "Clear",
-    prompt: "GPS altitude in feet",
-    formatRangeError: (maximumFt: number) => `Enter ${maximumFt} ft or less.`,
-  },
-} as const;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DEFAULT_SETTINGS } from "@/constants/defaultSettings";
-import type { AppSettings, CourseState } from "@/types/settings";
+import type { AppSettings } from "@/types/settings";
 
 type SettingName = keyof AppSettings;
 
@@ -43,6 +43,12 @@ export function parseSettings(record: Record<string, unknown> | null) {
   return { settings, invalidNames };
 }
 
-export const courseStateSchema: z.ZodType<CourseState> = z.object({
+/** A record with `courseDeg` alone is a course that is on, in the selected track reference. */
+export const courseRecordSchema = z.object({
   courseDeg: z.int().min(0).max(359),
+  reference: SETTING_SCHEMAS.trackReference.optional(),
+  isOn: z.boolean().default(true),
+  isHomeSelected: z.boolean().default(false),
 });
+
+export type CourseRecord = z.infer<typeof courseRecordSchema>;

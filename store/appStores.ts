@@ -13,6 +13,11 @@ import {
   createFlightTelemetryStore,
   type FlightTelemetryStore,
 } from "@/store/flightTelemetryStore";
+import {
+  createGuidanceReadingsStore,
+  type GuidanceReadingsStore,
+} from "@/store/guidanceReadingsStore";
+import type { GuidanceStore } from "@/store/guidanceStore";
 import { loadPersistentStores } from "@/store/persistentStores";
 import type { PreferencesStore } from "@/store/preferencesStore";
 import { createToastStore, type ToastStore } from "@/store/toastStore";
@@ -25,6 +30,8 @@ export interface AppStores {
   flightTelemetry: FlightTelemetryStore;
   engineTelemetry: EngineTelemetryStore;
   currentFlight: CurrentFlightStore;
+  guidance: GuidanceStore;
+  guidanceReadings: GuidanceReadingsStore;
   toast: ToastStore;
 }
 
@@ -39,12 +46,13 @@ export async function loadAppStores({
 >): Promise<AppStores> {
   const toast = createToastStore();
   const { showToast } = toast.getState();
-  const { records, preferences, aircraft, reportReadFailures } = await loadPersistentStores({
-    storage,
-    clock,
-    createUuid,
-    showToast,
-  });
+  const { records, preferences, guidance, aircraft, reportReadFailures } =
+    await loadPersistentStores({
+      storage,
+      clock,
+      createUuid,
+      showToast,
+    });
   const displayedAircraft = createDisplayedAircraftStore(preferences, aircraft);
   const flightTelemetry = createFlightTelemetryStore({ clock, preferences });
   const engineTelemetry = createEngineTelemetryStore({ clock, displayedAircraft });
@@ -54,7 +62,7 @@ export async function loadAppStores({
     records,
     preferences,
     flightTelemetry,
-    getAltitudeBugFt: () => preferences.getState().settings.altitudeBugFt,
+    getAltitudeBugFt: () => guidance.getState().altitudeBugFt,
     showToast,
     reportReadFailures,
   });
@@ -66,6 +74,13 @@ export async function loadAppStores({
     flightTelemetry,
     engineTelemetry,
     currentFlight,
+    guidance,
+    guidanceReadings: createGuidanceReadingsStore({
+      preferences,
+      guidance,
+      flightTelemetry,
+      currentFlight,
+    }),
     toast,
   };
 }

@@ -36,9 +36,9 @@ export function createFlightTelemetryStore({
   let lastUpdateMs = clock.getMonotonicMs();
 
   function advanceMonitor({ sample, locationAccess }: SourceOutput) {
-    const { settings, courseDeg } = preferences.getState();
+    const { settings } = preferences.getState();
     const nowMs = clock.getMonotonicMs();
-    const input = { sample, locationAccess, settings, courseDeg, nowMs };
+    const input = { sample, locationAccess, settings, nowMs };
     monitor = updateFlightMonitor(monitor, input);
     lastUpdateMs = nowMs;
     return { sample, locationAccess, readings: deriveFlightReadings(monitor, input) };

@@ -1,18 +1,17 @@
 import { STORAGE_TEXT } from "@/i18n/storageText";
 import { createAircraftRepository } from "@/storage/aircraftRepository";
 import {
-  courseStateSchema,
+  courseRecordSchema,
   parseSettings,
   settingsRecordSchema,
 } from "@/storage/preferenceSchemas";
 import { createRecordStorage, type RecordStorage } from "@/storage/recordStorage";
 import { COURSE_KEY, SETTINGS_KEY } from "@/storage/storageKeys";
 import { type AircraftStore, createAircraftStore } from "@/store/aircraftStore";
+import { createGuidanceStore, type GuidanceStore } from "@/store/guidanceStore";
 import { createPreferencesStore, type PreferencesStore } from "@/store/preferencesStore";
 import type { AppServices } from "@/types/services";
 import type { ShowToast } from "@/types/toast";
-
-const DEFAULT_COURSE_DEG = 0;
 
 interface PersistentStoreOptions extends Pick<AppServices, "storage" | "clock" | "createUuid"> {
   showToast: ShowToast;
@@ -21,6 +20,7 @@ interface PersistentStoreOptions extends Pick<AppServices, "storage" | "clock" |
 interface PersistentStores {
   records: RecordStorage;
   preferences: PreferencesStore;
+  guidance: GuidanceStore;
   aircraft: AircraftStore;
   /** Adds user-facing names of records that the launch could not read to the launch's toast. */
   reportReadFailures: (recordNames: readonly string[]) => void;
@@ -37,7 +37,7 @@ export async function loadPersistentStores({
   const repository = createAircraftRepository(records);
   const [settingsRead, courseRead, aircraftRead] = await Promise.all([
     records.readRecord(SETTINGS_KEY, settingsRecordSchema),
-    records.readRecord(COURSE_KEY, courseStateSchema),
+    records.readRecord(COURSE_KEY, courseRecordSchema),
     repository.loadAircraft(),
   ]);
 
@@ -64,7 +64,12 @@ export async function loadPersistentStores({
     aircraftRead.aircraftList.some(({ profile }) => profile.id === settings.activeProfileId);
   const preferences = createPreferencesStore({
     initialSettings: mayActiveProfileExist ? settings : { ...settings, activeProfileId: null },
-    initialCourseDeg: courseRead.value?.courseDeg ?? DEFAULT_COURSE_DEG,
+    records,
+    showToast,
+  });
+  const guidance = createGuidanceStore({
+    storedCourse: courseRead.value,
+    preferences,
     records,
     showToast,
   });
@@ -76,5 +81,5 @@ export async function loadPersistentStores({
     createUuid,
     showToast,
   });
-  return { records, preferences, aircraft, reportReadFailures };
+  return { records, preferences, guidance, aircraft, reportReadFailures };
 }

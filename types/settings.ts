@@ -35,8 +35,3 @@ export interface AppSettings extends DisplayUnits {
   /** Null while the altitude bug is off. */
   altitudeBugFt: number | null;
 }
-
-export interface CourseState {
-  /** Integer from 0 to 359, in the selected track reference. */
-  courseDeg: number;
-}

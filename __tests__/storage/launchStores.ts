@@ -23,21 +23,23 @@ export function createStorage(storedData = {}) {
 /** Loads the persistent stores from `storage`, as a launch of the app does. */
 export async function launchStores(storage = createStorage()) {
   const toasts = [];
-  const { preferences, aircraft } = await loadPersistentStores({
+  const { preferences, guidance, aircraft } = await loadPersistentStores({
     storage,
     clock: { getEpochMs: () => Date.parse(LAUNCH_TIME), getMonotonicMs: () => 0 },
     createUuid: randomUUID,
     showToast: (toast) => toasts.push(toast),
   });
-  const { settings, courseDeg, ...preferenceActions } = preferences.getState();
+  const { settings, ...preferenceActions } = preferences.getState();
   const { aircraftList, ...aircraftActions } = aircraft.getState();
   return {
     ...preferenceActions,
     ...aircraftActions,
+    guidance,
+    setCourse: guidance.getState().setCourse,
     storage,
     toasts,
     getSettings: () => preferences.getState().settings,
-    getCourse: () => preferences.getState().courseDeg,
+    getCourse: () => guidance.getState().courseDeg,
     getAircraftList: () => aircraft.getState().aircraftList,
     getNames: () => aircraft.getState().aircraftList.map(({ profile }) => profile.name),
   };

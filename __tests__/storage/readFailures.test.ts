@@ -45,8 +45,8 @@ test("one toast lists three unreadable records and counts the rest", async () =>
   ]);
 });
 
-test.each([360, -1, 12.5, "90"])("a stored course of %j loads as 0", async (courseDeg) => {
-  expect((await launchWithRecord("course", { courseDeg })).getCourse()).toBe(0);
+test.each([360, -1, 12.5, "90"])("a stored course of %j loads as off", async (courseDeg) => {
+  expect((await launchWithRecord("course", { courseDeg })).getCourse()).toBeNull();
 });
 
 test("an unknown activeProfileId reads as none, without a toast", async () => {

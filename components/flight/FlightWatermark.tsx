@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import { getTurnDirection } from "@/domain/flight/guidance";
-import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { useGuidanceReading } from "@/hooks/useGuidance";
 import { usePalette } from "@/hooks/usePalette";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
@@ -10,8 +10,8 @@ import { getAbsoluteStyle } from "@/utils/geometry";
 export function FlightWatermark({ layout }: { layout: FlightLayout }) {
   const { scale, turnCues } = layout;
   const palette = usePalette();
-  const isCueOnLeft = useFlightTelemetry(
-    (state) => getTurnDirection(state.readings.courseDeviationDeg ?? 0) === "left"
+  const isCueOnLeft = useGuidanceReading(
+    (state) => getTurnDirection(state.courseDeviationDeg ?? 0) === "left"
   );
   return (
     <View

@@ -7,6 +7,7 @@ import { TapTarget } from "@/components/ui/TapTarget";
 import { CORNER_RADII } from "@/constants/layout";
 import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { usePolledFlightReading } from "@/hooks/useFlightTelemetry";
+import { useGuidance } from "@/hooks/useGuidance";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { usePalette } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -28,7 +29,7 @@ export function InstrumentTargets({
   const palette = usePalette();
   const speedUnit = usePreferences((state) => state.settings.speedUnit);
   const trackReference = usePreferences((state) => state.settings.trackReference);
-  const courseDeg = usePreferences((state) => state.courseDeg);
+  const courseDeg = useGuidance((state) => state.courseDeg);
   const updateSettings = usePreferences((state) => state.updateSettings);
   const describeReadings = useCallback(
     (readings: FlightFrame) =>

@@ -130,7 +130,7 @@ export function describeFlightReadings(
     altitude: describeAltitude(readings),
     verticalSpeed: describeVerticalSpeed(readings),
     track: describeTrack(readings, reference),
-    course: describeBearing(readings.courseDeg, reference),
+    course: readings.courseDeg === null ? "off" : describeBearing(readings.courseDeg, reference),
     turnCue: courseDeviationDeg === null ? null : describeTurnCue(courseDeviationDeg),
     standardRateBank: standardRateBankDeg === null ? null : `${formatNumber(standardRateBankDeg)}°`,
     flightTime: flightTimeS === null ? null : formatElapsedTime(flightTimeS),

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SelectorKey } from "@/components/selectors/SelectorKey";
 import { useSelectorLayout } from "@/components/selectors/useSelectorLayout";
 import { ValueSelector } from "@/components/selectors/ValueSelector";
@@ -9,97 +9,92 @@ import {
   clampAltitudeBug,
   MAX_ALTITUDE_BUG_FT,
   stepAltitudeBug,
-} from "@/domain/flight/altitudeAlert";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
-import { usePolledFlightReading } from "@/hooks/useFlightTelemetry";
-import { usePreferences } from "@/hooks/usePreferences";
-import { SELECTOR_TEXT } from "@/i18n/flightText";
+} from "@/domain/guidance/altitudeBug";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { useGuidance } from "@/hooks/useGuidance";
+import { SELECTOR_TEXT } from "@/i18n/selectorText";
 import { formatNumber } from "@/utils/format";
 import { roundToStep } from "@/utils/numbers";
 
 const TEXT = SELECTOR_TEXT.altitudeBug;
 const STEP_SIZES_FT = [100, 1000];
-const READOUT_STEP_FT = 10;
-const CLEAR_KEY_HEIGHT = 58;
+const SYNC_STEP_FT = 10;
 const KEYPAD_RULES = {
   prompt: TEXT.prompt,
   maximumValue: MAX_ALTITUDE_BUG_FT,
   rangeError: TEXT.formatRangeError(MAX_ALTITUDE_BUG_FT),
 };
 
-function selectReliableAltitude({ altitudeFt, isAltitudeReliable }: FlightReadings): number | null {
-  return altitudeFt !== null && isAltitudeReliable
-    ? roundToStep(altitudeFt, READOUT_STEP_FT)
-    : null;
-}
-
-function BugSetting({ bugFt, onClear }: { bugFt: number | null; onClear: () => void }) {
-  const { scale, keyGap } = useSelectorLayout();
+function BugDisplay({ bugFt }: { bugFt: number | null }) {
+  const { scale } = useSelectorLayout();
   return (
-    <>
-      <Panel
-        fill="screen"
-        style={[
-          styles.display,
-          { marginBottom: keyGap, borderRadius: CORNER_RADII.control * scale },
-        ]}
+    <Panel fill="screen" style={[styles.display, { borderRadius: CORNER_RADII.control * scale }]}>
+      <InstrumentText color="secondaryText" size={12 * scale}>
+        {TEXT.title.toUpperCase()}
+      </InstrumentText>
+      <InstrumentText
+        aria-live="polite"
+        color={bugFt === null ? "secondaryText" : "accent"}
+        size={34 * scale}
       >
-        <InstrumentText color="secondaryText" size={13 * scale}>
-          {TEXT.title.toUpperCase()}
-        </InstrumentText>
-        <InstrumentText
-          aria-live="polite"
-          color={bugFt === null ? "secondaryText" : "accent"}
-          size={44 * scale}
-        >
-          {bugFt === null ? TEXT.off : `${formatNumber(bugFt)} ${TEXT.unit}`}
-        </InstrumentText>
-        <InstrumentText
-          color="secondaryText"
-          numberOfLines={3}
-          size={13 * scale}
-          style={styles.note}
-          weight="medium"
-        >
-          {TEXT.note}
-        </InstrumentText>
-      </Panel>
-      <View style={{ height: CLEAR_KEY_HEIGHT * scale }}>
-        <SelectorKey
-          icon="close-circle-outline"
-          isDisabled={bugFt === null}
-          label={TEXT.clear}
-          onTap={onClear}
-        />
-      </View>
-    </>
+        {bugFt === null ? TEXT.off : `${formatNumber(bugFt)} ${TEXT.unit}`}
+      </InstrumentText>
+      <InstrumentText
+        color="secondaryText"
+        numberOfLines={3}
+        size={13 * scale}
+        style={styles.note}
+        weight="medium"
+      >
+        {TEXT.note}
+      </InstrumentText>
+    </Panel>
   );
 }
 
 export function AltitudeBugSelector({ onClose }: { onClose: () => void }) {
-  const bugFt = usePreferences((state) => state.settings.altitudeBugFt);
-  const updateSettings = usePreferences((state) => state.updateSettings);
-  const altitudeFt = usePolledFlightReading(selectReliableAltitude, true);
+  const { flightTelemetry } = useAppContext().stores;
+  const bugFt = useGuidance((state) => state.altitudeBugFt);
+  const setAltitudeBug = useGuidance((state) => state.setAltitudeBug);
+  const isAltitudeReliable = useFlightTelemetry((state) => state.readings.isAltitudeReliable);
+  const getAltitudeFt = () => flightTelemetry.getState().readings.altitudeFt;
+
+  function applyValue(valueFt: number) {
+    setAltitudeBug(clampAltitudeBug(valueFt));
+  }
+
+  function applyCurrentAltitude() {
+    const altitudeFt = getAltitudeFt();
+    if (altitudeFt !== null) {
+      applyValue(roundToStep(altitudeFt, SYNC_STEP_FT));
+    }
+  }
 
   return (
     <ValueSelector
+      display={<BugDisplay bugFt={bugFt} />}
       keypadRules={KEYPAD_RULES}
-      onClose={onClose}
-      onSetValue={(valueFt) => updateSettings({ altitudeBugFt: clampAltitudeBug(valueFt) })}
-      onStep={(stepFt) =>
-        updateSettings({ altitudeBugFt: stepAltitudeBug(bugFt, altitudeFt, stepFt) })
-      }
-      renderContent={(reportInput) => (
-        <BugSetting
-          bugFt={bugFt}
-          onClear={() => {
-            reportInput();
-            updateSettings({ altitudeBugFt: null });
-          }}
+      modeKeys={
+        <SelectorKey
+          icon="close-circle-outline"
+          isDisabled={bugFt === null}
+          label={TEXT.clear}
+          onTap={() => setAltitudeBug(null)}
         />
-      )}
+      }
+      onClose={onClose}
+      onEnterValue={applyValue}
+      onStep={(stepFt) => setAltitudeBug(stepAltitudeBug(bugFt, getAltitudeFt(), stepFt))}
       stepSizes={STEP_SIZES_FT}
-      syncKey={{ label: TEXT.useCurrent, value: altitudeFt }}
+      syncKey={
+        <SelectorKey
+          flex={1.25}
+          isDisabled={!isAltitudeReliable}
+          label={TEXT.useCurrent}
+          onTap={applyCurrentAltitude}
+        />
+      }
       title={TEXT.title}
     />
   );

@@ -6,10 +6,12 @@ import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { COMMON_TEXT } from "@/i18n/commonText";
-import { SELECTOR_TEXT } from "@/i18n/flightText";
+import { SELECTOR_TEXT } from "@/i18n/selectorText";
 import { MISSING_VALUE } from "@/utils/format";
 
 const DIGIT_ROWS = ["123", "456", "789"];
+/** Width of the entry column, relative to half of the panel. */
+const ENTRY_COLUMN_RATIO = 0.8;
 
 export interface KeypadRules {
   prompt: string;
@@ -19,19 +21,17 @@ export interface KeypadRules {
 
 interface KeypadEntryProps {
   rules: KeypadRules;
-  onInput: () => void;
   onEnter: (value: number) => void;
   onCancel: () => void;
 }
 
 /** The app's own keypad, because the system keyboard would cover the tapes. */
-export function KeypadEntry({ rules, onInput, onEnter, onCancel }: KeypadEntryProps) {
-  const { scale, keyGap, keyColumnStyle } = useSelectorLayout();
+export function KeypadEntry({ rules, onEnter, onCancel }: KeypadEntryProps) {
+  const { scale, keyGap, columnWidth } = useSelectorLayout();
   const [digits, setDigits] = useState("");
   const isOutOfRange = Number(digits) > rules.maximumValue;
 
   function changeDigits(nextDigits: string) {
-    onInput();
     // One surplus digit is kept, so that a doubled key shows the range error instead of a wrong value.
     setDigits(nextDigits.slice(0, String(rules.maximumValue).length + 1));
   }
@@ -49,7 +49,7 @@ export function KeypadEntry({ rules, onInput, onEnter, onCancel }: KeypadEntryPr
   }
 
   return (
-    <>
+    <View style={[styles.columns, { gap: keyGap }]}>
       <View style={[styles.section, { gap: keyGap }]}>
         {DIGIT_ROWS.map((row) => (
           <SelectorKeyRow key={row}>{[...row].map(renderDigitKey)}</SelectorKeyRow>
@@ -65,7 +65,7 @@ export function KeypadEntry({ rules, onInput, onEnter, onCancel }: KeypadEntryPr
           />
         </SelectorKeyRow>
       </View>
-      <View style={keyColumnStyle}>
+      <View style={{ width: columnWidth * ENTRY_COLUMN_RATIO, gap: keyGap }}>
         <View style={styles.section}>
           <Panel
             border={isOutOfRange ? "warningText" : "accent"}
@@ -101,11 +101,12 @@ export function KeypadEntry({ rules, onInput, onEnter, onCancel }: KeypadEntryPr
           />
         </View>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
   section: { flex: 1 },
   display: {
     flex: 1,

@@ -1,43 +1,40 @@
 import { useFlightLayout } from "@/components/flight/useFlightLayout";
-import { GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT } from "@/constants/layout";
-import { useViewport } from "@/hooks/useViewport";
+import { CORNER_RADII, OUTLINE_WIDTH } from "@/constants/layout";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
-const MAX_PANEL_SIZE = { width: 480, height: 356 };
-const PANEL_PADDING = 10;
-const KEY_COLUMN_WIDTH = 138;
-const KEY_SPACING = 6;
+const MAX_PANEL_SIZE = { width: 446, height: 300 };
+const PANEL_PADDING = 8;
+const KEY_GAP = 6;
+const ROW_COUNT = 4;
 
-/** Returns the measurements, in points, of a selector that fits between the speed and altitude tapes. */
+/** Returns the measurements, in points, of a selector that leaves the tapes and the alert slot free. */
 export function useSelectorLayout() {
-  const { insets, isTablet } = useViewport();
-  const { scale, size, attitude, turnCues } = useFlightLayout().layout;
-  // On a phone the keys need the whole height, so the panel also covers the cue and the strip.
-  const bottom = isTablet
-    ? turnCues.left.y - GAPS.xs
-    : size.height - (insets.bottom + PAGE_DOTS_HEIGHT) / scale;
-  const containerHeight = bottom - attitude.y;
-  const width = Math.min(MAX_PANEL_SIZE.width, attitude.width - 2 * GAPS.sm);
-  const height = Math.min(MAX_PANEL_SIZE.height, containerHeight);
+  const { scale, attitude: selectorArea } = useFlightLayout().layout;
+  const width = Math.min(MAX_PANEL_SIZE.width, selectorArea.width);
+  const height = Math.min(MAX_PANEL_SIZE.height, selectorArea.height);
   const rect = {
-    x: attitude.x + (attitude.width - width) / 2,
-    y: attitude.y + (containerHeight - height) / 2,
+    x: selectorArea.x + (selectorArea.width - width) / 2,
+    y: selectorArea.y + (selectorArea.height - height) / 2,
     width,
     height,
   };
-  const contentSide =
-    Math.min(width - KEY_COLUMN_WIDTH - PANEL_PADDING, height) -
-    2 * (PANEL_PADDING + OUTLINE_WIDTH);
+  const keyGap = KEY_GAP * scale;
+  const inset = PANEL_PADDING * scale + OUTLINE_WIDTH;
+  const columnWidth = (width * scale - 2 * inset - keyGap) / 2;
+  const keyHeight = (height * scale - 2 * inset - (ROW_COUNT - 1) * keyGap) / ROW_COUNT;
   return {
     scale,
     panelStyle: {
       ...getAbsoluteStyle(rect, scale),
       padding: PANEL_PADDING * scale,
-      gap: PANEL_PADDING * scale,
+      gap: keyGap,
+      borderRadius: CORNER_RADII.dialog * scale,
     },
-    keyColumnStyle: { width: KEY_COLUMN_WIDTH * scale, gap: KEY_SPACING * scale },
-    keyGap: KEY_SPACING * scale,
-    /** Side of the largest square beside the key column. */
-    contentSide: contentSide * scale,
+    keyGap,
+    keyHeight,
+    /** Width of each of the two columns. */
+    columnWidth,
+    /** Side of the largest square in the display column. */
+    displaySide: Math.min(columnWidth, (ROW_COUNT - 1) * (keyHeight + keyGap) - keyGap),
   };
 }

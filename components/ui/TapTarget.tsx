@@ -15,6 +15,7 @@ interface TapTargetProps extends ViewProps {
   isDisabled?: boolean;
   /** See `useTapGuard`. */
   groupId?: string;
+  isRepeatable?: boolean;
   pressedStyle: StyleProp<ViewStyle>;
 }
 
@@ -24,12 +25,13 @@ export function TapTarget({
   onTap,
   isDisabled = false,
   groupId,
+  isRepeatable,
   style,
   pressedStyle,
   ...viewProps
 }: TapTargetProps) {
   const [isPressed, setIsPressed] = useState(false);
-  const { beginTouch, endTouch } = useTapGuard({ actionKey: label, groupId });
+  const { beginTouch, endTouch } = useTapGuard({ actionKey: label, groupId, isRepeatable });
   const tapGesture = useTapGesture({
     testID: label,
     enabled: !isDisabled,

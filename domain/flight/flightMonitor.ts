@@ -18,7 +18,6 @@ export interface FlightInput {
   sample: FlightSample | null;
   locationAccess: LocationAccess;
   settings: Pick<AppSettings, "trackReference" | "altitudeBugFt">;
-  courseDeg: number;
   nowMs: number;
 }
 

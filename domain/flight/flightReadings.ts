@@ -1,11 +1,7 @@
 import { exceedsGpsErrorLimit, type GpsQuality } from "@/domain/flight/dataQuality";
 import type { FlightInput, FlightMonitor } from "@/domain/flight/flightMonitor";
 import { type GpsValues, interpolateGpsValues } from "@/domain/flight/gpsInterpolation";
-import {
-  calculateCourseDeviation,
-  calculateStandardRateBank,
-  MIN_GUIDANCE_SPEED_KT,
-} from "@/domain/flight/guidance";
+import { calculateStandardRateBank, MIN_GUIDANCE_SPEED_KT } from "@/domain/flight/guidance";
 import { roundVerticalSpeed } from "@/domain/sensors/verticalSpeed";
 import type { AttitudeStatus } from "@/types/attitude";
 import type { MountFault } from "@/types/flight";
@@ -58,15 +54,12 @@ interface AltitudeReadings {
 }
 
 interface TrackReadings {
-  /** In the selected reference, as is `courseDeg`. */
+  /** In the selected reference. */
   trackDeg: number | null;
   /** True with a good fix at 20 kt or more. */
   isTrackReliable: boolean;
   /** East positive, whichever reference is selected. */
   magneticVariationDeg: number;
-  courseDeg: number;
-  /** Null while the track is unreliable. */
-  courseDeviationDeg: number | null;
 }
 
 /** What the flight display shows. It is flat because each sample copies it to the UI thread. */
@@ -171,15 +164,13 @@ function deriveTrackReadings(
   input: FlightInput,
   values: GpsValues
 ): TrackReadings {
-  const { sample, settings, courseDeg } = input;
+  const { sample, settings } = input;
   const magneticVariationDeg = sample?.magneticVariationDeg ?? 0;
   if (values.trackDeg === null) {
     return {
       trackDeg: null,
       isTrackReliable: false,
       magneticVariationDeg,
-      courseDeg,
-      courseDeviationDeg: null,
     };
   }
   const variationDeg = settings.trackReference === "magnetic" ? magneticVariationDeg : 0;
@@ -189,8 +180,6 @@ function deriveTrackReadings(
     trackDeg,
     isTrackReliable,
     magneticVariationDeg,
-    courseDeg,
-    courseDeviationDeg: isTrackReliable ? calculateCourseDeviation(courseDeg, trackDeg) : null,
   };
 }
 

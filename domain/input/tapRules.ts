@@ -8,8 +8,8 @@ const REPEAT_TAP_RADIUS = 52;
 export const MAX_TAP_DISTANCE = 20;
 
 export interface Tap {
-  /** Identifies the control and what it would do. */
-  targetId: string;
+  /** Identifies the control and what it would do. Null matches no later target. */
+  targetId: string | null;
   /** In window coordinates. */
   point: Point;
 }

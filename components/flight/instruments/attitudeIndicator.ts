@@ -16,7 +16,7 @@ import { SYMBOL_OUTLINE } from "@/components/flight/instruments/aircraftSymbol";
 import { drawPitchLadder, getUnitsPerPitchDeg } from "@/components/flight/instruments/pitchLadder";
 import { drawSlipBall } from "@/components/flight/instruments/slipIndicator";
 import { isAttitudeUsable } from "@/domain/flight/dataQuality";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import type { Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
 import { getPointOnCircle, ORIGIN } from "@/utils/geometry";
@@ -30,7 +30,7 @@ const STANDARD_RATE_MARK = Skia.Path.Polygon([ORIGIN, { x: -6, y: -12 }, { x: 6,
 /** Returns how far from the centre the sky-ground boundary may move before it leaves the display. */
 function calculateMaxHorizonOffset(
   { horizon, attitude, center }: FlightLayout,
-  readings: FlightReadings
+  readings: FlightFrame
 ): number {
   const rollRad = convertToRadians(readings.rollDeg);
   const movesDown = readings.pitchDeg * Math.cos(rollRad) > 0;
@@ -49,7 +49,7 @@ function drawStandardRateMarks(painter: Painter, radius: number, bankDeg: number
   }
 }
 
-function drawHorizon(painter: Painter, scene: FlightScene, readings: FlightReadings) {
+function drawHorizon(painter: Painter, scene: FlightScene, readings: FlightFrame) {
   const { layout, artwork } = scene;
   const { canvas } = painter;
   const horizonY = readings.pitchDeg * getUnitsPerPitchDeg(layout);
@@ -93,7 +93,7 @@ function drawFailureCross(painter: Painter, { x, y, width, height }: Rect) {
 export function drawAttitudeIndicator(
   painter: Painter,
   scene: FlightScene,
-  readings: FlightReadings
+  readings: FlightFrame
 ): void {
   const { layout, faces } = scene;
   if (isAttitudeUsable(readings.attitudeStatus)) {

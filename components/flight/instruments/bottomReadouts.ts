@@ -37,9 +37,9 @@ export function drawCourseButtonFace(painter: Painter, rect: Rect, referenceLett
   }
 }
 
-function drawCourse(painter: Painter, rect: Rect, courseDeg: number) {
+function drawCourse(painter: Painter, rect: Rect, courseDeg: number | null) {
   const anchor = { x: rect.x + COURSE_TEXT_INSET, y: rect.y + VALUE_OFFSET_Y };
-  drawText(painter, `${formatBearing(courseDeg)}°`, anchor, {
+  drawText(painter, courseDeg === null ? "OFF" : `${formatBearing(courseDeg)}°`, anchor, {
     size: VALUE_SIZE,
     color: "accent",
     align: "left",

@@ -3,7 +3,7 @@
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawRect } from "@/components/drawing/shapes";
 import { drawText } from "@/components/drawing/text";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { formatNumber } from "@/utils/format";
@@ -12,7 +12,7 @@ import { getRectCenter } from "@/utils/geometry";
 export function drawGMeter(
   painter: Painter,
   rect: Rect,
-  { loadFactorG, peakLoadFactorG }: FlightReadings
+  { loadFactorG, peakLoadFactorG }: FlightFrame
 ): void {
   if (peakLoadFactorG === null) {
     return;

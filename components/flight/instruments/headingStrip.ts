@@ -10,8 +10,8 @@ import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
 import { drawPointerBox } from "@/components/flight/instruments/pointerBox";
 import { BUG_HALF_WIDTH, drawSelectionBug } from "@/components/flight/instruments/selectionBug";
 import type { ColorName } from "@/constants/palettes";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { calculateCdiDeflection, calculateCourseDeviation } from "@/domain/flight/guidance";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { CARDINAL_LETTERS, INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { normalizeBearing } from "@/utils/angles";
@@ -95,7 +95,7 @@ export function drawHeadingStripFace(painter: Painter, strip: Rect, referenceLet
 export function drawHeadingStrip(
   painter: Painter,
   scene: FlightScene,
-  readings: FlightReadings
+  readings: FlightFrame
 ): void {
   const { trackDeg, courseDeviationDeg } = readings;
   const strip = scene.layout.headingStrip;
@@ -107,7 +107,8 @@ export function drawHeadingStrip(
   painter.canvas.translate(strip.x + halfWidth, strip.y);
   if (trackDeg !== null) {
     drawCompassScale(painter, halfWidth, trackDeg, isReliable ? "primaryText" : "staleText");
-    const bugX = calculateCourseDeviation(readings.courseDeg, trackDeg) * STRIP_UNITS_PER_DEG;
+    const bugX =
+      calculateCourseDeviation(readings.courseDeg ?? trackDeg, trackDeg) * STRIP_UNITS_PER_DEG;
     const maxBugX = halfWidth - BUG_HALF_WIDTH;
     drawSelectionBug(painter, { x: clampToRange(bugX, -maxBugX, maxBugX), y: 0 }, 0, "accent");
   }

@@ -6,8 +6,8 @@ import { drawSprite, type Sprite } from "@/components/drawing/sprites";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import type { FlightScene } from "@/components/flight/flightScene";
 import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
 import { getTurnDirection } from "@/domain/flight/guidance";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import type { Point, Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
 import { measureDistanceToRect } from "@/utils/geometry";
@@ -121,7 +121,7 @@ function listVisibleMarks(layout: FlightLayout, pitchDeg: number, rollRad: numbe
 export function drawPitchLadder(
   painter: Painter,
   { layout, artwork }: FlightScene,
-  readings: FlightReadings
+  readings: FlightFrame
 ): void {
   const rollRad = convertToRadians(readings.rollDeg);
   const marks = listVisibleMarks(layout, readings.pitchDeg, rollRad);

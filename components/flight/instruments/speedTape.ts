@@ -18,7 +18,7 @@ import {
   type ScrolledScale,
   type TapeScale,
 } from "@/components/flight/instruments/tape";
-import type { FlightReadings } from "@/domain/flight/flightReadings";
+import type { FlightFrame } from "@/hooks/useFlightTelemetry";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { MISSING_VALUE } from "@/utils/format";
@@ -148,11 +148,7 @@ function drawSpeedReadout(
   }
 }
 
-export function drawSpeedTape(
-  painter: Painter,
-  scene: FlightScene,
-  readings: FlightReadings
-): void {
+export function drawSpeedTape(painter: Painter, scene: FlightScene, readings: FlightFrame): void {
   const { layout, speedFactor } = scene;
   const tape = layout.speedTape;
   const speed = readings.groundSpeedKt === null ? null : readings.groundSpeedKt * speedFactor;

@@ -1,4 +1,4 @@
-import { stepAltitudeBug } from "@/domain/flight/altitudeAlert";
+import { stepAltitudeBug } from "@/domain/guidance/altitudeBug";
 
 test.each([
   [3500, 3240, 100, 3600],

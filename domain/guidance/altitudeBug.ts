@@ -7,7 +7,7 @@ export function clampAltitudeBug(bugFt: number): number {
   return clampToRange(bugFt, MIN_ALTITUDE_BUG_FT, MAX_ALTITUDE_BUG_FT);
 }
 
-/** A bug that is off steps from the current altitude, rounded to 100 ft. */
+/** A bug that is off steps from the displayed altitude, rounded to 100 ft. */
 export function stepAltitudeBug(
   bugFt: number | null,
   altitudeFt: number | null,

@@ -1,0 +1,34 @@
+import { getDistance, getGreatCircleBearing } from "geolib";
+import type { GeoPoint } from "@/types/currentFlight";
+import { convertToRadians } from "@/utils/angles";
+
+const METRES_PER_NAUTICAL_MILE = 1852;
+const SECONDS_PER_HOUR = 3600;
+/** Flying abeam of home, the time to it grows without limit. */
+const MIN_CLOSING_SPEED_KT = 5;
+
+export interface HomeVector {
+  trueBearingDeg: number;
+  distanceNm: number;
+}
+
+export function calculateHomeVector(position: GeoPoint, home: GeoPoint): HomeVector {
+  const from = { latitude: position.latitudeDeg, longitude: position.longitudeDeg };
+  const to = { latitude: home.latitudeDeg, longitude: home.longitudeDeg };
+  return {
+    trueBearingDeg: getGreatCircleBearing(from, to),
+    distanceNm: getDistance(from, to) / METRES_PER_NAUTICAL_MILE,
+  };
+}
+
+/** `deviationDeg` is the angle between the track and the bearing. Returns null unless closing. */
+export function calculateTimeToHomeS(
+  distanceNm: number,
+  groundSpeedKt: number,
+  deviationDeg: number
+): number | null {
+  const closingSpeedKt = groundSpeedKt * Math.cos(convertToRadians(deviationDeg));
+  return closingSpeedKt < MIN_CLOSING_SPEED_KT
+    ? null
+    : (distanceNm / closingSpeedKt) * SECONDS_PER_HOUR;
+}
