@@ -8,21 +8,26 @@ interface MemoryStorage extends KeyValueStorage {
   writtenKeys: string[];
   /** Assign a predicate to inject failures. */
   shouldReject: (operation: StorageOperation, key: string) => boolean;
+  /** The duration of each set and remove. */
+  writeDelayMs: number;
 }
 
 export function createMemoryStorage(initialEntries: Record<string, string> = {}): MemoryStorage {
-  function runOperation<Result>(
+  async function runOperation<Result>(
     operation: StorageOperation,
     key: string,
     applyOperation: () => Result
   ) {
+    if (operation !== "get" && storage.writeDelayMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, storage.writeDelayMs));
+    }
     if (storage.shouldReject(operation, key)) {
-      return Promise.reject(new Error(`Injected failure of ${operation} for key "${key}"`));
+      throw new Error(`Injected failure of ${operation} for key "${key}"`);
     }
     if (operation !== "get") {
       storage.writtenKeys.push(key);
     }
-    return Promise.resolve(applyOperation());
+    return applyOperation();
   }
 
   const entries = new Map(Object.entries(initialEntries));
@@ -30,6 +35,7 @@ export function createMemoryStorage(initialEntries: Record<string, string> = {})
     entries,
     writtenKeys: [],
     shouldReject: () => false,
+    writeDelayMs: 0,
     getItem: (key) => runOperation("get", key, () => entries.get(key) ?? null),
     setItem: (key, value) =>
       runOperation("set", key, () => {

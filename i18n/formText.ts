@@ -1,5 +1,3 @@
-import type { Unit } from "@/types/settings";
-
 export interface FieldText {
   /** Unique in its form; read by screen readers and used in error messages. */
   name: string;
@@ -16,17 +14,6 @@ const RELATION_PHRASES = {
   atOrAbove: "at or above",
   above: "above",
 } as const;
-
-const OTHER_UNIT_NAMES: Record<Unit, string> = {
-  kt: "MPH",
-  mph: "knots",
-  celsius: "°F",
-  fahrenheit: "°C",
-  psi: "bar",
-  bar: "psi",
-  litre: "US gallons",
-  usGallon: "litres",
-};
 
 export const FIELD_ERROR_TEXT = {
   required: "Required",
@@ -49,6 +36,8 @@ export const FIELD_ERROR_TEXT = {
     boundLabel: string,
     bound: string
   ) => `${name} must be ${RELATION_PHRASES[relation]} ${boundLabel} (${bound}).`,
+  formatBandEndHint: (bandEndLabel: string, suggestion: string) =>
+    `If green ends at the red line, enter ${suggestion} as ${bandEndLabel}.`,
   formatMaxLength: (name: string, maxLength: number) =>
     `${name} takes up to ${maxLength} characters.`,
 } as const;
@@ -73,9 +62,9 @@ export const EDITOR_TEXT = {
     cancelLabel: "Wait",
     confirmLabel: "Leave",
   },
-  /** A value copied from a manual in the other unit can pass validation, so each editor asks. */
-  formatUnitHint: (selectedUnit: Unit) =>
-    `Manual in ${OTHER_UNIT_NAMES[selectedUnit]}? Switch in Settings.`,
+  formatUnitLabel: (sectionTitle: string) => `Unit of ${sectionTitle}`,
+  formatUnitChange: (unitSymbol: string) =>
+    `The numbers you typed are unchanged, and are now read as ${unitSymbol}.`,
   emptyPreview: "The bands appear here as you type",
 } as const;
 

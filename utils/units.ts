@@ -1,4 +1,4 @@
-import type { Unit } from "@/types/settings";
+import type { DisplayUnits, Unit } from "@/types/settings";
 
 export const STANDARD_GRAVITY_MPS2 = 9.806_65;
 export const METRES_PER_FOOT = 0.3048;
@@ -23,6 +23,18 @@ export const UNITS: Record<Unit, UnitDefinition> = {
   litre: { symbol: "L", factor: 1, offset: 0, decimalCount: 1 },
   usGallon: { symbol: "US gal", factor: 1 / 3.785_411_784, offset: 0, decimalCount: 1 },
 };
+
+const UNIT_CHOICES: { [Key in keyof DisplayUnits]: readonly DisplayUnits[Key][] } = {
+  speedUnit: ["kt", "mph"],
+  temperatureUnit: ["celsius", "fahrenheit"],
+  pressureUnit: ["psi", "bar"],
+  volumeUnit: ["litre", "usGallon"],
+};
+
+/** Returns the units that the setting `key` can hold, each with its symbol as the label. */
+export function getUnitOptions<Key extends keyof DisplayUnits>(key: Key) {
+  return UNIT_CHOICES[key].map((value) => ({ value, label: UNITS[value].symbol }));
+}
 
 export function convertToDisplayUnit(storedValue: number, unit: Unit): number {
   return storedValue * UNITS[unit].factor + UNITS[unit].offset;

@@ -1,4 +1,3 @@
-import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { CylinderCountField } from "@/components/forms/CylinderCountField";
 import { EditorScreen } from "@/components/forms/EditorScreen";
@@ -7,13 +6,13 @@ import { FieldRow } from "@/components/forms/FieldRow";
 import { FormSection } from "@/components/forms/FormSection";
 import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
 import { SpeedLegend } from "@/components/forms/SpeedLegend";
-import { useEditorForm } from "@/components/forms/useEditorForm";
+import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { createAircraftForm } from "@/domain/aircraft/aircraftForm";
 import { buildBandScale, SPEED_BAR } from "@/domain/aircraft/bandScale";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
-import { EDITOR_TEXT, AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { AIRCRAFT_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { AircraftProfile } from "@/types/aircraft";
 
 const SIDE_BY_SIDE_MIN_WIDTH = 630;
@@ -29,7 +28,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
   const definition = createAircraftForm(profile, speedUnit);
   const { identityFields, speedFields, readValidSpeeds } = definition;
   const form = useEditorForm(definition);
-  const speeds = useWatch({ control: form.control, compute: readValidSpeeds });
+  const speeds = readValidSpeeds(useFormValues(form));
   const preview = buildBandScale(SPEED_BAR, speeds);
 
   const isSideBySide = !isTablet && scaledWidth >= SIDE_BY_SIDE_MIN_WIDTH;
@@ -39,6 +38,7 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
 
   return (
     <EditorScreen
+      defaultValues={definition.defaultValues}
       fields={[...identityFields, ...speedFields]}
       form={form}
       onSave={(input) => (profile ? updateProfile(profile.id, input) : createProfile(input))}
@@ -63,10 +63,10 @@ export function AircraftEditor({ profile }: { profile: AircraftProfile | null })
           )}
         </FormSection>
         <FormSection
-          hint={EDITOR_TEXT.formatUnitHint(speedUnit)}
           icon="speedometer-outline"
           style={isSideBySide && styles.speedsColumn}
           title={TEXT.speedsHeading}
+          unitKey="speedUnit"
         >
           <FieldGrid
             columnCount={hasSingleSpeedRow ? speedFields.length : wrappedColumnCount}

@@ -18,6 +18,7 @@ import { useFormLayout } from "@/components/forms/useFormLayout";
 import { useLiveValidation } from "@/components/forms/useLiveValidation";
 import { useSaveState } from "@/components/forms/useSaveState";
 import { type RowRef, useScrollRowIntoView } from "@/components/forms/useScrollRowIntoView";
+import { useUnitChange } from "@/components/forms/useUnitChange";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { FormField } from "@/domain/aircraft/formFields";
@@ -29,6 +30,8 @@ const MULTI_ROW_MIN_HEIGHT = 200;
 interface EditorScreenProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
+  /** The stored record as form values, in the current units. */
+  defaultValues: NoInfer<Values>;
   /** Every input, in reading order. */
   fields: readonly FormField[];
   /** Resolves to false if the write failed; the editor then stays open with its values. */
@@ -39,6 +42,7 @@ interface EditorScreenProps<Values extends FieldValues, Output> {
 function EditorFrame<Values extends FieldValues, Output>({
   title,
   form,
+  defaultValues,
   fields,
   onSave,
   children,
@@ -56,7 +60,8 @@ function EditorFrame<Values extends FieldValues, Output>({
     scrollToTrackedRow,
   } = useScrollRowIntoView();
   const navigation = useFieldNavigation(fields);
-  const validateFilledFields = useLiveValidation(fields);
+  const validateOnBlur = useLiveValidation(fields);
+  useUnitChange(fields, defaultValues);
   const { isSaving, saveOutput } = useSaveState((output: Output) => {
     navigation.stopEditing();
     return onSave(output);
@@ -86,7 +91,7 @@ function EditorFrame<Values extends FieldValues, Output>({
     },
     onFieldBlur() {
       trackRow(null);
-      validateFilledFields();
+      validateOnBlur();
     },
     onFieldSubmit: () => navigation.moveFocus(1),
     onRowLayout: scrollToTrackedRow,

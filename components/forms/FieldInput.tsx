@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useEditorContext } from "@/components/forms/editorContext";
 import { INPUT_KIND_PROPS } from "@/components/forms/inputKindProps";
@@ -43,9 +43,10 @@ export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef
   const { controlHeight } = useFormLayout();
   const { isSaving, lastFieldPath, onFieldFocus, onFieldBlur, onFieldSubmit } = useEditorContext();
   const {
-    field: { ref: registerInput, value, onChange },
+    field: { ref: registerInput, value },
     fieldState: { error },
   } = useController({ name: path });
+  const { setValue } = useFormContext();
   const [isFocused, setIsFocused] = useState(false);
   const [unitWidth, setUnitWidth] = useState(0);
 
@@ -66,7 +67,7 @@ export function FieldInput({ field, rowRef }: { field: FormField; rowRef: RowRef
           setIsFocused(false);
           onFieldBlur();
         }}
-        onChangeText={onChange}
+        onChangeText={(text) => setValue(path, text, { shouldDirty: true, shouldTouch: true })}
         onFocus={() => {
           setIsFocused(true);
           onFieldFocus(path, rowRef);

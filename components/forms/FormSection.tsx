@@ -1,55 +1,59 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { UnitControl } from "@/components/forms/UnitControl";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
+import { Divider } from "@/components/ui/Divider";
 import { Panel } from "@/components/ui/Panel";
-import { GAPS } from "@/constants/layout";
+import { GAPS, TOUCH_TARGETS } from "@/constants/layout";
+import { EDITOR_TEXT } from "@/i18n/formText";
+import type { DisplayUnits } from "@/types/settings";
 
 interface FormSectionProps {
   title: string;
   icon: IconName;
-  hint?: string;
+  /** The unit setting of the section's fields, which its header lets the user change. */
+  unitKey?: keyof DisplayUnits;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function FormSection({ title, icon, hint, style, children }: FormSectionProps) {
+export function FormSection({ title, icon, unitKey, style, children }: FormSectionProps) {
   const { isTablet, sectionGap } = useFormLayout();
+  const rowGap = isTablet ? GAPS.lg : GAPS.sm;
   return (
-    <Panel style={[{ padding: sectionGap, gap: isTablet ? GAPS.lg : GAPS.sm }, style]}>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <AppIcon name={icon} size={isTablet ? 22 : 16} />
-          <AppText
-            color={isTablet ? "primaryText" : "secondaryText"}
-            role="heading"
-            variant={isTablet ? "heading" : "overline"}
-          >
-            {title}
-          </AppText>
-        </View>
-        {hint ? (
-          <AppText color="staleText" style={styles.hint} variant="caption">
-            {hint}
-          </AppText>
+    <Panel style={style}>
+      <View
+        style={[styles.header, isTablet && styles.tabletHeader, { paddingHorizontal: sectionGap }]}
+      >
+        <AppIcon name={icon} size={isTablet ? 24 : 20} />
+        <AppText role="heading" style={styles.title} variant={isTablet ? "heading" : "label"}>
+          {title}
+        </AppText>
+        {unitKey ? (
+          <UnitControl
+            accessibilityLabel={EDITOR_TEXT.formatUnitLabel(title)}
+            settingKey={unitKey}
+          />
         ) : null}
       </View>
-      {children}
+      <Divider />
+      <View style={[styles.content, { padding: sectionGap, paddingTop: rowGap, gap: rowGap }]}>
+        {children}
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 18,
+    minHeight: TOUCH_TARGETS.standard,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: GAPS.md,
-    rowGap: GAPS.xs,
+    gap: GAPS.sm,
   },
-  title: { flexDirection: "row", alignItems: "center", gap: GAPS.sm },
-  hint: { flexShrink: 1 },
+  tabletHeader: { minHeight: 56 },
+  title: { flex: 1 },
+  content: { flexGrow: 1 },
 });

@@ -1,9 +1,8 @@
-import { useWatch } from "react-hook-form";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FieldGrid } from "@/components/forms/FieldGrid";
 import { FormSection } from "@/components/forms/FormSection";
 import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
-import { useEditorForm } from "@/components/forms/useEditorForm";
+import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import type { IconName } from "@/components/ui/AppIcon";
 import {
@@ -16,14 +15,14 @@ import type { FormField } from "@/domain/aircraft/formFields";
 import { createLimitsForm } from "@/domain/aircraft/limitsForm";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
-import { EDITOR_TEXT, LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { Aircraft } from "@/types/aircraft";
-import type { Unit } from "@/types/settings";
+import type { DisplayUnits } from "@/types/settings";
 
 interface LimitsSection {
   title: string;
   icon: IconName;
-  unit: Unit;
+  unitKey: keyof DisplayUnits;
   fields: FormField[];
   preview?: BandScale;
 }
@@ -36,19 +35,19 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
   const definition = createLimitsForm(limits, units);
   const { fields, readValidLimits } = definition;
   const form = useEditorForm(definition);
-  const validLimits = useWatch({ control: form.control, compute: readValidLimits });
+  const validLimits = readValidLimits(useFormValues(form));
 
   const sections: LimitsSection[] = [
     {
       title: TEXT.maximumsHeading,
       icon: "speedometer-outline",
-      unit: units.temperatureUnit,
+      unitKey: "temperatureUnit",
       fields: [fields.rpmRedline, fields.coolantMax, fields.egtMax, fields.chtMax],
     },
     {
       title: TEXT.oilPressureHeading,
       icon: "water-outline",
-      unit: units.pressureUnit,
+      unitKey: "pressureUnit",
       fields: [
         fields.oilPressMin,
         fields.oilPressGreenLo,
@@ -60,7 +59,7 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
     {
       title: TEXT.oilTemperatureHeading,
       icon: "thermometer-outline",
-      unit: units.temperatureUnit,
+      unitKey: "temperatureUnit",
       fields: [fields.oilTempMin, fields.oilTempGreenLo, fields.oilTempGreenHi, fields.oilTempMax],
       preview: buildBandScale(OIL_TEMPERATURE_BAR, validLimits),
     },
@@ -68,15 +67,16 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
 
   return (
     <EditorScreen
+      defaultValues={definition.defaultValues}
       fields={sections.flatMap((section) => section.fields)}
       form={form}
       onSave={(input) => saveLimits(profile.id, input)}
       title={TEXT.formatTitle(profile.name)}
     >
-      {sections.map(({ title, icon, unit, fields: sectionFields, preview }) => (
-        <FormSection hint={EDITOR_TEXT.formatUnitHint(unit)} icon={icon} key={title} title={title}>
+      {sections.map(({ title, icon, unitKey, fields: sectionFields, preview }) => (
+        <FormSection icon={icon} key={title} title={title} unitKey={unitKey}>
           <FieldGrid columnCount={columnCount} fields={sectionFields} />
-          {preview ? <LabelledBandBar preview={preview} unit={unit} /> : null}
+          {preview ? <LabelledBandBar preview={preview} unit={units[unitKey]} /> : null}
         </FormSection>
       ))}
     </EditorScreen>

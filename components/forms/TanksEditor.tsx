@@ -1,10 +1,10 @@
-import { useFieldArray, useWatch } from "react-hook-form";
+import { useFieldArray } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
 import { CapacityPreview } from "@/components/forms/CapacityPreview";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FormSection } from "@/components/forms/FormSection";
 import { TankRow } from "@/components/forms/TankRow";
-import { useEditorForm } from "@/components/forms/useEditorForm";
+import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { formatQuantity } from "@/domain/aircraft/fieldUnits";
@@ -14,7 +14,7 @@ import { calculateTotalFuelL, LOW_FUEL_PERCENT } from "@/domain/engine/fuel";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
-import { EDITOR_TEXT, TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
 import type { Aircraft } from "@/types/aircraft";
 
 export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircraft }) {
@@ -31,7 +31,7 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
     move,
     remove,
   } = useFieldArray({ control: form.control, name: "tanks" });
-  const summaries = useWatch({ control: form.control, compute: summarizeTanks });
+  const summaries = summarizeTanks(useFormValues(form));
   const totalCapacityL = calculateTotalFuelL(summaries.map(({ capacityL }) => capacityL));
 
   // A move or a deletion changes the path of the focused input, so each ends the editing first.
@@ -47,23 +47,24 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
 
   return (
     <EditorScreen
-      fields={rows.flatMap((_, index) => getRowFields(index))}
+      defaultValues={definition.defaultValues}
+      fields={rows.flatMap(getRowFields)}
       form={form}
       onSave={(inputs) => saveTanks(profile.id, inputs)}
       title={TEXT.formatTitle(profile.name)}
     >
       <FormSection
-        hint={EDITOR_TEXT.formatUnitHint(volumeUnit)}
         icon="water-outline"
         title={
           totalCapacityL === null
             ? TEXT.heading
             : TEXT.formatTotalHeading(formatQuantity(totalCapacityL, volumeUnit))
         }
+        unitKey="volumeUnit"
       >
         {rows.map((row, index) => (
           <TankRow
-            fields={getRowFields(index)}
+            fields={getRowFields(row, index)}
             index={index}
             key={row.id}
             onDelete={() => deleteTank(index)}

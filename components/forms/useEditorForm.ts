@@ -1,5 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
+import {
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+  useForm,
+  useWatch,
+} from "react-hook-form";
 import type { z } from "zod";
 
 interface FormDefinition<Values extends FieldValues, Output> {
@@ -18,4 +24,12 @@ export function useEditorForm<Values extends FieldValues, Output>({
     reValidateMode: "onSubmit",
     shouldFocusError: false,
   });
+}
+
+/** Returns all values of `form`, and renders again when one changes. */
+export function useFormValues<Values extends FieldValues, Output>({
+  control,
+}: UseFormReturn<Values, unknown, Output>): Values {
+  // Every field has a default value, so none is missing.
+  return useWatch({ control }) as Values;
 }

@@ -3,10 +3,11 @@ import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
-import { CORNER_RADII, GAPS, OUTLINE_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
+import { CORNER_RADII, GAPS, TOUCH_TARGETS } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 
-const HIGHLIGHT_INSET = 2;
+const HIGHLIGHT_INSET = 3;
+const COMPACT_TRACK_INSET = 5;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -18,6 +19,8 @@ interface SegmentedControlProps<Value> {
   options: readonly SegmentOption<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** Draws a lower track inside the same touch targets, for a header row. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -25,10 +28,13 @@ export function SegmentedControl<Value extends string>({
   options,
   selectedValue,
   onSelect,
+  isCompact = false,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
+  const trackInset = isCompact ? COMPACT_TRACK_INSET : 0;
   return (
-    <Panel aria-label={accessibilityLabel} fill="screen" role="radiogroup" style={styles.control}>
+    <View aria-label={accessibilityLabel} role="radiogroup" style={styles.control}>
+      <Panel fill="screen" style={[styles.track, { top: trackInset, bottom: trackInset }]} />
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -38,7 +44,11 @@ export function SegmentedControl<Value extends string>({
             key={value}
             onPress={() => onSelect(value)}
             role="radio"
-            style={({ pressed }) => [styles.segment, pressed && PRESSED_STYLE]}
+            style={({ pressed }) => [
+              styles.segment,
+              { paddingVertical: trackInset + HIGHLIGHT_INSET },
+              pressed && PRESSED_STYLE,
+            ]}
           >
             <View style={[styles.highlight, isSelected && { backgroundColor: palette.accent }]}>
               <AppText color={isSelected ? "textOnAccent" : "primaryText"} variant="label">
@@ -48,23 +58,24 @@ export function SegmentedControl<Value extends string>({
           </AppPressable>
         );
       })}
-    </Panel>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: "row", borderRadius: CORNER_RADII.control },
+  control: { flexDirection: "row" },
+  track: { position: "absolute", left: 0, right: 0, borderRadius: CORNER_RADII.control },
   segment: {
     flexGrow: 1,
     minWidth: 56,
     minHeight: TOUCH_TARGETS.standard,
-    padding: HIGHLIGHT_INSET,
+    paddingHorizontal: HIGHLIGHT_INSET,
   },
   highlight: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: GAPS.xs,
-    borderRadius: CORNER_RADII.control - HIGHLIGHT_INSET - OUTLINE_WIDTH,
+    paddingHorizontal: GAPS.sm,
+    borderRadius: CORNER_RADII.control - HIGHLIGHT_INSET,
   },
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { formatFieldValue } from "@/domain/aircraft/fieldUnits";
 import {
   type FormField,
   type NumberField,
@@ -37,7 +38,14 @@ const REGISTRATION_FIELD: FormField<string> = {
 /** Returns the fields, initial values and schema of the editor. `profile` is null for a new one. */
 export function createAircraftForm(profile: ProfileInput | null, unit: SpeedUnit) {
   function createSpeedField(key: keyof VSpeeds): NumberField {
-    return { ...TEXT[key], path: key, inputKind: "decimal", schema: shape[key], unit };
+    return {
+      ...TEXT[key],
+      path: key,
+      inputKind: "decimal",
+      schema: shape[key],
+      unit,
+      storedText: formatFieldValue(profile?.[key], unit),
+    };
   }
 
   const speedFields = {

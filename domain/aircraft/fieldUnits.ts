@@ -40,6 +40,13 @@ export function formatQuantity(storedValue: number, unit: FieldUnit): string {
   return formatFieldLabel(storedValue, unit) + NO_BREAK_SPACE + getUnitSymbol(unit);
 }
 
+/** As `formatQuantity`, for the value `stepCount` readout digits above `storedValue`. */
+export function formatSteppedQuantity(storedValue: number, unit: FieldUnit, stepCount: number) {
+  const step = unit === "rpm" ? 1 : 10 ** -UNITS[unit].decimalCount;
+  const steppedValue = convertToFieldUnit(storedValue, unit) + stepCount * step;
+  return formatQuantity(convertFromFieldUnit(steppedValue, unit), unit);
+}
+
 /** As `formatQuantity`, with `roundInward` so that typing the quoted bound is within the range. */
 export function formatRangeBound(
   storedBound: number,

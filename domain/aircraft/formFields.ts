@@ -18,6 +18,8 @@ export interface FormField<Value = unknown> extends FieldText {
   /** The rule of the stored value. The field is optional if this accepts null. */
   schema: z.ZodType<Value | null>;
   unit?: FieldUnit;
+  /** The stored value in `unit`, which an untouched input shows after the unit has changed. */
+  storedText?: string;
 }
 
 export interface NumberField extends FormField<number> {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { FieldUnit } from "@/domain/aircraft/fieldUnits";
+import { type FieldUnit, formatFieldValue } from "@/domain/aircraft/fieldUnits";
 import type { NumberField } from "@/domain/aircraft/formFields";
 import { createNumberFieldGroup } from "@/domain/aircraft/numberFieldGroup";
 import { LIMIT_ORDER_RULES } from "@/domain/aircraft/orderRules";
@@ -12,21 +12,22 @@ type LimitKey = keyof LimitsInput;
 
 const { shape } = engineLimitsSchema;
 
-function createLimitField(key: LimitKey, unit: FieldUnit): NumberField {
-  return {
-    ...LIMITS_FORM_TEXT.fields[key],
-    path: key,
-    inputKind: "decimal",
-    schema: shape[key],
-    unit,
-  };
-}
-
 /** Returns the fields, initial values and schema of the editor. `limits` is null until first saved. */
 export function createLimitsForm(
   limits: LimitsInput | null,
   { pressureUnit, temperatureUnit }: Pick<DisplayUnits, "pressureUnit" | "temperatureUnit">
 ) {
+  function createLimitField(key: LimitKey, unit: FieldUnit): NumberField {
+    return {
+      ...LIMITS_FORM_TEXT.fields[key],
+      path: key,
+      inputKind: "decimal",
+      schema: shape[key],
+      unit,
+      storedText: formatFieldValue(limits?.[key], unit),
+    };
+  }
+
   const fields: Record<LimitKey, NumberField> = {
     rpmRedline: {
       ...createLimitField("rpmRedline", "rpm"),

@@ -1,11 +1,20 @@
 import type { z } from "zod";
-import { formatFieldValue, formatQuantity } from "@/domain/aircraft/fieldUnits";
+import {
+  formatFieldValue,
+  formatQuantity,
+  formatSteppedQuantity,
+} from "@/domain/aircraft/fieldUnits";
 import {
   type NumberField,
   parseNumberField,
   unwrapFieldResult,
 } from "@/domain/aircraft/formFields";
-import { findOrderViolations, invertOrderRule, type OrderRule } from "@/domain/aircraft/orderRules";
+import {
+  findOrderViolations,
+  invertOrderRule,
+  type OrderRule,
+  type OrderViolation,
+} from "@/domain/aircraft/orderRules";
 import { FIELD_ERROR_TEXT } from "@/i18n/formText";
 
 type NumberValues<Key extends string> = Partial<Record<Key, number | null>>;
@@ -35,6 +44,27 @@ export function createNumberFieldGroup<Key extends string>(
     return [storedValues[key], ...Object.values<number | null | undefined>(siblingValues)];
   }
 
+  /** For a band that ends at its red line, suggests a shorter band: the red line must not move. */
+  function describeViolation(
+    { field, relation, boundField, bound, bandEndField }: OrderViolation<Key>,
+    isEqualToBound: boolean
+  ) {
+    const { name, unit } = fields[field];
+    const boundLabel = fields[boundField].label;
+    const message = FIELD_ERROR_TEXT.formatOrder(
+      name,
+      relation,
+      boundLabel,
+      formatQuantity(bound, unit)
+    );
+    if (bandEndField === undefined || !isEqualToBound) {
+      return message;
+    }
+    const isBandAboveRedLine = relation === (field === bandEndField ? "above" : "below");
+    const suggestion = formatSteppedQuantity(bound, unit, isBandAboveRedLine ? 1 : -1);
+    return `${message} ${FIELD_ERROR_TEXT.formatBandEndHint(fields[bandEndField].label, suggestion)}`;
+  }
+
   function parseFields(texts: Record<Key, string>) {
     const results = mapValues(fields, (field, key) =>
       parseNumberField(texts[key], field, getStoredValuesInUnitOf(key))
@@ -44,15 +74,9 @@ export function createNumberFieldGroup<Key extends string>(
     const rules = orderRules.map((rule) =>
       values[rule.field] === storedValues[rule.field] ? invertOrderRule(rule) : rule
     );
-    for (const { field, relation, boundField, bound } of findOrderViolations(values, rules)) {
-      const { name, unit } = fields[field];
-      results[field] = {
-        errorMessage: FIELD_ERROR_TEXT.formatOrder(
-          name,
-          relation,
-          fields[boundField].label,
-          formatQuantity(bound, unit)
-        ),
+    for (const violation of findOrderViolations(values, rules)) {
+      results[violation.field] = {
+        errorMessage: describeViolation(violation, values[violation.field] === violation.bound),
       };
     }
     return results;

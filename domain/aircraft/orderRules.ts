@@ -21,7 +21,12 @@ export interface OrderRule<Field extends string> {
   field: Field;
   relation: Relation;
   boundField: Field;
+  /** In a rule between a red line and the green band, which of the two fields ends the band. */
+  bandEndField?: Field;
 }
+
+/** A violated rule, with the value of its `boundField`. */
+export type OrderViolation<Field extends string> = OrderRule<Field> & { bound: number };
 
 export const SPEED_ORDER_RULES: readonly OrderRule<keyof VSpeeds>[] = [
   { field: "vs0", relation: "atOrBelow", boundField: "vs1" },
@@ -33,16 +38,32 @@ export const SPEED_ORDER_RULES: readonly OrderRule<keyof VSpeeds>[] = [
 
 export const LIMIT_ORDER_RULES: readonly OrderRule<keyof LimitsInput>[] = [
   { field: "oilPressGreenHi", relation: "above", boundField: "oilPressGreenLo" },
-  { field: "oilPressMin", relation: "below", boundField: "oilPressGreenLo" },
-  { field: "oilPressMax", relation: "above", boundField: "oilPressGreenHi" },
+  {
+    field: "oilPressMin",
+    relation: "below",
+    boundField: "oilPressGreenLo",
+    bandEndField: "oilPressGreenLo",
+  },
+  {
+    field: "oilPressMax",
+    relation: "above",
+    boundField: "oilPressGreenHi",
+    bandEndField: "oilPressGreenHi",
+  },
   { field: "oilTempGreenHi", relation: "above", boundField: "oilTempGreenLo" },
-  { field: "oilTempMin", relation: "below", boundField: "oilTempGreenLo" },
-  { field: "oilTempMax", relation: "above", boundField: "oilTempGreenHi" },
+  { field: "oilTempMin", relation: "atOrBelow", boundField: "oilTempGreenLo" },
+  {
+    field: "oilTempMax",
+    relation: "above",
+    boundField: "oilTempGreenHi",
+    bandEndField: "oilTempGreenHi",
+  },
 ];
 
 /** Returns the equivalent rule that reports a violation on `boundField`. */
 export function invertOrderRule<Field extends string>(rule: OrderRule<Field>): OrderRule<Field> {
   return {
+    ...rule,
     field: rule.boundField,
     relation: INVERSE_RELATIONS[rule.relation],
     boundField: rule.field,
@@ -50,14 +71,14 @@ export function invertOrderRule<Field extends string>(rule: OrderRule<Field>): O
 }
 
 /**
- * Returns the violated rules, each with the value of its `boundField`. A rule is skipped when either
- * field is absent or violated an earlier rule, so that one wrong value does not cascade.
+ * Returns the violated rules. A rule is skipped when either field is absent or violated an earlier
+ * rule, so that one wrong value does not cascade.
  */
 export function findOrderViolations<Field extends string>(
   values: Partial<Record<NoInfer<Field>, number | null>>,
   rules: readonly OrderRule<Field>[]
 ) {
-  const violations: (OrderRule<Field> & { bound: number })[] = [];
+  const violations: OrderViolation<Field>[] = [];
   for (const rule of rules) {
     const value = values[rule.field];
     const bound = values[rule.boundField];

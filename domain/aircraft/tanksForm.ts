@@ -42,7 +42,14 @@ const tankInputsSchema = z
 
 /** Returns the fields, initial values and schema of the editor. Without tanks it has one blank row. */
 export function createTanksForm(storedTanks: readonly FuelTank[], unit: VolumeUnit) {
-  function getRowFields(index: number): [name: FormField<string>, capacity: NumberField] {
+  function getStoredCapacity(tankId: string | null) {
+    return storedTanks.find(({ id }) => id === tankId)?.capacity;
+  }
+
+  function getRowFields(
+    { tankId }: TankRowValues,
+    index: number
+  ): [name: FormField<string>, capacity: NumberField] {
     const channel = index + 1;
     return [
       {
@@ -57,19 +64,19 @@ export function createTanksForm(storedTanks: readonly FuelTank[], unit: VolumeUn
         inputKind: "decimal",
         schema: shape.capacity,
         unit,
+        storedText: formatFieldValue(getStoredCapacity(tankId), unit),
       },
     ];
   }
 
-  function parseCapacity({ tankId, capacity }: TankRowValues, index: number) {
-    const [, capacityField] = getRowFields(index);
-    const storedTank = storedTanks.find(({ id }) => id === tankId);
-    return parseNumberField(capacity, capacityField, [storedTank?.capacity]);
+  function parseCapacity(row: TankRowValues, index: number) {
+    const [, capacityField] = getRowFields(row, index);
+    return parseNumberField(row.capacity, capacityField, [getStoredCapacity(row.tankId)]);
   }
 
   function validateRows({ tanks }: TanksFormValues, context: z.RefinementCtx) {
     return tanks.map((row, index) => {
-      const [nameField, capacityField] = getRowFields(index);
+      const [nameField, capacityField] = getRowFields(row, index);
       return {
         id: row.tankId,
         name: unwrapFieldResult(parseTextField(row.name, nameField), nameField, context),

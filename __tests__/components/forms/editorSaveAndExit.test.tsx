@@ -29,11 +29,7 @@ describe.each([
 
   test("saves once on a double tap", async () => {
     const app = await openEditedForm();
-    const { setItem } = app.storage;
-    app.storage.setItem = async (key, value) => {
-      await new Promise((resolve) => setTimeout(resolve, 50));
-      await setItem(key, value);
-    };
+    app.storage.writeDelayMs = 50;
 
     await pressButton("Save");
     await pressButton("Saving…");

@@ -63,7 +63,7 @@ describe("engineLimitsSchema", () => {
     { oilPressGreenLo: 73 },
     { oilPressGreenHi: 102 },
     { oilPressMax: 201 },
-    { oilTempMin: 90 },
+    { oilTempMin: 91 },
     { oilTempGreenLo: 110 },
     { oilTempGreenHi: 130 },
     { oilTempMax: 201 },

@@ -8,7 +8,7 @@ import {
   engineLimitsSchema,
   fuelTanksSchema,
 } from "@/domain/aircraft/schemas";
-import { createTanksForm } from "@/domain/aircraft/tanksForm";
+import { BLANK_TANK_ROW, createTanksForm } from "@/domain/aircraft/tanksForm";
 
 const RUN_OPTIONS = { seed: 36_554, numRuns: 300 };
 const GROUPING_PATHS = ["rpmRedline", "egtMax"];
@@ -45,7 +45,7 @@ function createLimitCases(units) {
 function createCapacityCase(unit) {
   const { getRowFields, schema, defaultValues } = createTanksForm(tanks, unit);
   return {
-    field: getRowFields(0)[1],
+    field: getRowFields(BLANK_TANK_ROW, 0)[1],
     schema,
     buildValues: (text) => ({ tanks: [{ ...defaultValues.tanks[0], capacity: text }] }),
     reloadText: ([output]) =>
