@@ -10,3 +10,7 @@ export function getLimitsKey(profileId: string): string {
 export function getTanksKey(profileId: string): string {
   return `tanks:${profileId}`;
 }
+
+export function getFuelKey(profileId: string): string {
+  return `fuel:${profileId}`;
+}

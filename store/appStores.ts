@@ -13,6 +13,7 @@ import {
   createFlightTelemetryStore,
   type FlightTelemetryStore,
 } from "@/store/flightTelemetryStore";
+import { type FuelStore, loadFuelStore } from "@/store/fuelStore";
 import {
   createGuidanceReadingsStore,
   type GuidanceReadingsStore,
@@ -30,6 +31,7 @@ export interface AppStores {
   flightTelemetry: FlightTelemetryStore;
   engineTelemetry: EngineTelemetryStore;
   currentFlight: CurrentFlightStore;
+  fuel: FuelStore;
   guidance: GuidanceStore;
   guidanceReadings: GuidanceReadingsStore;
   toast: ToastStore;
@@ -38,11 +40,12 @@ export interface AppStores {
 export async function loadAppStores({
   storage,
   clock,
+  lifecycle,
   createUuid,
   triggerHapticPulse,
 }: Pick<
   AppServices,
-  "storage" | "clock" | "createUuid" | "triggerHapticPulse"
+  "storage" | "clock" | "lifecycle" | "createUuid" | "triggerHapticPulse"
 >): Promise<AppStores> {
   const toast = createToastStore();
   const { showToast } = toast.getState();
@@ -66,6 +69,17 @@ export async function loadAppStores({
     showToast,
     reportReadFailures,
   });
+  const fuel = await loadFuelStore({
+    clock,
+    lifecycle,
+    records,
+    preferences,
+    aircraft,
+    currentFlight,
+    engineTelemetry,
+    showToast,
+    reportReadFailures,
+  });
   connectAlertHaptics({ currentFlight, engineTelemetry, triggerHapticPulse });
   return {
     preferences,
@@ -74,6 +88,7 @@ export async function loadAppStores({
     flightTelemetry,
     engineTelemetry,
     currentFlight,
+    fuel,
     guidance,
     guidanceReadings: createGuidanceReadingsStore({
       preferences,

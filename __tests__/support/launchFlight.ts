@@ -43,6 +43,7 @@ export async function launchFlight({
   };
   const stores = await loadAppStores(services);
   const stopSources = startSourceSelection(stores, services);
+  const stopFuelUpdates = stores.fuel.getState().startUpdates();
 
   const app = {
     ...services,
@@ -63,6 +64,7 @@ export async function launchFlight({
     async restart(gapMs, options = {}) {
       await jest.advanceTimersByTimeAsync(0);
       const storedEntries = Object.fromEntries(storage.entries);
+      stopFuelUpdates();
       stopSources();
       await jest.advanceTimersByTimeAsync(gapMs);
       return launchFlight({ storage: createMemoryStorage(storedEntries), ...options });

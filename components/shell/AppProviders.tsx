@@ -28,6 +28,7 @@ function LoadedApp({ children }: PropsWithChildren) {
 
   // A layout effect connects the sources before the pages' effects first read them.
   useLayoutEffect(() => startSourceSelection(stores, services), [services, stores]);
+  useEffect(() => stores.fuel.getState().startUpdates(), [stores]);
 
   useEffect(() => {
     services.enterFullScreen();
