@@ -2,18 +2,29 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ShowToast, ToastMessage } from "@/types/toast";
 
 interface ToastState {
-  /** A new message replaces the previous one. */
   message: ToastMessage | null;
+  /** Messages that arrived while `message` offered an action, oldest first. */
+  queue: readonly ToastMessage[];
+  /** Replaces the current message, unless that offers an action and the new one can wait. */
   showToast: ShowToast;
   dismissToast: () => void;
 }
 
 export type ToastStore = StoreApi<ToastState>;
 
+function addMessage({ message, queue }: ToastState, newMessage: ToastMessage): Partial<ToastState> {
+  const canWait = newMessage.canWait ?? newMessage.action === undefined;
+  if (message?.action === undefined || !canWait) {
+    return { message: newMessage };
+  }
+  return { queue: [...queue.filter(({ text }) => text !== newMessage.text), newMessage] };
+}
+
 export function createToastStore(): ToastStore {
   return createStore<ToastState>((set) => ({
     message: null,
-    showToast: (message) => set({ message }),
-    dismissToast: () => set({ message: null }),
+    queue: [],
+    showToast: (message) => set((state) => addMessage(state, message)),
+    dismissToast: () => set(({ queue }) => ({ message: queue[0] ?? null, queue: queue.slice(1) })),
   }));
 }

@@ -1,12 +1,12 @@
 import { createToastHook } from "@gluestack-ui/toast";
 import { type PropsWithChildren, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import { GAPS, TOUCH_TARGETS } from "@/constants/layout";
+import { CORNER_RADII, GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT, TOUCH_TARGETS } from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppContext";
 import type { ToastMessage } from "@/types/toast";
 
@@ -51,7 +51,7 @@ function ToastContent({ message, onDismiss }: { message: ToastMessage; onDismiss
   );
 }
 
-/** Shows the toast store's message at the top of the screen, clear of the keyboard and the tapes. */
+/** Shows the toast store's message above the page dots, clear of tapes, alerts and selectors. */
 export function ToastHost() {
   const { message, dismissToast } = useStore(useAppContext().stores.toast);
   const { show, close } = useGluestackToast();
@@ -62,7 +62,7 @@ export function ToastHost() {
     }
     AccessibilityInfo.announceForAccessibility(message.text);
     const toastId = show({
-      placement: "top",
+      placement: Keyboard.isVisible() ? "top" : "bottom",
       duration: null,
       render: () => <ToastContent message={message} onDismiss={dismissToast} />,
     });
@@ -78,15 +78,17 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: 340,
+    maxWidth: 423,
+    minHeight: TOUCH_TARGETS.inFlight,
     flexDirection: "row",
     alignItems: "center",
     gap: GAPS.sm,
     marginTop: GAPS.sm,
-    padding: GAPS.xs,
+    marginBottom: PAGE_DOTS_HEIGHT,
     paddingLeft: GAPS.md,
+    borderRadius: CORNER_RADII.control,
   },
   passive: { pointerEvents: "none" },
-  text: { flexShrink: 1, paddingVertical: GAPS.sm, paddingRight: GAPS.sm },
-  action: { minHeight: TOUCH_TARGETS.inFlight },
+  text: { flexShrink: 1, paddingVertical: GAPS.xs, paddingRight: GAPS.md },
+  action: { alignSelf: "stretch", minWidth: 88, margin: -OUTLINE_WIDTH },
 });

@@ -50,3 +50,11 @@ test("keeps the bug across a relaunch", async () => {
 
   expect(getSpokenValue("GPS altitude")).toBe("1000 feet, bug 4200");
 });
+
+test("steps from the displayed altitude while that is grey", async () => {
+  const app = await openAltitudeSelector({ verticalAccuracyM: 80 });
+
+  await tapTargets("+100");
+
+  expect(readStoredValue(app, "settings").altitudeBugFt).toBe(3300);
+});

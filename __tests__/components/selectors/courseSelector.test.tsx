@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { tapTargetAt, tapTargets } from "@/__tests__/support/gestures";
 import {
@@ -8,6 +8,7 @@ import {
   renderApp,
   swipeLeft,
 } from "@/__tests__/support/renderApp";
+import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
 async function openCourseDial(flight = {}) {
   const app = await renderApp({
@@ -112,4 +113,67 @@ test("applies the course and shows a toast when the write fails", async () => {
 
   expect(getSpokenValue("Course")).toBe("356° magnetic");
   expect(screen.getByText(/not (be )?save/i)).toBeOnTheScreen();
+});
+
+test("closes after 10 s without input while there is no GPS", async () => {
+  await openCourseDial(NO_FIX_FIELDS);
+
+  await advanceTime(10_000);
+
+  expect(screen.queryByLabelText("Course dial")).toBeNull();
+});
+
+test("a touch in a corner outside the rose leaves the course unchanged", async () => {
+  const app = await openCourseDial();
+
+  await tapTargetAt("Compass rose", { x: 0, y: 0 }, { x: 4, y: 4 });
+
+  expect(readStoredValue(app, "course").courseDeg).toBe(355);
+});
+
+test("Use track follows the displayed track without delay", async () => {
+  const app = await openCourseDial();
+
+  app.flightSource.script = () => ({ trackDeg: 73 });
+  await advanceTime(300);
+
+  expect(screen.getByRole("button", { name: "Use track 073°" })).toBeOnTheScreen();
+});
+
+test("Reverse sets the reciprocal course", async () => {
+  const app = await openCourseDial();
+
+  await tapTargets("Reverse");
+
+  expect(readStoredValue(app, "course").courseDeg).toBe(175);
+});
+
+test("Off hides the turn cue", async () => {
+  await openCourseDial();
+
+  await tapTargets("Off", "Done");
+  await advanceTime(1000);
+
+  expect(screen.queryByLabelText("Turn cue")).toBeNull();
+});
+
+test("a course that is off steps from the track", async () => {
+  const app = await openCourseDial();
+
+  await tapTargets("Off", "+10");
+
+  expect(readStoredValue(app, "course")).toMatchObject({ courseDeg: 80, isOn: true });
+});
+
+test("changing from magnetic to true keeps the direction over the ground", async () => {
+  const app = await renderApp({
+    storedData: { courseDeg: 165 },
+    flight: { magneticVariationDeg: 15.1 },
+  });
+  await swipeLeft(2);
+
+  await fireEvent.press(screen.getByRole("radio", { name: "True" }));
+  await advanceTime(200);
+
+  expect(readStoredValue(app, "course")).toMatchObject({ courseDeg: 180, reference: "true" });
 });
