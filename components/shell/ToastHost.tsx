@@ -6,7 +6,13 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import { CORNER_RADII, GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT, TOUCH_TARGETS } from "@/constants/layout";
+import {
+  CORNER_RADII,
+  GAPS,
+  OUTLINE_WIDTH,
+  PAGE_DOTS_HEIGHT,
+  TOUCH_TARGETS,
+} from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppContext";
 import type { ToastMessage } from "@/types/toast";
 

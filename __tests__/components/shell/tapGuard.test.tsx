@@ -5,7 +5,9 @@ import { advanceTime, readStoredValue, renderApp, swipeLeft } from "@/__tests__/
 const POINT = { x: 400, y: 200 };
 
 async function touchControl(element, startPoint = POINT, endPoint = startPoint) {
-  await fireEvent(element, "pressIn", { nativeEvent: { pageX: startPoint.x, pageY: startPoint.y } });
+  await fireEvent(element, "pressIn", {
+    nativeEvent: { pageX: startPoint.x, pageY: startPoint.y },
+  });
   await fireEvent(element, "press", { nativeEvent: { pageX: endPoint.x, pageY: endPoint.y } });
   await advanceTime(0);
 }
@@ -31,14 +33,17 @@ describe("after the tap that opens the course dial", () => {
     [120, 270],
     [450, 270],
     [510, 280],
-  ])("a tap on +10 at the same point %d ms later gives the course %d", async (delayMs, expectedDeg) => {
-    const app = await openCourseDial();
+  ])(
+    "a tap on +10 at the same point %d ms later gives the course %d",
+    async (delayMs, expectedDeg) => {
+      const app = await openCourseDial();
 
-    await advanceTime(delayMs);
-    await tapTargetAt("+10", POINT);
+      await advanceTime(delayMs);
+      await tapTargetAt("+10", POINT);
 
-    expect(readStoredValue(app, "course").courseDeg).toBe(expectedDeg);
-  });
+      expect(readStoredValue(app, "course").courseDeg).toBe(expectedDeg);
+    }
+  );
 
   test("an immediate tap at a distant point is accepted", async () => {
     const app = await openCourseDial();
