@@ -3,7 +3,14 @@ import { View } from "react-native";
 import { clampToRange } from "@/utils/numbers";
 
 /** A pager that turns by `indexStep` pages on `fireEvent(pager, "swipe", indexStep)`. */
-export function TestPager({ ref, initialPageIndex, isPagingEnabled, onPageSelected, children }) {
+export function TestPager({
+  ref,
+  initialPageIndex,
+  isPagingEnabled,
+  onPageSelected,
+  onScrollingChange,
+  children,
+}) {
   const pageIndexRef = useRef(initialPageIndex);
 
   function setPage(pageIndex) {
@@ -20,7 +27,7 @@ export function TestPager({ ref, initialPageIndex, isPagingEnabled, onPageSelect
   useImperativeHandle(ref, () => ({ setPage }));
 
   return (
-    <View onSwipe={handleSwipe} testID="pager">
+    <View onScrollingChange={onScrollingChange} onSwipe={handleSwipe} testID="pager">
       {children}
     </View>
   );

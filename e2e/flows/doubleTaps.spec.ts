@@ -23,7 +23,12 @@ const CASES = [
     },
     target: "Discard",
   },
-  { name: "a tank's trash button", scenario: "editor-longest-names", path: "/aircraft/kitfox/tanks", target: "Delete tank 1" },
+  {
+    name: "a tank's trash button",
+    scenario: "editor-longest-names",
+    path: "/aircraft/kitfox/tanks",
+    target: "Delete tank 1",
+  },
   { name: "Set limits", scenario: "engine-no-limits", pageIndex: 1, target: "Set limits" },
   { name: "the track box", scenario: "on-course", target: "Track" },
   { name: "Done", scenario: "on-course", prepare: tapButtons("Track"), target: "Done" },

@@ -1,25 +1,24 @@
 import { expect } from "@playwright/test";
+import { THEME_NAMES } from "@/constants/palettes";
 import { test } from "@/e2e/previewTest";
 import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
 import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
 import { FORM_STATES } from "@/e2e/screenshots/formStates";
+import { openOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
 import { SETTINGS_STATES } from "@/e2e/screenshots/settingsStates";
 
 const STATES = [...FLIGHT_STATES, ...ENGINE_STATES, ...SETTINGS_STATES, ...FORM_STATES];
-const START_TIME = new Date("2027-06-01T12:00:00Z");
-const CLOCK_STEP_MS = 500;
-const BOTH_THEMES = ["dark", "day"];
 
 const WINDOWS = [
-  { name: "small", width: 667, height: 375, themes: BOTH_THEMES },
+  { name: "small", width: 667, height: 375, themes: THEME_NAMES },
   {
     name: "phone",
     width: 852,
     height: 393,
-    themes: BOTH_THEMES,
+    themes: THEME_NAMES,
     insets: { left: 59, right: 59, bottom: 21 },
   },
-  { name: "tablet", width: 1180, height: 820, themes: BOTH_THEMES, insets: { bottom: 20 } },
+  { name: "tablet", width: 1180, height: 820, themes: THEME_NAMES, insets: { bottom: 20 } },
   { name: "portrait", width: 820, height: 1180, themes: ["dark"] },
   { name: "square", width: 700, height: 700, themes: ["day"] },
   { name: "large-text", width: 667, height: 375, themes: ["dark"], textScale: 1.3 },
@@ -44,12 +43,6 @@ function scaleText(textScale) {
   }
 }
 
-async function advanceClock(page, durationMs) {
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
-    await page.clock.fastForward(CLOCK_STEP_MS);
-  }
-}
-
 async function applyTextScale(page, textScale) {
   if (textScale !== 1) {
     await page.evaluate(scaleText, textScale);
@@ -58,19 +51,7 @@ async function applyTextScale(page, textScale) {
 }
 
 async function openState(page, state, { theme, textScale }) {
-  await page.clock.install({ time: START_TIME.getTime() - 60_000 });
-  await page.clock.pauseAt(START_TIME);
-  await page.goto(
-    `${state.path ?? "/"}?scenario=${state.scenario}&theme=${theme}&fontScale=${textScale}`
-  );
-  await page.locator("[role=button]").first().waitFor({ state: "attached" });
-  if (state.pageIndex) {
-    await page.getByTestId("pager").evaluate((pager, pageIndex) => {
-      pager.scrollLeft = pageIndex * pager.clientWidth;
-      return new Promise((resolve) => pager.addEventListener("scroll", () => resolve()));
-    }, state.pageIndex);
-  }
-  await advanceClock(page, state.elapsedMs ?? 1500);
+  await openOnPausedClock(page, state, `&theme=${theme}&fontScale=${textScale}`);
   await applyTextScale(page, textScale);
   await state.prepare?.(page);
   await applyTextScale(page, textScale);
