@@ -1,4 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { BatteryState, getPowerStateAsync } from "expo-battery";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import {
@@ -9,7 +11,9 @@ import {
 import { DeviceMotion } from "expo-sensors";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { Platform } from "react-native";
+import { createAlertPlayer } from "@/device/alertPlayer";
 import { appLifecycle } from "@/device/appLifecycle";
+import { createBatteryReader } from "@/device/battery";
 import { enterFullScreen } from "@/device/fullScreen";
 import { triggerHapticPulse } from "@/device/haptics";
 import { ignoreRejection } from "@/device/ignoreRejection";
@@ -56,6 +60,8 @@ export function createDeviceServices(): AppServices {
     createUuid: randomUUID,
     acquireWakeLock,
     triggerHapticPulse,
+    playAlertSound: createAlertPlayer({ createAudioPlayer, setAudioModeAsync }),
+    readBatteryStatus: createBatteryReader({ BatteryState, getPowerStateAsync }),
     openSystemSettings,
     enterFullScreen,
     hideSplashScreen,

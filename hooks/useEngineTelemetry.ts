@@ -1,6 +1,4 @@
 import { useStore } from "zustand";
-import { formatMostUrgentWarning } from "@/domain/engine/urgentWarning";
-import { useDisplayedAircraft } from "@/hooks/useAircraft";
 import { useAppContext } from "@/hooks/useAppContext";
 import type { EngineTelemetryState } from "@/store/engineTelemetryStore";
 
@@ -13,10 +11,4 @@ export function useEngineTelemetry<Slice>(
 
 export function useHasEngineData(): boolean {
   return useEngineTelemetry((state) => state.hasData);
-}
-
-/** Returns the label of the most urgent red alert, or null without any. */
-export function useEngineAlertText(): string | null {
-  const aircraft = useDisplayedAircraft();
-  return useEngineTelemetry(({ alerts }) => formatMostUrgentWarning(alerts, aircraft?.tanks ?? []));
 }

@@ -1,29 +1,35 @@
 import { useEffect } from "react";
-import { type SharedValue, useSharedValue } from "react-native-reanimated";
+import {
+  type DerivedValue,
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
 import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 
-/** Half of a 1.25 Hz cycle. */
-const FLASH_PHASE_DURATION_MS = 400;
+/** 1.25 Hz. `useIsMotionReduced` replaces Reanimated's own check, which is read only at launch. */
+const CYCLE_TIMING = { duration: 800, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
-/** Alternates while `shouldFlash`, unless the system asks for reduced motion. Otherwise it is true. */
-export function useFlashPhase(shouldFlash: boolean): SharedValue<boolean> {
-  const isFlashOn = useSharedValue(true);
+/**
+ * Alternates on the UI thread while `shouldFlash`, unless the system asks for reduced motion.
+ * Otherwise it is true.
+ */
+export function useFlashPhase(shouldFlash: boolean): DerivedValue<boolean> {
+  const cycleFraction = useSharedValue(0);
   const isMotionReduced = useIsMotionReduced();
 
   useEffect(() => {
     if (!shouldFlash || isMotionReduced) {
       return;
     }
-    let isOn = true;
-    const intervalId = setInterval(() => {
-      isOn = !isOn;
-      isFlashOn.set(isOn);
-    }, FLASH_PHASE_DURATION_MS);
-    return () => {
-      clearInterval(intervalId);
-      isFlashOn.set(true);
-    };
-  }, [shouldFlash, isMotionReduced, isFlashOn]);
+    cycleFraction.set(
+      withRepeat(withTiming(1, CYCLE_TIMING), -1, false, undefined, ReduceMotion.Never)
+    );
+    return () => cycleFraction.set(0);
+  }, [shouldFlash, isMotionReduced, cycleFraction]);
 
-  return isFlashOn;
+  return useDerivedValue(() => cycleFraction.get() < 0.5);
 }

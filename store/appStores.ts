@@ -1,5 +1,7 @@
 import type { AircraftStore } from "@/store/aircraftStore";
 import { connectAlertHaptics } from "@/store/alertHaptics";
+import { type AlertsStore, createAlertsStore } from "@/store/alertsStore";
+import { type BatteryStore, createBatteryStore } from "@/store/batteryStore";
 import { type CurrentFlightStore, loadCurrentFlightStore } from "@/store/currentFlightStore";
 import {
   createDisplayedAircraftStore,
@@ -34,6 +36,8 @@ export interface AppStores {
   fuel: FuelStore;
   guidance: GuidanceStore;
   guidanceReadings: GuidanceReadingsStore;
+  battery: BatteryStore;
+  alerts: AlertsStore;
   toast: ToastStore;
 }
 
@@ -80,6 +84,14 @@ export async function loadAppStores({
     showToast,
     reportReadFailures,
   });
+  const battery = createBatteryStore();
+  const alerts = createAlertsStore({
+    battery,
+    currentFlight,
+    displayedAircraft,
+    engineTelemetry,
+    flightTelemetry,
+  });
   connectAlertHaptics({ currentFlight, engineTelemetry, triggerHapticPulse });
   return {
     preferences,
@@ -96,6 +108,8 @@ export async function loadAppStores({
       flightTelemetry,
       currentFlight,
     }),
+    battery,
+    alerts,
     toast,
   };
 }

@@ -41,6 +41,7 @@ interface Trackers {
 }
 
 export interface CurrentFlightState extends Trackers, AircraftStatus, DisplayedFlightStatus {
+  isInBackground: boolean;
   /** Removes `flight` from `unloggedFlights`. A later, longer version of it stays. */
   confirmFlightLogged: (flight: LandedFlight) => void;
   /** Call before the sources stop and before they start again. */
@@ -83,7 +84,6 @@ export async function loadCurrentFlightStore({
   const { value: record, error } = await records.readRecord(CURRENT_FLIGHT_KEY, flightRecordSchema);
   reportReadFailures(error === null ? [] : [CURRENT_FLIGHT_TEXT.recordName]);
 
-  let isInBackground = false;
   let lastUpdate = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
 
   function deriveState({ realTracker, demoTracker }: Trackers) {
@@ -100,7 +100,7 @@ export async function loadCurrentFlightStore({
   }
 
   /** The monotonic clock can pause in the background, so the wall clock counts there too. */
-  function takeElapsedMs(): number {
+  function takeElapsedMs(isInBackground: boolean): number {
     const previous = lastUpdate;
     lastUpdate = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
     const wallClockMs = isInBackground ? lastUpdate.epochMs - previous.epochMs : 0;
@@ -108,7 +108,8 @@ export async function loadCurrentFlightStore({
   }
 
   function updateTrackers() {
-    const elapsedMs = takeElapsedMs();
+    const { realTracker, demoTracker, isInBackground } = store.getState();
+    const elapsedMs = takeElapsedMs(isInBackground);
     const { demoMode, activeProfileId } = preferences.getState().settings;
     const { sample, readings } = flightTelemetry.getState();
     // At a demo switch, the telemetry can still hold a sample of the previous source.
@@ -127,7 +128,6 @@ export async function loadCurrentFlightStore({
           });
     }
 
-    const { realTracker, demoTracker } = store.getState();
     store.setState(
       deriveState(
         demoMode
@@ -145,6 +145,7 @@ export async function loadCurrentFlightStore({
       realTracker: resumeFlightTracker(record, lastUpdate.epochMs),
       demoTracker: preferences.getState().settings.demoMode ? INITIAL_FLIGHT_TRACKER : null,
     }),
+    isInBackground: false,
     confirmFlightLogged({ id, durationMs }) {
       const { realTracker } = store.getState();
       const unloggedFlights = realTracker.unloggedFlights.filter(
@@ -152,10 +153,10 @@ export async function loadCurrentFlightStore({
       );
       setRealTracker({ ...realTracker, unloggedFlights });
     },
-    setIsInBackground(nextIsInBackground) {
-      if (nextIsInBackground !== isInBackground) {
+    setIsInBackground(isInBackground) {
+      if (isInBackground !== store.getState().isInBackground) {
         updateTrackers();
-        isInBackground = nextIsInBackground;
+        store.setState({ isInBackground });
       }
     },
   }));

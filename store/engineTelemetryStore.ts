@@ -9,14 +9,21 @@ import {
 } from "@/domain/engine/readings";
 import type { DisplayedAircraftStore } from "@/store/displayedAircraftStore";
 import type { Aircraft } from "@/types/aircraft";
-import type { EngineSource } from "@/types/engine";
+import type { EngineSample, EngineSource } from "@/types/engine";
 import type { Clock } from "@/types/services";
 import type { Unsubscribe } from "@/types/subscription";
 
+/** Above cranking speed and below any idle. */
+const MIN_RUNNING_RPM = 400;
+
 export interface EngineTelemetryState {
+  /** Of the latest sample; null before the first. */
+  source: EngineSample["source"] | null;
   /** False before the first sample and after the timeout, when every reading is missing. */
   hasData: boolean;
   readings: EngineReadings;
+  /** From the latest known RPM, which outlasts the timeout. False while RPM has never been known. */
+  isEngineStopped: boolean;
   /** An alert outlasts the timeout, because a silent sensor does not show that the fault has ended. */
   alerts: EngineAlerts;
   /** Disconnecting clears the readings and the alerts. */
@@ -30,7 +37,13 @@ interface EngineTelemetryOptions {
   displayedAircraft: DisplayedAircraftStore;
 }
 
-const EMPTY_TELEMETRY = { hasData: false, readings: MISSING_READINGS, alerts: NO_ALERTS };
+export const EMPTY_ENGINE_TELEMETRY = {
+  source: null,
+  hasData: false,
+  readings: MISSING_READINGS,
+  isEngineStopped: false,
+  alerts: NO_ALERTS,
+};
 
 function selectAlertInputs(aircraft: Aircraft | null) {
   return [aircraft?.profile.id, aircraft?.profile.cylinderCount, aircraft?.limits, aircraft?.tanks];
@@ -40,19 +53,25 @@ export function createEngineTelemetryStore({
   clock,
   displayedAircraft,
 }: EngineTelemetryOptions): EngineTelemetryStore {
-  const store = createStore<EngineTelemetryState>(() => ({ ...EMPTY_TELEMETRY, connectSource }));
+  const store = createStore<EngineTelemetryState>(() => ({
+    ...EMPTY_ENGINE_TELEMETRY,
+    connectSource,
+  }));
 
   function applyReadings({
+    source,
     hasData,
     readings,
-  }: Pick<EngineTelemetryState, "hasData" | "readings">) {
+  }: Pick<EngineTelemetryState, "source" | "hasData" | "readings">) {
     const { aircraft } = displayedAircraft.getState();
-    const previousAlerts = store.getState().alerts;
+    const previousState = store.getState();
     const alerts =
       aircraft === null
         ? NO_ALERTS
-        : updateEngineAlerts(previousAlerts, readings, aircraft, clock.getMonotonicMs());
-    store.setState({ hasData, readings, alerts });
+        : updateEngineAlerts(previousState.alerts, readings, aircraft, clock.getMonotonicMs());
+    const isEngineStopped =
+      readings.rpm === null ? previousState.isEngineStopped : readings.rpm < MIN_RUNNING_RPM;
+    store.setState({ source, hasData, readings, isEngineStopped, alerts });
   }
 
   function connectSource(source: EngineSource): Unsubscribe {
@@ -60,15 +79,15 @@ export function createEngineTelemetryStore({
     const unsubscribe = source.subscribe((sample) => {
       clearTimeout(timeoutId);
       timeoutId = setTimeout(
-        () => applyReadings({ hasData: false, readings: MISSING_READINGS }),
+        () => applyReadings({ source: sample.source, hasData: false, readings: MISSING_READINGS }),
         ENGINE_DATA_TIMEOUT_MS
       );
-      applyReadings({ hasData: true, readings: sanitizeReadings(sample) });
+      applyReadings({ source: sample.source, hasData: true, readings: sanitizeReadings(sample) });
     });
     return () => {
       unsubscribe();
       clearTimeout(timeoutId);
-      store.setState(EMPTY_TELEMETRY);
+      store.setState(EMPTY_ENGINE_TELEMETRY);
     };
   }
 

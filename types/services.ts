@@ -1,4 +1,6 @@
 import type { ComponentType, ReactNode, Ref } from "react";
+import type { AlertLevel } from "@/types/alerts";
+import type { BatteryStatus } from "@/types/battery";
 import type { EngineSource } from "@/types/engine";
 import type { DeviceFlightSource } from "@/types/flight";
 import type { InstrumentTypefaces } from "@/types/fonts";
@@ -55,6 +57,9 @@ export interface AppServices {
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => Unsubscribe;
   triggerHapticPulse: () => void;
+  /** Resolves when the sound has started. */
+  playAlertSound: (level: AlertLevel) => Promise<void>;
+  readBatteryStatus: () => Promise<BatteryStatus>;
   openSystemSettings: (target: SystemSettingsTarget) => void;
   /** Locks landscape and hides the Android navigation bar. */
   enterFullScreen: () => void;

@@ -65,23 +65,29 @@ describe("AndroidManifest.xml", () => {
       .sort();
   }
 
-  test("requests location, fast sensors, vibration and, for Metro, INTERNET", () => {
+  test("requests location, fast sensors, audio output, vibration and, for Metro, INTERNET", () => {
     expect(listPermissions()).toEqual([
       "ACCESS_COARSE_LOCATION",
       "ACCESS_FINE_LOCATION",
       "HIGH_SAMPLING_RATE_SENSORS",
       "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
       "VIBRATE",
     ]);
   });
 
   test("blocks the unused permissions that libraries add", () => {
     expect(listPermissions("remove")).toEqual([
+      "ACCESS_NETWORK_STATE",
       "ACTIVITY_RECOGNITION",
       "READ_EXTERNAL_STORAGE",
       "SYSTEM_ALERT_WINDOW",
       "WRITE_EXTERNAL_STORAGE",
     ]);
+  });
+
+  test("declares no service, so nothing plays or records in the background", () => {
+    expect(manifest.application[0].service ?? []).toEqual([]);
   });
 
   test("disables cloud backup", () => {

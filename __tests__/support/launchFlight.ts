@@ -4,7 +4,9 @@ import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { createScriptedFlightSource } from "@/dev/scriptedFlightSource";
 import { createStorageEntries } from "@/dev/storedData";
+import { startAlertSound } from "@/store/alertSound";
 import { loadAppStores } from "@/store/appStores";
+import { startBatteryPolling } from "@/store/batteryStore";
 import { startSourceSelection } from "@/store/sourceSelection";
 import { systemClock } from "@/utils/systemClock";
 
@@ -39,10 +41,16 @@ export async function launchFlight({
     engineModuleSource: createScriptedEngineSource(systemClock, () => engine),
     createUuid: randomUUID,
     triggerHapticPulse: jest.fn(),
+    playAlertSound: jest.fn(() => Promise.resolve()),
+    readBatteryStatus: () => Promise.resolve({ levelFraction: 0.82, isCharging: false }),
     ...serviceOverrides,
   };
   const stores = await loadAppStores(services);
-  const stopSources = startSourceSelection(stores, services);
+  const subscriptions = [
+    startAlertSound(stores, services),
+    startBatteryPolling(stores.battery, services),
+    startSourceSelection(stores, services),
+  ];
   const stopFuelUpdates = stores.fuel.getState().startUpdates();
 
   const app = {
@@ -65,7 +73,9 @@ export async function launchFlight({
       await jest.advanceTimersByTimeAsync(0);
       const storedEntries = Object.fromEntries(storage.entries);
       stopFuelUpdates();
-      stopSources();
+      for (const unsubscribe of subscriptions) {
+        unsubscribe();
+      }
       await jest.advanceTimersByTimeAsync(gapMs);
       return launchFlight({ storage: createMemoryStorage(storedEntries), ...options });
     },

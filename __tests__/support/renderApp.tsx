@@ -61,6 +61,8 @@ export async function renderApp({
       return releaseWakeLock;
     },
     triggerHapticPulse: jest.fn(),
+    playAlertSound: jest.fn(() => Promise.resolve()),
+    readBatteryStatus: () => Promise.resolve({ levelFraction: 0.82, isCharging: false }),
     openSystemSettings: jest.fn(),
     enterFullScreen: jest.fn(),
     hideSplashScreen: jest.fn(),

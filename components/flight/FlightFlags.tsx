@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import { EngineAlertButton } from "@/components/flight/EngineAlertButton";
+import { AlertSlot } from "@/components/alerts/AlertSlot";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import { StatusPill } from "@/components/flight/StatusPill";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { Panel } from "@/components/ui/Panel";
-import { useEngineAlertText } from "@/hooks/useEngineTelemetry";
+import { useAlerts } from "@/hooks/useAlerts";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
 import { FLIGHT_TEXT } from "@/i18n/flightText";
 import { getAbsoluteStyle, getRectCenter } from "@/utils/geometry";
@@ -40,10 +40,10 @@ function AttitudeFlag({ layout, status }: { layout: FlightLayout; status: "align
 
 export function FlightFlags({ layout }: { layout: FlightLayout }) {
   const { scale } = layout;
-  const engineAlertText = useEngineAlertText();
+  const hasAlert = useAlerts((state) => state.rankedAlerts.length > 0);
   const attitudeStatus = useFlightTelemetry((state) => state.readings.attitudeStatus);
   const hasDriftWarning = useFlightTelemetry((state) => state.readings.attitudeFlag !== null);
-  const driftWarningRect = engineAlertText === null ? layout.cornerFlag : layout.centerFlag;
+  const driftWarningRect = hasAlert ? layout.centerFlag : layout.cornerFlag;
 
   return (
     <>
@@ -58,7 +58,7 @@ export function FlightFlags({ layout }: { layout: FlightLayout }) {
           tone="caution"
         />
       ) : null}
-      {engineAlertText !== null && <EngineAlertButton layout={layout} text={engineAlertText} />}
+      <AlertSlot rect={{ ...layout.cornerFlag, height: 36 }} scale={scale} />
     </>
   );
 }

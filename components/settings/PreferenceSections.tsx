@@ -1,10 +1,11 @@
 import { AttitudeLevelRow } from "@/components/settings/AttitudeLevelRow";
 import { ChoiceRow } from "@/components/settings/ChoiceRow";
+import { DemoModeRow } from "@/components/settings/DemoModeRow";
 import { MountRow } from "@/components/settings/MountRow";
+import { SoundSection } from "@/components/settings/SoundSection";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { ListGroup } from "@/components/ui/ListGroup";
-import { SwitchRow } from "@/components/ui/SwitchRow";
 import { THEME_NAMES } from "@/constants/palettes";
 import { usePreferences } from "@/hooks/usePreferences";
 import { SENSOR_SOURCE_TEXT, SETTINGS_TEXT } from "@/i18n/settingsText";
@@ -17,8 +18,6 @@ function createUnitOptions<Value extends Unit>(...units: Value[]) {
 
 function DisplaySection() {
   const text = SETTINGS_TEXT.display;
-  const isDemo = usePreferences((state) => state.settings.demoMode);
-  const updateSettings = usePreferences((state) => state.updateSettings);
   return (
     <ListGroup title={text.heading}>
       <ChoiceRow
@@ -42,13 +41,7 @@ function DisplaySection() {
         settingKey="trackReference"
         title={text.trackReference}
       />
-      <SwitchRow
-        detail={text.demoModeDetail}
-        icon="play-circle-outline"
-        isOn={isDemo}
-        onChange={(demoMode) => updateSettings({ demoMode })}
-        title={text.demoMode}
-      />
+      <DemoModeRow />
     </ListGroup>
   );
 }
@@ -100,6 +93,7 @@ export function PreferenceSections() {
   return (
     <>
       <DisplaySection />
+      <SoundSection />
       <SensorsSection />
       <EngineUnitsSection />
     </>

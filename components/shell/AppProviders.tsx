@@ -14,7 +14,9 @@ import { PaletteContext } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
 import { createTapHistory, TapHistoryContext } from "@/hooks/useTapGuard";
 import { COMMON_TEXT } from "@/i18n/commonText";
+import { startAlertSound } from "@/store/alertSound";
 import { loadAppStores } from "@/store/appStores";
+import { startBatteryPolling } from "@/store/batteryStore";
 import { startSourceSelection } from "@/store/sourceSelection";
 import type { AppServices } from "@/types/services";
 
@@ -26,9 +28,12 @@ function LoadedApp({ children }: PropsWithChildren) {
 
   const [tapHistory] = useState(createTapHistory);
 
+  // Subscribes before the sources start, because their first sample can raise an alert.
+  useLayoutEffect(() => startAlertSound(stores, services), [services, stores]);
   // A layout effect connects the sources before the pages' effects first read them.
   useLayoutEffect(() => startSourceSelection(stores, services), [services, stores]);
   useEffect(() => stores.fuel.getState().startUpdates(), [stores]);
+  useEffect(() => startBatteryPolling(stores.battery, services), [services, stores]);
 
   useEffect(() => {
     services.enterFullScreen();

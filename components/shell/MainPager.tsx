@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { EnginePage } from "@/components/engine/EnginePage";
 import { FlightPage } from "@/components/flight/FlightPage";
@@ -10,6 +10,7 @@ import { CrashBoundary } from "@/components/shell/CrashBoundary";
 import { PageDots } from "@/components/shell/PageDots";
 import { useAppContext } from "@/hooks/useAppContext";
 import { PAGE_NAMES, type PageName, PagerContext } from "@/hooks/usePager";
+import { useWakeLock } from "@/hooks/useWakeLock";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import type { PagerHandle } from "@/types/services";
 
@@ -39,18 +40,14 @@ function PagerPage({ page, accessiblePage, children }: PagerPageProps) {
 }
 
 export function MainPager({ initialPage }: { initialPage: PageName }) {
-  const { Pager, acquireWakeLock } = useAppContext().services;
+  const { Pager } = useAppContext().services;
   const pagerRef = useRef<PagerHandle>(null);
   const isFocused = useIsFocused();
   const [currentPage, setCurrentPage] = useState(initialPage);
   const [isScrolling, setIsScrolling] = useState(false);
   const [openSelector, setOpenSelector] = useState<"course" | "altitudeBug" | null>(null);
 
-  const needsWakeLock = isFocused && currentPage !== "settings";
-  useEffect(
-    () => (needsWakeLock ? acquireWakeLock() : undefined),
-    [needsWakeLock, acquireWakeLock]
-  );
+  useWakeLock(isFocused && currentPage !== "settings");
 
   function showPage(page: PageName) {
     pagerRef.current?.setPage(PAGE_NAMES.indexOf(page));

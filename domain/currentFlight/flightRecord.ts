@@ -100,7 +100,7 @@ export function mergeStoredTracker(
     tracker.airborne?.flight.isTakeoffObserved === false &&
     tracker.lastLanding === null;
   if (isSameFlight) {
-    return storedTracker;
+    return { ...storedTracker, timeMs: tracker.timeMs };
   }
   const { unloggedFlights } = endFlight(storedTracker);
   return { ...tracker, unloggedFlights: [...unloggedFlights, ...tracker.unloggedFlights] };

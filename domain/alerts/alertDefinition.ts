@@ -1,0 +1,36 @@
+import type { EngineAlerts } from "@/domain/engine/alerts";
+import type { FuelTank } from "@/types/aircraft";
+import type { AlertLevel, RankedAlert } from "@/types/alerts";
+import type { BatteryStatus } from "@/types/battery";
+import type { AltitudeBugState } from "@/types/currentFlight";
+
+/** Everything that an alert can depend on. In the demo, flight and engine values are the demo's. */
+export interface AlertInputs {
+  isAirborne: boolean;
+  isEngineStopped: boolean;
+  isEngineDataLost: boolean;
+  engineAlerts: EngineAlerts;
+  tanks: readonly FuelTank[];
+  altitudeBugState: AltitudeBugState;
+  isAttitudeLost: boolean;
+  isGpsLost: boolean;
+  battery: BatteryStatus;
+}
+
+export interface AlertDefinition {
+  id: string;
+  level: AlertLevel;
+  /** Orders the alerts of one level. The lowest number is the most urgent. */
+  priority: number;
+  isActive: (inputs: AlertInputs) => boolean;
+  /** Null for an alert that only sounds, because its instrument shows the flag. */
+  text: string | ((inputs: AlertInputs) => string) | null;
+  page: RankedAlert["page"];
+  /** When the alert is shown but makes no sound. */
+  inhibit: "onGround" | "engineStoppedOnGround";
+  /**
+   * `untilAcknowledged` sounds every 10 s, also if the alert clears and returns in between.
+   * `whileSustained` does so only while the alert is active without interruption.
+   */
+  repeat: "once" | "untilAcknowledged" | "whileSustained";
+}

@@ -1,0 +1,5 @@
+declare module "*.wav" {
+  /** Metro's asset id. */
+  const asset: number;
+  export default asset;
+}
