@@ -1,3 +1,19 @@
+const PROBLEM_SUBJECTS = {
+  limits: "Engine limits",
+  tanks: "Tanks",
+  both: "Engine limits and tanks",
+  capacity: "Tank capacity",
+} as const;
+
+const PROBLEM_LABELS = {
+  absent: "Not set",
+  incomplete: "Not set",
+  rejected: "Could not be read",
+  corrupt: "Damaged",
+} as const;
+
+export type RecordProblem = keyof typeof PROBLEM_LABELS;
+
 export const SETTINGS_TEXT = {
   aircraft: {
     heading: "Aircraft",
@@ -8,11 +24,14 @@ export const SETTINGS_TEXT = {
       "Enter the V-speeds from your flight manual to put your own colour bands on the speed tape.",
     noneActive: "Tap an aircraft to make it active.",
     formatCylinderCount: (count: number) => (count === 1 ? "1 cylinder" : `${count} cylinders`),
-    limitsAndTanksNotSet: "Engine limits and tanks not set",
-    limitsNotSet: "Engine limits not set",
-    tanksNotSet: "Tanks not set",
-    capacityNotSet: "Tank capacity not set",
-    notSet: "Not set",
+    formatProblem: (subject: keyof typeof PROBLEM_SUBJECTS, problem: RecordProblem) =>
+      `${PROBLEM_SUBJECTS[subject]} ${PROBLEM_LABELS[problem].toLowerCase()}`,
+    problemLabels: PROBLEM_LABELS,
+    unnamed: "Unnamed aircraft",
+    unreadableDetail: "Unreadable: its saved data is damaged. Delete it and create it again.",
+    formatDeleteLabel: (aircraftName: string) => `Delete ${aircraftName}`,
+    deleteUnreadableDetail:
+      "Its engine limits, tanks, fuel and flights are deleted too. This cannot be undone.",
     speedNames: { vs0: "Vs0", vs1: "Vs1", vfe: "Vfe", vno: "Vno", vne: "Vne" },
     editors: {
       profile: { shortLabel: "Speeds", label: "Edit aircraft" },

@@ -1,6 +1,8 @@
 import type { AppSettings } from "@/types/settings";
 
 const MAX_LISTED_NAME_COUNT = 3;
+const UNREAD_DETAIL = "This device's storage did not answer. Nothing has been deleted.";
+const CORRUPT_DETAIL = "Enter them again. Saving replaces the damaged ones.";
 
 function formatNameList(names: readonly string[]): string {
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT);
@@ -48,12 +50,33 @@ export const STORAGE_TEXT = {
     tanks: "Could not save the tanks. Check this device's free space and try again.",
   },
   settingsRecovered: "Your saved settings are back in use.",
-  stillUnread: {
-    settings:
-      "Your saved settings still cannot be read, so defaults are in use. Check units and level.",
+  retry: "Try again",
+  unread: {
+    settings: {
+      title: "Could not read your settings",
+      detail:
+        "Nothing has been deleted. Until they are read, units and attitude level are defaults.",
+    },
+    profiles: { title: "Could not read your aircraft", detail: UNREAD_DETAIL },
+    limits: { title: "Could not read the engine limits", detail: UNREAD_DETAIL },
+    tanks: { title: "Could not read the tanks", detail: UNREAD_DETAIL },
   },
-  profilesStillUnreadable:
-    "Could not save, because your other aircraft cannot be read. Restart KitGlass and try again.",
+  corrupt: {
+    profiles: {
+      title: "Your saved aircraft are damaged",
+      detail: "KitGlass cannot open them. Creating an aircraft starts a new list.",
+    },
+    limits: { title: "The saved engine limits are damaged", detail: CORRUPT_DETAIL },
+    tanks: { title: "The saved tanks are damaged", detail: CORRUPT_DETAIL },
+  },
+  stillUnread: {
+    retry: "Still could not read your data. If this continues, restart the device.",
+    settings: "Your saved settings still cannot be read. Check your units and attitude level.",
+    profiles: "Could not save, because your other aircraft cannot be read. Try again.",
+    limits: "Not saved, because the stored engine limits had not been read. Open them again.",
+    tanks: "Not saved, because the stored tanks had not been read. Open them again.",
+    duplicate: "Could not duplicate, because the engine limits or tanks cannot be read. Try again.",
+  },
   profileMissing: "This aircraft has been deleted.",
   formatProfileLimit: (maxProfileCount: number) =>
     `KitGlass holds up to ${maxProfileCount} aircraft. Delete one to add another.`,

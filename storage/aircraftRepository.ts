@@ -3,36 +3,37 @@ import {
   engineLimitsSchema,
   fuelTanksSchema,
 } from "@/domain/aircraft/schemas";
-import { type AircraftReadResult, readAircraft } from "@/storage/readAircraft";
+import { readAircraft, readDependentRecords } from "@/storage/readAircraft";
 import type { RecordStorage } from "@/storage/recordStorage";
 import { getLimitsKey, getTanksKey, PROFILES_KEY } from "@/storage/storageKeys";
-import type { Aircraft, EngineLimits, FuelTank } from "@/types/aircraft";
+import type { Aircraft, EngineLimits, FuelTank, StoredAircraft } from "@/types/aircraft";
 
-/**
- * Owns the write order. Each write rejects unless it was committed, and rejects a record that the
- * next launch would not load. `aircraftList` is always the complete list after the change.
- */
+/** The complete content of the `profiles` key after a change. */
+export type ProfileLists = Pick<StoredAircraft, "aircraftList" | "unreadableProfiles">;
+
+/** Each write rejects unless it was committed, and rejects a record that would not load. */
 export interface AircraftRepository {
-  loadAircraft: () => Promise<AircraftReadResult>;
-  /** True until a read of `profiles` has returned; writing that key rejects until then. */
-  needsLoad: () => boolean;
-  writeProfiles: (aircraftList: readonly Aircraft[]) => Promise<void>;
+  /** Repeats the rejected reads of `stored`. An aircraft without one keeps its identity. */
+  repeatRejectedReads: (stored: StoredAircraft) => Promise<StoredAircraft>;
+  writeProfiles: (lists: ProfileLists) => Promise<void>;
   writeLimits: (limits: EngineLimits) => Promise<void>;
   writeTanks: (profileId: string, tanks: readonly FuelTank[]) => Promise<void>;
-  insertAircraft: (aircraft: Aircraft, aircraftList: readonly Aircraft[]) => Promise<void>;
-  removeAircraft: (profileId: string, aircraftList: readonly Aircraft[]) => Promise<void>;
+  /** Writes `profiles` last, so that an interruption leaves no partial aircraft. */
+  insertAircraft: (aircraft: Aircraft, lists: ProfileLists) => Promise<void>;
+  /** Ignores a rejection, because a key whose profile is not in `profiles` is never read. */
+  removeDependentRecords: (profileId: string) => Promise<void>;
+}
+
+export function hasUnreadRecord({ limitsError, tanksError }: Aircraft): boolean {
+  return limitsError === "rejected" || tanksError === "rejected";
 }
 
 export function createAircraftRepository(records: RecordStorage): AircraftRepository {
-  let invalidProfileEntries: readonly unknown[] = [];
-  let hasReadProfiles = false;
-
-  async function writeProfiles(aircraftList: readonly Aircraft[]) {
-    if (!hasReadProfiles) {
-      throw new Error(`Key "${PROFILES_KEY}" must be read before it is overwritten`);
-    }
-    const profiles = aircraftList.map(({ profile }) => aircraftProfileSchema.parse(profile));
-    await records.writeRecord(PROFILES_KEY, [...profiles, ...invalidProfileEntries]);
+  async function writeProfiles({ aircraftList, unreadableProfiles }: ProfileLists) {
+    await records.writeRecord(PROFILES_KEY, [
+      ...aircraftList.map(({ profile }) => aircraftProfileSchema.parse(profile)),
+      ...unreadableProfiles.map(({ entry }) => entry),
+    ]);
   }
 
   async function writeLimits(limits: EngineLimits) {
@@ -43,7 +44,6 @@ export function createAircraftRepository(records: RecordStorage): AircraftReposi
     await records.writeRecord(getTanksKey(profileId), fuelTanksSchema.parse(tanks));
   }
 
-  /** Ignores a rejection, because a key whose profile is not in `profiles` is never read. */
   async function removeDependentRecords(profileId: string) {
     await Promise.allSettled([
       records.removeRecord(getLimitsKey(profileId)),
@@ -52,17 +52,19 @@ export function createAircraftRepository(records: RecordStorage): AircraftReposi
   }
 
   return {
-    async loadAircraft() {
-      const result = await readAircraft(records);
-      invalidProfileEntries = result.invalidProfileEntries;
-      hasReadProfiles = !result.isProfilesReadRejected;
-      return result;
+    async repeatRejectedReads({ aircraftList, unreadableProfiles, profilesError }) {
+      if (profilesError === "rejected") {
+        return readAircraft(records);
+      }
+      const reads = aircraftList.map((aircraft) =>
+        hasUnreadRecord(aircraft) ? readDependentRecords(records, aircraft.profile) : aircraft
+      );
+      return { aircraftList: await Promise.all(reads), unreadableProfiles, profilesError };
     },
-    needsLoad: () => !hasReadProfiles,
     writeProfiles,
     writeLimits,
     writeTanks,
-    async insertAircraft({ profile, limits, tanks }, aircraftList) {
+    async insertAircraft({ profile, limits, tanks }, lists) {
       try {
         if (limits !== null) {
           await writeLimits(limits);
@@ -70,15 +72,12 @@ export function createAircraftRepository(records: RecordStorage): AircraftReposi
         if (tanks.length > 0) {
           await writeTanks(profile.id, tanks);
         }
-        await writeProfiles(aircraftList);
+        await writeProfiles(lists);
       } catch (error) {
         await removeDependentRecords(profile.id);
         throw error;
       }
     },
-    async removeAircraft(profileId, aircraftList) {
-      await writeProfiles(aircraftList);
-      await removeDependentRecords(profileId);
-    },
+    removeDependentRecords,
   };
 }

@@ -7,36 +7,39 @@ import {
 import { STORAGE_TEXT } from "@/i18n/storageText";
 import type { RecordStorage } from "@/storage/recordStorage";
 import { getLimitsKey, getTanksKey, PROFILES_KEY } from "@/storage/storageKeys";
-import type { Aircraft, AircraftProfile } from "@/types/aircraft";
-
-export interface AircraftReadResult {
-  aircraftList: readonly Aircraft[];
-  /** The entries of `profiles` that failed validation, as stored. */
-  invalidProfileEntries: readonly unknown[];
-  /** True when `profiles` may hold intact aircraft that `aircraftList` lacks. */
-  isProfilesReadRejected: boolean;
-  /** User-facing names of the records that could not be read. */
-  unreadableNames: readonly string[];
-}
+import type {
+  Aircraft,
+  AircraftProfile,
+  StoredAircraft,
+  UnreadableProfile,
+} from "@/types/aircraft";
 
 const profileEntriesSchema = z.array(z.unknown());
+const { shape } = aircraftProfileSchema;
+const profileIdentitySchema = z
+  .object({ id: shape.id.nullable().catch(null), name: shape.name.nullable().catch(null) })
+  .catch({ id: null, name: null });
 
-/** Validates each entry separately. Of several valid entries with one id, only the first is kept. */
+/** Validates each entry separately. An entry that repeats an earlier id is unreadable too. */
 function partitionProfileEntries(entries: readonly unknown[]) {
   const profilesById = new Map<string, AircraftProfile>();
-  const invalidProfileEntries: unknown[] = [];
+  const unreadableProfiles: UnreadableProfile[] = [];
   for (const entry of entries) {
     const { data: profile } = aircraftProfileSchema.safeParse(entry);
-    if (profile === undefined) {
-      invalidProfileEntries.push(entry);
-    } else if (!profilesById.has(profile.id)) {
+    if (profile === undefined || profilesById.has(profile.id)) {
+      unreadableProfiles.push({ ...profileIdentitySchema.parse(entry), entry });
+    } else {
       profilesById.set(profile.id, profile);
     }
   }
-  return { profiles: [...profilesById.values()], invalidProfileEntries };
+  return { profiles: [...profilesById.values()], unreadableProfiles };
 }
 
-async function readDependentRecords(records: RecordStorage, profile: AircraftProfile) {
+/** Reads the limits and tanks of `profile`. Never rejects. */
+export async function readDependentRecords(
+  records: RecordStorage,
+  profile: AircraftProfile
+): Promise<Aircraft> {
   const belongsToProfile = ({ profileId }: { profileId: string }) => profileId === profile.id;
   const [limitsRead, tanksRead] = await Promise.all([
     records.readRecord(getLimitsKey(profile.id), engineLimitsSchema.refine(belongsToProfile)),
@@ -47,37 +50,41 @@ async function readDependentRecords(records: RecordStorage, profile: AircraftPro
       )
     ),
   ]);
-  const aircraft: Aircraft = {
+  return {
     profile,
     limits: limitsRead.value,
     tanks: [...(tanksRead.value ?? [])].sort((first, second) => first.order - second.order),
     limitsError: limitsRead.error ?? undefined,
     tanksError: tanksRead.error ?? undefined,
   };
-  const unreadableNames = [
-    limitsRead.error && STORAGE_TEXT.recordNames.formatLimits(profile.name),
-    tanksRead.error && STORAGE_TEXT.recordNames.formatTanks(profile.name),
-  ];
-  return { aircraft, unreadableNames };
 }
 
 /** Reads every profile with its limits and tanks. Never rejects and never writes. */
-export async function readAircraft(records: RecordStorage): Promise<AircraftReadResult> {
-  const profilesRead = await records.readRecord(PROFILES_KEY, profileEntriesSchema);
-  const entries = profilesRead.value ?? [];
-  const { profiles, invalidProfileEntries } = partitionProfileEntries(entries);
-  const skippedCount = entries.length - profiles.length;
-  const results = await Promise.all(
-    profiles.map((profile) => readDependentRecords(records, profile))
-  );
+export async function readAircraft(records: RecordStorage): Promise<StoredAircraft> {
+  const { value, error } = await records.readRecord(PROFILES_KEY, profileEntriesSchema);
+  const { profiles, unreadableProfiles } = partitionProfileEntries(value ?? []);
   return {
-    aircraftList: results.map(({ aircraft }) => aircraft),
-    invalidProfileEntries,
-    isProfilesReadRejected: profilesRead.error === "rejected",
-    unreadableNames: [
-      profilesRead.error && STORAGE_TEXT.recordNames.profiles,
-      skippedCount > 0 ? STORAGE_TEXT.recordNames.formatProfileCount(skippedCount) : null,
-      ...results.flatMap(({ unreadableNames }) => unreadableNames),
-    ].filter((name) => name !== null),
+    aircraftList: await Promise.all(
+      profiles.map((profile) => readDependentRecords(records, profile))
+    ),
+    unreadableProfiles,
+    profilesError: error,
   };
+}
+
+/** Returns the user-facing name of each record that could not be read. */
+export function listUnreadableNames({
+  aircraftList,
+  unreadableProfiles,
+  profilesError,
+}: StoredAircraft): string[] {
+  const { profiles, formatProfileCount, formatLimits, formatTanks } = STORAGE_TEXT.recordNames;
+  return [
+    profilesError && profiles,
+    unreadableProfiles.length > 0 && formatProfileCount(unreadableProfiles.length),
+    ...aircraftList.flatMap(({ profile, limitsError, tanksError }) => [
+      limitsError && formatLimits(profile.name),
+      tanksError && formatTanks(profile.name),
+    ]),
+  ].filter((name) => typeof name === "string");
 }

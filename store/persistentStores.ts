@@ -5,6 +5,7 @@ import {
   parseSettings,
   settingsRecordSchema,
 } from "@/storage/preferenceSchemas";
+import { listUnreadableNames, readAircraft } from "@/storage/readAircraft";
 import { createRecordStorage, type RecordStorage } from "@/storage/recordStorage";
 import { COURSE_KEY, SETTINGS_KEY } from "@/storage/storageKeys";
 import { type AircraftStore, createAircraftStore } from "@/store/aircraftStore";
@@ -34,11 +35,10 @@ export async function loadPersistentStores({
   showToast,
 }: PersistentStoreOptions): Promise<PersistentStores> {
   const records = createRecordStorage(storage);
-  const repository = createAircraftRepository(records);
   const [settingsRead, courseRead, aircraftRead] = await Promise.all([
     records.readRecord(SETTINGS_KEY, settingsRecordSchema),
     records.readRecord(COURSE_KEY, courseRecordSchema),
-    repository.loadAircraft(),
+    readAircraft(records),
   ]);
 
   const reportedNames: string[] = [];
@@ -55,12 +55,12 @@ export async function loadPersistentStores({
       settingsRead.error && STORAGE_TEXT.recordNames.settings,
       ...invalidNames.map((name) => STORAGE_TEXT.settingNames[name]),
       courseRead.error && STORAGE_TEXT.recordNames.course,
-      ...aircraftRead.unreadableNames,
+      ...listUnreadableNames(aircraftRead),
     ].filter((name) => name !== null)
   );
 
   const mayActiveProfileExist =
-    aircraftRead.isProfilesReadRejected ||
+    aircraftRead.profilesError === "rejected" ||
     aircraftRead.aircraftList.some(({ profile }) => profile.id === settings.activeProfileId);
   const preferences = createPreferencesStore({
     initialSettings: mayActiveProfileExist ? settings : { ...settings, activeProfileId: null },
@@ -74,8 +74,8 @@ export async function loadPersistentStores({
     showToast,
   });
   const aircraft = createAircraftStore({
-    initialList: aircraftRead.aircraftList,
-    repository,
+    storedAircraft: aircraftRead,
+    repository: createAircraftRepository(records),
     preferences,
     clock,
     createUuid,

@@ -58,6 +58,21 @@ export interface Aircraft {
   tanksError?: ReadError;
 }
 
+/** An entry of `profiles` that failed validation. `id` and `name` are null unless they are valid. */
+export interface UnreadableProfile {
+  id: string | null;
+  name: string | null;
+  /** As stored. Each write of `profiles` preserves it. */
+  entry: unknown;
+}
+
+export interface StoredAircraft {
+  aircraftList: readonly Aircraft[];
+  unreadableProfiles: readonly UnreadableProfile[];
+  /** Not null when both lists are empty because the `profiles` record could not be read. */
+  profilesError: ReadError | null;
+}
+
 export type ProfileInput = Omit<AircraftProfile, "id" | "createdAt" | "updatedAt">;
 
 export type LimitsInput = Omit<EngineLimits, "profileId">;

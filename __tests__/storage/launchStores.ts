@@ -41,6 +41,7 @@ export async function launchStores(storage = createStorage()) {
     getSettings: () => preferences.getState().settings,
     getCourse: () => guidance.getState().courseDeg,
     getAircraftList: () => aircraft.getState().aircraftList,
+    getAircraftState: aircraft.getState,
     getNames: () => aircraft.getState().aircraftList.map(({ profile }) => profile.name),
   };
 }

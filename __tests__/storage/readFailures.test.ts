@@ -71,7 +71,7 @@ test.each([
   expect(app.getAircraftList()).toEqual([{ ...KITFOX, tanks: [], tanksError: "corrupt" }]);
 });
 
-test("only the first of two profiles with one id is loaded", async () => {
+test("only the first of two profiles with one id is listed as an aircraft", async () => {
   const app = await launchWithRecord("profiles", [
     KITFOX.profile,
     { ...KITFOX.profile, name: "Second" },

@@ -156,3 +156,28 @@ test("saveTanks derives order from the array index and assigns missing ids", asy
     { id: expect.any(String), profileId: "kitfox", name: "Header", capacity: null, order: 1 },
   ]);
 });
+
+describe("a deletion listener", () => {
+  test("receives the id of a deleted aircraft", async () => {
+    const app = await launchStores();
+    const removeRecords = jest.fn();
+    app.addDeletionListener(removeRecords);
+    await app.deleteProfile("kitfox");
+    expect(removeRecords.mock.calls).toEqual([["kitfox"]]);
+  });
+
+  test("is not called when the commit is rejected", async () => {
+    const app = await launchStores();
+    const removeRecords = jest.fn();
+    app.addDeletionListener(removeRecords);
+    app.storage.shouldReject = () => true;
+    await app.deleteProfile("kitfox");
+    expect(removeRecords).not.toHaveBeenCalled();
+  });
+
+  test("does not fail the deletion by rejecting", async () => {
+    const app = await launchStores();
+    app.addDeletionListener(() => Promise.reject(new Error("Injected failure")));
+    expect(await app.deleteProfile("kitfox")).toBe(true);
+  });
+});

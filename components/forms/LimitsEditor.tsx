@@ -2,9 +2,11 @@ import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FieldGrid } from "@/components/forms/FieldGrid";
 import { FormSection } from "@/components/forms/FormSection";
 import { LabelledBandBar } from "@/components/forms/LabelledBandBar";
+import { UnreadRecordScreen } from "@/components/forms/UnreadRecordScreen";
 import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
 import type { IconName } from "@/components/ui/AppIcon";
+import { CautionPanel } from "@/components/ui/CautionPanel";
 import {
   type BandScale,
   buildBandScale,
@@ -16,6 +18,7 @@ import { createLimitsForm } from "@/domain/aircraft/limitsForm";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
 import { LIMITS_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { STORAGE_TEXT } from "@/i18n/storageText";
 import type { Aircraft } from "@/types/aircraft";
 import type { DisplayUnits } from "@/types/settings";
 
@@ -27,7 +30,7 @@ interface LimitsSection {
   preview?: BandScale;
 }
 
-export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Aircraft }) {
+function LimitsForm({ aircraft: { profile, limits, limitsError } }: { aircraft: Aircraft }) {
   const saveLimits = useAircraft((state) => state.saveLimits);
   const units = useDisplayUnits();
   const columnCount = useFormLayout().isNarrow ? 2 : 4;
@@ -73,6 +76,7 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
       onSave={(input) => saveLimits(profile.id, input)}
       title={TEXT.formatTitle(profile.name)}
     >
+      {limitsError ? <CautionPanel {...STORAGE_TEXT.corrupt.limits} /> : null}
       {sections.map(({ title, icon, unitKey, fields: sectionFields, preview }) => (
         <FormSection icon={icon} key={title} title={title} unitKey={unitKey}>
           <FieldGrid columnCount={columnCount} fields={sectionFields} />
@@ -81,4 +85,13 @@ export function LimitsEditor({ aircraft: { profile, limits } }: { aircraft: Airc
       ))}
     </EditorScreen>
   );
+}
+
+export function LimitsEditor({ aircraft }: { aircraft: Aircraft }) {
+  if (aircraft.limitsError === "rejected") {
+    return (
+      <UnreadRecordScreen recordName="limits" title={TEXT.formatTitle(aircraft.profile.name)} />
+    );
+  }
+  return <LimitsForm aircraft={aircraft} />;
 }

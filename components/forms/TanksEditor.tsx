@@ -4,9 +4,11 @@ import { CapacityPreview } from "@/components/forms/CapacityPreview";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FormSection } from "@/components/forms/FormSection";
 import { TankRow } from "@/components/forms/TankRow";
+import { UnreadRecordScreen } from "@/components/forms/UnreadRecordScreen";
 import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
+import { CautionPanel } from "@/components/ui/CautionPanel";
 import { formatQuantity } from "@/domain/aircraft/fieldUnits";
 import { MAX_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
 import { BLANK_TANK_ROW, createTanksForm } from "@/domain/aircraft/tanksForm";
@@ -15,9 +17,10 @@ import { useAircraft } from "@/hooks/useAircraft";
 import { useDisplayUnits } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
 import { TANKS_FORM_TEXT as TEXT } from "@/i18n/formText";
+import { STORAGE_TEXT } from "@/i18n/storageText";
 import type { Aircraft } from "@/types/aircraft";
 
-export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircraft }) {
+function TanksForm({ aircraft: { profile, tanks, tanksError } }: { aircraft: Aircraft }) {
   const saveTanks = useAircraft((state) => state.saveTanks);
   const { volumeUnit } = useDisplayUnits();
   const { isTablet } = useViewport();
@@ -53,6 +56,7 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
       onSave={(inputs) => saveTanks(profile.id, inputs)}
       title={TEXT.formatTitle(profile.name)}
     >
+      {tanksError ? <CautionPanel {...STORAGE_TEXT.corrupt.tanks} /> : null}
       <FormSection
         icon="water-outline"
         title={
@@ -91,6 +95,15 @@ export function TanksEditor({ aircraft: { profile, tanks } }: { aircraft: Aircra
       </AppText>
     </EditorScreen>
   );
+}
+
+export function TanksEditor({ aircraft }: { aircraft: Aircraft }) {
+  if (aircraft.tanksError === "rejected") {
+    return (
+      <UnreadRecordScreen recordName="tanks" title={TEXT.formatTitle(aircraft.profile.name)} />
+    );
+  }
+  return <TanksForm aircraft={aircraft} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { SpeedBandPreview } from "@/components/forms/SpeedBandPreview";
 import { formatAircraftSummary, getSetupHint } from "@/components/settings/aircraftSummary";
 import { getEditorLinks } from "@/components/settings/editorLinks";
 import { SpeedSummary } from "@/components/settings/SpeedSummary";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { ActionButton } from "@/components/ui/ActionButton";
+import type { IconName } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
@@ -14,10 +14,17 @@ import { PRESSED_STYLE } from "@/constants/controlStates";
 import { GAPS } from "@/constants/layout";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
-import { SETTINGS_TEXT } from "@/i18n/settingsText";
+import { type RecordProblem, SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Aircraft } from "@/types/aircraft";
 
 const TEXT = SETTINGS_TEXT.aircraft;
+
+const PROBLEM_ICONS: Record<RecordProblem, IconName> = {
+  absent: "add-circle",
+  incomplete: "add-circle",
+  rejected: "alert-circle",
+  corrupt: "alert-circle",
+};
 
 /** The name and summary; a tap makes the aircraft active. */
 function AircraftRadio({ aircraft, isActive }: { aircraft: Aircraft; isActive: boolean }) {
@@ -69,12 +76,11 @@ function ActiveAircraftDetails({ aircraft }: { aircraft: Aircraft }) {
   const openScreen = useOpenScreen();
   return (
     <View style={[styles.details, { gap: isTablet ? GAPS.md : GAPS.sm }]}>
-      <SpeedBandPreview speeds={aircraft.profile} />
-      {isTablet ? <SpeedSummary speeds={aircraft.profile} /> : null}
+      <SpeedSummary speeds={aircraft.profile} />
       <View style={styles.editorButtons}>
-        {getEditorLinks(aircraft).map(({ shortLabel, icon, href, isComplete }) => (
+        {getEditorLinks(aircraft).map(({ shortLabel, icon, href, problem }) => (
           <ActionButton
-            icon={isComplete ? icon : "add-circle"}
+            icon={problem ? PROBLEM_ICONS[problem] : icon}
             key={shortLabel}
             label={shortLabel}
             onPress={() => openScreen(href)}
@@ -97,8 +103,8 @@ export function AircraftCard({ aircraft, onOpenMenu }: AircraftCardProps) {
   return (
     <Panel
       border={isActive ? "accent" : "outline"}
-      fill={isActive ? "accentPanel" : "panel"}
       style={styles.card}
+      topFill={isActive ? "accentPanel" : "panelTop"}
     >
       <View style={styles.header}>
         <AircraftRadio aircraft={aircraft} isActive={isActive} />

@@ -3,6 +3,7 @@ import { FlatList, type StyleProp, StyleSheet, View, type ViewStyle } from "reac
 import { AircraftCard } from "@/components/settings/AircraftCard";
 import { AircraftMenu } from "@/components/settings/AircraftMenu";
 import { CreateAircraftPrompt } from "@/components/settings/CreateAircraftPrompt";
+import { UnreadableProfileCard, UnreadRecordPanels } from "@/components/settings/StorageProblems";
 import { AppText } from "@/components/ui/AppText";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { GAPS } from "@/constants/layout";
@@ -23,9 +24,11 @@ interface AircraftListProps {
 
 export function AircraftList({ contentStyle, sectionGap, children }: AircraftListProps) {
   const aircraftList = useAircraft((state) => state.aircraftList);
-  const hasActiveProfile = usePreferences((state) => state.settings.activeProfileId !== null);
+  const unreadableProfiles = useAircraft((state) => state.unreadableProfiles);
+  const activeProfileId = usePreferences((state) => state.settings.activeProfileId);
   const [menuAircraft, setMenuAircraft] = useState<Aircraft | null>(null);
-  const needsSelection = aircraftList.length > 0 && !hasActiveProfile;
+  const needsSelection =
+    aircraftList.length > 0 && !aircraftList.some(({ profile }) => profile.id === activeProfileId);
 
   return (
     <>
@@ -35,13 +38,20 @@ export function AircraftList({ contentStyle, sectionGap, children }: AircraftLis
         keyExtractor={({ profile }) => profile.id}
         ListFooterComponent={
           <View style={{ gap: sectionGap }}>
-            <CreateAircraftPrompt profileCount={aircraftList.length} />
+            <View>
+              {unreadableProfiles.map((profile, index) => (
+                // biome-ignore lint/suspicious/noArrayIndexKey: an unreadable entry has no reliable id.
+                <UnreadableProfileCard key={index} profile={profile} />
+              ))}
+              <CreateAircraftPrompt />
+            </View>
             {children}
           </View>
         }
         ListHeaderComponent={
           <View>
             <SectionHeading title={SETTINGS_TEXT.aircraft.heading} />
+            <UnreadRecordPanels />
             {needsSelection ? (
               <AppText color="cautionText" style={styles.selectionHint} variant="caption">
                 {SETTINGS_TEXT.aircraft.noneActive}

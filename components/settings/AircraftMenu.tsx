@@ -43,13 +43,13 @@ export function AircraftMenu({ aircraft, onClose }: { aircraft: Aircraft; onClos
   return (
     <AppDialog onClose={onClose} title={name}>
       <ListGroup>
-        {getEditorLinks(aircraft).map(({ label, icon, href, isComplete }) => (
+        {getEditorLinks(aircraft).map(({ label, icon, href, problem }) => (
           <LinkRow
             icon={icon}
             key={label}
             onPress={() => runAction(() => openScreen(href))}
             title={label}
-            value={isComplete ? undefined : TEXT.notSet}
+            value={problem ? TEXT.problemLabels[problem] : undefined}
             valueColor="cautionText"
           />
         ))}

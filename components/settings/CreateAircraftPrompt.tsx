@@ -5,15 +5,20 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { MAX_PROFILE_COUNT } from "@/domain/aircraft/sizeLimits";
+import { useAircraft } from "@/hooks/useAircraft";
 import { SETTINGS_TEXT } from "@/i18n/settingsText";
 import { STORAGE_TEXT } from "@/i18n/storageText";
 
 const TEXT = SETTINGS_TEXT.aircraft;
 
 /** The end of the aircraft list: the empty state, a plain button, or the reason it is disabled. */
-export function CreateAircraftPrompt({ profileCount }: { profileCount: number }) {
+export function CreateAircraftPrompt() {
   const openScreen = useOpenScreen();
-  const isEmpty = profileCount === 0;
+  const profileCount = useAircraft((state) => state.aircraftList.length);
+  const hasUnreadProfiles = useAircraft(
+    (state) => state.profilesError !== null || state.unreadableProfiles.length > 0
+  );
+  const isEmpty = profileCount === 0 && !hasUnreadProfiles;
   const isAtLimit = profileCount >= MAX_PROFILE_COUNT;
   const createButton = (
     <ActionButton

@@ -1,6 +1,6 @@
 import { formatQuantity } from "@/domain/aircraft/fieldUnits";
 import { calculateTotalFuelL } from "@/domain/engine/fuel";
-import { SETTINGS_TEXT } from "@/i18n/settingsText";
+import { type RecordProblem, SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Aircraft, FuelTank } from "@/types/aircraft";
 import type { VolumeUnit } from "@/types/settings";
 import { NO_BREAK_SPACE } from "@/utils/format";
@@ -8,7 +8,7 @@ import { NO_BREAK_SPACE } from "@/utils/format";
 const TEXT = SETTINGS_TEXT.aircraft;
 
 /** Returns litres, or null without tanks or with a blank capacity: a partial sum would mislead. */
-export function calculateTotalCapacity(tanks: readonly FuelTank[]): number | null {
+function calculateTotalCapacity(tanks: readonly FuelTank[]): number | null {
   return calculateTotalFuelL(tanks.map(({ capacity }) => capacity));
 }
 
@@ -25,14 +25,30 @@ export function formatAircraftSummary({ profile, tanks }: Aircraft, unit: Volume
     .join(`${NO_BREAK_SPACE}· `);
 }
 
-/** Returns what remains to be entered, or null for a complete aircraft. */
-export function getSetupHint({ limits, tanks }: Aircraft): string | null {
-  const hasCompleteTanks = calculateTotalCapacity(tanks) !== null;
-  if (limits === null) {
-    return hasCompleteTanks ? TEXT.limitsNotSet : TEXT.limitsAndTanksNotSet;
-  }
+/** Returns why the engine limits are missing, or null if they are not. */
+export function getLimitsProblem({ limits, limitsError }: Aircraft): RecordProblem | null {
+  return limitsError ?? (limits === null ? "absent" : null);
+}
+
+/** Returns why the tanks are missing or incomplete, or null if they are neither. */
+export function getTanksProblem({ tanks, tanksError }: Aircraft): RecordProblem | null {
   if (tanks.length === 0) {
-    return TEXT.tanksNotSet;
+    return tanksError ?? "absent";
   }
-  return hasCompleteTanks ? null : TEXT.capacityNotSet;
+  return calculateTotalCapacity(tanks) === null ? "incomplete" : null;
+}
+
+/** Returns one line for each problem of the limits and tanks, or null for a complete aircraft. */
+export function getSetupHint(aircraft: Aircraft): string | null {
+  const limitsProblem = getLimitsProblem(aircraft);
+  const tanksProblem = getTanksProblem(aircraft);
+  if (limitsProblem !== null && limitsProblem === tanksProblem) {
+    return TEXT.formatProblem("both", limitsProblem);
+  }
+  const lines = [
+    limitsProblem && TEXT.formatProblem("limits", limitsProblem),
+    tanksProblem &&
+      TEXT.formatProblem(tanksProblem === "incomplete" ? "capacity" : "tanks", tanksProblem),
+  ].filter((line) => line !== null);
+  return lines.length > 0 ? lines.join("\n") : null;
 }

@@ -1,7 +1,7 @@
 import type { Href } from "expo-router";
-import { calculateTotalCapacity } from "@/components/settings/aircraftSummary";
+import { getLimitsProblem, getTanksProblem } from "@/components/settings/aircraftSummary";
 import type { IconName } from "@/components/ui/AppIcon";
-import { SETTINGS_TEXT } from "@/i18n/settingsText";
+import { type RecordProblem, SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Aircraft } from "@/types/aircraft";
 
 interface EditorLink {
@@ -9,30 +9,30 @@ interface EditorLink {
   shortLabel: string;
   icon: IconName;
   href: Href;
-  isComplete: boolean;
+  problem: RecordProblem | null;
 }
 
-export function getEditorLinks({ profile, limits, tanks }: Aircraft): EditorLink[] {
+export function getEditorLinks(aircraft: Aircraft): EditorLink[] {
   const { editors } = SETTINGS_TEXT.aircraft;
-  const params = { profileId: profile.id };
+  const params = { profileId: aircraft.profile.id };
   return [
     {
       ...editors.profile,
       icon: "speedometer-outline",
       href: { pathname: "/aircraft/[profileId]", params },
-      isComplete: true,
+      problem: null,
     },
     {
       ...editors.limits,
       icon: "thermometer-outline",
       href: { pathname: "/aircraft/[profileId]/limits", params },
-      isComplete: limits !== null,
+      problem: getLimitsProblem(aircraft),
     },
     {
       ...editors.tanks,
       icon: "water-outline",
       href: { pathname: "/aircraft/[profileId]/tanks", params },
-      isComplete: calculateTotalCapacity(tanks) !== null,
+      problem: getTanksProblem(aircraft),
     },
   ];
 }

@@ -9,16 +9,22 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   detail: string;
+  /** Marks a failure, as opposed to something that has not been set up. */
+  isCaution?: boolean;
   /** The buttons that lead out of this state. */
   children: ReactNode;
 }
 
 /** Fills a page that has nothing to show, and says what to do next. */
-export function EmptyState({ icon, title, detail, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, detail, isCaution = false, children }: EmptyStateProps) {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Panel border="accent" fill="accentPanel" style={styles.iconPanel}>
-        <AppIcon name={icon} size={40} />
+      <Panel
+        border={isCaution ? "cautionBand" : "accent"}
+        style={styles.iconPanel}
+        topFill={isCaution ? "panelTop" : "accentPanel"}
+      >
+        <AppIcon color={isCaution ? "cautionText" : "accent"} name={icon} size={40} />
       </Panel>
       <AppText role="heading" style={styles.text} variant="title">
         {title}

@@ -17,6 +17,10 @@ test.each([
   [{ tankCapacities: {} }, "Tanks not set"],
   [{ tankCapacities: { Left: 40, Right: null } }, "Tank capacity not set"],
   [{ limits: null, tankCapacities: {} }, "Engine limits and tanks not set"],
+  [
+    { limits: null, tankCapacities: { Main: null } },
+    "Engine limits not set\nTank capacity not set",
+  ],
 ])("getSetupHint of %j is %j", (options, expectedHint) => {
   expect(getSetupHint(createSampleAircraft(options))).toBe(expectedHint);
 });

@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { ActionButton, type ButtonVariant } from "@/components/ui/ActionButton";
+import { useAppContext } from "@/hooks/useAppContext";
+import { STORAGE_TEXT } from "@/i18n/storageText";
+
+/** Repeats the rejected reads of the settings and the aircraft. */
+export function RetryReadButton({ variant }: { variant?: ButtonVariant }) {
+  const { aircraft } = useAppContext().stores;
+  const [isReading, setIsReading] = useState(false);
+
+  async function retryReads() {
+    setIsReading(true);
+    await aircraft.getState().retryReads();
+    setIsReading(false);
+  }
+
+  return (
+    <ActionButton
+      icon="refresh"
+      isBusy={isReading}
+      label={STORAGE_TEXT.retry}
+      onPress={retryReads}
+      variant={variant}
+    />
+  );
+}
