@@ -78,6 +78,10 @@ export async function replayDisplay(
   for (const entry of entries) {
     emitEntry(entry);
     if ("angularRateRadPerS" in entry) {
+      // No timer runs during the replay, and the source emits nothing for an invalid sample.
+      if (telemetry.getState().sample?.motionTimeMs !== clock.getMonotonicMs()) {
+        telemetry.getState().refreshReadings();
+      }
       rows.push(createDisplayRow(entry.timeS, telemetry.getState().readings));
     }
   }

@@ -19,6 +19,8 @@ export interface FlightTelemetryState extends SourceOutput {
   readings: FlightReadings;
   /** Subscribes to `source`. Unsubscribing clears its data. */
   connectSource: (source: FlightSource) => Unsubscribe;
+  /** Applies the timeouts at the current time. A connected store calls it while no samples arrive. */
+  refreshReadings: () => void;
 }
 
 export type FlightTelemetryStore = StoreApi<FlightTelemetryState>;
@@ -48,6 +50,10 @@ export function createFlightTelemetryStore({
     store.setState((state) => advanceMonitor({ ...state, ...changes }));
   }
 
+  function refreshReadings() {
+    publishReadings({});
+  }
+
   function resetMonitor() {
     monitor = createFlightMonitor(clock.getMonotonicMs());
     publishReadings(EMPTY_OUTPUT);
@@ -59,10 +65,10 @@ export function createFlightTelemetryStore({
       onSample: (sample) => publishReadings({ sample: sanitizeFlightSample(sample) }),
       onLocationAccess: (locationAccess) => publishReadings({ locationAccess }),
     });
-    const unsubscribePreferences = preferences.subscribe(() => publishReadings({}));
+    const unsubscribePreferences = preferences.subscribe(refreshReadings);
     const intervalId = setInterval(() => {
       if (clock.getMonotonicMs() - lastUpdateMs >= IDLE_UPDATE_INTERVAL_MS / 2) {
-        publishReadings({});
+        refreshReadings();
       }
     }, IDLE_UPDATE_INTERVAL_MS);
 
@@ -77,6 +83,7 @@ export function createFlightTelemetryStore({
   const store = createStore<FlightTelemetryState>(() => ({
     ...advanceMonitor(EMPTY_OUTPUT),
     connectSource,
+    refreshReadings,
   }));
   return store;
 }

@@ -5,11 +5,45 @@ import type { Unsubscribe } from "@/types/subscription";
 /** A reason to distrust the horizon that lies in the mount or its levelling; see docs/mount.md. */
 export type MountFault = "needsLevelling" | "checkLevel" | "mountMoving" | "checkBank";
 
+export interface TapeValues {
+  groundSpeedKt: number | null;
+  /** True track. */
+  trackDeg: number | null;
+  /** Above mean sea level. */
+  altitudeFt: number | null;
+}
+
+/** The values of the latest fix that the estimator did not reject. */
+export interface FixValues extends TapeValues {
+  /** When the source accepted the fix; null before the first. */
+  fixTimeMs: number | null;
+  latitudeDeg: number | null;
+  longitudeDeg: number | null;
+  verticalSpeedFpm: number | null;
+  /** The altitude is frozen or converging, or has just jumped, whatever accuracy the fix states. */
+  isAltitudeRejected: boolean;
+  /** The sum of the altitude's jumps in the last 5 minutes, which the aircraft did not fly. */
+  altitudeJumpFt: number;
+  gpsAccuracyM: number | null;
+  verticalAccuracyM: number | null;
+  /** East positive: magnetic track = true track - variation. */
+  magneticVariationDeg: number;
+}
+
+export interface GpsSampleValues extends FixValues {
+  /** Later fixes have arrived, and contradict the motion sensors. */
+  isGpsRejected: boolean;
+  /** The estimator's values, which are those of GPS without its delay; null unless it is aided. */
+  currentValues: TapeValues | null;
+  /** Angle of the velocity over the ground above the horizon; null without an estimate. */
+  flightPathDeg: number | null;
+}
+
 /**
  * The latest motion and GPS values. Times are `Clock.getMonotonicMs` values.
  * A source repeats old values with their old times; the consumer expires them.
  */
-export interface FlightSample {
+export interface FlightSample extends GpsSampleValues {
   time: number;
   source: "device" | "demo";
 
@@ -25,23 +59,6 @@ export interface FlightSample {
   /** The device turns with the controls, so `rollDeg` is the direction of lift. */
   isYokeMode: boolean;
   mountFault: MountFault | null;
-  /** Angle of the velocity over the ground above the horizon; null without an estimate. */
-  flightPathDeg: number | null;
-
-  /** Arrival of the latest GPS fix; null before the first. */
-  fixTimeMs: number | null;
-  latitudeDeg: number | null;
-  longitudeDeg: number | null;
-  groundSpeedKt: number | null;
-  /** True track. */
-  trackDeg: number | null;
-  /** Above mean sea level. */
-  altitudeFt: number | null;
-  verticalSpeedFpm: number | null;
-  gpsAccuracyM: number | null;
-  verticalAccuracyM: number | null;
-  /** East positive: magnetic track = true track - variation. */
-  magneticVariationDeg: number;
 }
 
 export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "servicesOff";

@@ -11,7 +11,7 @@ import type { GpsMeasurement } from "@/types/attitude";
 /** A fix stamped further than this from the IMU clock is out of order. */
 const MAX_CLOCK_OFFSET_S = 1;
 /** The noise model and the integrity counts assume about 1 Hz, so faster fixes are decimated. */
-const MIN_FIX_INTERVAL_S = 0.6;
+export const MIN_FIX_INTERVAL_S = 0.6;
 
 export interface FixBuffer {
   addFix: (fix: GpsMeasurement) => void;

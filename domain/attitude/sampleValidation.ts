@@ -1,4 +1,5 @@
 import { vec3 } from "gl-matrix";
+import { MAX_GPS_ERROR_M } from "@/domain/flight/dataQuality";
 import type { GpsMeasurement, ImuSample } from "@/types/attitude";
 import { filterToRange } from "@/utils/numbers";
 
@@ -13,8 +14,6 @@ const MAX_SPECIFIC_FORCE_MPS2 = 272;
 /** Beyond any kit aircraft. */
 const MAX_SPEED_MPS = 400;
 const MAX_ALTITUDE_M = 20_000;
-/** A worse fix may come from cell towers or Wi-Fi, which measure no velocity. */
-const MAX_HORIZONTAL_ACCURACY_M = 50;
 
 /** NaN fails every comparison, so a sample that contains one is invalid. */
 export function isValidImuSample(sample: ImuSample): boolean {
@@ -35,7 +34,7 @@ export function validateFix(fix: GpsMeasurement): GpsMeasurement | null {
     hasUsableTrack &&
     Number.isFinite(fix.timeS) &&
     filterToRange(fix.speedMps, 0, MAX_SPEED_MPS) !== null &&
-    filterToRange(fix.horizontalAccuracyM, 0, MAX_HORIZONTAL_ACCURACY_M) !== null;
+    filterToRange(fix.horizontalAccuracyM, 0, MAX_GPS_ERROR_M) !== null;
   return isUsable
     ? { ...fix, altitudeM: filterToRange(fix.altitudeM, -MAX_ALTITUDE_M, MAX_ALTITUDE_M) }
     : null;

@@ -11,11 +11,15 @@ export interface AltitudeAlert {
 
 export const INITIAL_ALTITUDE_ALERT: AltitudeAlert = { bugFt: null, phase: "approaching" };
 
-/** `altitudeFt` is null while the altitude is unreliable, which defers any change. */
+/**
+ * `altitudeFt` is null while the altitude is unreliable, which defers any change. `altitudeJumpFt`
+ * is the part of it that comes from recent jumps of GPS, which alone must not raise the alert.
+ */
 export function updateAltitudeAlert(
   alert: AltitudeAlert,
   bugFt: number | null,
-  altitudeFt: number | null
+  altitudeFt: number | null,
+  altitudeJumpFt = 0
 ): AltitudeAlert {
   if (bugFt === null) {
     return INITIAL_ALTITUDE_ALERT;
@@ -34,7 +38,8 @@ export function updateAltitudeAlert(
   if (bugFt !== alert.bugFt) {
     return { bugFt, phase: exceedsDeviationBand ? "approaching" : "captured" };
   }
-  return exceedsDeviationBand ? { bugFt, phase: "deviating" } : alert;
+  const isFlownDeviation = Math.abs(altitudeFt - altitudeJumpFt - bugFt) > DEVIATION_BAND_FT;
+  return exceedsDeviationBand && isFlownDeviation ? { bugFt, phase: "deviating" } : alert;
 }
 
 /** A deviation is reported only against a reliable `altitudeFt`. */

@@ -6,6 +6,7 @@ import type { FlightExtremes, GeoPoint } from "@/types/currentFlight";
 export interface FlightObservation {
   groundSpeedKt: number | null;
   altitudeFt: number | null;
+  altitudeJumpFt: number;
   position: GeoPoint | null;
   motion: { pitchDeg: number; rollDeg: number; loadFactorG: number } | null;
 }
@@ -13,6 +14,7 @@ export interface FlightObservation {
 export const EMPTY_OBSERVATION: FlightObservation = {
   groundSpeedKt: null,
   altitudeFt: null,
+  altitudeJumpFt: 0,
   position: null,
   motion: null,
 };
@@ -34,6 +36,7 @@ export function createObservation(readings: FlightReadings): FlightObservation {
   return {
     groundSpeedKt: hasGoodFix ? readings.groundSpeedKt : null,
     altitudeFt: readings.isAltitudeReliable ? readings.altitudeFt : null,
+    altitudeJumpFt: readings.altitudeJumpFt,
     position: hasPosition ? { latitudeDeg, longitudeDeg } : null,
     motion: hasMotion ? { pitchDeg, rollDeg, loadFactorG } : null,
   };

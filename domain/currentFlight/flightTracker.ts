@@ -224,7 +224,12 @@ export function updateFlightTracker(tracker: FlightTracker, input: TrackerInput)
   return {
     ...nextTracker,
     altitudeAlert: canArm
-      ? updateAltitudeAlert(altitudeAlert, input.altitudeBugFt, getAlertAltitudeFt(nextTracker))
+      ? updateAltitudeAlert(
+          altitudeAlert,
+          input.altitudeBugFt,
+          getAlertAltitudeFt(nextTracker),
+          input.observation.altitudeJumpFt
+        )
       : INITIAL_ALTITUDE_ALERT,
   };
 }

@@ -3,9 +3,10 @@ import type { FlightSample, LocationAccess } from "@/types/flight";
 
 const GPS_FIX_TIMEOUT_MS = 5000;
 export const MOTION_TIMEOUT_MS = 1000;
-const MAX_GPS_ERROR_M = 50;
+/** A worse fix may come from cell towers or Wi-Fi, which measure no velocity. */
+export const MAX_GPS_ERROR_M = 50;
 
-/** A `poor` fix is inaccurate or lacks speed or accuracy. A `stale` fix has timed out. */
+/** A `poor` fix is inaccurate, incomplete or followed by false ones. A `stale` fix has timed out. */
 export type GpsQuality = "none" | "stale" | "poor" | "good";
 
 export function exceedsGpsErrorLimit(accuracyM: number | null): boolean {
@@ -24,7 +25,18 @@ export function assessGpsQuality(
     return "stale";
   }
   const isIncomplete = sample.groundSpeedKt === null || sample.gpsAccuracyM === null;
-  return isIncomplete || exceedsGpsErrorLimit(sample.gpsAccuracyM) ? "poor" : "good";
+  const isPoor = isIncomplete || sample.isGpsRejected || exceedsGpsErrorLimit(sample.gpsAccuracyM);
+  return isPoor ? "poor" : "good";
+}
+
+/** An unknown vertical accuracy counts as sufficient, because older Android devices report none. */
+export function hasReliableAltitude(sample: FlightSample | null): boolean {
+  return (
+    sample !== null &&
+    sample.altitudeFt !== null &&
+    !sample.isAltitudeRejected &&
+    !exceedsGpsErrorLimit(sample.verticalAccuracyM)
+  );
 }
 
 /** Until the first motion reading, the timeout runs from `connectedAtMs`. */

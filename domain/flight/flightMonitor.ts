@@ -1,14 +1,19 @@
 import {
   assessAttitudeStatus,
   assessGpsQuality,
-  exceedsGpsErrorLimit,
   type GpsQuality,
+  hasReliableAltitude,
   isAttitudeUsable,
 } from "@/domain/flight/dataQuality";
-import { type GpsInterpolation, updateGpsInterpolation } from "@/domain/flight/gpsInterpolation";
+import {
+  type GpsInterpolation,
+  interpolateGpsValues,
+  updateGpsInterpolation,
+} from "@/domain/flight/gpsInterpolation";
 import { type LoadFactorPeak, updateLoadFactorPeak } from "@/domain/flight/loadFactorPeak";
+import { type TapeBlend, updateTapeBlend } from "@/domain/flight/tapeBlend";
 import type { AttitudeStatus } from "@/types/attitude";
-import type { FlightSample, LocationAccess } from "@/types/flight";
+import type { FlightSample, LocationAccess, TapeValues } from "@/types/flight";
 import type { AppSettings } from "@/types/settings";
 
 const SUSTAINED_BANK_DEG = 10;
@@ -28,9 +33,16 @@ export interface FlightMonitor {
   gpsQuality: GpsQuality;
   isAltitudeReliable: boolean;
   interpolation: GpsInterpolation | null;
+  tapes: Record<keyof TapeValues, TapeBlend | null>;
+  verticalSpeedFpm: number | null;
   bankedSinceMs: number | null;
   loadFactorPeak: LoadFactorPeak | null;
 }
+
+const NO_GPS_VALUES = {
+  tapes: { groundSpeedKt: null, trackDeg: null, altitudeFt: null },
+  verticalSpeedFpm: null,
+};
 
 export function createFlightMonitor(nowMs: number): FlightMonitor {
   return {
@@ -39,8 +51,47 @@ export function createFlightMonitor(nowMs: number): FlightMonitor {
     gpsQuality: "none",
     isAltitudeReliable: false,
     interpolation: null,
+    ...NO_GPS_VALUES,
     bankedSinceMs: null,
     loadFactorPeak: null,
+  };
+}
+
+type GpsValidity = Pick<FlightMonitor, "gpsQuality" | "isAltitudeReliable">;
+
+function updateGpsValues(
+  monitor: FlightMonitor,
+  { gpsQuality, isAltitudeReliable }: GpsValidity,
+  { sample, nowMs }: FlightInput
+): Pick<FlightMonitor, "interpolation" | "tapes" | "verticalSpeedFpm"> {
+  // A value that becomes valid starts anew, so that nothing of a grey value blends into it.
+  const becomesGood = gpsQuality === "good" && monitor.gpsQuality !== "good";
+  const becomesReliable = isAltitudeReliable && !monitor.isAltitudeReliable;
+  const interpolation =
+    gpsQuality === "none"
+      ? null
+      : updateGpsInterpolation(becomesGood ? null : monitor.interpolation, sample);
+  if (interpolation === null) {
+    return { interpolation, ...NO_GPS_VALUES };
+  }
+
+  const interpolatedValues = interpolateGpsValues(interpolation, nowMs);
+  const updateTape = (name: keyof TapeValues, isValid: boolean, becomesValid: boolean) =>
+    updateTapeBlend(becomesValid ? null : monitor.tapes[name], {
+      estimatedValue: isValid ? (sample?.currentValues?.[name] ?? null) : null,
+      interpolatedValue: interpolatedValues[name],
+      isBearing: name === "trackDeg",
+      fixTimeMs: interpolation.fixTimeMs,
+      nowMs,
+    });
+  return {
+    interpolation,
+    tapes: {
+      groundSpeedKt: updateTape("groundSpeedKt", gpsQuality === "good", becomesGood),
+      trackDeg: updateTape("trackDeg", gpsQuality === "good", becomesGood),
+      altitudeFt: updateTape("altitudeFt", isAltitudeReliable, becomesReliable),
+    },
+    verticalSpeedFpm: interpolatedValues.verticalSpeedFpm,
   };
 }
 
@@ -48,21 +99,16 @@ export function updateFlightMonitor(monitor: FlightMonitor, input: FlightInput):
   const { sample, nowMs } = input;
   const attitudeStatus = assessAttitudeStatus(sample, monitor.connectedAtMs, nowMs);
   const gpsQuality = assessGpsQuality(sample, input.locationAccess, nowMs);
+  const isAltitudeReliable = gpsQuality === "good" && hasReliableAltitude(sample);
   const motion = isAttitudeUsable(attitudeStatus) ? sample : null;
-  const goodFix = gpsQuality === "good" ? sample : null;
-  const reliableAltitudeFt =
-    goodFix === null || exceedsGpsErrorLimit(goodFix.verticalAccuracyM) ? null : goodFix.altitudeFt;
   const isBanked = motion !== null && Math.abs(motion.rollDeg) > SUSTAINED_BANK_DEG;
-  // A change of quality restarts the interpolation, so a poor fix never blends into a good one.
-  const previousInterpolation = gpsQuality === monitor.gpsQuality ? monitor.interpolation : null;
 
   return {
     connectedAtMs: monitor.connectedAtMs,
     attitudeStatus,
     gpsQuality,
-    isAltitudeReliable: reliableAltitudeFt !== null,
-    interpolation:
-      gpsQuality === "none" ? null : updateGpsInterpolation(previousInterpolation, sample),
+    isAltitudeReliable,
+    ...updateGpsValues(monitor, { gpsQuality, isAltitudeReliable }, input),
     bankedSinceMs: isBanked ? (monitor.bankedSinceMs ?? nowMs) : null,
     loadFactorPeak:
       motion && updateLoadFactorPeak(monitor.loadFactorPeak, motion.loadFactorG, nowMs),

@@ -1,6 +1,6 @@
 import { exceedsGpsErrorLimit, type GpsQuality } from "@/domain/flight/dataQuality";
 import type { FlightInput, FlightMonitor } from "@/domain/flight/flightMonitor";
-import { type GpsValues, interpolateGpsValues } from "@/domain/flight/gpsInterpolation";
+import type { GpsValues } from "@/domain/flight/gpsInterpolation";
 import { calculateStandardRateBank, MIN_GUIDANCE_SPEED_KT } from "@/domain/flight/guidance";
 import { roundVerticalSpeed } from "@/domain/sensors/verticalSpeed";
 import type { AttitudeStatus } from "@/types/attitude";
@@ -12,13 +12,6 @@ const SPEED_TREND_HORIZON_S = 6;
 const SUSTAINED_TURN_DELAY_MS = 60_000;
 /** At a lower groundspeed, the error of the vertical velocity dominates the flight path angle. */
 const MIN_FLIGHT_PATH_SPEED_KT = 30;
-
-const MISSING_GPS_VALUES: GpsValues = {
-  groundSpeedKt: null,
-  trackDeg: null,
-  altitudeFt: null,
-  verticalSpeedFpm: null,
-};
 
 /** `mayDrift`: GPS does not aid the attitude. `sustainedTurn`: a reminder after 60 s of bank. */
 export type AttitudeFlag = MountFault | "mayDrift" | "sustainedTurn";
@@ -50,6 +43,8 @@ interface AltitudeReadings {
   altitudeFt: number | null;
   verticalSpeedFpm: number | null;
   isAltitudeReliable: boolean;
+  /** The part of `altitudeFt` that comes from recent jumps of GPS. */
+  altitudeJumpFt: number;
   altitudeBugFt: number | null;
 }
 
@@ -147,7 +142,7 @@ function deriveSpeedReadings(
 
 function deriveAltitudeReadings(
   monitor: FlightMonitor,
-  { settings }: FlightInput,
+  { sample, settings }: FlightInput,
   values: GpsValues
 ): AltitudeReadings {
   const { altitudeFt, verticalSpeedFpm } = values;
@@ -155,6 +150,7 @@ function deriveAltitudeReadings(
     altitudeFt,
     verticalSpeedFpm: verticalSpeedFpm === null ? null : roundVerticalSpeed(verticalSpeedFpm),
     isAltitudeReliable: monitor.isAltitudeReliable,
+    altitudeJumpFt: sample?.altitudeJumpFt ?? 0,
     altitudeBugFt: settings.altitudeBugFt,
   };
 }
@@ -184,9 +180,13 @@ function deriveTrackReadings(
 }
 
 export function deriveFlightReadings(monitor: FlightMonitor, input: FlightInput): FlightReadings {
-  const { gpsQuality, interpolation } = monitor;
-  const values =
-    interpolation === null ? MISSING_GPS_VALUES : interpolateGpsValues(interpolation, input.nowMs);
+  const { gpsQuality, interpolation, tapes } = monitor;
+  const values: GpsValues = {
+    groundSpeedKt: tapes.groundSpeedKt?.value ?? null,
+    trackDeg: tapes.trackDeg?.value ?? null,
+    altitudeFt: tapes.altitudeFt?.value ?? null,
+    verticalSpeedFpm: monitor.verticalSpeedFpm,
+  };
   const isStale = gpsQuality === "stale" && interpolation !== null;
   return {
     ...deriveMotionReadings(monitor, input, values),

@@ -1,5 +1,5 @@
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
-import { createFixPipeline, NO_FIX_VALUES } from "@/sources/device/fixPipeline";
+import { createFixPipeline, createGpsMeasurement } from "@/sources/device/fixPipeline";
 import {
   type LocationSupervisor,
   startLocationSupervisor,
@@ -34,17 +34,15 @@ function subscribeToSensors(
   motionPipeline: MotionPipeline,
   listener: FlightSourceListener
 ): SensorSubscription {
-  const fixPipeline = createFixPipeline();
+  const fixPipeline = createFixPipeline(clock);
   let motionValues = NO_MOTION_VALUES;
-  let fixValues = NO_FIX_VALUES;
 
   function emitSample(nowMs: number) {
     listener.onSample({
       time: nowMs,
       source: "device",
-      flightPathDeg: null,
       ...motionValues,
-      ...fixValues,
+      ...fixPipeline.getValues(),
     });
   }
 
@@ -53,6 +51,7 @@ function subscribeToSensors(
     const values = motionPipeline.addReading(reading, nowMs);
     if (values) {
       motionValues = values;
+      fixPipeline.addEstimate(values);
       emitSample(nowMs);
     }
   });
@@ -60,17 +59,17 @@ function subscribeToSensors(
   const locationSupervisor = startLocationSupervisor(locationSensor, clock, {
     onAccess(access) {
       if (access !== "granted") {
-        fixValues = NO_FIX_VALUES;
+        fixPipeline.discardFix();
       }
       listener.onLocationAccess(access);
     },
     onFix(fix) {
       const nowMs = clock.getMonotonicMs();
-      const { values, measurement } = fixPipeline.addFix(fix, nowMs);
+      const measurement = createGpsMeasurement(fix);
       if (measurement) {
         motionPipeline.addGpsMeasurement(measurement, nowMs);
       }
-      fixValues = values;
+      fixPipeline.addFix(fix);
       emitSample(nowMs);
     },
   });

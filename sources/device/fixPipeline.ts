@@ -1,86 +1,144 @@
-import { exceedsGpsErrorLimit } from "@/domain/flight/dataQuality";
+import { exceedsGpsErrorLimit, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
+import { createAltitudeValidator } from "@/domain/sensors/altitudeValidation";
+import { createFixTimeline } from "@/domain/sensors/fixTimeline";
 import { calculateMagneticVariationDeg } from "@/domain/sensors/magneticVariation";
 import { calculateSeaLevelAltitudeM } from "@/domain/sensors/seaLevelAltitude";
-import { createVerticalSpeedFilter } from "@/domain/sensors/verticalSpeed";
-import type { GpsMeasurement } from "@/types/attitude";
-import type { FlightSample } from "@/types/flight";
+import { type ArrivedFix, createFixGate } from "@/sources/device/fixGate";
+import type { AttitudeEstimate, GpsMeasurement, VelocityEstimate } from "@/types/attitude";
+import type { FixValues, GpsSampleValues } from "@/types/flight";
 import type { LocationFix } from "@/types/sensors";
+import type { Clock } from "@/types/services";
 import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
 
-type FixValues = Pick<
-  FlightSample,
-  | "fixTimeMs"
-  | "latitudeDeg"
-  | "longitudeDeg"
-  | "groundSpeedKt"
-  | "trackDeg"
-  | "altitudeFt"
-  | "verticalSpeedFpm"
-  | "gpsAccuracyM"
-  | "verticalAccuracyM"
-  | "magneticVariationDeg"
->;
+/** The estimator's altitude may differ from the latest fix by noise, plus this much flight. */
+const MAX_ALTITUDE_NOISE_FT = 40;
+const MAX_FIX_AGE_S = 4;
 
-export const NO_FIX_VALUES: FixValues = {
+const NO_ALTITUDE_VALUES = {
+  altitudeFt: null,
+  verticalSpeedFpm: null,
+  isAltitudeRejected: false,
+  altitudeJumpFt: 0,
+};
+
+const NO_FIX_VALUES: FixValues = {
+  ...NO_ALTITUDE_VALUES,
   fixTimeMs: null,
   latitudeDeg: null,
   longitudeDeg: null,
   groundSpeedKt: null,
   trackDeg: null,
-  altitudeFt: null,
-  verticalSpeedFpm: null,
   gpsAccuracyM: null,
   verticalAccuracyM: null,
   magneticVariationDeg: 0,
 };
 
-interface ProcessedFix {
-  values: FixValues;
-  /** For the attitude estimator; null when the fix has no speed or no accuracy. */
-  measurement: Omit<GpsMeasurement, "timeS"> | null;
-}
-
 interface FixPipeline {
-  /** `nowMs` is a `Clock.getMonotonicMs` value. */
-  addFix: (fix: LocationFix, nowMs: number) => ProcessedFix;
+  addFix: (fix: LocationFix) => void;
+  addEstimate: (estimate: Pick<AttitudeEstimate, "velocity" | "isGpsRejected">) => void;
+  /** Forgets the latest fix, when location access is lost. */
+  discardFix: () => void;
+  getValues: () => GpsSampleValues;
 }
 
-export function createFixPipeline(): FixPipeline {
-  const verticalSpeedFilter = createVerticalSpeedFilter();
+/** Returns null when `fix` has no speed or no accuracy. */
+export function createGpsMeasurement(fix: LocationFix): Omit<GpsMeasurement, "timeS"> | null {
+  const { speedMps, trueTrackDeg, horizontalAccuracyM } = fix;
+  return speedMps === null || horizontalAccuracyM === null
+    ? null
+    : { speedMps, trueTrackDeg, altitudeM: calculateSeaLevelAltitudeM(fix), horizontalAccuracyM };
+}
 
-  function updateVerticalSpeed(fix: LocationFix, altitudeFt: number): number | null {
+/** Returns null while the estimator has not followed a jump of the fixes. */
+function selectCurrentAltitudeFt(velocity: VelocityEstimate, fixAltitudeFt: number | null) {
+  if (velocity.altitudeM === null || fixAltitudeFt === null) {
+    return null;
+  }
+  const altitudeFt = velocity.altitudeM / METRES_PER_FOOT;
+  const flownFt = (Math.abs(velocity.verticalSpeedMps) * MAX_FIX_AGE_S) / METRES_PER_FOOT;
+  return Math.abs(altitudeFt - fixAltitudeFt) <= MAX_ALTITUDE_NOISE_FT + flownFt
+    ? altitudeFt
+    : null;
+}
+
+/** Checks each fix against the estimator, and converts both to the units of the display. */
+export function createFixPipeline(clock: Clock): FixPipeline {
+  const gate = createFixGate();
+  const getMeasurementTimeS = createFixTimeline();
+  const assessAltitude = createAltitudeValidator();
+  let fixValues = NO_FIX_VALUES;
+  let velocity: VelocityEstimate | null = null;
+  let estimateTimeMs = Number.NEGATIVE_INFINITY;
+
+  function isEstimatorRunning(): boolean {
+    return clock.getMonotonicMs() - estimateTimeMs < MOTION_TIMEOUT_MS;
+  }
+
+  function getVelocity(): VelocityEstimate | null {
+    return isEstimatorRunning() ? velocity : null;
+  }
+
+  function deriveAltitudeValues({ fix, arrivalMs }: ArrivedFix) {
+    const altitudeM = calculateSeaLevelAltitudeM(fix);
+    if (altitudeM === null) {
+      return NO_ALTITUDE_VALUES;
+    }
     const errorM = Math.max(fix.horizontalAccuracyM ?? 0, fix.verticalAccuracyM ?? 0);
-    // The time of measurement, because the time of delivery jitters with the JS thread's load.
-    const timeS = fix.epochMs / 1000;
-    return verticalSpeedFilter.addAltitude({
-      timeS,
-      altitudeFt,
+    const assessment = assessAltitude({
+      timeS: getMeasurementTimeS(fix.epochMs, arrivalMs),
+      altitudeM,
+      speedMps: fix.speedMps ?? 0,
       isAccurate: !exceedsGpsErrorLimit(errorM),
+      inertialRateMps: getVelocity()?.verticalSpeedMps ?? null,
     });
+    return { altitudeFt: altitudeM / METRES_PER_FOOT, ...assessment };
+  }
+
+  function applyFix(arrivedFix: ArrivedFix | null) {
+    if (arrivedFix === null) {
+      return;
+    }
+    const { fix } = arrivedFix;
+    fixValues = {
+      ...deriveAltitudeValues(arrivedFix),
+      fixTimeMs: clock.getMonotonicMs(),
+      latitudeDeg: fix.latitudeDeg,
+      longitudeDeg: fix.longitudeDeg,
+      groundSpeedKt: fix.speedMps === null ? null : fix.speedMps / MPS_PER_KNOT,
+      trackDeg: fix.trueTrackDeg,
+      gpsAccuracyM: fix.horizontalAccuracyM,
+      verticalAccuracyM: fix.verticalAccuracyM,
+      // The device's date, because that of a receiver can be 20 years wrong after a week rollover.
+      magneticVariationDeg: calculateMagneticVariationDeg(fix, clock.getEpochMs()),
+    };
   }
 
   return {
-    addFix(fix, nowMs) {
-      const { speedMps, trueTrackDeg, horizontalAccuracyM } = fix;
-      const altitudeM = calculateSeaLevelAltitudeM(fix);
-      const altitudeFt = altitudeM === null ? null : altitudeM / METRES_PER_FOOT;
+    addFix(fix) {
+      applyFix(gate.addFix({ fix, arrivalMs: clock.getMonotonicMs() }, isEstimatorRunning()));
+    },
+
+    addEstimate(estimate) {
+      ({ velocity } = estimate);
+      estimateTimeMs = clock.getMonotonicMs();
+      applyFix(gate.addEstimate(estimate.isGpsRejected, estimateTimeMs));
+    },
+
+    discardFix() {
+      fixValues = NO_FIX_VALUES;
+    },
+
+    getValues() {
+      const currentVelocity = getVelocity();
       return {
-        values: {
-          fixTimeMs: nowMs,
-          latitudeDeg: fix.latitudeDeg,
-          longitudeDeg: fix.longitudeDeg,
-          groundSpeedKt: speedMps === null ? null : speedMps / MPS_PER_KNOT,
-          trackDeg: trueTrackDeg,
-          altitudeFt,
-          verticalSpeedFpm: altitudeFt === null ? null : updateVerticalSpeed(fix, altitudeFt),
-          gpsAccuracyM: horizontalAccuracyM,
-          verticalAccuracyM: fix.verticalAccuracyM,
-          magneticVariationDeg: calculateMagneticVariationDeg(fix),
+        ...fixValues,
+        isGpsRejected: gate.isRejecting(),
+        flightPathDeg: currentVelocity?.flightPathDeg ?? null,
+        currentValues: currentVelocity && {
+          groundSpeedKt: currentVelocity.speedMps / MPS_PER_KNOT,
+          trackDeg: currentVelocity.trueTrackDeg,
+          altitudeFt: selectCurrentAltitudeFt(currentVelocity, fixValues.altitudeFt),
         },
-        measurement:
-          speedMps === null || horizontalAccuracyM === null
-            ? null
-            : { speedMps, trueTrackDeg, altitudeM, horizontalAccuracyM },
       };
     },
   };

@@ -30,6 +30,7 @@ describe("GPS quality", () => {
     [{ gpsAccuracyM: 50.1 }, "poor"],
     [{ gpsAccuracyM: null }, "poor"],
     [{ groundSpeedKt: null }, "poor"],
+    [{ isGpsRejected: true }, "poor"],
     [{ fixTimeMs: null }, "none"],
   ])("a fix with %j is %s", (fields, expectedQuality) => {
     expect(deriveReadings(fields).gpsQuality).toBe(expectedQuality);
@@ -114,6 +115,7 @@ describe("flight path angle", () => {
     { mountFault: "checkLevel" },
     { gpsAccuracyM: 80 },
     { verticalAccuracyM: 80 },
+    { isAltitudeRejected: true },
   ])("is null with %j", (fields) => {
     expect(deriveReadings({ flightPathDeg: 4, ...fields }).flightPathDeg).toBeNull();
   });
