@@ -36,6 +36,9 @@ interface EditorScreenProps<Values extends FieldValues, Output> {
   fields: readonly FormField[];
   /** Resolves to false if the write failed; the editor then stays open with its values. */
   onSave: (output: Output) => Promise<boolean>;
+  isSheet?: boolean;
+  /** Shown beside Save while no field is being edited. */
+  headerContent?: ReactNode;
   children: ReactNode;
 }
 
@@ -45,6 +48,8 @@ function EditorFrame<Values extends FieldValues, Output>({
   defaultValues,
   fields,
   onSave,
+  isSheet,
+  headerContent,
   children,
 }: EditorScreenProps<Values, Output>) {
   const { setFocus } = useFormContext();
@@ -100,8 +105,8 @@ function EditorFrame<Values extends FieldValues, Output>({
   return (
     // Padding serves Android too: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScreenHeader onBack={requestClose} title={isolatedField?.name ?? title}>
-        {navigation.activeField ? <KeyboardControls navigation={navigation} /> : null}
+      <ScreenHeader isSheet={isSheet} onBack={requestClose} title={isolatedField?.name ?? title}>
+        {navigation.activeField ? <KeyboardControls navigation={navigation} /> : headerContent}
         <ActionButton
           isBusy={isSaving}
           label={isSaving ? EDITOR_TEXT.saving : EDITOR_TEXT.save}

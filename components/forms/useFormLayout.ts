@@ -1,5 +1,7 @@
+import { use } from "react";
 import { useWindowDimensions } from "react-native";
-import { GAPS, MAX_CONTENT_WIDTH } from "@/constants/layout";
+import { InFlightFormContext } from "@/components/ui/useTouchTargetSize";
+import { GAPS, MAX_CONTENT_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 
 const NARROW_MAX_WIDTH = 480;
@@ -8,7 +10,10 @@ const NARROW_MAX_WIDTH = 480;
 export function useFormLayout() {
   const { width, insets, isTablet } = useViewport();
   const { fontScale } = useWindowDimensions();
-  const sectionGap = isTablet ? GAPS.xl : GAPS.md;
+  const { phoneGap, phoneControlHeight } = use(InFlightFormContext)
+    ? { phoneGap: GAPS.sm, phoneControlHeight: TOUCH_TARGETS.inFlight }
+    : { phoneGap: GAPS.md, phoneControlHeight: 48 };
+  const sectionGap = isTablet ? GAPS.xl : phoneGap;
   const sideMargin = Math.max(
     sectionGap,
     insets.left,
@@ -22,8 +27,8 @@ export function useFormLayout() {
     scaledWidth,
     isNarrow: scaledWidth <= NARROW_MAX_WIDTH,
     sectionGap,
-    fieldGap: isTablet ? GAPS.lg : GAPS.md,
-    controlHeight: isTablet ? 56 : 48,
+    fieldGap: isTablet ? GAPS.lg : phoneGap,
+    controlHeight: isTablet ? 56 : phoneControlHeight,
     contentPadding: {
       paddingHorizontal: sideMargin,
       paddingBottom: Math.max(sectionGap, insets.bottom),

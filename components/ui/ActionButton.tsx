@@ -2,8 +2,9 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "r
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
+import { useTouchTargetSize } from "@/components/ui/useTouchTargetSize";
 import { DISABLED_STYLE, PRESSED_STYLE } from "@/constants/controlStates";
-import { CORNER_RADII, GAPS, OUTLINE_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
+import { CORNER_RADII, GAPS, OUTLINE_WIDTH } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -50,6 +51,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps) {
   const palette = usePalette();
+  const minHeight = useTouchTargetSize();
   const colors = BUTTON_VARIANT_COLORS[variant];
   return (
     <AppPressable
@@ -60,7 +62,7 @@ export function ActionButton({
       role="button"
       style={({ pressed }) => [
         styles.button,
-        { backgroundColor: palette[colors.fill], borderColor: palette[colors.border] },
+        { minHeight, backgroundColor: palette[colors.fill], borderColor: palette[colors.border] },
         pressed && PRESSED_STYLE,
         isDisabled && DISABLED_STYLE,
         style,
@@ -77,7 +79,6 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: TOUCH_TARGETS.standard,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

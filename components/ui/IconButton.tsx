@@ -1,8 +1,9 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
+import { useTouchTargetSize } from "@/components/ui/useTouchTargetSize";
 import { DISABLED_STYLE, PRESSED_STYLE } from "@/constants/controlStates";
-import { CORNER_RADII, TOUCH_TARGETS } from "@/constants/layout";
+import { CORNER_RADII } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
 
 interface IconButtonProps {
@@ -22,6 +23,7 @@ export function IconButton({
   isDisabled = false,
   style,
 }: IconButtonProps) {
+  const size = useTouchTargetSize();
   return (
     <AppPressable
       aria-label={accessibilityLabel}
@@ -30,6 +32,7 @@ export function IconButton({
       role="button"
       style={({ pressed }) => [
         styles.button,
+        { width: size, height: size },
         pressed && PRESSED_STYLE,
         isDisabled && DISABLED_STYLE,
         style,
@@ -42,8 +45,6 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: TOUCH_TARGETS.standard,
-    height: TOUCH_TARGETS.standard,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: CORNER_RADII.control,

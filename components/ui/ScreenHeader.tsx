@@ -10,11 +10,13 @@ import { COMMON_TEXT } from "@/i18n/commonText";
 interface ScreenHeaderProps {
   title: string;
   onBack: () => void;
+  /** A sheet has a Close button in place of Back. */
+  isSheet?: boolean;
   /** Controls at the trailing edge. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
+export function ScreenHeader({ title, onBack, isSheet = false, children }: ScreenHeaderProps) {
   const { insets } = useViewport();
   return (
     <View
@@ -27,7 +29,11 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
         },
       ]}
     >
-      <IconButton accessibilityLabel={COMMON_TEXT.back} icon="arrow-back" onPress={onBack} />
+      <IconButton
+        accessibilityLabel={isSheet ? COMMON_TEXT.close : COMMON_TEXT.back}
+        icon={isSheet ? "close" : "arrow-back"}
+        onPress={onBack}
+      />
       <AppText numberOfLines={1} role="heading" style={styles.title} variant="title">
         {title}
       </AppText>

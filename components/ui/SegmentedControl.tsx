@@ -2,8 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
+import { useTouchTargetSize } from "@/components/ui/useTouchTargetSize";
 import { PRESSED_STYLE } from "@/constants/controlStates";
-import { CORNER_RADII, GAPS, TOUCH_TARGETS } from "@/constants/layout";
+import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 
 const HIGHLIGHT_INSET = 3;
@@ -31,6 +32,7 @@ export function SegmentedControl<Value extends string>({
   isCompact = false,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
+  const minHeight = useTouchTargetSize();
   const trackInset = isCompact ? COMPACT_TRACK_INSET : 0;
   return (
     <View aria-label={accessibilityLabel} role="radiogroup" style={styles.control}>
@@ -46,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             style={({ pressed }) => [
               styles.segment,
-              { paddingVertical: trackInset + HIGHLIGHT_INSET },
+              { minHeight, paddingVertical: trackInset + HIGHLIGHT_INSET },
               pressed && PRESSED_STYLE,
             ]}
           >
@@ -63,12 +65,11 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: "row" },
+  control: { flexDirection: "row", flexWrap: "wrap" },
   track: { position: "absolute", left: 0, right: 0, borderRadius: CORNER_RADII.control },
   segment: {
     flexGrow: 1,
-    minWidth: 56,
-    minHeight: TOUCH_TARGETS.standard,
+    minWidth: 52,
     paddingHorizontal: HIGHLIGHT_INSET,
   },
   highlight: {

@@ -3,7 +3,23 @@ import type { Unit } from "@/types/settings";
 import { MINUS_SIGN, NO_BREAK_SPACE } from "@/utils/format";
 import { convertToDisplayUnit, convertToStoredUnit, UNITS } from "@/utils/units";
 
-export type FieldUnit = Unit | "rpm";
+/** Units that only inputs have. A value converts as `baseUnit` does, or not at all if that is null. */
+const INPUT_UNITS = {
+  rpm: { symbol: "RPM", baseUnit: null },
+  minute: { symbol: "min", baseUnit: null },
+  litrePerHour: { symbol: "L/h", baseUnit: "litre" },
+  usGallonPerHour: { symbol: "gal/h", baseUnit: "usGallon" },
+} as const;
+
+export type FieldUnit = Unit | keyof typeof INPUT_UNITS;
+
+function isInputUnit(unit: FieldUnit): unit is keyof typeof INPUT_UNITS {
+  return unit in INPUT_UNITS;
+}
+
+function getBaseUnit(unit: FieldUnit): Unit | null {
+  return isInputUnit(unit) ? INPUT_UNITS[unit].baseUnit : unit;
+}
 
 /** Rounding to this count removes floating-point error, so that 266 °F is exactly 130 °C. */
 const EXACT_DECIMAL_COUNT = 8;
@@ -13,15 +29,19 @@ function removeFloatError(value: number): number {
 }
 
 function convertToFieldUnit(storedValue: number, unit: FieldUnit): number {
-  return unit === "rpm" ? storedValue : convertToDisplayUnit(storedValue, unit);
+  const baseUnit = getBaseUnit(unit);
+  return baseUnit === null ? storedValue : convertToDisplayUnit(storedValue, baseUnit);
 }
 
 export function convertFromFieldUnit(typedValue: number, unit: FieldUnit): number {
-  return unit === "rpm" ? typedValue : removeFloatError(convertToStoredUnit(typedValue, unit));
+  const baseUnit = getBaseUnit(unit);
+  return baseUnit === null
+    ? typedValue
+    : removeFloatError(convertToStoredUnit(typedValue, baseUnit));
 }
 
 export function getUnitSymbol(unit: FieldUnit): string {
-  return unit === "rpm" ? "RPM" : UNITS[unit].symbol;
+  return (isInputUnit(unit) ? INPUT_UNITS[unit] : UNITS[unit]).symbol;
 }
 
 /** Returns the text of an input that holds `storedValue`. */
@@ -42,7 +62,7 @@ export function formatQuantity(storedValue: number, unit: FieldUnit): string {
 
 /** As `formatQuantity`, for the value `stepCount` readout digits above `storedValue`. */
 export function formatSteppedQuantity(storedValue: number, unit: FieldUnit, stepCount: number) {
-  const step = unit === "rpm" ? 1 : 10 ** -UNITS[unit].decimalCount;
+  const step = isInputUnit(unit) ? 1 : 10 ** -UNITS[unit].decimalCount;
   const steppedValue = convertToFieldUnit(storedValue, unit) + stepCount * step;
   return formatQuantity(convertFromFieldUnit(steppedValue, unit), unit);
 }
