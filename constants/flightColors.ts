@@ -16,6 +16,8 @@ export const DARK_FLIGHT_COLORS = {
   groundNadir: "#20120A",
   groundLine: "#FFE3B829",
   horizonLine: "#FFFFFF",
+  /** Replaces the sky and the ground while there is no attitude. */
+  blankHorizon: "#141F2B",
   glass: "#040A14B3",
   glassEdge: "#FFFFFF2E",
   readoutEdge: "#DDE6EE",
@@ -29,6 +31,7 @@ export const DARK_FLIGHT_COLORS = {
   overlaySecondaryText: "#C9D6E2",
   overlayStaleText: "#A1ABB5",
   overlayAccent: "#5CCBFF",
+  overlayAccentEdge: "#5CCBFFB3",
   overlayGuidance: "#FF6BF2",
   overlayNormal: "#5BF08F",
   overlayCaution: "#FFD21F",
@@ -39,8 +42,6 @@ export const DARK_FLIGHT_COLORS = {
   flapBand: "#FFFFFF",
   aircraftSymbol: "#FFD21F",
   aircraftSymbolShade: "#C79A00",
-  overlayOutline: "#FFFFFF59",
-  tapeBackground: "#040A12CC",
 };
 
 export type FlightColors = typeof DARK_FLIGHT_COLORS;
@@ -66,10 +67,10 @@ export const DAY_FLIGHT_COLORS: FlightColors = {
   overlayBackground: "#000000",
   overlaySecondaryText: "#E4ECF3",
   overlayAccent: "#7AD6FF",
+  overlayAccentEdge: "#7AD6FFB3",
   overlayGuidance: "#FF7DF3",
   overlayNormalBand: "#2BDD66",
   overlayWarningBand: "#FF5147",
-  tapeBackground: "#FFFFFFEB",
 };
 
 export const NIGHT_FLIGHT_COLORS: FlightColors = {
@@ -85,6 +86,7 @@ export const NIGHT_FLIGHT_COLORS: FlightColors = {
   groundNadir: "#090502",
   groundLine: "#B08A5521",
   horizonLine: "#7F8B97",
+  blankHorizon: "#070B10",
   glass: "#000205C2",
   glassEdge: "#9AA6B233",
   readoutEdge: "#59646F",
@@ -98,6 +100,7 @@ export const NIGHT_FLIGHT_COLORS: FlightColors = {
   overlaySecondaryText: "#85919D",
   overlayStaleText: "#727D88",
   overlayAccent: "#3E97C0",
+  overlayAccentEdge: "#3E97C0B3",
   overlayGuidance: "#BC5AB3",
   overlayNormal: "#35A05C",
   overlayCaution: "#C49A1A",
@@ -108,6 +111,4 @@ export const NIGHT_FLIGHT_COLORS: FlightColors = {
   flapBand: "#8A949E",
   aircraftSymbol: "#A88A1C",
   aircraftSymbolShade: "#705A0C",
-  overlayOutline: "#9AA6B233",
-  tapeBackground: "#000205C2",
 };

@@ -3,15 +3,13 @@ export const INSTRUMENT_TEXT = {
   groundSpeed: "GS",
   unresolvedSpeed: "±0",
   altitude: "GPS ALT",
-  altitudeDeviations: { high: "ALT HIGH", low: "ALT LOW" },
   feet: "FT",
   verticalSpeed: "VS",
-  verticalSpeedWithUnit: "VS · FPM",
-  flightTime: "FLIGHT",
   track: "TRK",
-  course: "COURSE",
+  yoke: "YOKE",
   referenceLetters: { magnetic: "M", true: "T" },
   turnCues: { left: "TURN L", right: "TURN R", onCourse: "ON COURSE" },
+  loadFactor: "LOAD",
   loadFactorUnit: "G",
   loadFactorPeak: "PEAK",
 } as const;
@@ -23,8 +21,24 @@ export const FLIGHT_TEXT = {
   chips: { none: "NO GPS", stale: "DEGRADED", poor: "DEGRADED", good: "GPS OK", demo: "DEMO" },
   formatFixAge: (ageS: number) =>
     ageS < 100 ? `${ageS} s old` : `${Math.floor(ageS / 60)} min old`,
+  fields: {
+    course: "COURSE",
+    altitudeBug: "ALT BUG · FT",
+    armedAltitudeBug: "ALT ARMED",
+    off: "OFF",
+    utc: "UTC",
+    flightTime: "FLIGHT",
+    home: "HOME",
+    distance: "DISTANCE",
+    time: "TIME",
+    battery: "BATTERY",
+    charging: "CHARGING",
+  },
+  /** Keyed by the speed unit. */
+  distanceUnits: { kt: "NM", mph: "SM" },
+  timeUnits: { minutes: "min", hours: "h" },
   driftWarning: "ATT MAY DRIFT",
-  attitudeFlags: {
+  attitudeStatuses: {
     aligning: { title: "ALIGNING", detail: "Hold steady, wings level" },
     failed: { title: "ATT FAIL", detail: "No reliable motion data" },
   },
@@ -46,7 +60,7 @@ export const FLIGHT_TEXT = {
   },
 } as const;
 
-export const SPOKEN_FLIGHT_TEXT = {
+export const FLIGHT_ACCESSIBILITY_TEXT = {
   labels: {
     attitude: "Attitude",
     speed: "Groundspeed",
@@ -59,15 +73,32 @@ export const SPOKEN_FLIGHT_TEXT = {
     standardRateBank: "Standard-rate bank",
     flightTime: "Flight time",
     loadFactor: "G-meter",
+    altitudeBug: "Selected altitude",
+    mount: "Mount mode",
+    home: "Home",
+    utc: "UTC",
+    battery: "Battery",
+    theme: "Display theme",
   },
   hints: {
     speed: "Switches between knots and MPH",
     altitude: "Sets the altitude bug",
     course: "Opens the course dial",
     engineAlert: "Opens the engine panel",
+    mountFlag: "Explains the flag",
+    theme: "Shows the three themes",
     demoChip: "Offers to exit the demo",
   },
   speedUnits: { kt: "knots", mph: "MPH" },
+  distanceUnits: { kt: "nautical miles", mph: "statute miles" },
+  altitudeBugStates: {
+    off: null,
+    approaching: null,
+    armed: "armed",
+    high: "ALT HIGH",
+    low: "ALT LOW",
+  },
+  off: "off",
   references: { magnetic: "magnetic", true: "true" },
   left: "left",
   right: "right",
@@ -80,6 +111,8 @@ export const SPOKEN_FLIGHT_TEXT = {
   formatFeet: (altitude: string) => `${altitude} feet`,
   formatBug: (altitude: string) => `bug ${altitude}`,
   formatFeetPerMinute: (rate: string) => `${rate} feet per minute`,
+  formatBattery: (percent: string, isCharging: boolean) =>
+    `${percent}%${isCharging ? ", charging" : ""}`,
   formatNeedle: (deflection: string) => `needle ${deflection}`,
   formatLoadFactor: (current: string, peak: string) => `${current} G, peak ${peak}`,
 } as const;

@@ -11,6 +11,7 @@ import {
   createEngineTelemetryStore,
   type EngineTelemetryStore,
 } from "@/store/engineTelemetryStore";
+import { createFlightFrameStore, type FlightFrameStore } from "@/store/flightFrameStore";
 import {
   createFlightTelemetryStore,
   type FlightTelemetryStore,
@@ -36,6 +37,7 @@ export interface AppStores {
   fuel: FuelStore;
   guidance: GuidanceStore;
   guidanceReadings: GuidanceReadingsStore;
+  flightFrame: FlightFrameStore;
   battery: BatteryStore;
   alerts: AlertsStore;
   toast: ToastStore;
@@ -84,6 +86,12 @@ export async function loadAppStores({
     showToast,
     reportReadFailures,
   });
+  const guidanceReadings = createGuidanceReadingsStore({
+    preferences,
+    guidance,
+    flightTelemetry,
+    currentFlight,
+  });
   const battery = createBatteryStore();
   const alerts = createAlertsStore({
     battery,
@@ -102,12 +110,8 @@ export async function loadAppStores({
     currentFlight,
     fuel,
     guidance,
-    guidanceReadings: createGuidanceReadingsStore({
-      preferences,
-      guidance,
-      flightTelemetry,
-      currentFlight,
-    }),
+    guidanceReadings,
+    flightFrame: createFlightFrameStore({ flightTelemetry, currentFlight, guidanceReadings }),
     battery,
     alerts,
     toast,

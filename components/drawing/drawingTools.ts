@@ -26,6 +26,8 @@ export interface DrawingTools {
   fonts: Record<FontWeightName, MeasuredFont>;
   fillPaint: SkPaint;
   strokePaint: SkPaint;
+  /** Carries the opacity of a sprite. */
+  fadePaint: SkPaint;
 }
 
 export interface Painter extends DrawingTools {
@@ -54,7 +56,7 @@ function createMeasuredFont(typeface: SkTypeface): MeasuredFont {
 export function createDrawingTools(typefaces: InstrumentTypefaces, palette: Palette): DrawingTools {
   const strokePaint = Skia.Paint();
   strokePaint.setStyle(PaintStyle.Stroke);
-  // Round joins would add a multisampled GPU pass to every frame.
+  // A mitred join spikes at the sharp corners of outlined text and symbols.
   strokePaint.setStrokeJoin(StrokeJoin.Bevel);
   const colorEntries = Object.entries(palette).map(([name, color]) => [name, Skia.Color(color)]);
   return {
@@ -65,6 +67,7 @@ export function createDrawingTools(typefaces: InstrumentTypefaces, palette: Pale
     },
     fillPaint: Skia.Paint(),
     strokePaint,
+    fadePaint: Skia.Paint(),
   };
 }
 

@@ -85,32 +85,32 @@ export function drawArc(painter: Painter, arc: Arc, style: StrokeStyle): void {
   );
 }
 
-/**
- * Draws the closed polygon once per style, so that a fill and an outline share one path.
- * Prefer convex polygons: a concave one adds a multisampled GPU pass to every frame.
- */
-export function drawPolygon(painter: Painter, points: Point[], ...styles: ShapeStyle[]): void {
-  const path = Skia.Path.Polygon(points, true);
+/** Draws `path` once per style, so that a fill and an outline share it. */
+export function drawPath(painter: Painter, path: SkPath, ...styles: ShapeStyle[]): void {
   for (const style of styles) {
     painter.canvas.drawPath(path, configurePaint(painter, style));
   }
+}
+
+export function drawPolygon(painter: Painter, points: Point[], ...styles: ShapeStyle[]): void {
+  const path = Skia.Path.Polygon(points, true);
+  drawPath(painter, path, ...styles);
   path.dispose();
 }
 
-/** Draws a path that was built once around the origin, which is cheaper than `drawPolygon`. */
-export function drawMarker(
-  painter: Painter,
-  path: SkPath,
-  { x, y, rotationDeg = 0 }: Point & { rotationDeg?: number },
-  ...styles: ShapeStyle[]
-): void {
-  painter.canvas.save();
-  painter.canvas.translate(x, y);
-  painter.canvas.rotate(rotationDeg, 0, 0);
-  for (const style of styles) {
-    painter.canvas.drawPath(path, configurePaint(painter, style));
+export function createSvgPath(svgPath: string): SkPath {
+  const path = Skia.Path.MakeFromSVGString(svgPath);
+  if (path === null) {
+    throw new Error(`svgPath is not valid SVG path data: ${svgPath}`);
   }
-  painter.canvas.restore();
+  return path;
+}
+
+/** Parses `svgPath` on each call, so use it for sprites and recorded pictures only. */
+export function drawSvgPath(painter: Painter, svgPath: string, ...styles: ShapeStyle[]): void {
+  const path = createSvgPath(svgPath);
+  drawPath(painter, path, ...styles);
+  path.dispose();
 }
 
 export function drawPictureAt(painter: Painter, picture: SkPicture, origin: Point): void {

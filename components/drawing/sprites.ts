@@ -1,10 +1,19 @@
-import { FilterMode, MipmapMode, type SkImage, Skia } from "@shopify/react-native-skia";
-import type { DrawingTools, Painter } from "@/components/drawing/drawingTools";
-import { configurePaint } from "@/components/drawing/shapes";
-import type { Rect } from "@/types/geometry";
+import {
+  FilterMode,
+  MipmapMode,
+  type SkImage,
+  Skia,
+  type SkPicture,
+} from "@shopify/react-native-skia";
+import { type DrawingTools, type Painter, recordPicture } from "@/components/drawing/drawingTools";
+import type { Point, Rect } from "@/types/geometry";
 
 /** Canvas units added around a sprite for the strokes that straddle its bounds. */
 const SPRITE_MARGIN = 2;
+/** Keeps a sprite sharp when it is resampled at an angle. */
+const ROTATION_OVERSAMPLING = 1.5;
+
+type DrawContent = (painter: Painter) => void;
 
 export interface Sprite {
   image: SkImage;
@@ -21,7 +30,7 @@ export function rasterizeSprite(
   tools: DrawingTools,
   bounds: Rect,
   pixelsPerUnit: number,
-  drawContent: (painter: Painter) => void
+  drawContent: DrawContent
 ): Sprite {
   const left = Math.floor((bounds.x - SPRITE_MARGIN) * pixelsPerUnit);
   const top = Math.floor((bounds.y - SPRITE_MARGIN) * pixelsPerUnit);
@@ -49,19 +58,59 @@ export function rasterizeSprite(
   };
 }
 
-export function drawSprite(
-  painter: Painter,
-  { image, pixelRect, rect }: Sprite,
-  opacity?: number
-): void {
+/** Creates the parts of a canvas that no sample changes. */
+export interface ArtworkBuilder {
+  /** For lines, rectangles and upright text, which Skia replays cheaply. */
+  record: (drawContent: DrawContent) => SkPicture;
+  /** For concave paths, which Skia would tessellate in each frame, and for parts that fade. */
+  rasterize: (bounds: Rect, drawContent: DrawContent) => Sprite;
+  rasterizeRotating: (bounds: Rect, drawContent: DrawContent) => Sprite;
+  /** Every sprite rasterized so far, for `useSpriteDisposal`. */
+  sprites: readonly Sprite[];
+}
+
+export function createArtworkBuilder(tools: DrawingTools, pixelsPerUnit: number): ArtworkBuilder {
+  const sprites: Sprite[] = [];
+  function addSprite(bounds: Rect, oversampling: number, drawContent: DrawContent): Sprite {
+    const sprite = rasterizeSprite(tools, bounds, pixelsPerUnit * oversampling, drawContent);
+    sprites.push(sprite);
+    return sprite;
+  }
+  return {
+    record: (drawContent) => recordPicture(tools, drawContent),
+    rasterize: (bounds, drawContent) => addSprite(bounds, 1, drawContent),
+    rasterizeRotating: (bounds, drawContent) =>
+      addSprite(bounds, ROTATION_OVERSAMPLING, drawContent),
+    sprites,
+  };
+}
+
+function drawImage(painter: Painter, sprite: Sprite, rect: Rect, opacity: number) {
   "worklet";
-  const paint = configurePaint(painter, { color: "overlayText", opacity });
+  if (opacity <= 0) {
+    return;
+  }
+  if (opacity < 1) {
+    painter.fadePaint.setAlphaf(opacity);
+  }
   painter.canvas.drawImageRectOptions(
-    image,
-    pixelRect,
+    sprite.image,
+    sprite.pixelRect,
     rect,
     FilterMode.Linear,
     MipmapMode.None,
-    paint
+    opacity < 1 ? painter.fadePaint : null
   );
+}
+
+export function drawSprite(painter: Painter, sprite: Sprite, opacity = 1): void {
+  "worklet";
+  drawImage(painter, sprite, sprite.rect, opacity);
+}
+
+/** Draws `sprite` with the origin of its content at `origin`. */
+export function drawSpriteAt(painter: Painter, sprite: Sprite, origin: Point, opacity = 1): void {
+  "worklet";
+  const { x, y, width, height } = sprite.rect;
+  drawImage(painter, sprite, { x: x + origin.x, y: y + origin.y, width, height }, opacity);
 }

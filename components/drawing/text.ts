@@ -42,6 +42,9 @@ export function drawText(
   anchor: Point,
   style: CanvasTextStyle
 ): void {
+  if (style.opacity === 0) {
+    return;
+  }
   const { font } = painter.fonts[style.weight ?? "bold"];
   font.setSize(style.size);
   const x =
@@ -49,8 +52,7 @@ export function drawText(
   const baselineY = anchor.y + (style.size * ROBOTO_CAP_HEIGHT_RATIO) / 2;
   if (style.isOutlined) {
     const outlinePaint = configurePaint(painter, {
-      color: "overlayBackground",
-      opacity: style.opacity,
+      color: "textOutline",
       strokeWidth: OUTLINE_STROKE_WIDTH,
     });
     painter.canvas.drawText(text, x, baselineY, outlinePaint, font);

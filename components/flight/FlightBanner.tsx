@@ -1,4 +1,4 @@
-import type { FlightLayout } from "@/components/flight/flightLayout";
+import { type FlightLayout, GLASS_RADIUS } from "@/components/flight/flightLayout";
 import { type BannerAction, InstrumentBanner } from "@/components/ui/InstrumentBanner";
 import { useAppContext } from "@/hooks/useAppContext";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -56,7 +56,10 @@ export function FlightBanner({ layout, reason, onCloseDemoBanner }: FlightBanner
       actions={actionsByReason[reason]}
       border={reason === "granted" ? "outline" : "cautionBand"}
       scale={layout.scale}
-      style={getAbsoluteStyle(layout.banner, layout.scale)}
+      style={[
+        getAbsoluteStyle(layout.headingStrip, layout.scale),
+        { borderRadius: GLASS_RADIUS * layout.scale },
+      ]}
     />
   );
 }

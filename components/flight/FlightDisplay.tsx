@@ -1,16 +1,22 @@
-import { View } from "react-native";
-import { EngineStrip } from "@/components/engine/EngineStrip";
+import { AlertSlot } from "@/components/alerts/AlertSlot";
+import { AttitudeFlags } from "@/components/flight/AttitudeFlags";
+import { DataRow } from "@/components/flight/DataRow";
 import { FlightBanner } from "@/components/flight/FlightBanner";
 import { FlightCanvas } from "@/components/flight/FlightCanvas";
-import { FlightFlags } from "@/components/flight/FlightFlags";
-import { FlightWatermark } from "@/components/flight/FlightWatermark";
+import { GlassPanel } from "@/components/flight/GlassPanel";
+import { HomeReadout } from "@/components/flight/HomeReadout";
 import { InstrumentTargets, type SelectorActions } from "@/components/flight/InstrumentTargets";
+import { AltitudeBugField, CourseField } from "@/components/flight/SelectionFields";
+import { SideCards } from "@/components/flight/SideCards";
 import { StatusChip } from "@/components/flight/StatusChip";
+import { ThemePicker } from "@/components/flight/ThemePicker";
+import { TimePill } from "@/components/flight/TimePill";
 import { useFlightLayout } from "@/components/flight/useFlightLayout";
+import { FuelField } from "@/components/fuel/FuelField";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
-import { useIsPageVisible } from "@/hooks/usePager";
+import { useHasFuelEstimate } from "@/hooks/useFuel";
+import { useGuidance } from "@/hooks/useGuidance";
 import type { VSpeeds } from "@/types/aircraft";
-import { getAbsoluteStyle } from "@/utils/geometry";
 
 interface FlightDisplayProps extends SelectorActions {
   speeds: VSpeeds;
@@ -24,8 +30,10 @@ export function FlightDisplay({
   onDemoBannerChange,
   ...selectorActions
 }: FlightDisplayProps) {
-  const { layout, hasEngineStrip } = useFlightLayout();
-  const isVisible = useIsPageVisible("flight");
+  const layout = useFlightLayout();
+  const { scale, isTablet, sideCards, cornerField } = layout;
+  const hasFuelEstimate = useHasFuelEstimate();
+  const isHomeSelected = useGuidance((state) => state.courseMode === "home");
   const noGpsReason = useFlightTelemetry((state) =>
     state.readings.gpsQuality === "none" ? state.locationAccess : null
   );
@@ -33,11 +41,24 @@ export function FlightDisplay({
 
   return (
     <>
-      <FlightCanvas hasBanner={bannerReason !== null} layout={layout} speeds={speeds} />
-      <FlightWatermark layout={layout} />
+      <FlightCanvas layout={layout} speeds={speeds} />
       <InstrumentTargets layout={layout} {...selectorActions} />
+      {isTablet ? <DataRow layout={layout} /> : <TimePill layout={layout} />}
+      {sideCards !== null && <SideCards rects={sideCards} scale={scale} />}
+      <CourseField layout={layout} onOpenSelector={selectorActions.onOpenCourse} />
+      {isHomeSelected && !isTablet ? <HomeReadout layout={layout} /> : null}
+      {hasFuelEstimate && !isTablet ? (
+        <>
+          <GlassPanel rect={cornerField} scale={scale} />
+          <FuelField rect={cornerField} scale={scale} />
+        </>
+      ) : (
+        <AltitudeBugField layout={layout} onOpenSelector={selectorActions.onOpenAltitudeBug} />
+      )}
       <StatusChip layout={layout} onPressDemo={() => onDemoBannerChange(!isDemoBannerOpen)} />
-      <FlightFlags layout={layout} />
+      <AttitudeFlags layout={layout} />
+      <ThemePicker layout={layout} />
+      <AlertSlot rect={layout.alertSlot} scale={scale} />
       {bannerReason !== null && (
         <FlightBanner
           layout={layout}
@@ -45,11 +66,6 @@ export function FlightDisplay({
           reason={bannerReason}
         />
       )}
-      {hasEngineStrip ? (
-        <View style={getAbsoluteStyle(layout.engineStrip, layout.scale)}>
-          <EngineStrip isVisible={isVisible} scale={layout.scale} size={layout.engineStrip} />
-        </View>
-      ) : null}
     </>
   );
 }

@@ -1,94 +1,89 @@
 import { useCallback } from "react";
-import { StyleSheet, View } from "react-native";
-import type { FlightLayout } from "@/components/flight/flightLayout";
+import { View } from "react-native";
+import { describeFlightFrame } from "@/components/flight/accessibilityValues";
+import { type FlightLayout, VSI_WIDTH } from "@/components/flight/flightLayout";
+import { InstrumentButton } from "@/components/flight/InstrumentButton";
 import { LevelTarget } from "@/components/flight/LevelTarget";
-import { describeFlightReadings } from "@/components/flight/spokenValues";
-import { TapTarget } from "@/components/ui/TapTarget";
-import { CORNER_RADII } from "@/constants/layout";
-import type { FlightFrame } from "@/hooks/useFlightTelemetry";
-import { usePolledFlightReading } from "@/hooks/useFlightTelemetry";
-import { useGuidance } from "@/hooks/useGuidance";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
+import { usePolledFlightFrame } from "@/hooks/useFlightFrame";
 import { useIsPageVisible } from "@/hooks/usePager";
-import { usePalette } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
-import { SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
-import { getAbsoluteStyle } from "@/utils/geometry";
+import { FLIGHT_ACCESSIBILITY_TEXT } from "@/i18n/flightText";
+import { getAbsoluteStyle, insetRect } from "@/utils/geometry";
+
+const { labels, hints } = FLIGHT_ACCESSIBILITY_TEXT;
 
 export interface SelectorActions {
   onOpenCourse: () => void;
   onOpenAltitudeBug: () => void;
 }
 
-/** Transparent views over the canvas that give each instrument its touch target and spoken value. */
+/** Transparent views that give each instrument of the canvas its touch target and accessibility value. */
 export function InstrumentTargets({
   layout,
   onOpenCourse,
   onOpenAltitudeBug,
 }: SelectorActions & { layout: FlightLayout }) {
-  const { labels, hints } = SPOKEN_FLIGHT_TEXT;
-  const palette = usePalette();
+  const { scale, speedTape, altitudeTape, headingStrip, trackBox, slipIndicator } = layout;
   const speedUnit = usePreferences((state) => state.settings.speedUnit);
   const trackReference = usePreferences((state) => state.settings.trackReference);
-  const courseDeg = useGuidance((state) => state.courseDeg);
   const updateSettings = usePreferences((state) => state.updateSettings);
-  const describeReadings = useCallback(
-    (readings: FlightFrame) =>
-      describeFlightReadings({ ...readings, courseDeg }, speedUnit, trackReference),
-    [courseDeg, speedUnit, trackReference]
+  const describeFrame = useCallback(
+    (frame: FlightFrame) => describeFlightFrame(frame, speedUnit, trackReference),
+    [speedUnit, trackReference]
   );
-  const spokenValues = usePolledFlightReading(describeReadings, useIsPageVisible("flight"));
+  const values = usePolledFlightFrame(describeFrame, useIsPageVisible("flight"));
 
   function toggleSpeedUnit() {
     updateSettings({ speedUnit: speedUnit === "kt" ? "mph" : "kt" });
   }
 
+  // The strip's target includes the raised track box.
+  const trackRect = insetRect(headingStrip, { top: trackBox.y - headingStrip.y });
   const buttons = [
-    { name: "speed", rect: layout.speedTape, hint: hints.speed, onTap: toggleSpeedUnit },
-    { name: "altitude", rect: layout.altitudeTape, hint: hints.altitude, onTap: onOpenAltitudeBug },
-    { name: "course", rect: layout.courseButton, hint: hints.course, onTap: onOpenCourse },
-    { name: "track", rect: layout.headingStrip, hint: hints.course, onTap: onOpenCourse },
+    { name: "speed", rect: speedTape, hint: hints.speed, onTap: toggleSpeedUnit },
+    { name: "altitude", rect: altitudeTape, hint: hints.altitude, onTap: onOpenAltitudeBug },
+    { name: "track", rect: trackRect, hint: hints.course, onTap: onOpenCourse },
   ] as const;
   const indicators = [
     { name: "turnCue", rect: layout.turnCues.right },
-    { name: "slip", rect: layout.slipIndicator },
-    { name: "standardRateBank", rect: layout.centerFlag },
+    { name: "slip", rect: slipIndicator },
+    { name: "mount", rect: slipIndicator },
+    { name: "standardRateBank", rect: { ...slipIndicator, y: slipIndicator.y - 36 } },
     { name: "loadFactor", rect: layout.gMeter },
-    { name: "flightTime", rect: layout.flightTime },
-    { name: "verticalSpeed", rect: layout.verticalSpeed },
+    {
+      name: "verticalSpeed",
+      rect: insetRect(altitudeTape, { left: altitudeTape.width - VSI_WIDTH }),
+    },
   ] as const;
 
   return (
     <>
       {indicators
-        .filter(({ name }) => spokenValues[name] !== null)
+        .filter(({ name }) => values[name] !== null)
         .map(({ name, rect }) => (
           <View
             accessible
             aria-label={labels[name]}
-            aria-valuetext={spokenValues[name] ?? undefined}
+            aria-valuetext={values[name] ?? undefined}
             key={name}
             role="img"
-            style={getAbsoluteStyle(rect, layout.scale)}
+            style={getAbsoluteStyle(rect, scale)}
           />
         ))}
-      <LevelTarget layout={layout} spokenValue={spokenValues.attitude} />
+      <LevelTarget accessibilityValue={values.attitude} layout={layout} />
       {buttons.map(({ name, rect, hint, onTap }) => (
-        <View key={name} style={getAbsoluteStyle(rect, layout.scale)}>
-          <TapTarget
-            accessibilityHint={hint}
-            aria-valuetext={spokenValues[name]}
-            label={labels[name]}
-            onTap={onTap}
-            pressedStyle={[styles.pressedButton, { backgroundColor: palette.accent }]}
-            style={styles.button}
-          />
-        </View>
+        <InstrumentButton
+          accessibilityHint={hint}
+          aria-valuetext={values[name]}
+          isRepeatable={false}
+          key={name}
+          label={labels[name]}
+          onTap={onTap}
+          rect={rect}
+          scale={scale}
+        />
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1, borderRadius: CORNER_RADII.control },
-  pressedButton: { opacity: 0.2 },
-});

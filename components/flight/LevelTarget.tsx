@@ -13,7 +13,7 @@ import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { useLevelAttitude } from "@/hooks/useLevelAttitude";
 import { usePalette } from "@/hooks/usePalette";
-import { FLIGHT_TEXT, SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
+import { FLIGHT_ACCESSIBILITY_TEXT, FLIGHT_TEXT } from "@/i18n/flightText";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
 const HOLD_DURATION_MS = 1200;
@@ -25,18 +25,18 @@ const LEVEL_ACTIONS = [{ name: "level", label: FLIGHT_TEXT.level.action }];
 /** Covers the attitude indicator and levels it on a long press. */
 export function LevelTarget({
   layout,
-  spokenValue,
+  accessibilityValue,
 }: {
   layout: FlightLayout;
-  spokenValue: string;
+  accessibilityValue: string;
 }) {
-  const { scale, center } = layout;
+  const { scale, center, attitude, trackBox } = layout;
   const palette = usePalette();
   const { levelAttitude } = useLevelAttitude();
   const progress = useSharedValue(0);
 
   const longPressGesture = useLongPressGesture({
-    testID: SPOKEN_FLIGHT_TEXT.labels.attitude,
+    testID: FLIGHT_ACCESSIBILITY_TEXT.labels.attitude,
     disableReanimated: true,
     minDuration: HOLD_DURATION_MS,
     maxDistance: MAX_HOLD_DISTANCE,
@@ -58,17 +58,18 @@ export function LevelTarget({
     opacity: progress.get() > HIDDEN_PROGRESS ? 1 : 0,
   }));
   const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  const targetRect = { ...attitude, height: Math.min(attitude.height, trackBox.y - attitude.y) };
   const indicatorRect = { x: center.x - 80, y: center.y - 84, width: 160, height: 52 };
 
   return (
     <>
-      <View style={getAbsoluteStyle(layout.attitude, scale)}>
+      <View style={getAbsoluteStyle(targetRect, scale)}>
         <GestureDetector gesture={longPressGesture}>
           <View
             accessibilityActions={LEVEL_ACTIONS}
             accessible
-            aria-label={SPOKEN_FLIGHT_TEXT.labels.attitude}
-            aria-valuetext={spokenValue}
+            aria-label={FLIGHT_ACCESSIBILITY_TEXT.labels.attitude}
+            aria-valuetext={accessibilityValue}
             collapsable={false}
             onAccessibilityAction={levelAttitude}
             role="img"
@@ -84,9 +85,7 @@ export function LevelTarget({
           <InstrumentText color="overlayText" size={16 * scale}>
             {FLIGHT_TEXT.level.progress}
           </InstrumentText>
-          <View
-            style={[styles.track, { height: 6 * scale, backgroundColor: palette.overlayOutline }]}
-          >
+          <View style={[styles.track, { height: 6 * scale, backgroundColor: palette.glassEdge }]}>
             <Animated.View
               style={[styles.bar, { backgroundColor: palette.overlayAccent }, barStyle]}
             />

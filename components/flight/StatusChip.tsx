@@ -1,56 +1,98 @@
 import { StyleSheet, View } from "react-native";
-import type { FlightLayout } from "@/components/flight/flightLayout";
-import { PillButton } from "@/components/flight/PillButton";
-import { StatusPill } from "@/components/flight/StatusPill";
-import { GAPS } from "@/constants/layout";
+import { type FlightLayout, GLASS_GAP, PILL_HEIGHT } from "@/components/flight/flightLayout";
+import { GlassPanel } from "@/components/flight/GlassPanel";
+import { InstrumentButton } from "@/components/flight/InstrumentButton";
+import { InstrumentText } from "@/components/ui/InstrumentText";
+import { CORNER_RADII } from "@/constants/layout";
+import { useAlerts } from "@/hooks/useAlerts";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
+import { usePalette } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
-import { FLIGHT_TEXT, SPOKEN_FLIGHT_TEXT } from "@/i18n/flightText";
-import { getAbsoluteStyle } from "@/utils/geometry";
+import { FLIGHT_ACCESSIBILITY_TEXT, FLIGHT_TEXT } from "@/i18n/flightText";
 
-const GPS_TONES = { none: "warning", stale: "caution", poor: "caution", good: "normal" } as const;
+const CAUTION_COLORS = { fill: "cautionFill", text: "textOnCaution" } as const;
+const CHIP_COLORS = {
+  good: { fill: "glass", text: "overlayNormal" },
+  stale: CAUTION_COLORS,
+  poor: CAUTION_COLORS,
+  none: { fill: "warningFill", text: "textOnWarning" },
+  demo: { fill: "overlayAccent", text: "overlayBackground" },
+} as const;
+const FIX_AGE_WIDTH = 76;
 
-export function StatusChip({
-  layout,
-  onPressDemo,
-}: {
+/** Takes the alert slot, or the space under it while an alert is active. */
+function FixAgeLabel({ layout: { alertSlot, scale } }: { layout: FlightLayout }) {
+  const staleFixAgeS = useFlightTelemetry((state) => state.readings.staleFixAgeS);
+  const hasAlert = useAlerts((state) => state.rankedAlerts.length > 0);
+  if (staleFixAgeS === null) {
+    return null;
+  }
+  const y = alertSlot.y + (hasAlert ? alertSlot.height + GLASS_GAP : 0);
+  const height = hasAlert ? 22 : PILL_HEIGHT;
+  return (
+    <GlassPanel
+      cornerRadius={height / 2}
+      rect={{ x: alertSlot.x, y, width: FIX_AGE_WIDTH, height }}
+      scale={scale}
+    >
+      <InstrumentText color="overlayCaution" size={13 * scale}>
+        {FLIGHT_TEXT.formatFixAge(staleFixAgeS)}
+      </InstrumentText>
+    </GlassPanel>
+  );
+}
+
+interface StatusChipProps {
   layout: FlightLayout;
   onPressDemo: () => void;
-}) {
-  const { scale } = layout;
+}
+
+export function StatusChip({ layout, onPressDemo }: StatusChipProps) {
+  const { statusChip, scale } = layout;
+  const palette = usePalette();
   const isDemo = usePreferences((state) => state.settings.demoMode);
   const gpsQuality = useFlightTelemetry((state) => state.readings.gpsQuality);
-  const staleFixAgeS = useFlightTelemetry((state) => state.readings.staleFixAgeS);
-  const chipStyle = getAbsoluteStyle(layout.statusChip, scale);
+  const status = isDemo ? "demo" : gpsQuality;
+  const colors = CHIP_COLORS[status];
+  const isGood = status === "good";
+  const dotStyle = { width: 7 * scale, height: 7 * scale, backgroundColor: palette[colors.text] };
 
-  if (isDemo) {
-    return (
-      <PillButton
-        hint={SPOKEN_FLIGHT_TEXT.hints.demoChip}
-        label={FLIGHT_TEXT.chips.demo}
-        onTap={onPressDemo}
-        style={chipStyle}
-      >
-        <StatusPill scale={scale} text={FLIGHT_TEXT.chips.demo} tone="demo" />
-      </PillButton>
-    );
-  }
-  const { width, ...rowStyle } = chipStyle;
   return (
-    <View style={[rowStyle, styles.row]}>
-      <StatusPill
+    <>
+      <GlassPanel
+        aria-hidden={isDemo}
+        aria-live="polite"
+        cornerRadius={statusChip.height / 2}
+        fill={colors.fill}
+        rect={statusChip}
         scale={scale}
-        style={{ width }}
-        text={FLIGHT_TEXT.chips[gpsQuality]}
-        tone={GPS_TONES[gpsQuality]}
-      />
-      {staleFixAgeS !== null && (
-        <StatusPill scale={scale} text={FLIGHT_TEXT.formatFixAge(staleFixAgeS)} tone="neutral" />
+        style={[styles.chip, { gap: 7 * scale }, isGood && layout.isTablet && styles.bareChip]}
+      >
+        {isGood ? <View style={[styles.dot, dotStyle]} /> : null}
+        <InstrumentText color={colors.text} size={13 * scale} style={styles.text}>
+          {FLIGHT_TEXT.chips[status]}
+        </InstrumentText>
+      </GlassPanel>
+      {isDemo ? (
+        <InstrumentButton
+          accessibilityHint={FLIGHT_ACCESSIBILITY_TEXT.hints.demoChip}
+          isRepeatable={false}
+          label={FLIGHT_TEXT.chips.demo}
+          onTap={onPressDemo}
+          rect={statusChip}
+          scale={scale}
+        />
+      ) : (
+        <FixAgeLabel layout={layout} />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: GAPS.xs },
+  chip: { flexDirection: "row" },
+  // The data row is already glass.
+  bareChip: { backgroundColor: "transparent", borderWidth: 0 },
+  dot: { borderRadius: CORNER_RADII.capsule },
+  text: { letterSpacing: 0.5 },
 });

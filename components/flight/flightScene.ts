@@ -1,45 +1,41 @@
 import type { DrawingTools } from "@/components/drawing/drawingTools";
+import { createArtworkBuilder } from "@/components/drawing/sprites";
 import type { FlightLayout } from "@/components/flight/flightLayout";
-import {
-  type InstrumentFaces,
-  rasterizeInstrumentFaces,
-} from "@/components/flight/instrumentFaces";
-import {
-  type AttitudeArtwork,
-  recordAttitudeArtwork,
-} from "@/components/flight/instruments/attitudeArtwork";
-import { type BandScale, buildBandScale, SPEED_BAR } from "@/domain/aircraft/bandScale";
-import type { VSpeeds } from "@/types/aircraft";
+import { createAltitudeTape } from "@/components/flight/instruments/altitudeTape";
+import { createAttitudeArtwork } from "@/components/flight/instruments/attitudeArtwork";
+import { createCompassRose } from "@/components/flight/instruments/compassRose";
+import { createGMeter } from "@/components/flight/instruments/gMeter";
+import { createHeadingStrip } from "@/components/flight/instruments/headingStrip";
+import { createSpeedTape } from "@/components/flight/instruments/speedTape";
+import { createTurnCue } from "@/components/flight/instruments/turnCue";
+import { createVsi } from "@/components/flight/instruments/verticalSpeedIndicator";
+import type { BandScale } from "@/domain/aircraft/bandScale";
 import type { SpeedUnit, TrackReference } from "@/types/settings";
-import { UNITS } from "@/utils/units";
 
-interface FlightSceneOptions {
-  layout: FlightLayout;
-  speeds: VSpeeds;
-  speedUnit: SpeedUnit;
-  trackReference: TrackReference;
-  /** A banner replaces the heading strip. */
-  hasBanner: boolean;
+/** Rasterizes and records everything that only the theme and the window change. */
+export function createFlightArtwork(tools: DrawingTools, layout: FlightLayout, pixelRatio: number) {
+  const builder = createArtworkBuilder(tools, layout.scale * pixelRatio);
+  return {
+    attitude: createAttitudeArtwork(builder, layout),
+    speedTape: createSpeedTape(builder, layout),
+    altitudeTape: createAltitudeTape(builder, layout),
+    vsi: createVsi(builder, layout),
+    headingStrip: createHeadingStrip(builder, layout),
+    compassRose: createCompassRose(builder, layout),
+    turnCue: createTurnCue(builder, layout),
+    gMeter: createGMeter(builder, layout),
+    sprites: builder.sprites,
+  };
 }
 
 /** The inputs of the flight display that do not change with a sample. */
-export interface FlightScene extends Pick<FlightSceneOptions, "layout" | "hasBanner"> {
-  artwork: AttitudeArtwork;
-  faces: InstrumentFaces;
+export interface FlightScene {
+  layout: FlightLayout;
+  artwork: ReturnType<typeof createFlightArtwork>;
   /** In knots. */
   speedBands: BandScale;
-  /** Display units per knot. */
-  speedFactor: number;
-}
-
-export function createFlightScene(tools: DrawingTools, options: FlightSceneOptions): FlightScene {
-  const { layout, speeds, speedUnit, trackReference, hasBanner } = options;
-  return {
-    layout,
-    hasBanner,
-    artwork: recordAttitudeArtwork(tools, layout),
-    faces: rasterizeInstrumentFaces(tools, layout, speedUnit, trackReference),
-    speedBands: buildBandScale(SPEED_BAR, speeds),
-    speedFactor: UNITS[speedUnit].factor,
-  };
+  speedUnit: SpeedUnit;
+  trackReference: TrackReference;
+  /** Engine values take the side card that otherwise holds the G-meter. */
+  hasEngineData: boolean;
 }

@@ -1,14 +1,13 @@
 import { useMemo } from "react";
-import { calculateFlightLayout } from "@/components/flight/flightLayout";
+import { calculateFlightLayout, type FlightLayout } from "@/components/flight/flightLayout";
 import { useHasEngineData } from "@/hooks/useEngineTelemetry";
+import { useHasFuelEstimate } from "@/hooks/useFuel";
 import { useViewport } from "@/hooks/useViewport";
 
-export function useFlightLayout() {
+export function useFlightLayout(): FlightLayout {
   const viewport = useViewport();
-  const hasEngineStrip = useHasEngineData() && viewport.isTablet;
-  const layout = useMemo(
-    () => calculateFlightLayout(viewport, hasEngineStrip),
-    [viewport, hasEngineStrip]
-  );
-  return { layout, hasEngineStrip };
+  const hasEngineData = useHasEngineData();
+  const hasFuelEstimate = useHasFuelEstimate();
+  const hasFuelCard = viewport.isTablet && (hasEngineData || hasFuelEstimate);
+  return useMemo(() => calculateFlightLayout(viewport, hasFuelCard), [viewport, hasFuelCard]);
 }

@@ -9,7 +9,7 @@ const ROW_COUNT = 4;
 
 /** Returns the measurements, in points, of a selector that leaves the tapes and the alert slot free. */
 export function useSelectorLayout() {
-  const { scale, attitude: selectorArea } = useFlightLayout().layout;
+  const { scale, selectorArea } = useFlightLayout();
   const width = Math.min(MAX_PANEL_SIZE.width, selectorArea.width);
   const height = Math.min(MAX_PANEL_SIZE.height, selectorArea.height);
   const rect = {

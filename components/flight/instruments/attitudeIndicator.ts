@@ -1,40 +1,29 @@
 "worklet";
 
-import { Skia } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
-import {
-  clipToRect,
-  drawLine,
-  drawMarker,
-  drawPictureAt,
-  drawRect,
-} from "@/components/drawing/shapes";
-import { drawSprite } from "@/components/drawing/sprites";
+import { drawCircle, drawLine, drawPictureAt } from "@/components/drawing/shapes";
+import { drawSprite, drawSpriteAt } from "@/components/drawing/sprites";
 import type { FlightLayout } from "@/components/flight/flightLayout";
-import type { FlightScene } from "@/components/flight/flightScene";
-import { SYMBOL_OUTLINE } from "@/components/flight/instruments/aircraftSymbol";
-import { drawPitchLadder, getUnitsPerPitchDeg } from "@/components/flight/instruments/pitchLadder";
-import { drawSlipBall } from "@/components/flight/instruments/slipIndicator";
+import type { AttitudeArtwork } from "@/components/flight/instruments/attitudeArtwork";
+import { calculateFadeOpacity } from "@/components/flight/instruments/glass";
+import { drawPitchLadder, getLadderDrop } from "@/components/flight/instruments/pitchLadder";
 import { isAttitudeUsable } from "@/domain/flight/dataQuality";
-import type { FlightFrame } from "@/hooks/useFlightTelemetry";
-import type { Rect } from "@/types/geometry";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
+import { calculateSlipDeflection } from "@/domain/flight/guidance";
 import { convertToRadians } from "@/utils/angles";
-import { getPointOnCircle, ORIGIN } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
-/** Depth of the sky or ground that stays visible at any pitch. */
-const MIN_VISIBLE_STRIP = 26;
-const ROLL_POINTER = Skia.Path.Polygon([ORIGIN, { x: -10, y: 17 }, { x: 10, y: 17 }], true);
-const STANDARD_RATE_MARK = Skia.Path.Polygon([ORIGIN, { x: -6, y: -12 }, { x: 6, y: -12 }], true);
+/** Depth of the sky or ground that stays clear of the glass at any pitch. */
+const MIN_VISIBLE_STRIP = 18;
+const SLIP_BALL_RADIUS = 7.25;
+const FLIGHT_PATH_MARKER_RADIUS = 9;
 
 /** Returns how far from the centre the sky-ground boundary may move before it leaves the display. */
-function calculateMaxHorizonOffset(
-  { horizon, attitude, center }: FlightLayout,
-  readings: FlightFrame
-): number {
-  const rollRad = convertToRadians(readings.rollDeg);
-  const movesDown = readings.pitchDeg * Math.cos(rollRad) > 0;
-  const verticalClearance = movesDown ? horizon.height - center.y : center.y;
+function calculateMaxHorizonOffset(layout: FlightLayout, frame: FlightFrame): number {
+  const { attitude, center, headingStrip } = layout;
+  const rollRad = convertToRadians(frame.rollDeg);
+  const movesDown = frame.pitchDeg * Math.cos(rollRad) > 0;
+  const verticalClearance = movesDown ? headingStrip.y - center.y : center.y - attitude.y;
   const horizontalClearance = attitude.x + attitude.width - center.x;
   return (
     Math.hypot(Math.sin(rollRad) * horizontalClearance, Math.cos(rollRad) * verticalClearance) -
@@ -42,70 +31,113 @@ function calculateMaxHorizonOffset(
   );
 }
 
-function drawStandardRateMarks(painter: Painter, radius: number, bankDeg: number) {
-  for (const rotationDeg of [-bankDeg, bankDeg]) {
-    const tip = getPointOnCircle(ORIGIN, radius + 1, rotationDeg);
-    drawMarker(painter, STANDARD_RATE_MARK, { ...tip, rotationDeg }, { color: "overlayNormal" });
+/**
+ * Returns the flight path marker's distance below the aircraft symbol, or null while it is hidden.
+ * The ladder crosses the screen's vertical centre line at the bank angle, hence the cosine.
+ */
+function calculateFlightPathY(unitsPerDeg: number, frame: FlightFrame): number | null {
+  if (frame.flightPathDeg === null || frame.isUnusualAttitude) {
+    return null;
+  }
+  const ladderY = (frame.pitchDeg - frame.flightPathDeg) * unitsPerDeg;
+  return ladderY / Math.cos(convertToRadians(frame.rollDeg));
+}
+
+function drawRollScale(painter: Painter, artwork: AttitudeArtwork, bankDeg: number | null) {
+  painter.canvas.drawPicture(artwork.rollScale);
+  drawSprite(painter, artwork.zeroBankIndex);
+  if (bankDeg !== null) {
+    painter.canvas.rotate(bankDeg, 0, 0);
+    drawSprite(painter, artwork.standardRateMark);
+    painter.canvas.rotate(-2 * bankDeg, 0, 0);
+    drawSprite(painter, artwork.standardRateMark);
   }
 }
 
-function drawHorizon(painter: Painter, scene: FlightScene, readings: FlightFrame) {
-  const { layout, artwork } = scene;
+function drawHorizon(
+  painter: Painter,
+  artwork: AttitudeArtwork,
+  layout: FlightLayout,
+  frame: FlightFrame
+) {
   const { canvas } = painter;
-  const horizonY = readings.pitchDeg * getUnitsPerPitchDeg(layout);
-  const maxOffset = calculateMaxHorizonOffset(layout, readings);
-  const extent = layout.size.width + layout.size.height;
+  const ladder = artwork.pitchLadder;
+  const horizonY = frame.pitchDeg * ladder.unitsPerDeg;
+  const maxOffset = calculateMaxHorizonOffset(layout, frame);
+  const flightPathY = calculateFlightPathY(ladder.unitsPerDeg, frame);
 
   canvas.save();
-  clipToRect(painter, layout.horizon);
   canvas.translate(layout.center.x, layout.center.y);
-  canvas.rotate(-readings.rollDeg, 0, 0);
+  canvas.save();
+  canvas.rotate(-frame.rollDeg, 0, 0);
   drawPictureAt(painter, artwork.skyAndGround, {
     x: 0,
     y: clampToRange(horizonY, -maxOffset, maxOffset),
   });
-  // The line keeps to zero pitch even when the colours are held on screen.
-  drawLine(
-    painter,
-    { x: -extent, y: horizonY },
-    { x: extent, y: horizonY },
-    { color: "overlayText", strokeWidth: 2 }
-  );
-  drawPitchLadder(painter, scene, readings);
-  canvas.drawPicture(artwork.rollScale);
-  if (readings.standardRateBankDeg !== null) {
-    drawStandardRateMarks(painter, layout.rollArcRadius, readings.standardRateBankDeg);
+  // The line stays at zero pitch even while the colours are clamped.
+  drawPictureAt(painter, artwork.horizonLine, { x: 0, y: horizonY });
+  drawPitchLadder(painter, ladder, frame, flightPathY);
+  drawRollScale(painter, artwork, frame.standardRateBankDeg);
+  canvas.restore();
+
+  drawSprite(painter, artwork.rollPointer);
+  drawSprite(painter, artwork.aircraftSymbol);
+  if (flightPathY !== null) {
+    // Beyond the ladder it fades out: a clamped marker would indicate a wrong angle.
+    const clearance =
+      flightPathY > 0 ? getLadderDrop(ladder, frame) - flightPathY : ladder.radius + flightPathY;
+    const opacity = calculateFadeOpacity(clearance - FLIGHT_PATH_MARKER_RADIUS);
+    drawSpriteAt(painter, artwork.flightPathMarker, { x: 0, y: flightPathY }, opacity);
   }
   canvas.restore();
 }
 
-function drawRollPointer(painter: Painter, { center, rollArcRadius }: FlightLayout) {
-  const tip = { x: center.x, y: center.y - rollArcRadius + 2 };
-  drawMarker(painter, ROLL_POINTER, tip, { color: "aircraftSymbol" }, SYMBOL_OUTLINE);
+function drawSlipBall(painter: Painter, { slipIndicator, center }: FlightLayout, slipG: number) {
+  const travel = (slipIndicator.width - slipIndicator.height) / 2;
+  const position = {
+    x: center.x + calculateSlipDeflection(slipG) * travel,
+    y: slipIndicator.y + slipIndicator.height / 2,
+  };
+  drawCircle(painter, position, SLIP_BALL_RADIUS, { color: "overlayText" });
 }
 
-function drawFailureCross(painter: Painter, { x, y, width, height }: Rect) {
-  const style = { color: "warningBand", strokeWidth: 7 } as const;
-  drawLine(painter, { x, y }, { x: x + width, y: y + height }, style);
-  drawLine(painter, { x: x + width, y }, { x, y: y + height }, style);
+function drawFailureCross(painter: Painter, { center, rollArcRadius }: FlightLayout) {
+  const style = { color: "overlayWarningBand", strokeWidth: 6 } as const;
+  const halfWidth = 0.8 * rollArcRadius;
+  const top = center.y - 0.8 * rollArcRadius;
+  const bottom = center.y + 0.2 * rollArcRadius;
+  drawLine(
+    painter,
+    { x: center.x - halfWidth, y: top },
+    { x: center.x + halfWidth, y: bottom },
+    style
+  );
+  drawLine(
+    painter,
+    { x: center.x + halfWidth, y: top },
+    { x: center.x - halfWidth, y: bottom },
+    style
+  );
 }
 
 export function drawAttitudeIndicator(
   painter: Painter,
-  scene: FlightScene,
-  readings: FlightFrame
+  artwork: AttitudeArtwork,
+  layout: FlightLayout,
+  frame: FlightFrame
 ): void {
-  const { layout, faces } = scene;
-  if (isAttitudeUsable(readings.attitudeStatus)) {
-    drawHorizon(painter, scene, readings);
-    drawRollPointer(painter, layout);
-    drawSprite(painter, faces.aircraftSymbol);
-    drawSprite(painter, faces.slipIndicator);
-    drawSlipBall(painter, layout.slipIndicator, readings.slipG);
+  if (!isAttitudeUsable(frame.attitudeStatus)) {
+    painter.canvas.drawColor(painter.colors.blankHorizon);
+    if (frame.attitudeStatus === "failed") {
+      drawFailureCross(painter, layout);
+    }
     return;
   }
-  drawRect(painter, layout.horizon, { color: "raisedPanel" });
-  if (readings.attitudeStatus === "failed") {
-    drawFailureCross(painter, layout.attitudeFlag);
+  drawHorizon(painter, artwork, layout, frame);
+  if (frame.isYokeMode) {
+    painter.canvas.drawPicture(artwork.yokeLabel);
+  } else {
+    painter.canvas.drawPicture(artwork.slipTube);
+    drawSlipBall(painter, layout, frame.slipG);
   }
 }

@@ -1,125 +1,218 @@
 "worklet";
 
-import { Skia } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
-import { drawCircle, drawMarker, drawRect } from "@/components/drawing/shapes";
-import { drawSprite } from "@/components/drawing/sprites";
+import { clipToRect, drawCircle, drawRect, drawSvgPath } from "@/components/drawing/shapes";
+import { type ArtworkBuilder, drawSprite, drawSpriteAt } from "@/components/drawing/sprites";
 import { drawText } from "@/components/drawing/text";
-import type { FlightScene } from "@/components/flight/flightScene";
-import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
-import { drawPointerBox } from "@/components/flight/instruments/pointerBox";
-import { BUG_HALF_WIDTH, drawSelectionBug } from "@/components/flight/instruments/selectionBug";
+import { type FlightLayout, GLASS_RADIUS } from "@/components/flight/flightLayout";
+import {
+  calculateFadeOpacity,
+  drawGlass,
+  drawReadoutBox,
+} from "@/components/flight/instruments/glass";
+import {
+  BUG_BOUNDS,
+  BUG_HALF_WIDTH,
+  drawBug,
+  drawHomeDisc,
+} from "@/components/flight/instruments/markers";
 import type { ColorName } from "@/constants/palettes";
-import { calculateCdiDeflection, calculateCourseDeviation } from "@/domain/flight/guidance";
-import type { FlightFrame } from "@/hooks/useFlightTelemetry";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
+import { calculateCdiDeflection } from "@/domain/flight/guidance";
 import { CARDINAL_LETTERS, INSTRUMENT_TEXT } from "@/i18n/flightText";
-import type { Rect } from "@/types/geometry";
-import { normalizeBearing } from "@/utils/angles";
+import type { Point, Rect } from "@/types/geometry";
+import type { TrackReference } from "@/types/settings";
+import { normalizeBearing, normalizeSignedAngle } from "@/utils/angles";
 import { formatBearing, MISSING_VALUE } from "@/utils/format";
+import { getRectCenter, insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
-export const STRIP_UNITS_PER_DEG = 5;
-export const CDI_HALF_WIDTH = 96;
-const TICK_STEP_DEG = 5;
+export const STRIP_UNITS_PER_DEG = { phone: 5.4, tablet: 6.5 };
+export const CDI_HALF_WIDTH = 80;
+export const CDI_CHANNEL = { halfWidth: 94, centerY: 40, halfHeight: 8 };
+const LABEL_STEP_DEG = 10;
 const LABEL_HALF_WIDTH = 15;
-const BOX = { halfWidth: 61, top: 10, bottom: 44 };
-const TEXT_Y = (BOX.top + BOX.bottom) / 2;
-const CDI_Y = 54;
-const CDI_NEEDLE = Skia.Path.Polygon(
-  [
-    { x: -11, y: 0 },
-    { x: 0, y: -9 },
-    { x: 11, y: 0 },
-    { x: 0, y: 9 },
-  ],
-  true
-);
+/** Distance below the strip's top edge, with and without the CDI under the labels. */
+const LABEL_OFFSETS = { courseOn: 21, courseOff: 29 };
+const HOME_DISC_OFFSET = 3;
 
-// The functions below draw with the origin at the centre of the strip's top edge.
+export type HeadingStrip = ReturnType<typeof createHeadingStrip>;
 
-function drawCompassScale(painter: Painter, halfWidth: number, trackDeg: number, color: ColorName) {
-  const rangeDeg = halfWidth / STRIP_UNITS_PER_DEG;
-  const firstDeg = Math.ceil((trackDeg - rangeDeg) / TICK_STEP_DEG) * TICK_STEP_DEG;
-  for (let markDeg = firstDeg; markDeg <= trackDeg + rangeDeg; markDeg += TICK_STEP_DEG) {
-    const x = (markDeg - trackDeg) * STRIP_UNITS_PER_DEG;
-    const edgeDistance = halfWidth - Math.abs(x);
-    const isLabelled = markDeg % 10 === 0;
-    const tick = { x: x - 0.9, y: 0, width: 1.8, height: isLabelled ? BOX.top : 6 };
-    drawRect(painter, tick, { color, opacity: calculateFadeOpacity(edgeDistance) });
-
-    const opacity = calculateFadeOpacity(
-      Math.min(edgeDistance + 2, Math.abs(x) - BOX.halfWidth) - LABEL_HALF_WIDTH
+/** Draws the ticks for a track of 0°, one label step beyond each end of `strip`. */
+function drawTicks(painter: Painter, strip: Rect, unitsPerDeg: number) {
+  const tickCount = Math.ceil(strip.width / 2 / unitsPerDeg / 5) + 2;
+  for (let index = -tickCount; index <= tickCount; index += 1) {
+    const isMajor = index % 2 === 0;
+    const x = getRectCenter(strip).x + 5 * index * unitsPerDeg - 0.8;
+    drawRect(
+      painter,
+      { x, y: strip.y + 1, width: 1.6, height: isMajor ? 9 : 5 },
+      { color: "overlayText", opacity: isMajor ? 1 : 0.55 }
     );
-    if (isLabelled && opacity > 0) {
-      const letter = CARDINAL_LETTERS[normalizeBearing(markDeg)];
-      const font = letter === undefined ? ({ size: 17, weight: "medium" } as const) : { size: 22 };
-      drawText(
-        painter,
-        letter ?? formatBearing(markDeg),
-        { x, y: TEXT_Y },
-        { ...font, color, opacity }
-      );
-    }
   }
 }
 
-function drawCdiNeedle(painter: Painter, deviationDeg: number) {
-  const x = calculateCdiDeflection(deviationDeg) * CDI_HALF_WIDTH;
-  drawMarker(painter, CDI_NEEDLE, { x, y: CDI_Y }, { color: "guidance" });
-}
-
-/** Draws the track box and the CDI scale. */
-export function drawHeadingStripFace(painter: Painter, strip: Rect, referenceLetter: string): void {
-  const box = {
-    x: -BOX.halfWidth,
-    y: BOX.top,
-    width: 2 * BOX.halfWidth,
-    height: BOX.bottom - BOX.top,
+function drawCdiScale(painter: Painter, { x, y }: Point) {
+  const { halfWidth, halfHeight } = CDI_CHANNEL;
+  const channel = {
+    x: x - halfWidth,
+    y: y - halfHeight,
+    width: 2 * halfWidth,
+    height: 2 * halfHeight,
   };
-  const captionStyle = { size: 12, color: "overlaySecondaryText" } as const;
-  painter.canvas.save();
-  painter.canvas.translate(strip.x + strip.width / 2, strip.y);
-  drawPointerBox(painter, { rects: [box], pointerCenter: { x: 0, y: BOX.top + 3 } });
-  drawText(painter, INSTRUMENT_TEXT.track, { x: -42, y: TEXT_Y }, captionStyle);
-  drawText(painter, referenceLetter, { x: 48, y: TEXT_Y }, captionStyle);
+  drawRect(painter, channel, { color: "overlayTrack", cornerRadius: halfHeight });
   for (const deflection of [-1, -0.5, 0.5, 1]) {
-    drawCircle(painter, { x: deflection * CDI_HALF_WIDTH, y: CDI_Y }, 3.5, {
-      color: "secondaryText",
-      strokeWidth: 1.5,
+    drawCircle(painter, { x: x + deflection * CDI_HALF_WIDTH, y }, 2.8, {
+      color: "overlaySecondaryText",
+      strokeWidth: 1.3,
     });
   }
-  drawRect(painter, { x: -0.75, y: CDI_Y - 7, width: 1.5, height: 14 }, { color: "secondaryText" });
-  painter.canvas.restore();
+  drawRect(painter, { x: x - 0.7, y: y - 6, width: 1.4, height: 12 }, { color: "overlayText" });
 }
 
+function rasterizeTrackBox(builder: ArtworkBuilder, box: Rect, reference: TrackReference) {
+  const { x, y } = getRectCenter(box);
+  const bottom = box.y + box.height;
+  const pointer = [
+    { x: x - 9, y: bottom - 1 },
+    { x, y: bottom + 7 },
+    { x: x + 9, y: bottom - 1 },
+  ];
+  const captionStyle = { size: 12, color: "overlaySecondaryText" } as const;
+  return builder.rasterize({ ...box, height: box.height + 7 }, (painter) => {
+    drawReadoutBox(painter, [box], pointer);
+    drawText(painter, INSTRUMENT_TEXT.track, { x: x - 38, y: y + 5.5 }, captionStyle);
+    const letter = INSTRUMENT_TEXT.referenceLetters[reference];
+    drawText(painter, letter, { x: x + 45, y: y + 5.5 }, captionStyle);
+  });
+}
+
+export function createHeadingStrip(builder: ArtworkBuilder, layout: FlightLayout) {
+  const { headingStrip: rect, trackBox, center, isTablet } = layout;
+  const unitsPerDeg = STRIP_UNITS_PER_DEG[isTablet ? "tablet" : "phone"];
+  const cdiCenter = { x: center.x, y: rect.y + CDI_CHANNEL.centerY };
+  const rasterizeHomeDisc = (color: ColorName) =>
+    builder.rasterize(BUG_BOUNDS, (painter) => drawHomeDisc(painter, color));
+  return {
+    rect,
+    unitsPerDeg,
+    cdiCenter,
+    /** A phone shows home only while it is the course. */
+    isHomeAlwaysShown: isTablet,
+    tickWindow: insetRect(rect, { left: GLASS_RADIUS, right: GLASS_RADIUS }),
+    trackAnchor: { x: center.x + 8, y: getRectCenter(trackBox).y },
+    glass: builder.record((painter) => drawGlass(painter, rect, GLASS_RADIUS)),
+    ticks: builder.record((painter) => drawTicks(painter, rect, unitsPerDeg)),
+    cdiScale: builder.record((painter) => drawCdiScale(painter, cdiCenter)),
+    cdiNeedle: builder.rasterize(BUG_BOUNDS, (painter) =>
+      drawSvgPath(painter, "M-10 0 L0 -7.5 L10 0 L0 7.5 Z", { color: "overlayGuidance" })
+    ),
+    courseBug: builder.rasterizeRotating(BUG_BOUNDS, (painter) =>
+      drawBug(painter, { color: "overlayAccent" })
+    ),
+    homeDiscs: {
+      reference: rasterizeHomeDisc("overlayText"),
+      selected: rasterizeHomeDisc("overlayAccent"),
+      stale: rasterizeHomeDisc("readoutStaleText"),
+    },
+    trackBoxes: {
+      magnetic: rasterizeTrackBox(builder, trackBox, "magnetic"),
+      true: rasterizeTrackBox(builder, trackBox, "true"),
+    },
+  };
+}
+
+export function getHomeState({ isHomeStale, courseMode }: FlightFrame) {
+  if (isHomeStale) {
+    return "stale";
+  }
+  return courseMode === "home" ? "selected" : "reference";
+}
+
+/** The label that equals the selected course takes the course's colour. */
+export function getBearingLabelColor(bearingDeg: number, frame: FlightFrame): ColorName {
+  if (!frame.isTrackReliable) {
+    return "overlayStaleText";
+  }
+  const isSelected = frame.courseMode === "course" && bearingDeg === frame.courseDeg;
+  return isSelected ? "overlayAccent" : "overlayText";
+}
+
+function drawScale(painter: Painter, strip: HeadingStrip, trackDeg: number, frame: FlightFrame) {
+  const { rect, unitsPerDeg, cdiCenter } = strip;
+  painter.canvas.save();
+  clipToRect(painter, strip.tickWindow);
+  painter.canvas.translate(-(trackDeg % LABEL_STEP_DEG) * unitsPerDeg, 0);
+  painter.canvas.drawPicture(strip.ticks);
+  painter.canvas.restore();
+
+  const maxOffset = rect.width / 2 - LABEL_HALF_WIDTH - 4;
+  const rangeDeg = maxOffset / unitsPerDeg;
+  const firstDeg = Math.ceil((trackDeg - rangeDeg) / LABEL_STEP_DEG) * LABEL_STEP_DEG;
+  const y = rect.y + LABEL_OFFSETS[frame.courseMode === "off" ? "courseOff" : "courseOn"];
+  for (let labelDeg = firstDeg; labelDeg <= trackDeg + rangeDeg; labelDeg += LABEL_STEP_DEG) {
+    const offset = (labelDeg - trackDeg) * unitsPerDeg;
+    const bearingDeg = normalizeBearing(labelDeg);
+    const letter = CARDINAL_LETTERS[bearingDeg];
+    drawText(
+      painter,
+      letter ?? formatBearing(bearingDeg),
+      { x: cdiCenter.x + offset, y },
+      {
+        size: letter === undefined ? 16 : 19,
+        weight: letter === undefined ? "medium" : "bold",
+        color: getBearingLabelColor(bearingDeg, frame),
+        opacity: calculateFadeOpacity(maxOffset - Math.abs(offset)),
+      }
+    );
+  }
+}
+
+/** An off-scale bearing clamps to the nearer end. */
+function getMarkerX(strip: HeadingStrip, bearingDeg: number, trackDeg: number): number {
+  const maxOffset = strip.tickWindow.width / 2 - BUG_HALF_WIDTH;
+  const offset = normalizeSignedAngle(bearingDeg - trackDeg) * strip.unitsPerDeg;
+  return strip.cdiCenter.x + clampToRange(offset, -maxOffset, maxOffset);
+}
+
+function drawMarkers(painter: Painter, strip: HeadingStrip, trackDeg: number, frame: FlightFrame) {
+  const { courseMode, courseDeg, homeBearingDeg } = frame;
+  if (courseMode === "course" && courseDeg !== null) {
+    const position = { x: getMarkerX(strip, courseDeg, trackDeg), y: strip.rect.y + 1 };
+    drawSpriteAt(painter, strip.courseBug, position);
+  }
+  if (homeBearingDeg !== null && (courseMode === "home" || strip.isHomeAlwaysShown)) {
+    const x = getMarkerX(strip, homeBearingDeg, trackDeg);
+    const disc = strip.homeDiscs[getHomeState(frame)];
+    drawSpriteAt(painter, disc, { x, y: strip.rect.y + HOME_DISC_OFFSET });
+  }
+}
+
+/** Draws over the strip's glass, which on a tablet is part of the compass rose. */
 export function drawHeadingStrip(
   painter: Painter,
-  scene: FlightScene,
-  readings: FlightFrame
+  strip: HeadingStrip,
+  reference: TrackReference,
+  frame: FlightFrame
 ): void {
-  const { trackDeg, courseDeviationDeg } = readings;
-  const strip = scene.layout.headingStrip;
-  const halfWidth = strip.width / 2;
-  const isReliable = courseDeviationDeg !== null;
-
-  drawSprite(painter, scene.faces.headingStrip);
-  painter.canvas.save();
-  painter.canvas.translate(strip.x + halfWidth, strip.y);
-  if (trackDeg !== null) {
-    drawCompassScale(painter, halfWidth, trackDeg, isReliable ? "primaryText" : "staleText");
-    const bugX =
-      calculateCourseDeviation(readings.courseDeg ?? trackDeg, trackDeg) * STRIP_UNITS_PER_DEG;
-    const maxBugX = halfWidth - BUG_HALF_WIDTH;
-    drawSelectionBug(painter, { x: clampToRange(bugX, -maxBugX, maxBugX), y: 0 }, 0, "accent");
-  }
+  const { trackDeg, courseDeviationDeg } = frame;
+  drawSprite(painter, strip.trackBoxes[reference]);
   drawText(
     painter,
     trackDeg === null ? MISSING_VALUE : `${formatBearing(trackDeg)}°`,
-    { x: 7, y: TEXT_Y },
-    { size: 28, color: isReliable ? "overlayText" : "overlayStaleText" }
+    strip.trackAnchor,
+    { size: 28, color: frame.isTrackReliable ? "overlayText" : "readoutStaleText" }
   );
-  if (isReliable) {
-    drawCdiNeedle(painter, courseDeviationDeg);
+  if (trackDeg === null) {
+    return;
   }
-  painter.canvas.restore();
+  drawScale(painter, strip, trackDeg, frame);
+  drawMarkers(painter, strip, trackDeg, frame);
+  if (frame.courseMode !== "off") {
+    painter.canvas.drawPicture(strip.cdiScale);
+  }
+  if (courseDeviationDeg !== null) {
+    const x = strip.cdiCenter.x + calculateCdiDeflection(courseDeviationDeg) * CDI_HALF_WIDTH;
+    drawSpriteAt(painter, strip.cdiNeedle, { x, y: strip.cdiCenter.y });
+  }
 }

@@ -1,157 +1,196 @@
 "worklet";
 
 import type { Painter } from "@/components/drawing/drawingTools";
-import { drawLine, drawPolygon } from "@/components/drawing/shapes";
-import { drawSprite, type Sprite } from "@/components/drawing/sprites";
-import type { FlightLayout } from "@/components/flight/flightLayout";
-import type { FlightScene } from "@/components/flight/flightScene";
-import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
-import { getTurnDirection } from "@/domain/flight/guidance";
-import type { FlightFrame } from "@/hooks/useFlightTelemetry";
+import { drawSvgPath } from "@/components/drawing/shapes";
+import { type ArtworkBuilder, drawSpriteAt, type Sprite } from "@/components/drawing/sprites";
+import { drawText } from "@/components/drawing/text";
+import { type FlightLayout, ROSE_RADIUS } from "@/components/flight/flightLayout";
+import { calculateFadeOpacity } from "@/components/flight/instruments/glass";
+import { getTurnCueDirection } from "@/components/flight/instruments/turnCue";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
 import type { Point, Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
-import { measureDistanceToRect } from "@/utils/geometry";
+import { measureDistanceToRect, ORIGIN } from "@/utils/geometry";
 
-const MARK_STEP_DEG = 2.5;
-const MAJOR_HALF_WIDTH = 40;
-const LABEL_OFFSET = 55;
-const LABEL_RADIUS = 7;
-const FINE_MARK_LIMIT_DEG = 20;
+const RUNG_STEP_DEG = 2.5;
+const FINE_RUNG_LIMIT_DEG = 20;
 const NOSE_HIGH_CHEVRON_DEG = 50;
 const NOSE_LOW_CHEVRON_DEG = -30;
 /** The pitch range between the aircraft symbol and the roll arc. */
-const PITCH_PER_ARC_RADIUS_DEG = 30;
+const PITCH_PER_ARC_RADIUS_DEG = 23;
+const MAJOR_HALF_WIDTH = 42;
+const LABEL_OFFSET = 57;
+const LABEL_RADIUS = 8;
+const DIMMED_RUNG_OPACITY = 0.3;
+const SYMBOL_HEIGHT = 24;
+/** The parts of the aircraft symbol's right half that a label can reach. */
+const SYMBOL_RECTS = [
+  { x: 30, y: 10, width: 28, height: 13 },
+  { x: 58, y: 18, width: 24, height: 5 },
+  { x: 103, y: -4, width: 40, height: 8 },
+];
 
-export function getUnitsPerPitchDeg(layout: FlightLayout): number {
-  return layout.rollArcRadius / PITCH_PER_ARC_RADIUS_DEG;
+export type PitchLadder = ReturnType<typeof createPitchLadder>;
+
+interface Bank {
+  sine: number;
+  cosine: number;
 }
 
-interface LadderMark {
-  /** Continues past ±90, where the ladder leads down to the opposite horizon. */
-  ladderDeg: number;
-  y: number;
-  opacity: number;
-}
-
-function drawChevron(painter: Painter, { ladderDeg, y, opacity }: LadderMark) {
-  const isPastVertical = Math.abs(ladderDeg) > 90;
-  const tipOffset = Math.sign(ladderDeg) * (isPastVertical ? -17 : 17);
-  const baseY = y - tipOffset;
-  const points = [
-    { x: 0, y: y + tipOffset },
-    { x: 36, y: baseY },
-    { x: 20, y: baseY },
-    { x: 0, y },
-    { x: -20, y: baseY },
-    { x: -36, y: baseY },
-  ];
-  drawPolygon(
-    painter,
-    points,
-    { color: "warningBand", opacity },
-    { color: "overlayText", opacity, strokeWidth: 1.5 }
+function rasterizeRung(builder: ArtworkBuilder, halfWidth: number, hookLength: number): Sprite {
+  const bounds = { x: -halfWidth, y: Math.min(0, hookLength), width: 2 * halfWidth };
+  const strokeWidth = hookLength === 0 ? 1.4 : 1.8;
+  const svgPath = `M${-halfWidth} ${hookLength} V0 H${halfWidth} V${hookLength}`;
+  return builder.rasterizeRotating({ ...bounds, height: Math.abs(hookLength) }, (painter) =>
+    drawSvgPath(
+      painter,
+      svgPath,
+      { color: "lineOutline", strokeWidth: strokeWidth + 1.6 },
+      { color: "overlayText", strokeWidth }
+    )
   );
 }
 
-function drawMarkLine(
-  painter: Painter,
-  { y, opacity }: LadderMark,
-  halfWidth: number,
-  strokeWidth: number
-) {
-  drawLine(
-    painter,
-    { x: -halfWidth, y },
-    { x: halfWidth, y },
-    { color: "overlayText", opacity, strokeWidth }
+/** `direction` is 1 for a chevron that points down the ladder, and -1 for up. */
+function rasterizeChevron(builder: ArtworkBuilder, direction: number): Sprite {
+  const tipY = 16 * direction;
+  return builder.rasterizeRotating({ x: -36, y: -16, width: 72, height: 32 }, (painter) =>
+    drawSvgPath(
+      painter,
+      `M0 ${tipY} L36 ${-tipY} H20 L0 ${tipY / 8} L-20 ${-tipY} H-36 Z`,
+      { color: "overlayWarningBand" },
+      { color: "overlayText", strokeWidth: 1.25 }
+    )
   );
 }
 
-/** Returns the pitch angle's magnitude, which decreases again past the vertical. */
-function getMagnitudeDeg(ladderDeg: number): number {
-  return 90 - Math.abs(90 - Math.abs(ladderDeg));
+function rasterizeLabel(builder: ArtworkBuilder, pitchDeg: number): Sprite {
+  return builder.rasterizeRotating({ x: -10, y: -7, width: 20, height: 14 }, (painter) =>
+    drawText(painter, String(pitchDeg), ORIGIN, {
+      size: 16,
+      color: "overlayText",
+      isOutlined: true,
+    })
+  );
 }
 
-function drawMark(painter: Painter, mark: LadderMark) {
-  const magnitudeDeg = getMagnitudeDeg(mark.ladderDeg);
-  const markPitchDeg = Math.sign(mark.ladderDeg) * magnitudeDeg;
+/** All coordinates are relative to the aircraft symbol. */
+export function createPitchLadder(builder: ArtworkBuilder, layout: FlightLayout) {
+  const { center, slipIndicator, trackBox, roseCenter, turnCues } = layout;
+  const moveToCenter = (rect: Rect) => ({ ...rect, x: rect.x - center.x, y: rect.y - center.y });
+  return {
+    unitsPerDeg: layout.rollArcRadius / PITCH_PER_ARC_RADIUS_DEG,
+    radius: center.y - slipIndicator.y - slipIndicator.height - 2,
+    trackBoxDrop: trackBox.y - center.y,
+    roseDrop: roseCenter === null ? null : roseCenter.y - ROSE_RADIUS - 8 - center.y,
+    slipRect: moveToCenter(slipIndicator),
+    turnCueRects: { left: moveToCenter(turnCues.left), right: moveToCenter(turnCues.right) },
+    fineRung: rasterizeRung(builder, 10, 0),
+    minorRung: rasterizeRung(builder, 22, 0),
+    /** Keyed by the direction of the nearer horizon, as are `chevrons`. */
+    majorRungs: {
+      down: rasterizeRung(builder, MAJOR_HALF_WIDTH, 5),
+      up: rasterizeRung(builder, MAJOR_HALF_WIDTH, -5),
+    },
+    chevrons: { down: rasterizeChevron(builder, 1), up: rasterizeChevron(builder, -1) },
+    /** Indexed by pitch / 10. */
+    labels: Array.from({ length: 10 }, (_, index) => rasterizeLabel(builder, 10 * index)),
+  };
+}
+
+/** Returns the distance from the aircraft symbol down to the rose or the track box. */
+export function getLadderDrop(ladder: PitchLadder, frame: FlightFrame): number {
+  return ladder.roseDrop === null || frame.isUnusualAttitude
+    ? ladder.trackBoxDrop
+    : ladder.roseDrop;
+}
+
+/** Returns the distance from the label at the screen position `point` to the nearest instrument. */
+function measureLabelClearance(ladder: PitchLadder, frame: FlightFrame, point: Point): number {
+  const mirroredPoint = { x: Math.abs(point.x), y: point.y };
+  const direction = getTurnCueDirection(frame);
+  let distance = Math.min(
+    getLadderDrop(ladder, frame) - point.y,
+    measureDistanceToRect(point, ladder.slipRect)
+  );
+  for (const rect of SYMBOL_RECTS) {
+    distance = Math.min(distance, measureDistanceToRect(mirroredPoint, rect));
+  }
+  if (direction === "left" || direction === "right") {
+    distance = Math.min(distance, measureDistanceToRect(point, ladder.turnCueRects[direction]));
+  }
+  return distance - LABEL_RADIUS;
+}
+
+/** A short rung is dimmed behind the aircraft symbol and the flight path marker. */
+function calculateDimming(y: number, bank: Bank, flightPathY: number | null): number {
+  const screenX = y * bank.sine;
+  const screenY = y * bank.cosine;
+  const symbolDistance = Math.max(-screenY, screenY - SYMBOL_HEIGHT, Math.abs(screenX) - 60);
+  const markerDistance =
+    flightPathY === null ? symbolDistance : Math.hypot(screenX, screenY - flightPathY) - 10;
+  const visibility = calculateFadeOpacity(3 * Math.min(symbolDistance, markerDistance));
+  return DIMMED_RUNG_OPACITY + (1 - DIMMED_RUNG_OPACITY) * visibility;
+}
+
+/** Returns the sprite at `ladderDeg`, which continues past ±90° to the opposite horizon. */
+function getRung(ladder: PitchLadder, ladderDeg: number, magnitudeDeg: number): Sprite | null {
+  const horizonSide = ladderDeg > 0 === Math.abs(ladderDeg) <= 90 ? "down" : "up";
+  const pitchDeg = Math.sign(ladderDeg) * magnitudeDeg;
   if (magnitudeDeg % 10 === 0) {
-    drawMarkLine(painter, mark, MAJOR_HALF_WIDTH, 2);
-  } else if (magnitudeDeg % 5 !== 0) {
-    if (magnitudeDeg < FINE_MARK_LIMIT_DEG) {
-      drawMarkLine(painter, mark, 9, 1.5);
-    }
-  } else if (markPitchDeg > NOSE_HIGH_CHEVRON_DEG || markPitchDeg < NOSE_LOW_CHEVRON_DEG) {
-    drawChevron(painter, mark);
-  } else {
-    drawMarkLine(painter, mark, 22, 2);
+    return magnitudeDeg === 0 ? null : ladder.majorRungs[horizonSide];
   }
-}
-
-/** Returns the areas in which another instrument would cover part of a label. */
-function getOccupiedRects(
-  { center, rollArcRadius, headingStrip, slipIndicator, turnCues }: FlightLayout,
-  deviationDeg: number | null
-): Rect[] {
-  const rollPointer = { x: center.x - 12, y: center.y - rollArcRadius, width: 24, height: 22 };
-  const fixedRects = [rollPointer, slipIndicator, headingStrip];
-  const direction = getTurnDirection(deviationDeg ?? 0);
-  return direction === "onCourse" ? fixedRects : [...fixedRects, turnCues[direction]];
-}
-
-function listVisibleMarks(layout: FlightLayout, pitchDeg: number, rollRad: number): LadderMark[] {
-  const unitsPerDeg = getUnitsPerPitchDeg(layout);
-  const maxDistance = layout.rollArcRadius - 28;
-  const maxScreenDrop =
-    layout.slipIndicator.y - layout.center.y - MAJOR_HALF_WIDTH * Math.abs(Math.sin(rollRad));
-  const rangeDeg = maxDistance / unitsPerDeg;
-  const firstDeg = Math.ceil((pitchDeg - rangeDeg) / MARK_STEP_DEG) * MARK_STEP_DEG;
-  const marks: LadderMark[] = [];
-  for (let ladderDeg = firstDeg; ladderDeg < pitchDeg + rangeDeg; ladderDeg += MARK_STEP_DEG) {
-    const y = (pitchDeg - ladderDeg) * unitsPerDeg;
-    const clearance = Math.min(maxDistance - Math.abs(y), maxScreenDrop - y * Math.cos(rollRad));
-    if (ladderDeg !== 0 && clearance > 0) {
-      marks.push({ ladderDeg, y, opacity: calculateFadeOpacity(clearance) });
-    }
+  if (magnitudeDeg % 5 !== 0) {
+    return magnitudeDeg < FINE_RUNG_LIMIT_DEG ? ladder.fineRung : null;
   }
-  return marks;
+  const isExtreme = pitchDeg > NOSE_HIGH_CHEVRON_DEG || pitchDeg < NOSE_LOW_CHEVRON_DEG;
+  return isExtreme ? ladder.chevrons[horizonSide] : ladder.minorRung;
 }
 
 /** Draws in the rolled frame, with the origin at the aircraft symbol. */
 export function drawPitchLadder(
   painter: Painter,
-  { layout, artwork }: FlightScene,
-  readings: FlightFrame
+  ladder: PitchLadder,
+  frame: FlightFrame,
+  flightPathY: number | null
 ): void {
-  const rollRad = convertToRadians(readings.rollDeg);
-  const marks = listVisibleMarks(layout, readings.pitchDeg, rollRad);
-  const occupiedRects = getOccupiedRects(layout, readings.courseDeviationDeg);
+  const { unitsPerDeg, radius } = ladder;
+  const rollRad = convertToRadians(frame.rollDeg);
+  const bank = { sine: Math.sin(rollRad), cosine: Math.cos(rollRad) };
+  const drop = getLadderDrop(ladder, frame);
+  const rangeDeg = radius / unitsPerDeg;
+  const firstDeg = Math.ceil((frame.pitchDeg - rangeDeg) / RUNG_STEP_DEG) * RUNG_STEP_DEG;
 
-  function drawLabel(sprite: Sprite, { x, y }: Point, opacity: number) {
-    const screenPoint = {
-      x: layout.center.x + x * Math.cos(rollRad) + y * Math.sin(rollRad),
-      y: layout.center.y - x * Math.sin(rollRad) + y * Math.cos(rollRad),
-    };
-    const distance = Math.min(
-      ...occupiedRects.map((rect) => measureDistanceToRect(screenPoint, rect))
-    );
-    const rect = { ...sprite.rect, x: sprite.rect.x + x, y: sprite.rect.y + y };
-    drawSprite(
-      painter,
-      { ...sprite, rect },
-      Math.min(opacity, calculateFadeOpacity(2 * (distance - LABEL_RADIUS)))
-    );
+  function drawLabel(label: Sprite, x: number, y: number, rungOpacity: number) {
+    const screenPoint = { x: x * bank.cosine + y * bank.sine, y: y * bank.cosine - x * bank.sine };
+    const opacity = calculateFadeOpacity(3 * measureLabelClearance(ladder, frame, screenPoint));
+    drawSpriteAt(painter, label, { x, y }, Math.min(opacity, rungOpacity));
   }
 
-  // All lines precede all labels, so that the GPU draws each kind in one batch.
-  for (const mark of marks) {
-    drawMark(painter, mark);
-  }
-  for (const { ladderDeg, y, opacity } of marks) {
-    const sprite = artwork.pitchLabels[getMagnitudeDeg(ladderDeg)];
-    if (sprite !== undefined) {
-      drawLabel(sprite, { x: -LABEL_OFFSET, y }, opacity);
-      drawLabel(sprite, { x: LABEL_OFFSET, y }, opacity);
+  for (
+    let ladderDeg = firstDeg;
+    ladderDeg < frame.pitchDeg + rangeDeg;
+    ladderDeg += RUNG_STEP_DEG
+  ) {
+    const magnitudeDeg = 90 - Math.abs(90 - Math.abs(ladderDeg));
+    const rung = getRung(ladder, ladderDeg, magnitudeDeg);
+    if (rung === null) {
+      continue;
+    }
+    const y = (frame.pitchDeg - ladderDeg) * unitsPerDeg;
+    const { width, height } = rung.rect;
+    const lowestY = y * bank.cosine + (width * Math.abs(bank.sine) + height) / 2;
+    const opacity = calculateFadeOpacity(
+      Math.min(radius - Math.abs(y) - height / 4, drop - lowestY)
+    );
+    const isShort = rung === ladder.fineRung || rung === ladder.minorRung;
+    const dimming = isShort ? calculateDimming(y, bank, flightPathY) : 1;
+    drawSpriteAt(painter, rung, { x: 0, y }, opacity * dimming);
+
+    const label = ladder.labels[magnitudeDeg / 10];
+    if (label !== undefined) {
+      drawLabel(label, -LABEL_OFFSET, y, opacity);
+      drawLabel(label, LABEL_OFFSET, y, opacity);
     }
   }
 }

@@ -3,14 +3,10 @@
 import { MINUS_SIGN } from "@/utils/format";
 import { roundToStep } from "@/utils/numbers";
 
-export interface DrumFormat {
-  /** Value between two positions of the drum. */
-  step: number;
-  /** Count of trailing digits on the drum. */
-  digitCount: number;
-}
+const DRUM_STEP_FT = 10;
+const DRUM_DIGIT_COUNT = 2;
 
-interface RollingDigits {
+export interface RollingDigits {
   /** The sign and the digits before the drum. */
   leadingText: string;
   currentText: string;
@@ -20,19 +16,22 @@ interface RollingDigits {
   rowOffset: number;
 }
 
+function formatDrumRow(altitudeFt: number): string {
+  return String(Math.abs(altitudeFt)).slice(-DRUM_DIGIT_COUNT);
+}
+
 /**
  * `leadingText` and `currentText` always spell the rounded value, so a frozen frame cannot be misread.
  * The quintic offset keeps the current row near the centre until the value is almost at the next step.
  */
-export function splitRollingDigits(value: number, { step, digitCount }: DrumFormat): RollingDigits {
-  const roundedValue = roundToStep(value, step);
-  const formatDrumRow = (rowValue: number) => String(Math.abs(rowValue)).slice(-digitCount);
-  const sign = roundedValue < 0 ? MINUS_SIGN : "";
+export function splitRollingDigits(altitudeFt: number): RollingDigits {
+  const roundedFt = roundToStep(altitudeFt, DRUM_STEP_FT);
+  const sign = roundedFt < 0 ? MINUS_SIGN : "";
   return {
-    leadingText: sign + String(Math.abs(roundedValue)).slice(0, -digitCount),
-    currentText: formatDrumRow(roundedValue),
-    higherText: formatDrumRow(roundedValue + step),
-    lowerText: formatDrumRow(roundedValue - step),
-    rowOffset: 16 * ((value - roundedValue) / step) ** 5,
+    leadingText: sign + String(Math.abs(roundedFt)).slice(0, -DRUM_DIGIT_COUNT),
+    currentText: formatDrumRow(roundedFt),
+    higherText: formatDrumRow(roundedFt + DRUM_STEP_FT),
+    lowerText: formatDrumRow(roundedFt - DRUM_STEP_FT),
+    rowOffset: 16 * ((altitudeFt - roundedFt) / DRUM_STEP_FT) ** 5,
   };
 }

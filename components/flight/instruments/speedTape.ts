@@ -2,167 +2,157 @@
 
 import type { Painter } from "@/components/drawing/drawingTools";
 import { clipToRect, drawRect } from "@/components/drawing/shapes";
-import { drawSprite } from "@/components/drawing/sprites";
-import type { FlightScene } from "@/components/flight/flightScene";
+import { type ArtworkBuilder, drawSprite } from "@/components/drawing/sprites";
+import { drawText } from "@/components/drawing/text";
+import type { FlightLayout } from "@/components/flight/flightLayout";
+import { drawReadoutBox } from "@/components/flight/instruments/glass";
 import {
-  drawReadoutDigits,
-  drawReadoutText,
-  type ReadoutBox,
-} from "@/components/flight/instruments/rollingReadout";
-import {
-  drawTapeFrame,
-  drawTapeHeaderText,
-  drawTapeMarks,
+  createTapeScale,
+  drawHeaderText,
+  drawTapeGlass,
+  drawTapeLabels,
+  drawTapeTicks,
   getTapeWindow,
   getTapeY,
-  type ScrolledScale,
   type TapeScale,
 } from "@/components/flight/instruments/tape";
-import type { FlightFrame } from "@/hooks/useFlightTelemetry";
+import type { BandScale } from "@/domain/aircraft/bandScale";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
-import type { Rect } from "@/types/geometry";
-import { MISSING_VALUE } from "@/utils/format";
-import { getRectCenter } from "@/utils/geometry";
+import type { SpeedUnit } from "@/types/settings";
+import { formatNumber } from "@/utils/format";
 import { clampToRange } from "@/utils/numbers";
+import { UNITS } from "@/utils/units";
 
-/** Speed from the readout to either end of the tape. */
-export const SPEED_TAPE_RANGE_KT = 43;
+/** The least speed range from the readout to the top of the tape. */
+const MIN_RANGE_KT = 43;
+const MAX_UNITS_PER_KT = 4.4;
 const MIN_VISIBLE_TREND_KT = 2;
-const TICK_INSET = 17;
-const RED_LINE_WIDTH = 31;
-/** `inset` is the distance of a band's left side from the tape's right edge. */
+const READOUT_HALF_HEIGHT = 24;
+/** Each inset is a distance from the tape's right edge. */
+const TICK_INSET = 19;
+const RED_LINE = { inset: 30, width: 26, height: 4 };
 const BAND_STYLES = {
-  flap: { color: "flapBand", inset: 16, width: 5 },
-  normal: { color: "normalBand", inset: 10, width: 8 },
-  caution: { color: "cautionBand", inset: 10, width: 8 },
+  flap: { color: "flapBand", inset: 16, width: 4 },
+  normal: { color: "overlayNormalBand", inset: 10, width: 6 },
+  caution: { color: "overlayCautionBand", inset: 10, width: 6 },
 } as const;
+
+export type SpeedTape = ReturnType<typeof createSpeedTape>;
+
+export function getUnitsPerKnot({ speedTape, center }: FlightLayout): number {
+  return Math.min(MAX_UNITS_PER_KT, (center.y - getTapeWindow(speedTape).y) / MIN_RANGE_KT);
+}
+
+/** The scale's values are in `unit`. */
+function createUnitFace(builder: ArtworkBuilder, layout: FlightLayout, unit: SpeedUnit) {
+  const tape = layout.speedTape;
+  const { factor, symbol } = UNITS[unit];
+  return {
+    factor,
+    glass: builder.record((painter) => {
+      drawTapeGlass(painter, tape);
+      drawHeaderText(painter, tape, INSTRUMENT_TEXT.groundSpeed, "left", "overlayText");
+      drawHeaderText(painter, tape, symbol.toUpperCase(), "right", "overlayAccent");
+    }),
+    scale: createTapeScale(builder, {
+      window: getTapeWindow(tape),
+      datumY: layout.center.y,
+      unitsPerValue: getUnitsPerKnot(layout) / factor,
+      minimumValue: 0,
+      tickStep: 5,
+      labelStep: 10,
+      tickX: tape.x + tape.width - TICK_INSET,
+      direction: -1,
+      readoutHalfHeight: READOUT_HALF_HEIGHT,
+    }),
+  };
+}
+
+export function createSpeedTape(builder: ArtworkBuilder, layout: FlightLayout) {
+  const { speedTape: tape, center } = layout;
+  const boxRight = tape.x + tape.width - TICK_INSET;
+  const box = {
+    x: tape.x + 4,
+    y: center.y - READOUT_HALF_HEIGHT,
+    width: boxRight - tape.x - 4,
+    height: 2 * READOUT_HALF_HEIGHT,
+  };
+  const pointer = [
+    { x: boxRight - 1, y: center.y - 9 },
+    { x: boxRight + 8, y: center.y },
+    { x: boxRight - 1, y: center.y + 9 },
+  ];
+  return {
+    faces: {
+      kt: createUnitFace(builder, layout, "kt"),
+      mph: createUnitFace(builder, layout, "mph"),
+    },
+    readoutBox: builder.rasterize({ ...box, width: box.width + 8 }, (painter) =>
+      drawReadoutBox(painter, [box], pointer)
+    ),
+    readoutAnchor: { x: boxRight - 6, y: center.y },
+  };
+}
 
 function drawSpeedBands(
   painter: Painter,
-  scale: ScrolledScale,
-  { speedBands, speedFactor }: FlightScene
+  scale: TapeScale,
+  { bands, points }: BandScale,
+  getY: (speedKt: number) => number
 ) {
-  const { window } = scale;
-  const right = window.x + window.width;
+  const right = scale.window.x + scale.window.width;
   painter.canvas.save();
-  clipToRect(painter, { ...window, height: window.height - 3 });
-  for (const band of speedBands.bands) {
+  clipToRect(painter, scale.window);
+  for (const band of bands) {
     const { color, inset, width } = BAND_STYLES[band.kind];
-    const y = getTapeY(scale, band.to.value * speedFactor);
-    const rect = {
-      x: right - inset,
-      y,
-      width,
-      height: getTapeY(scale, band.from.value * speedFactor) - y,
-    };
-    if (band.kind === "flap") {
-      // The outline keeps the white band visible on the day theme's white tape.
-      drawRect(painter, rect, { color: "overlayBackground", strokeWidth: 2 });
-    }
-    drawRect(painter, rect, { color });
+    const y = getY(band.to.value);
+    drawRect(painter, { x: right - inset, y, width, height: getY(band.from.value) - y }, { color });
   }
-  for (const point of speedBands.points) {
+  for (const point of points) {
     if (point.kind === "limit") {
-      const y = getTapeY(scale, point.value * speedFactor) - 2.5;
-      drawRect(
-        painter,
-        { x: right - RED_LINE_WIDTH, y, width: RED_LINE_WIDTH - 2, height: 5 },
-        { color: "warningBand" }
-      );
+      const { inset, width, height } = RED_LINE;
+      const rect = { x: right - inset, y: getY(point.value) - height / 2, width, height };
+      drawRect(painter, rect, { color: "overlayWarningBand" });
     }
   }
   painter.canvas.restore();
 }
 
-function drawSpeedTrend(painter: Painter, scale: ScrolledScale, trend: number) {
-  const { window } = scale;
-  const startY = getTapeY(scale, scale.value);
-  const endY = clampToRange(
-    getTapeY(scale, scale.value + trend),
-    window.y,
-    window.y + window.height
-  );
-  const rect = {
-    x: window.x + window.width + 2,
-    y: Math.min(startY, endY),
-    width: 5,
-    height: Math.abs(endY - startY),
-  };
-  drawRect(painter, rect, { color: "overlayBackground", strokeWidth: 2 });
-  drawRect(painter, rect, { color: "overlayGuidance" });
+function drawSpeedTrend(painter: Painter, { window, datumY }: TapeScale, trendY: number) {
+  const x = window.x + window.width + 1;
+  const endY = clampToRange(trendY, window.y, window.y + window.height);
+  const bar = { x, y: Math.min(datumY, endY), width: 4, height: Math.abs(endY - datumY) };
+  drawRect(painter, bar, { color: "textOutline", strokeWidth: 1.6 });
+  drawRect(painter, bar, { color: "overlayGuidance" });
+  drawRect(painter, { x, y: datumY - 0.7, width: 8, height: 1.4 }, { color: "overlayText" });
 }
 
-/** The scale is in display units, of which a knot has `speedFactor`. */
-export function getSpeedScale(tape: Rect, speedFactor: number): TapeScale {
-  const window = getTapeWindow(tape);
-  return {
-    window,
-    unitsPerValue: window.height / 2 / (SPEED_TAPE_RANGE_KT * speedFactor),
-    minimumValue: 0,
-    tickStep: 5,
-    labelStep: 10,
-    tickX: tape.x + tape.width - TICK_INSET,
-    direction: -1,
-  };
-}
-
-export function getSpeedBox(tape: Rect): ReadoutBox {
-  return {
-    left: tape.x + 1,
-    right: tape.x + tape.width - 19,
-    centerY: getRectCenter(getTapeWindow(tape)).y,
-    pointerSide: "right",
-    step: 1,
-    digitCount: 1,
-    drumDigitSize: 37,
-  };
-}
-
-export function drawSpeedTapeFace(painter: Painter, tape: Rect, unitLabel: string): void {
-  drawTapeFrame(painter, tape);
-  drawTapeHeaderText(painter, tape, INSTRUMENT_TEXT.groundSpeed, {
-    align: "left",
-    inset: 9,
-    color: "overlayText",
-  });
-  drawTapeHeaderText(painter, tape, unitLabel, {
-    align: "right",
-    inset: 9,
-    color: "overlayAccent",
-  });
-}
-
-function drawSpeedReadout(
+export function drawSpeedTape(
   painter: Painter,
-  box: ReadoutBox,
-  speed: number | null,
-  isReliable: boolean
-) {
-  const color = isReliable ? "overlayText" : "overlayStaleText";
-  if (speed === null) {
-    drawReadoutText(painter, box, MISSING_VALUE, color);
-  } else if (speed === 0) {
-    drawReadoutText(painter, box, INSTRUMENT_TEXT.unresolvedSpeed, color);
-  } else {
-    drawReadoutDigits(painter, box, speed, color);
-  }
-}
+  tape: SpeedTape,
+  { speedBands, speedUnit }: { speedBands: BandScale; speedUnit: SpeedUnit },
+  { groundSpeedKt, speedTrendKt, gpsQuality }: FlightFrame
+): void {
+  const { glass, scale, factor } = tape.faces[speedUnit];
+  const speed = groundSpeedKt === null ? null : groundSpeedKt * factor;
+  const isReliable = gpsQuality === "good";
 
-export function drawSpeedTape(painter: Painter, scene: FlightScene, readings: FlightFrame): void {
-  const { layout, speedFactor } = scene;
-  const tape = layout.speedTape;
-  const speed = readings.groundSpeedKt === null ? null : readings.groundSpeedKt * speedFactor;
-  const isReliable = readings.gpsQuality === "good";
-
-  drawSprite(painter, scene.faces.speedTape);
+  painter.canvas.drawPicture(glass);
   if (speed !== null) {
-    const scale = { ...getSpeedScale(tape, speedFactor), value: speed };
-    drawTapeMarks(painter, scale, scene.faces.speedTicks, isReliable);
-    drawSpeedBands(painter, scale, scene);
-    if (Math.abs(readings.speedTrendKt) >= MIN_VISIBLE_TREND_KT) {
-      drawSpeedTrend(painter, scale, readings.speedTrendKt * speedFactor);
+    const getY = (speedKt: number) => getTapeY(scale, speed, speedKt * factor);
+    drawTapeTicks(painter, scale, speed);
+    drawSpeedBands(painter, scale, speedBands, getY);
+    drawTapeLabels(painter, scale, speed, isReliable, null);
+    if (Math.abs(speedTrendKt) >= MIN_VISIBLE_TREND_KT) {
+      drawSpeedTrend(painter, scale, getY(speed / factor + speedTrendKt));
     }
   }
-  drawSprite(painter, scene.faces.speedBox);
-  drawSpeedReadout(painter, getSpeedBox(tape), speed, isReliable);
+  drawSprite(painter, tape.readoutBox);
+  drawText(
+    painter,
+    speed === 0 ? INSTRUMENT_TEXT.unresolvedSpeed : formatNumber(speed),
+    tape.readoutAnchor,
+    { size: 42, color: isReliable ? "overlayText" : "readoutStaleText", align: "right" }
+  );
 }

@@ -1,27 +1,28 @@
 "worklet";
 
+import type { SkPicture } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
 import { clipToRect, drawRect } from "@/components/drawing/shapes";
-import { drawSprite, type Sprite } from "@/components/drawing/sprites";
+import type { ArtworkBuilder } from "@/components/drawing/sprites";
 import { drawText } from "@/components/drawing/text";
-import { TAPE_HEADER_HEIGHT } from "@/components/flight/flightLayout";
-import { calculateFadeOpacity } from "@/components/flight/instruments/fade";
-import { DRUM_HALF_HEIGHT } from "@/components/flight/instruments/rollingReadout";
+import { GLASS_RADIUS, TAPE_HEADER_HEIGHT } from "@/components/flight/flightLayout";
+import { calculateFadeOpacity, drawGlass } from "@/components/flight/instruments/glass";
 import type { ColorName } from "@/constants/palettes";
 import type { Rect } from "@/types/geometry";
 import { formatNumber } from "@/utils/format";
 import { insetRect } from "@/utils/geometry";
 import { roundToStep } from "@/utils/numbers";
 
-const TAPE_CORNER_RADIUS = 8;
-const LABEL_SIZE = 19;
-const LABEL_HALF_HEIGHT = 7;
-const STALE_TICK_OPACITY = 0.6;
-const MAJOR_TICK = { length: 12, thickness: 2 };
-const MINOR_TICK = { length: 7, thickness: 1.5 };
+export const TAPE_LABEL_SIZE = 18;
+export const TAPE_LABEL_HALF_HEIGHT = 7;
+const MAJOR_TICK = { length: 11, thickness: 1.8, opacity: 1 };
+const MINOR_TICK = { length: 6, thickness: 1.4, opacity: 0.55 };
 
-export interface TapeScale {
+interface TapeGeometry {
+  /** The part of the tape below the header, without the rounded corners. */
   window: Rect;
+  /** Where the current value is. */
+  datumY: number;
   unitsPerValue: number;
   minimumValue: number;
   tickStep: number;
@@ -30,117 +31,117 @@ export interface TapeScale {
   tickX: number;
   /** 1 when ticks and labels extend to the right of `tickX`, -1 to the left. */
   direction: 1 | -1;
+  /** Labels are hidden within this distance of `datumY`. */
+  readoutHalfHeight: number;
 }
 
-/** A scale with `value` at the centre of its window. */
-export interface ScrolledScale extends TapeScale {
-  value: number;
+export interface TapeScale extends TapeGeometry {
+  /** The ticks at the value 0. */
+  ticks: SkPicture;
 }
 
 export function getTapeWindow(tape: Rect): Rect {
-  return { ...tape, y: tape.y + TAPE_HEADER_HEIGHT, height: tape.height - TAPE_HEADER_HEIGHT };
+  return insetRect(tape, { top: TAPE_HEADER_HEIGHT, bottom: GLASS_RADIUS / 2 });
 }
 
-export function getTapeY(
-  { window, value, unitsPerValue }: ScrolledScale,
-  markValue: number
-): number {
-  return window.y + window.height / 2 - (markValue - value) * unitsPerValue;
+/** Returns the position of `markValue` while the tape reads `value`. */
+export function getTapeY(scale: TapeGeometry, value: number, markValue: number): number {
+  return scale.datumY - (markValue - value) * scale.unitsPerValue;
 }
 
-export function drawTapeHeader(painter: Painter, tape: Rect, color: ColorName): void {
-  const cornerRadius = TAPE_CORNER_RADIUS;
-  const header = { ...tape, height: TAPE_HEADER_HEIGHT };
-  drawRect(painter, header, { color, cornerRadius });
-  drawRect(painter, insetRect(header, { top: cornerRadius }), { color });
+export function drawTapeGlass(painter: Painter, tape: Rect): void {
+  drawGlass(painter, tape, GLASS_RADIUS);
+  drawRect(
+    painter,
+    { x: tape.x + 1, y: tape.y + TAPE_HEADER_HEIGHT - 1, width: tape.width - 2, height: 1 },
+    { color: "glassEdge" }
+  );
 }
 
-export function drawTapeFrame(painter: Painter, tape: Rect): void {
-  const cornerRadius = TAPE_CORNER_RADIUS;
-  drawRect(painter, tape, { color: "tapeBackground", cornerRadius });
-  drawTapeHeader(painter, tape, "overlayBackground");
-  drawRect(painter, tape, { color: "overlayOutline", strokeWidth: 1, cornerRadius });
-}
-
-/** `inset` is the distance from the tape's edge on the `align` side. */
-export function drawTapeHeaderText(
+export function drawHeaderText(
   painter: Painter,
-  tape: Rect,
+  column: Rect,
   text: string,
-  { align, inset, color }: { align: "left" | "right"; inset: number; color: ColorName }
+  align: "left" | "center" | "right",
+  color: ColorName
 ): void {
-  const x = align === "left" ? tape.x + inset : tape.x + tape.width - inset;
-  drawText(painter, text, { x, y: tape.y + TAPE_HEADER_HEIGHT / 2 }, { size: 14, color, align });
+  const offsets = { left: 10, center: column.width / 2, right: column.width - 10 };
+  const anchor = { x: column.x + offsets[align], y: column.y + TAPE_HEADER_HEIGHT / 2 };
+  drawText(painter, text, anchor, { size: 13, color, align });
 }
 
-/** The ticks repeat every label step, so one step beyond each end of the window covers any value. */
-export function getTapeTickBounds({
-  window,
-  unitsPerValue,
-  labelStep,
-  tickX,
-  direction,
-}: TapeScale): Rect {
-  const period = labelStep * unitsPerValue;
-  const { length } = MAJOR_TICK;
-  return {
-    x: direction > 0 ? tickX : tickX - length,
-    y: window.y - period,
-    width: length,
-    height: window.height + 2 * period,
-  };
-}
-
-/** Draws the ticks as they stand at the value 0. */
-export function drawTapeTicks(painter: Painter, scale: TapeScale): void {
-  const { tickStep, tickX } = scale;
-  const range = getTapeTickBounds(scale).height / 2 / scale.unitsPerValue;
-  for (let markValue = -roundToStep(range, tickStep); markValue <= range; markValue += tickStep) {
-    const { length, thickness } = markValue % scale.labelStep === 0 ? MAJOR_TICK : MINOR_TICK;
-    const x = scale.direction > 0 ? tickX : tickX - length;
-    const y = getTapeY({ ...scale, value: 0 }, markValue) - thickness / 2;
-    drawRect(painter, { x, y, width: length, height: thickness }, { color: "primaryText" });
+function drawTicks(painter: Painter, geometry: TapeGeometry) {
+  const { tickStep, tickX, labelStep } = geometry;
+  const range = roundToStep(geometry.window.height / geometry.unitsPerValue, labelStep);
+  for (let markValue = -range; markValue <= range; markValue += tickStep) {
+    const { length, thickness, opacity } = markValue % labelStep === 0 ? MAJOR_TICK : MINOR_TICK;
+    const x = geometry.direction > 0 ? tickX : tickX - length;
+    const y = getTapeY(geometry, 0, markValue) - thickness / 2;
+    drawRect(
+      painter,
+      { x, y, width: length, height: thickness },
+      { color: "overlayText", opacity }
+    );
   }
 }
 
-function drawTapeLabels(painter: Painter, scale: ScrolledScale, color: ColorName) {
-  const { value, labelStep, direction } = scale;
-  const halfHeight = scale.window.height / 2;
-  const range = halfHeight / scale.unitsPerValue;
-  const firstValue = Math.ceil(Math.max(value - range, scale.minimumValue) / labelStep) * labelStep;
-  const x = scale.tickX + direction * (MAJOR_TICK.length + 6);
-  const align = direction > 0 ? "left" : "right";
+export function createTapeScale(builder: ArtworkBuilder, geometry: TapeGeometry): TapeScale {
+  return { ...geometry, ticks: builder.record((painter) => drawTicks(painter, geometry)) };
+}
 
-  for (let labelValue = firstValue; labelValue <= value + range; labelValue += labelStep) {
-    const distance = Math.abs(labelValue - value) * scale.unitsPerValue;
-    const endClearance = halfHeight - distance - LABEL_HALF_HEIGHT;
-    const readoutClearance = distance - DRUM_HALF_HEIGHT - LABEL_HALF_HEIGHT;
-    const opacity = calculateFadeOpacity(Math.min(endClearance, 2 * readoutClearance));
+export function drawTapeTicks(painter: Painter, scale: TapeScale, value: number): void {
+  const { x, y, width, height } = scale.window;
+  const lastTickBottom = getTapeY(scale, value, scale.minimumValue) + MAJOR_TICK.thickness;
+  painter.canvas.save();
+  clipToRect(painter, { x, y, width, height: Math.min(height, lastTickBottom - y) });
+  painter.canvas.translate(0, (value % scale.labelStep) * scale.unitsPerValue);
+  painter.canvas.drawPicture(scale.ticks);
+  painter.canvas.restore();
+}
+
+export function getTapeLabelX({ tickX, direction }: TapeScale): number {
+  return tickX + direction * (MAJOR_TICK.length + 7);
+}
+
+/** Returns the opacity of a label at `y`, which fades at the readout. */
+export function calculateReadoutFade(scale: TapeScale, y: number): number {
+  const clearance = Math.abs(y - scale.datumY) - scale.readoutHalfHeight - TAPE_LABEL_HALF_HEIGHT;
+  return calculateFadeOpacity(3 * clearance);
+}
+
+/** `reservedY` is the position of another label, which the scale's labels keep clear of. */
+export function drawTapeLabels(
+  painter: Painter,
+  scale: TapeScale,
+  value: number,
+  isReliable: boolean,
+  reservedY: number | null
+): void {
+  const { window, datumY, unitsPerValue, labelStep } = scale;
+  const bottom = window.y + window.height;
+  const lowestValue = Math.max(value - (bottom - datumY) / unitsPerValue, scale.minimumValue);
+  const highestValue = value + (datumY - window.y) / unitsPerValue;
+  const firstValue = Math.ceil(lowestValue / labelStep) * labelStep;
+  const x = getTapeLabelX(scale);
+  const color = isReliable ? "overlayText" : "overlayStaleText";
+  const align = scale.direction > 0 ? "left" : "right";
+
+  for (let labelValue = firstValue; labelValue <= highestValue; labelValue += labelStep) {
+    const y = getTapeY(scale, value, labelValue);
+    const endClearance = Math.min(y - window.y, bottom + 3 - y) - TAPE_LABEL_HALF_HEIGHT;
+    const reservedClearance =
+      reservedY === null ? endClearance : 3 * (Math.abs(y - reservedY) - 19);
+    const opacity = Math.min(
+      calculateFadeOpacity(Math.min(2 * endClearance, 2 * reservedClearance)),
+      calculateReadoutFade(scale, y)
+    );
     if (opacity > 0) {
       drawText(
         painter,
         formatNumber(labelValue),
-        { x, y: getTapeY(scale, labelValue) },
-        { size: LABEL_SIZE, weight: "medium", color, align, opacity }
+        { x, y },
+        { size: TAPE_LABEL_SIZE, weight: "medium", color, align, opacity }
       );
     }
   }
-}
-
-/** `ticks` is the sprite of `drawTapeTicks`. */
-export function drawTapeMarks(
-  painter: Painter,
-  scale: ScrolledScale,
-  ticks: Sprite,
-  isReliable: boolean
-): void {
-  const { window } = scale;
-  const lastTickBottom = getTapeY(scale, scale.minimumValue) + MAJOR_TICK.thickness;
-  const height = Math.min(window.height - TAPE_CORNER_RADIUS / 2, lastTickBottom - window.y);
-  painter.canvas.save();
-  clipToRect(painter, { ...window, height });
-  painter.canvas.translate(0, (scale.value % scale.labelStep) * scale.unitsPerValue);
-  drawSprite(painter, ticks, isReliable ? 1 : STALE_TICK_OPACITY);
-  painter.canvas.restore();
-  drawTapeLabels(painter, scale, isReliable ? "primaryText" : "staleText");
 }

@@ -1,20 +1,75 @@
 "worklet";
 
+import { Skia, TileMode } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
-import { drawPolygon, drawRect } from "@/components/drawing/shapes";
+import { createSvgPath, drawPath } from "@/components/drawing/shapes";
+import { type ArtworkBuilder, drawSprite } from "@/components/drawing/sprites";
 import { drawText } from "@/components/drawing/text";
-import { type FlightLayout, PILL_HEIGHT } from "@/components/flight/flightLayout";
-import { SYMBOL_OUTLINE } from "@/components/flight/instruments/aircraftSymbol";
+import { type FlightLayout, PILL_HEIGHT, TURN_CUE_SIZE } from "@/components/flight/flightLayout";
+import { drawGlass } from "@/components/flight/instruments/glass";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
 import { getTurnDirection } from "@/domain/flight/guidance";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Rect } from "@/types/geometry";
 import { formatNumber } from "@/utils/format";
 import { getRectCenter } from "@/utils/geometry";
 
-const ON_COURSE_WIDTH = 102;
-const SHAFT_HALF_HEIGHT = 28;
-const MIN_SHAFT_WIDTH = 82;
-const MAX_HEAD_WIDTH = 46;
+/** A right turn, in a box of `TURN_CUE_SIZE`. */
+const ARROW_PATH =
+  "M1 84 C-1 40 6 13 48 13 H82 L78 0 L110 16.5 L78 33 L82 20 H48 C14 20 5 40 1 84 Z";
+const TAIL_FADE = { startY: 26, endY: 84, endOpacity: 0.25 };
+const MIN_LABEL_SIZE = 12;
+const ON_COURSE_WIDTH = 94;
+
+export type TurnCue = ReturnType<typeof createTurnCue>;
+
+/** Returns null while the turn cue is hidden. */
+export function getTurnCueDirection(frame: FlightFrame) {
+  const isVisible = frame.isTurnCueVisible && !frame.isUnusualAttitude;
+  return isVisible && frame.courseDeviationDeg !== null
+    ? getTurnDirection(frame.courseDeviationDeg)
+    : null;
+}
+
+function drawArrow(painter: Painter, slot: Rect, direction: "left" | "right") {
+  const scale = slot.width / TURN_CUE_SIZE.width;
+  const color = painter.colors.overlayGuidance;
+  const path = createSvgPath(ARROW_PATH);
+  const paint = Skia.Paint();
+  paint.setShader(
+    Skia.Shader.MakeLinearGradient(
+      { x: 0, y: TAIL_FADE.startY },
+      { x: 0, y: TAIL_FADE.endY },
+      [color, Float32Array.of(...color.slice(0, 3), TAIL_FADE.endOpacity)],
+      null,
+      TileMode.Clamp
+    )
+  );
+  painter.canvas.save();
+  painter.canvas.translate(direction === "right" ? slot.x : slot.x + slot.width, slot.y);
+  painter.canvas.scale(direction === "right" ? scale : -scale, scale);
+  drawPath(painter, path, { color: "lineOutline", strokeWidth: 1.6 });
+  painter.canvas.drawPath(path, paint);
+  painter.canvas.restore();
+}
+
+function createCommand(builder: ArtworkBuilder, slot: Rect, direction: "left" | "right") {
+  const scale = slot.width / TURN_CUE_SIZE.width;
+  const { x } = getRectCenter(slot);
+  return {
+    sprite: builder.rasterize(slot, (painter) => {
+      drawArrow(painter, slot, direction);
+      drawText(
+        painter,
+        INSTRUMENT_TEXT.turnCues[direction],
+        { x: x + (direction === "right" ? -3 : 3) * scale, y: slot.y + 45 * scale },
+        { size: Math.max(MIN_LABEL_SIZE, 14 * scale), color: "overlayText", isOutlined: true }
+      );
+    }),
+    angleAnchor: { x: x + 2 * scale, y: slot.y + 71 * scale },
+    angleStyle: { size: 40 * scale, color: "overlayText", isOutlined: true } as const,
+  };
+}
 
 function drawOnCourseLabel(painter: Painter, slot: Rect) {
   const rect = {
@@ -23,61 +78,29 @@ function drawOnCourseLabel(painter: Painter, slot: Rect) {
     width: ON_COURSE_WIDTH,
     height: PILL_HEIGHT,
   };
-  drawRect(painter, rect, {
-    color: "overlayBackground",
-    opacity: 0.8,
-    cornerRadius: PILL_HEIGHT / 2,
-  });
+  drawGlass(painter, rect, PILL_HEIGHT / 2);
   drawText(painter, INSTRUMENT_TEXT.turnCues.onCourse, getRectCenter(rect), {
-    size: 14,
+    size: 13,
     color: "overlayNormal",
   });
 }
 
-/** Draws a block arrow that fills `slot`, with the command in its shaft. */
-function drawTurnArrow(painter: Painter, slot: Rect, label: string, deviationDeg: number) {
-  const side = Math.sign(deviationDeg);
-  const center = getRectCenter(slot);
-  const tip = { x: center.x + (side * slot.width) / 2, y: center.y };
-  const tailX = center.x - (side * slot.width) / 2;
-  const headX = tip.x - side * Math.min(MAX_HEAD_WIDTH, slot.width - MIN_SHAFT_WIDTH);
-  const shaft = {
-    x: Math.min(tailX, headX),
-    y: center.y - SHAFT_HALF_HEIGHT,
-    width: Math.abs(headX - tailX),
-    height: 2 * SHAFT_HALF_HEIGHT,
+export function createTurnCue(builder: ArtworkBuilder, { turnCues }: FlightLayout) {
+  return {
+    left: createCommand(builder, turnCues.left, "left"),
+    right: createCommand(builder, turnCues.right, "right"),
+    onCourse: builder.record((painter) => drawOnCourseLabel(painter, turnCues.right)),
   };
-  const head = [
-    tip,
-    { x: headX - side * 2, y: slot.y },
-    { x: headX - side * 2, y: slot.y + slot.height },
-  ];
-  const textX = getRectCenter(shaft).x;
-
-  drawRect(painter, shaft, { color: "overlayBackground", cornerRadius: 4 });
-  drawRect(painter, shaft, { color: "overlayGuidance", strokeWidth: 2, cornerRadius: 4 });
-  drawPolygon(painter, head, { color: "overlayGuidance" }, SYMBOL_OUTLINE);
-  drawText(painter, label, { x: textX, y: center.y - 16 }, { size: 14, color: "overlayGuidance" });
-  drawText(
-    painter,
-    `${formatNumber(Math.abs(deviationDeg))}°`,
-    { x: textX, y: center.y + 9 },
-    { size: 33, color: "overlayText" }
-  );
 }
 
-export function drawTurnCue(
-  painter: Painter,
-  slots: FlightLayout["turnCues"],
-  deviationDeg: number | null
-): void {
-  if (deviationDeg === null) {
-    return;
-  }
-  const direction = getTurnDirection(deviationDeg);
+export function drawTurnCue(painter: Painter, cue: TurnCue, frame: FlightFrame): void {
+  const direction = getTurnCueDirection(frame);
   if (direction === "onCourse") {
-    drawOnCourseLabel(painter, slots.right);
-  } else {
-    drawTurnArrow(painter, slots[direction], INSTRUMENT_TEXT.turnCues[direction], deviationDeg);
+    painter.canvas.drawPicture(cue.onCourse);
+  } else if (direction !== null) {
+    const { sprite, angleAnchor, angleStyle } = cue[direction];
+    const angleText = `${formatNumber(Math.abs(frame.courseDeviationDeg ?? 0))}°`;
+    drawSprite(painter, sprite);
+    drawText(painter, angleText, angleAnchor, angleStyle);
   }
 }

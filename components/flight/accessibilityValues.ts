@@ -1,19 +1,10 @@
+import { getTurnCueDirection } from "@/components/flight/instruments/turnCue";
 import { isAttitudeUsable } from "@/domain/flight/dataQuality";
-import {
-  calculateCdiDeflection,
-  calculateSlipDeflection,
-  getTurnDirection,
-} from "@/domain/flight/guidance";
-import type { FlightFrame } from "@/hooks/useFlightTelemetry";
-import { INSTRUMENT_TEXT, SPOKEN_FLIGHT_TEXT as TEXT } from "@/i18n/flightText";
+import type { FlightFrame } from "@/domain/flight/flightFrame";
+import { calculateCdiDeflection, calculateSlipDeflection } from "@/domain/flight/guidance";
+import { INSTRUMENT_TEXT, FLIGHT_ACCESSIBILITY_TEXT as TEXT } from "@/i18n/flightText";
 import type { SpeedUnit, TrackReference } from "@/types/settings";
-import {
-  formatBearing,
-  formatElapsedTime,
-  formatNumber,
-  formatSignedNumber,
-  MISSING_VALUE,
-} from "@/utils/format";
+import { formatBearing, formatNumber, formatSignedNumber, MISSING_VALUE } from "@/utils/format";
 import { convertToDisplayUnit } from "@/utils/units";
 
 function joinPhrases(...phrases: (string | false | null)[]): string {
@@ -38,16 +29,18 @@ function describeMotion({
   slipG,
   loadFactorG,
   peakLoadFactorG,
+  isYokeMode,
 }: FlightFrame) {
   if (!isAttitudeUsable(attitudeStatus)) {
-    return { attitude: MISSING_VALUE, slip: null, loadFactor: null };
+    return { attitude: MISSING_VALUE, slip: null, mount: null, loadFactor: null };
   }
   return {
     attitude: joinPhrases(
       TEXT.formatPitch(describeAngle(pitchDeg, TEXT.down, TEXT.up)),
       TEXT.formatBank(describeAngle(rollDeg, TEXT.left, TEXT.right))
     ),
-    slip: describeDeflection(calculateSlipDeflection(slipG)),
+    slip: isYokeMode ? null : describeDeflection(calculateSlipDeflection(slipG)),
+    mount: isYokeMode ? INSTRUMENT_TEXT.yoke : null,
     loadFactor:
       peakLoadFactorG === null
         ? null
@@ -76,8 +69,7 @@ function describeAltitude({
     altitudeFt === null ? MISSING_VALUE : TEXT.formatFeet(formatNumber(altitudeFt)),
     altitudeFt !== null && !isAltitudeReliable && TEXT.unreliable,
     altitudeBugFt !== null && TEXT.formatBug(formatNumber(altitudeBugFt)),
-    (altitudeBugState === "high" || altitudeBugState === "low") &&
-      INSTRUMENT_TEXT.altitudeDeviations[altitudeBugState]
+    TEXT.altitudeBugStates[altitudeBugState]
   );
 }
 
@@ -91,25 +83,26 @@ function describeVerticalSpeed({ verticalSpeedFpm, isAltitudeReliable }: FlightF
   );
 }
 
-function describeBearing(bearingDeg: number, reference: TrackReference): string {
+export function describeBearing(bearingDeg: number, reference: TrackReference): string {
   return `${formatBearing(bearingDeg)}° ${TEXT.references[reference]}`;
 }
 
 function describeTrack(
-  { trackDeg, courseDeviationDeg }: FlightFrame,
+  { trackDeg, isTrackReliable }: FlightFrame,
   reference: TrackReference
 ): string {
   if (trackDeg === null) {
     return MISSING_VALUE;
   }
-  return joinPhrases(
-    describeBearing(trackDeg, reference),
-    courseDeviationDeg === null && TEXT.unreliable
-  );
+  return joinPhrases(describeBearing(trackDeg, reference), !isTrackReliable && TEXT.unreliable);
 }
 
-function describeTurnCue(deviationDeg: number): string {
-  const direction = getTurnDirection(deviationDeg);
+function describeTurnCue(frame: FlightFrame): string | null {
+  const direction = getTurnCueDirection(frame);
+  if (direction === null) {
+    return null;
+  }
+  const deviationDeg = frame.courseDeviationDeg ?? 0;
   const label = INSTRUMENT_TEXT.turnCues[direction];
   return joinPhrases(
     direction === "onCourse" ? label : `${label} ${formatNumber(Math.abs(deviationDeg))}°`,
@@ -118,21 +111,19 @@ function describeTurnCue(deviationDeg: number): string {
 }
 
 /** Returns each instrument's value for a screen reader; null for an instrument that is hidden. */
-export function describeFlightReadings(
-  readings: FlightFrame,
+export function describeFlightFrame(
+  frame: FlightFrame,
   speedUnit: SpeedUnit,
   reference: TrackReference
 ) {
-  const { courseDeviationDeg, flightTimeS, standardRateBankDeg } = readings;
+  const { standardRateBankDeg } = frame;
   return {
-    ...describeMotion(readings),
-    speed: describeSpeed(readings, speedUnit),
-    altitude: describeAltitude(readings),
-    verticalSpeed: describeVerticalSpeed(readings),
-    track: describeTrack(readings, reference),
-    course: readings.courseDeg === null ? "off" : describeBearing(readings.courseDeg, reference),
-    turnCue: courseDeviationDeg === null ? null : describeTurnCue(courseDeviationDeg),
+    ...describeMotion(frame),
+    speed: describeSpeed(frame, speedUnit),
+    altitude: describeAltitude(frame),
+    verticalSpeed: describeVerticalSpeed(frame),
+    track: describeTrack(frame, reference),
+    turnCue: describeTurnCue(frame),
     standardRateBank: standardRateBankDeg === null ? null : `${formatNumber(standardRateBankDeg)}°`,
-    flightTime: flightTimeS === null ? null : formatElapsedTime(flightTimeS),
   };
 }

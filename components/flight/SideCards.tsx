@@ -1,0 +1,36 @@
+import { GlassPanel } from "@/components/flight/GlassPanel";
+import { TankEstimateCard } from "@/components/fuel/TankEstimateCard";
+import { useHasEngineData } from "@/hooks/useEngineTelemetry";
+import { useFlightFrameValue } from "@/hooks/useFlightFrame";
+import { useHasFuelEstimate } from "@/hooks/useFuel";
+import type { Rect } from "@/types/geometry";
+
+interface SideCardsProps {
+  rects: Record<"left" | "right", Rect>;
+  scale: number;
+}
+
+/** A tablet's fuel and engine cards. Without engine data the canvas draws the G-meter on the right. */
+export function SideCards({ rects: { left, right }, scale }: SideCardsProps) {
+  const hasEngineData = useHasEngineData();
+  const hasFuelEstimate = useHasFuelEstimate();
+  const isUnusualAttitude = useFlightFrameValue((frame) => frame.isUnusualAttitude);
+
+  if (isUnusualAttitude) {
+    return null;
+  }
+  if (hasEngineData) {
+    return (
+      <>
+        <GlassPanel rect={left} scale={scale} />
+        <GlassPanel rect={right} scale={scale} />
+      </>
+    );
+  }
+  return hasFuelEstimate ? (
+    <>
+      <GlassPanel rect={left} scale={scale} />
+      <TankEstimateCard rect={left} scale={scale} />
+    </>
+  ) : null;
+}
