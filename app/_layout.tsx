@@ -13,6 +13,9 @@ export default function AppLayout() {
         autoHideHomeIndicator: true,
         contentStyle: { backgroundColor: palette.screen },
       }}
-    />
+    >
+      <Stack.Screen name="index" />
+      <Stack.Screen name="aircraft/[profileId]/fuel" options={{ animation: "slide_from_bottom" }} />
+    </Stack>
   );
 }

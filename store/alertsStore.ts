@@ -17,6 +17,7 @@ import type { CurrentFlightStore } from "@/store/currentFlightStore";
 import type { DisplayedAircraftStore } from "@/store/displayedAircraftStore";
 import { EMPTY_ENGINE_TELEMETRY, type EngineTelemetryStore } from "@/store/engineTelemetryStore";
 import type { FlightTelemetryStore } from "@/store/flightTelemetryStore";
+import type { FuelStore } from "@/store/fuelStore";
 import type { RankedAlert } from "@/types/alerts";
 
 export interface AlertsState {
@@ -36,6 +37,7 @@ interface AlertSources {
   displayedAircraft: DisplayedAircraftStore;
   engineTelemetry: EngineTelemetryStore;
   flightTelemetry: FlightTelemetryStore;
+  fuel: FuelStore;
 }
 
 type Signals = Record<"attitude" | "gps", SignalState>;
@@ -65,6 +67,7 @@ function collectInputs(sources: AlertSources, signals: Signals): AlertInputs {
     isEngineDataLost: engine.source !== null && !engine.hasData,
     engineAlerts: engine.alerts,
     tanks: sources.displayedAircraft.getState().aircraft?.tanks ?? [],
+    fuel: sources.fuel.getState().summary,
     altitudeBugState,
     isAttitudeLost: signals.attitude === "lost",
     isGpsLost: signals.gps === "lost",
@@ -124,5 +127,6 @@ export function createAlertsStore(sources: AlertSources): AlertsStore {
   // The current flight publishes ten times a second, which also picks up the slower sources.
   currentFlight.subscribe(updateAlerts);
   engineTelemetry.subscribe(updateAlerts);
+  sources.fuel.subscribe(updateAlerts);
   return store;
 }

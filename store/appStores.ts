@@ -99,6 +99,7 @@ export async function loadAppStores({
     displayedAircraft,
     engineTelemetry,
     flightTelemetry,
+    fuel,
   });
   connectAlertHaptics({ currentFlight, engineTelemetry, triggerHapticPulse });
   return {

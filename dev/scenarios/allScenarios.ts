@@ -2,12 +2,14 @@ import { BENCHMARK_SCENARIOS } from "@/dev/scenarios/benchmarkScenarios";
 import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
 import { FLIGHT_SCENARIOS } from "@/dev/scenarios/flightScenarios";
 import { FORM_SCENARIOS } from "@/dev/scenarios/formScenarios";
+import { FUEL_SCENARIOS } from "@/dev/scenarios/fuelScenarios";
 import type { Scenario } from "@/dev/scenarios/scenario";
 import { SETTINGS_SCENARIOS } from "@/dev/scenarios/settingsScenarios";
 
 export const SCENARIOS: Record<string, Scenario> = {
   ...FLIGHT_SCENARIOS,
   ...ENGINE_SCENARIOS,
+  ...FUEL_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...FORM_SCENARIOS,
   ...BENCHMARK_SCENARIOS,

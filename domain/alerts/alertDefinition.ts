@@ -1,4 +1,5 @@
 import type { EngineAlerts } from "@/domain/engine/alerts";
+import type { FuelSummary } from "@/domain/fuel/fuelSummary";
 import type { FuelTank } from "@/types/aircraft";
 import type { AlertLevel, RankedAlert } from "@/types/alerts";
 import type { BatteryStatus } from "@/types/battery";
@@ -11,6 +12,8 @@ export interface AlertInputs {
   isEngineDataLost: boolean;
   engineAlerts: EngineAlerts;
   tanks: readonly FuelTank[];
+  /** Null without an estimate, and while measured levels replace it. */
+  fuel: FuelSummary | null;
   altitudeBugState: AltitudeBugState;
   isAttitudeLost: boolean;
   isGpsLost: boolean;

@@ -1,6 +1,7 @@
 import { MAX_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
 import type { AlertDefinition, AlertInputs } from "@/domain/alerts/alertDefinition";
 import type { Alert } from "@/domain/engine/alerts";
+import { FUEL_ESTIMATE_ALERTS } from "@/domain/fuel/fuelAlerts";
 import { ALERT_TEXT } from "@/i18n/alertText";
 
 const LOW_BATTERY_PERCENT = 20;
@@ -100,6 +101,7 @@ export const ALERT_TABLE: readonly AlertDefinition[] = [
     text: ALERT_TEXT.egt,
   },
   ...Array.from({ length: MAX_TANK_COUNT }, (_, tankIndex) => createLowFuelAlert(tankIndex)),
+  ...FUEL_ESTIMATE_ALERTS,
   {
     ...CAUTION,
     id: "attitudeLost",

@@ -1,16 +1,29 @@
+import { z } from "zod";
 import { type AircraftActivity, applyActivity } from "@/domain/fuel/fuelBurn";
 import {
   confirmEstimate,
-  type EstimatedTank,
+  estimatedTankSchema,
   type FuelEstimate,
   type FuelPlan,
+  fuelPlanSchema,
 } from "@/domain/fuel/fuelEstimate";
 import { drainFuel } from "@/domain/fuel/tankLevels";
+import type { FuelTank } from "@/types/aircraft";
 
 /** The result of the Set fuel sheet. */
-export interface FuelEntry extends FuelPlan {
+export const fuelEntrySchema = fuelPlanSchema.extend({
   /** A null `levelL` keeps the estimated level, which may have fallen while the sheet was open. */
-  tanks: (Omit<EstimatedTank, "levelL"> & { levelL: number | null })[];
+  tanks: z.array(
+    estimatedTankSchema.extend({ levelL: estimatedTankSchema.shape.levelL.nullable() })
+  ),
+});
+
+export type FuelEntry = z.infer<typeof fuelEntrySchema>;
+export type SizedTank = FuelTank & { capacity: number };
+
+/** Fuel can be set only if there are tanks, and each has a capacity. */
+export function hasTankCapacities(tanks: readonly FuelTank[]): tanks is readonly SizedTank[] {
+  return tanks.length > 0 && tanks.every(({ capacity }) => capacity !== null);
 }
 
 function createEmptyEstimate(plan: FuelPlan, activity: AircraftActivity, epochMs: number) {

@@ -20,7 +20,7 @@ export const fuelPlanSchema = z.object({
 });
 
 /** Copies the tank's definition, so that a later change to the tanks can be detected. */
-const estimatedTankSchema = fuelTankSchema
+export const estimatedTankSchema = fuelTankSchema
   .pick({ id: true, name: true, capacity: true })
   .extend({ levelL: volumeLSchema.max(MAX_TANK_CAPACITY_L) });
 

@@ -4,10 +4,17 @@ import { test } from "@/e2e/previewTest";
 import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
 import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
 import { FORM_STATES } from "@/e2e/screenshots/formStates";
+import { FUEL_STATES } from "@/e2e/screenshots/fuelStates";
 import { openOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
 import { SETTINGS_STATES } from "@/e2e/screenshots/settingsStates";
 
-const STATES = [...FLIGHT_STATES, ...ENGINE_STATES, ...SETTINGS_STATES, ...FORM_STATES];
+const STATES = [
+  ...FLIGHT_STATES,
+  ...ENGINE_STATES,
+  ...FUEL_STATES,
+  ...SETTINGS_STATES,
+  ...FORM_STATES,
+];
 
 const WINDOWS = [
   { name: "small", width: 667, height: 375, themes: THEME_NAMES },

@@ -71,7 +71,7 @@ interface PanelGrid {
 }
 
 /** Returns the part of the window that is clear of the insets and the page dots, in points. */
-function getSafeRect({ width, height, insets, isTablet }: Viewport): Rect {
+export function getSafeRect({ width, height, insets, isTablet }: Viewport): Rect {
   const margin = isTablet ? GAPS.md : GAPS.sm;
   return insetRect(
     { x: 0, y: 0, width, height },

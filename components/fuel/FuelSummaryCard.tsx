@@ -1,0 +1,232 @@
+import { StyleSheet, View } from "react-native";
+import { FuelButton } from "@/components/fuel/FuelButton";
+import {
+  EstimateBadge,
+  FuelCaption,
+  FuelQuantity,
+  FuelText,
+  FuelTitle,
+} from "@/components/fuel/FuelText";
+import { formatTimeAccessibilityValue } from "@/components/fuel/fuelAccessibility";
+import { LevelBar } from "@/components/fuel/LevelBar";
+import { useFuelLayout } from "@/components/fuel/useFuelLayout";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { Panel } from "@/components/ui/Panel";
+import { CORNER_RADII, GAPS, OUTLINE_WIDTH } from "@/constants/layout";
+import type { UnconfirmedReason } from "@/domain/fuel/fuelEstimate";
+import type { FuelSummary } from "@/domain/fuel/fuelSummary";
+import { useFuel } from "@/hooks/useFuel";
+import { usePalette } from "@/hooks/usePalette";
+import { FUEL_TEXT as TEXT } from "@/i18n/fuelText";
+import { MISSING_VALUE } from "@/utils/format";
+
+const SHORT_TIME_LENGTH = "9:59".length;
+/** Keeps a time of ten hours or more clear of the Set fuel button. */
+const LONG_TIME_SIZE_RATIO = 0.76;
+
+interface FuelSummaryCardProps {
+  summary: FuelSummary;
+  onSetFuel: () => void;
+}
+
+/** The whole track is the total capacity. It empties from the left, towards the reserve. */
+function ReserveBar({ summary }: { summary: FuelSummary }) {
+  const { scale } = useFuelLayout();
+  const palette = usePalette();
+  const { beforeReservePercent, reservePercent, alerts } = summary;
+  const symbol = TEXT.volumeSymbols[summary.unit];
+  const borderRadius = CORNER_RADII.marker * scale;
+  const reserveFill = alerts.isReserveReached
+    ? { backgroundColor: palette.cautionBand }
+    : { backgroundColor: palette.estimateHatch, opacity: 0.45 };
+  return (
+    <View style={{ gap: 6 * scale }}>
+      <View
+        style={[
+          styles.reserveTrack,
+          { height: 14 * scale, gap: 2 * scale, borderRadius, backgroundColor: palette.gaugeTrack },
+        ]}
+      >
+        <LevelBar
+          color="estimateHatch"
+          percent={100}
+          scale={scale}
+          style={[styles.mirrored, { width: `${beforeReservePercent}%` }]}
+          trackColor="gaugeTrack"
+        />
+        <View style={[reserveFill, { width: `${reservePercent}%` }]} />
+      </View>
+      <View style={styles.spreadRow}>
+        <FuelCaption size={13}>
+          {TEXT.formatBeforeReserve(`${summary.beforeReserveText} ${symbol}`)}
+        </FuelCaption>
+        <FuelCaption size={13}>
+          {TEXT.formatReserve(summary.reserveMin, `${summary.reserveText} ${symbol}`)}
+        </FuelCaption>
+      </View>
+    </View>
+  );
+}
+
+function TimeToReserve({ summary, onSetFuel }: FuelSummaryCardProps) {
+  const { scale, arrangement, isNarrow } = useFuelLayout();
+  const { timeToReserveText, alerts } = summary;
+  const fullSize = arrangement === "phone" && isNarrow ? 80 : 100;
+  const isLongTime = timeToReserveText.length > SHORT_TIME_LENGTH;
+  return (
+    <>
+      <View style={[styles.row, { gap: 10 * scale }]}>
+        <FuelTitle color={alerts.isReserveReached ? "cautionText" : "secondaryText"}>
+          {alerts.isReserveReached ? TEXT.reserveReached : TEXT.timeToReserve}
+        </FuelTitle>
+        <EstimateBadge />
+      </View>
+      <View
+        accessible
+        aria-label={TEXT.accessibility.timeToReserve}
+        aria-valuetext={formatTimeAccessibilityValue(summary)}
+        role="img"
+      >
+        <FuelQuantity
+          color={alerts.isReserveReached ? "cautionText" : "primaryText"}
+          size={isLongTime ? fullSize * LONG_TIME_SIZE_RATIO : fullSize}
+          unit={TEXT.timeUnit}
+          value={timeToReserveText}
+        />
+      </View>
+      <ReserveBar summary={summary} />
+      <FuelButton
+        icon="water-outline"
+        label={TEXT.setFuel}
+        onPress={onSetFuel}
+        style={[styles.cornerButton, { top: GAPS.md * scale, right: GAPS.md * scale }]}
+      />
+    </>
+  );
+}
+
+interface ConfirmationRequestProps {
+  reason: UnconfirmedReason;
+  onSetFuel: () => void;
+}
+
+function ConfirmationRequest({ reason, onSetFuel }: ConfirmationRequestProps) {
+  const { scale } = useFuelLayout();
+  const confirmFuel = useFuel((state) => state.confirmFuel);
+  return (
+    <>
+      <View style={[styles.row, { gap: GAPS.sm * scale }]}>
+        <AppIcon color="cautionText" name="alert-circle" size={26 * scale} />
+        <FuelText role="heading" size={22}>
+          {TEXT.unconfirmed.title}
+        </FuelText>
+      </View>
+      <FuelCaption numberOfLines={4} size={15} style={{ lineHeight: 20 * scale }}>
+        {TEXT.unconfirmed.reasons[reason]}
+      </FuelCaption>
+      <View style={[styles.row, { gap: GAPS.sm * scale }]}>
+        <FuelButton
+          icon="water-outline"
+          label={TEXT.setFuel}
+          onPress={onSetFuel}
+          style={styles.grow}
+          variant="primary"
+        />
+        <FuelButton
+          icon="checkmark"
+          label={TEXT.confirm}
+          onPress={confirmFuel}
+          style={styles.grow}
+        />
+      </View>
+    </>
+  );
+}
+
+function listStatistics({ unit, totalText, burnRateText, ...summary }: FuelSummary) {
+  const { statistics } = TEXT;
+  return [
+    { ...statistics.total, value: totalText, unit: TEXT.volumeSymbols[unit] },
+    { ...statistics.burnRate, value: burnRateText, unit: TEXT.formatFlowSymbol(unit) },
+    {
+      ...(summary.feedingTankName === null ? statistics.burnTime : statistics.timeOnTank),
+      value: String(summary.timeOnTankMin ?? MISSING_VALUE),
+      unit: TEXT.minutes,
+    },
+  ];
+}
+
+function Statistics({ summary }: { summary: FuelSummary }) {
+  const { scale, arrangement, isNarrow } = useFuelLayout();
+  const isBeside = arrangement === "tablet";
+  const frame = {
+    paddingHorizontal: (isBeside ? GAPS.xl : GAPS.lg) * scale,
+    paddingVertical: GAPS.md * scale,
+    borderColor: usePalette().divider,
+  };
+  return (
+    <View style={[isBeside ? styles.statisticsBeside : styles.statisticsBeneath, frame]}>
+      {listStatistics(summary).map(({ name, title, value, unit }) => (
+        <View
+          accessible
+          aria-label={name}
+          aria-valuetext={`${value} ${unit}`}
+          key={name}
+          role="img"
+          style={isBeside ? [styles.spreadRow, { width: 215 * scale }] : { gap: 5 * scale }}
+        >
+          <FuelTitle>{title}</FuelTitle>
+          <FuelQuantity
+            color={summary.unconfirmedReason === null ? "primaryText" : "staleText"}
+            size={arrangement === "phone" && isNarrow ? 28 : 32}
+            unit={unit}
+            value={value}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The time to reserve and the totals. While unconfirmed, the reason replaces the time. */
+export function FuelSummaryCard({ summary, onSetFuel }: FuelSummaryCardProps) {
+  const { scale, arrangement } = useFuelLayout();
+  const { unconfirmedReason, alerts } = summary;
+  const padding = { paddingHorizontal: GAPS.lg * scale, paddingVertical: GAPS.md * scale };
+  return (
+    <Panel
+      border={alerts.isReserveReached ? "cautionBand" : "outline"}
+      style={[
+        styles.grow,
+        { borderRadius: CORNER_RADII.panel * scale },
+        arrangement === "tablet" && styles.columns,
+      ]}
+    >
+      <View style={[styles.main, padding]}>
+        {unconfirmedReason === null ? (
+          <TimeToReserve onSetFuel={onSetFuel} summary={summary} />
+        ) : (
+          <ConfirmationRequest onSetFuel={onSetFuel} reason={unconfirmedReason} />
+        )}
+      </View>
+      <Statistics summary={summary} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  columns: { flexDirection: "row" },
+  main: { flex: 1, justifyContent: "space-between" },
+  row: { flexDirection: "row", alignItems: "center" },
+  spreadRow: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+  cornerButton: { position: "absolute" },
+  reserveTrack: { flexDirection: "row", justifyContent: "flex-end", overflow: "hidden" },
+  mirrored: { transform: [{ rotate: "180deg" }] },
+  statisticsBeneath: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    borderTopWidth: OUTLINE_WIDTH,
+  },
+  statisticsBeside: { justifyContent: "space-around", borderLeftWidth: OUTLINE_WIDTH },
+});
