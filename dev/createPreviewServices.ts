@@ -20,7 +20,7 @@ function ignoreCall(): void {
 
 /** A scenario with `storedData` stays in memory, so that it never changes the preview's own data. */
 function createScenarioStorage(
-  { storedData, rejectsWrites }: Scenario,
+  { storedData, rejectsWrites = false, unreadableKeys = [], writeDelayMs = 0 }: Scenario,
   theme: ThemeName
 ): KeyValueStorage {
   if (storedData === undefined) {
@@ -29,7 +29,9 @@ function createScenarioStorage(
   const storage = createMemoryStorage(
     createStorageEntries({ ...storedData, settings: { theme, ...storedData.settings } })
   );
-  storage.shouldReject = (operation) => rejectsWrites === true && operation !== "get";
+  storage.shouldReject = (operation, key) =>
+    operation === "get" ? unreadableKeys.includes(key) : rejectsWrites;
+  storage.writeDelayMs = writeDelayMs;
   return storage;
 }
 

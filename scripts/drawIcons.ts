@@ -1,6 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import initializeCanvasKit, { type Canvas, type CanvasKit } from "canvaskit-wasm";
+import { AIRCRAFT_ICON_PATH } from "@/constants/aircraftIcon";
 import { PALETTES } from "@/constants/palettes";
 
 /** An SVG path in a square from -50 to 50 on both axes, with y down. Filled unless it has a stroke. */
@@ -9,8 +10,10 @@ interface Shape {
   color: string;
   strokeWidth?: number;
   rotationDeg?: number;
-  /** Fades from `color` at y = 0 to this colour at this y. */
-  gradientEnd?: { color: string; y: number };
+  /** Pairs of y and colour, in increasing y, of a vertical gradient that replaces `color`. */
+  gradientStops?: readonly [y: number, color: string][];
+  /** Maps `path` into the square: it is scaled, then moved by the offsets. */
+  placement?: { scale: number; offsetX: number; offsetY: number };
 }
 
 const OUTPUT_DIRECTORY = "assets/images";
@@ -19,44 +22,51 @@ const IMAGE_SIZE_PX = 1024;
 const ADAPTIVE_SCALE = 72 / 108;
 const HORIZON_ROTATION_DEG = -15;
 const COLORS = PALETTES.dark;
-const MARKING = { color: COLORS.overlayText, strokeWidth: 2.2, rotationDeg: HORIZON_ROTATION_DEG };
-const WINGS_PATH = "M0 6 L-35 25 H-11 Z M0 6 L35 25 H11 Z";
+const MARKING = { color: COLORS.overlayText, strokeWidth: 1.8, rotationDeg: HORIZON_ROTATION_DEG };
+const AIRCRAFT = {
+  path: AIRCRAFT_ICON_PATH,
+  placement: { scale: 2.5, offsetX: -30, offsetY: -25 },
+};
 
 const BACKGROUND: Shape[] = [
   {
-    path: "M-150 6 H150 V-150 H-150 Z",
-    color: PALETTES.day.skyHorizon,
-    gradientEnd: { color: COLORS.skyZenith, y: -56 },
+    path: "M-150 -150 H150 V150 H-150 Z",
+    color: COLORS.skyLow,
     rotationDeg: HORIZON_ROTATION_DEG,
+    gradientStops: [
+      [-62, COLORS.skyZenith],
+      [-26, COLORS.skyHigh],
+      [0, COLORS.skyLow],
+      [12, COLORS.skyHaze],
+      [17, COLORS.skyHorizon],
+      [17, COLORS.groundHorizon],
+      [21, COLORS.groundHaze],
+      [31, COLORS.groundFar],
+      [47, COLORS.groundNear],
+      [66, COLORS.groundNadir],
+    ],
   },
-  {
-    path: "M-150 6 H150 V150 H-150 Z",
-    color: PALETTES.day.groundHorizon,
-    gradientEnd: { color: COLORS.groundNadir, y: 64 },
-    rotationDeg: HORIZON_ROTATION_DEG,
-  },
-  { ...MARKING, path: "M-150 6 H150", strokeWidth: 1.8 },
+  { ...MARKING, path: "M-150 17 H150", strokeWidth: 1 },
 ];
 
-const FOREGROUND: Shape[] = [
-  // Roll arc, its ticks and its pointer.
-  { ...MARKING, path: "M-29.44 -17 A34 34 0 0 1 29.44 -17" },
+const ROLL_SCALE: Shape[] = [
+  { ...MARKING, path: "M-31.18 -18 A36 36 0 0 1 31.18 -18" },
   ...[-60, -30, 0, 30, 60].map((bankDeg) => ({
     ...MARKING,
-    path: bankDeg === 0 ? "M0 -34.5 L-2.2 -38.5 H2.2 Z M0 -34.5 V-38.5" : "M0 -34 V-38",
+    path: bankDeg === 0 ? "M0 -36.5 L-2 -40.2 H2 Z M0 -36.5 V-40.2" : "M0 -36 V-40",
     rotationDeg: HORIZON_ROTATION_DEG + bankDeg,
   })),
-  { path: "M0 -31 l4.5 7.5 h-9 Z", color: COLORS.aircraftSymbol },
-  // Pitch ladder.
-  { ...MARKING, path: "M-6 -4 H6 M-12 -14 H12" },
-  // Aircraft symbol.
-  { path: WINGS_PATH, color: COLORS.screen, strokeWidth: 2.6 },
-  { path: WINGS_PATH, color: COLORS.aircraftSymbol },
-  { path: "M0 6 L-18 25 H-11 Z M0 6 L18 25 H11 Z", color: COLORS.aircraftSymbolShade },
 ];
 
-/** Android uses only the alpha channel, in which a full horizon would merge with the wings. */
-const MONOCHROME: Shape[] = [...FOREGROUND, { ...MARKING, path: "M-38 -2 H-21 M21 -2 H38" }];
+const AIRCRAFT_FILL: Shape = { ...AIRCRAFT, color: COLORS.aircraftSymbol };
+const FOREGROUND: Shape[] = [
+  ...ROLL_SCALE,
+  { ...AIRCRAFT, color: COLORS.screen, strokeWidth: 0.9 },
+  AIRCRAFT_FILL,
+];
+
+/** Android uses only the alpha channel, in which the outline would close the aircraft's gaps. */
+const MONOCHROME: Shape[] = [...ROLL_SCALE, AIRCRAFT_FILL];
 
 const IMAGES = [
   { name: "icon", scale: 1, shapes: [...BACKGROUND, ...FOREGROUND] },
@@ -84,16 +94,25 @@ function drawShape(canvasKit: CanvasKit, canvas: Canvas, shape: Shape) {
     paint.setStrokeCap(canvasKit.StrokeCap.Round);
     paint.setStrokeJoin(canvasKit.StrokeJoin.Round);
   }
-  if (shape.gradientEnd) {
-    const colors = [color, canvasKit.parseColorString(shape.gradientEnd.color)];
-    const endPoint = [0, shape.gradientEnd.y];
+  if (shape.gradientStops) {
+    const colors = shape.gradientStops.map(([, stopColor]) =>
+      canvasKit.parseColorString(stopColor)
+    );
+    const positions = shape.gradientStops.map(([y]) => (y + 100) / 200);
+    const { Shader, TileMode } = canvasKit;
     paint.setShader(
-      canvasKit.Shader.MakeLinearGradient([0, 0], endPoint, colors, null, canvasKit.TileMode.Clamp)
+      Shader.MakeLinearGradient([0, -100], [0, 100], colors, positions, TileMode.Clamp)
     );
   }
   const path = requireResult(canvasKit.Path.MakeFromSVGString(shape.path), "MakeFromSVGString");
   canvas.save();
   canvas.rotate(shape.rotationDeg ?? 0, 0, 0);
+  if (shape.placement) {
+    const { scale, offsetX, offsetY } = shape.placement;
+    canvas.translate(offsetX, offsetY);
+    canvas.scale(scale, scale);
+    path.setFillType(canvasKit.FillType.EvenOdd);
+  }
   canvas.drawPath(path, paint);
   canvas.restore();
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppLogo } from "@/components/settings/AppLogo";
 import { NoticeList } from "@/components/settings/NoticeList";
 import { useColumnLayout } from "@/components/settings/useColumnLayout";
@@ -40,10 +40,11 @@ function Branding({ isLargeWindow }: { isLargeWindow: boolean }) {
   );
 }
 
-/** The button scrolls with the notice, so that it cannot be reached before the last item. */
+/** The button stays below the notice, which scrolls only at very large text sizes. */
 function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
   const { clock, flightSource } = useAppContext().services;
   const updateSettings = usePreferences((state) => state.updateSettings);
+  const padding = isLargeWindow ? GAPS.xxl : GAPS.md;
 
   async function acceptNotice() {
     await updateSettings({ disclaimerAcceptedAt: new Date(clock.getEpochMs()).toISOString() });
@@ -54,20 +55,20 @@ function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
     <Panel style={styles.panel}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={isLargeWindow ? styles.largeNotice : styles.notice}
+        contentContainerStyle={{ padding, gap: isLargeWindow ? GAPS.xl : GAPS.sm }}
         persistentScrollbar
       >
         <AppText role="heading" variant="title">
           {NOTICE_TEXT.title}
         </AppText>
         <NoticeList />
-        <ActionButton
-          label={NOTICE_TEXT.accept}
-          onPress={acceptNotice}
-          style={styles.acceptButton}
-          variant="primary"
-        />
       </ScrollView>
+      <ActionButton
+        label={NOTICE_TEXT.accept}
+        onPress={acceptNotice}
+        style={[styles.acceptButton, { margin: padding, marginTop: 0 }]}
+        variant="primary"
+      />
     </Panel>
   );
 }
@@ -75,6 +76,7 @@ function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
 export function FirstLaunchPage() {
   const { width, height, insets, isTablet } = useViewport();
   const { isLandscape, gap, horizontalPadding } = useColumnLayout();
+  const { fontScale } = useWindowDimensions();
   const isLargeWindow = isTablet && Math.max(width, height) >= LARGE_WINDOW_MIN_LONGER_SIDE;
   return (
     <View
@@ -88,7 +90,10 @@ export function FirstLaunchPage() {
       <View style={isLandscape && styles.brandingColumn}>
         <Branding isLargeWindow={isLargeWindow} />
       </View>
-      <View style={isLandscape ? styles.noticeColumn : styles.noticeRow}>
+      {/* The area of the notice grows with the square of the text size. */}
+      <View
+        style={isLandscape ? [styles.noticeColumn, { flex: 3 * fontScale ** 2 }] : styles.noticeRow}
+      >
         <NoticePanel isLargeWindow={isLargeWindow} />
       </View>
     </View>
@@ -99,7 +104,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: "center", gap: GAPS.xxl },
   landscapePage: { flexDirection: "row", gap: GAPS.md },
   brandingColumn: { flex: 2, maxWidth: 440, justifyContent: "center" },
-  noticeColumn: { flex: 3, maxWidth: 540, justifyContent: "center" },
+  noticeColumn: { maxWidth: 540, justifyContent: "center" },
   noticeRow: { flexShrink: 1 },
   branding: { alignItems: "center", gap: GAPS.xs },
   appName: { marginTop: GAPS.md },
@@ -107,7 +112,5 @@ const styles = StyleSheet.create({
   privacy: { flexDirection: "row", alignItems: "center", gap: GAPS.sm, marginTop: GAPS.lg },
   privacyText: { flexShrink: 1 },
   panel: { flexShrink: 1, overflow: "hidden", borderRadius: CORNER_RADII.dialog },
-  notice: { gap: GAPS.md, padding: GAPS.lg },
-  largeNotice: { gap: GAPS.xl, padding: GAPS.xxl },
-  acceptButton: { minHeight: TOUCH_TARGETS.inFlight, marginTop: GAPS.xs },
+  acceptButton: { minHeight: TOUCH_TARGETS.inFlight },
 });

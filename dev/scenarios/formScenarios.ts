@@ -40,5 +40,6 @@ export const FORM_SCENARIOS: Record<string, Scenario> = {
       settings: { demoMode: true },
     },
   },
+  "editor-slow-storage": { storedData: {}, writeDelayMs: 4000 },
   "editor-failing-storage": { storedData: {}, rejectsWrites: true },
 };

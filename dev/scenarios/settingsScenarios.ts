@@ -67,6 +67,16 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     createServices: ({ clock }) => ({ engineModuleSource: createScriptedEngineSource(clock) }),
   },
   "rejecting-storage": { storedData: TWO_AIRCRAFT, rejectsWrites: true },
+  "unread-settings": { storedData: TWO_AIRCRAFT, unreadableKeys: ["settings"] },
+  "unread-aircraft": { storedData: TWO_AIRCRAFT, unreadableKeys: ["profiles"] },
+  "unread-records": { storedData: TWO_AIRCRAFT, unreadableKeys: ["limits:kitfox", "tanks:kitfox"] },
+  "invalid-profile": {
+    storedData: {
+      rawEntries: {
+        profiles: JSON.stringify([createSampleAircraft().profile, { id: "rv", name: "RV-12" }]),
+      },
+    },
+  },
   "corrupt-storage": {
     storedData: { ...TWO_AIRCRAFT, rawEntries: { course: '{"courseDeg":', "limits:kitfox": "[]" } },
   },
