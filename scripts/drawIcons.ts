@@ -25,7 +25,7 @@ const COLORS = PALETTES.dark;
 const MARKING = { color: COLORS.overlayText, strokeWidth: 1.8, rotationDeg: HORIZON_ROTATION_DEG };
 const AIRCRAFT = {
   path: AIRCRAFT_ICON_PATH,
-  placement: { scale: 2.5, offsetX: -30, offsetY: -25 },
+  placement: { scale: 2.5, offsetX: -30, offsetY: -28 },
 };
 
 const BACKGROUND: Shape[] = [
@@ -61,7 +61,7 @@ const ROLL_SCALE: Shape[] = [
 const AIRCRAFT_FILL: Shape = { ...AIRCRAFT, color: COLORS.aircraftSymbol };
 const FOREGROUND: Shape[] = [
   ...ROLL_SCALE,
-  { ...AIRCRAFT, color: COLORS.screen, strokeWidth: 0.9 },
+  { ...AIRCRAFT, color: COLORS.screen, strokeWidth: 0.4 },
   AIRCRAFT_FILL,
 ];
 

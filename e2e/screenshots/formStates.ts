@@ -1,3 +1,4 @@
+import { tapOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
 import type { ScreenState } from "@/e2e/screenshots/screenState";
 import { fillInputs } from "@/e2e/setupSteps";
 
@@ -47,6 +48,37 @@ export const FORM_STATES: ScreenState[] = [
     scenario: "editor-failing-storage",
     path: AIRCRAFT_PATH,
     prepare: fillAndPress({ Vne: "125" }, "Save"),
+  },
+  {
+    name: "editor-aircraft-saving",
+    scenario: "editor-slow-storage",
+    path: AIRCRAFT_PATH,
+    prepare: fillAndPress({ Vne: "125" }, "Save"),
+  },
+  {
+    name: "editor-aircraft-unit-change",
+    scenario: "editor-filled",
+    path: AIRCRAFT_PATH,
+    async prepare(page) {
+      await fillInputs(page, { Vne: "140" });
+      await tapOnPausedClock(page.getByRole("radio", { name: "MPH" }));
+    },
+  },
+  { name: "editor-limits-unread", scenario: "unread-records", path: LIMITS_PATH, elapsedMs: 8000 },
+  {
+    name: "editor-limits-corrupt",
+    scenario: "corrupt-storage",
+    path: LIMITS_PATH,
+    elapsedMs: 8000,
+  },
+  {
+    name: "editor-limits-green-to-red-line",
+    scenario: "editor-other-units",
+    path: LIMITS_PATH,
+    prepare: fillAndPress(
+      { "Oil temperature green high": "245", "Oil temperature maximum": "245" },
+      "Save"
+    ),
   },
   { name: "editor-limits-empty", scenario: "editor-empty", path: LIMITS_PATH },
   { name: "editor-limits-filled", scenario: "editor-filled", path: LIMITS_PATH },

@@ -1,16 +1,9 @@
 import type { Page } from "@playwright/test";
+import { tapButtons } from "@/e2e/screenshots/pausedClockSteps";
 import type { ScreenState } from "@/e2e/screenshots/screenState";
 
 const RENDER_DELAY_MS = 200;
-
-function pressButtons(...names: string[]) {
-  return async (page: Page) => {
-    for (const name of names) {
-      await page.getByRole("button", { name }).first().dispatchEvent("click");
-      await page.clock.runFor(RENDER_DELAY_MS);
-    }
-  };
-}
+const AFTER_TOAST_MS = 8000;
 
 /** Repeats until nothing moves, because the aircraft list mounts more cards as it scrolls. */
 async function scrollToEnd(page: Page) {
@@ -56,25 +49,47 @@ const SETTINGS_PAGE_STATES: ScreenState[] = [
         .getByRole("radiogroup", { name: "Fuel" })
         .evaluate((element) => element.closest("[role=group]")?.scrollIntoView({ block: "end" })),
   },
-  { name: "settings-menu", scenario: "settings", prepare: pressButtons("Options for Zenith") },
+  { name: "settings-menu", scenario: "settings", prepare: tapButtons("Options for Zenith CH 750") },
   {
     name: "settings-menu-longest-name",
     scenario: "settings-longest-names",
-    prepare: pressButtons("Options for"),
+    prepare: tapButtons(/^Options for Van/),
   },
-  { name: "settings-delete", scenario: "settings", prepare: pressButtons("Options for", "Delete") },
-  { name: "settings-levelled", scenario: "settings", prepare: pressButtons("Level now") },
+  {
+    name: "settings-delete",
+    scenario: "settings",
+    prepare: tapButtons("Options for Kitfox S7", "Delete"),
+  },
+  { name: "settings-levelled", scenario: "settings", prepare: tapButtons("Level now") },
   {
     name: "settings-write-failure",
     scenario: "rejecting-storage",
-    prepare: pressButtons("Options for", "Duplicate"),
+    prepare: tapButtons("Options for Kitfox S7", "Duplicate"),
   },
   { name: "settings-read-failure", scenario: "corrupt-storage" },
+  { name: "settings-unread-aircraft", scenario: "unread-aircraft", elapsedMs: AFTER_TOAST_MS },
+  { name: "settings-unread-records", scenario: "unread-records", elapsedMs: AFTER_TOAST_MS },
+  {
+    name: "settings-unread-menu",
+    scenario: "unread-records",
+    elapsedMs: AFTER_TOAST_MS,
+    prepare: tapButtons("Options for Kitfox S7"),
+  },
+  {
+    name: "settings-invalid-profile",
+    scenario: "invalid-profile",
+    elapsedMs: AFTER_TOAST_MS,
+    prepare: (page) =>
+      page.getByText("RV-12").evaluate((element) => element.scrollIntoView({ block: "center" })),
+  },
 ];
 
 export const SETTINGS_STATES: ScreenState[] = [
   { name: "first-launch", scenario: "first-launch" },
   ...SETTINGS_PAGE_STATES.map((state) => ({ ...state, pageIndex: 2 })),
+  { name: "settings-unread", scenario: "unread-settings", prepare: tapButtons("I understand") },
+  { name: "prompt-unread-aircraft", scenario: "unread-aircraft", elapsedMs: AFTER_TOAST_MS },
+  { name: "prompt-none-active", scenario: "settings-none-active" },
   { name: "sensor-source", scenario: "settings", path: "/sensor-source" },
   { name: "sensor-source-connected", scenario: "sensor-module-connected", path: "/sensor-source" },
 ];
