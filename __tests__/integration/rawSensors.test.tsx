@@ -127,6 +127,32 @@ test("fixes that follow one with NaN display normally", async () => {
   expect(getSpokenValue("Vertical speed")).toBe("0 feet per minute");
 });
 
+describe("with the altitude bug captured at 1,700 ft", () => {
+  /** Emits one position a second at each of `altitudesM`, after 10 s of cruise at 518 m. */
+  async function flyAltitudes(altitudesM) {
+    const app = await renderAppOnDevice({}, { storedData: { settings: { altitudeBugFt: 1700 } } });
+    for (const [index, altitudeM] of [...new Array(10).fill(518), ...altitudesM].entries()) {
+      const noiseM = index % 2 === 0 ? 0.1 : 0;
+      const position = createPosition({ timestamp: Date.now(), mslAltitude: altitudeM + noiseM });
+      await act(async () => app.locationModule.emitPosition(position));
+      await advanceTime(1000);
+    }
+  }
+
+  test("a 230 ft jump of the GPS altitude raises no alert", async () => {
+    await flyAltitudes([448, 448, 448, 448, 448, 448]);
+
+    expect(getSpokenValue("GPS altitude")).toBe("1470 feet, bug 1700, armed");
+    expect(screen.queryByText("ALT LOW")).toBeNull();
+  });
+
+  test("a 230 ft descent raises ALT LOW", async () => {
+    await flyAltitudes([511, 504, 497, 490, 483, 476, 469, 462, 455, 448, 448]);
+
+    expect(screen.getByText("ALT LOW")).toBeOnTheScreen();
+  });
+});
+
 test("fixes that repeat one timestamp for 5 s show DEGRADED", async () => {
   const app = await renderAppOnDevice();
   await app.emitPositions();

@@ -22,7 +22,7 @@ export interface FlightInput {
   /** The latest sanitized sample. */
   sample: FlightSample | null;
   locationAccess: LocationAccess;
-  settings: Pick<AppSettings, "trackReference" | "altitudeBugFt">;
+  settings: Pick<AppSettings, "trackReference">;
   nowMs: number;
 }
 

@@ -45,7 +45,6 @@ interface AltitudeReadings {
   isAltitudeReliable: boolean;
   /** The part of `altitudeFt` that comes from recent jumps of GPS. */
   altitudeJumpFt: number;
-  altitudeBugFt: number | null;
 }
 
 interface TrackReadings {
@@ -142,7 +141,7 @@ function deriveSpeedReadings(
 
 function deriveAltitudeReadings(
   monitor: FlightMonitor,
-  { sample, settings }: FlightInput,
+  { sample }: FlightInput,
   values: GpsValues
 ): AltitudeReadings {
   const { altitudeFt, verticalSpeedFpm } = values;
@@ -151,7 +150,6 @@ function deriveAltitudeReadings(
     verticalSpeedFpm: verticalSpeedFpm === null ? null : roundVerticalSpeed(verticalSpeedFpm),
     isAltitudeReliable: monitor.isAltitudeReliable,
     altitudeJumpFt: sample?.altitudeJumpFt ?? 0,
-    altitudeBugFt: settings.altitudeBugFt,
   };
 }
 
