@@ -11,25 +11,16 @@ export const ENGINE_TEXT = {
     fuelTotal: "TOTAL",
     endurance: "ENDURANCE",
   },
-  formatOilTitle: (unitSymbol: string) => `OIL ${unitSymbol}`,
-  formatRedline: (rpm: number) => `redline ${rpm}`,
-  formatMaximum: (value: string, unitSymbol: string) => `max ${value} ${unitSymbol}`,
+  shortTitles: { rpm: "RPM", oilPress: "OIL P", oilTemp: "OIL T", fuelFlow: "FLOW" },
+  formatRedline: (rpm: string) => `redline ${rpm}`,
+  formatNormalRange: (low: string, high: string) => `normal ${low}–${high}`,
+  formatMaximum: (value: string) => `max ${value}`,
+  noLimit: "no limit set",
+  enduranceSymbol: "h:min",
   formatFlowSymbol: (volumeSymbol: string) => `${volumeSymbol}/h`,
   shortVolumeSymbols: { litre: "L", usGallon: "gal" },
   low: "LOW",
   high: "HIGH",
-
-  warnings: {
-    oilPressLow: "OIL PRESS LOW",
-    oilPressHigh: "OIL PRESS HIGH",
-    rpm: "RPM REDLINE",
-    oilTemp: "OIL TEMP HIGH",
-    coolant: "COOLANT HOT",
-    cht: "CHT HIGH",
-    egt: "EGT HIGH",
-    tanks: "FUEL LOW",
-  },
-  formatTankWarning: (tankName: string) => `${tankName.toUpperCase()} FUEL LOW`,
 
   noAircraftDetail: "The gauges take their bands and tanks from your aircraft.",
   noData: {
@@ -42,14 +33,24 @@ export const ENGINE_TEXT = {
     title: "Engine limits not set",
     detail: "Without them, only low fuel raises an alert.",
   },
-  noTanks: "No tanks yet",
-  addTanks: "Add tanks",
+  unreadLimits: {
+    title: "Could not read the engine limits",
+    detail: "Until they are read, only low fuel raises an alert.",
+  },
+  openLimits: "Open limits",
+  noTanks: { action: "Add tanks", detail: "No tanks yet" },
+  unreadTanks: { action: "Open tanks", detail: "Could not read them" },
+  demoDefaults: {
+    limits: "Demo limits, not your aircraft’s",
+    tanks: "Demo tanks, not your aircraft’s",
+    both: "Demo limits and tanks, not your aircraft’s",
+  },
   setCapacity: "set capacity",
   formatSetCapacityLabel: (tankName: string) => `${tankName}: set capacity`,
   setLimits: "Set limits",
   sensorSource: "Sensor source",
 
-  spoken: {
+  accessibility: {
     labels: {
       rpm: "RPM",
       oilPress: "Oil pressure",

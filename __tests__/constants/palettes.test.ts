@@ -33,6 +33,11 @@ const CONTRAST_RULES = [
     ],
     ["overlayBackground"],
   ],
+  [
+    3,
+    ["inactiveNormalBand", "inactiveCautionBand", "inactiveWarningBand"],
+    ["panelTop", "panel", "dialFace"],
+  ],
   [4.5, ["textOnAccent"], ["accent"]],
   [4.5, ["textOnWarning"], ["warningFill"]],
 ];

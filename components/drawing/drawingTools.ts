@@ -35,7 +35,7 @@ export interface Painter extends DrawingTools {
 }
 
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
-const MEASURED_CHARACTERS = [...PRINTABLE_ASCII, ..."°±−—·×…"];
+const MEASURED_CHARACTERS = [...PRINTABLE_ASCII, ..."°±−–—·×…"];
 const MEASURING_FONT_SIZE = 100;
 /** Larger than any tape or window, so that a translated picture is never culled. */
 const RECORDING_BOUNDS = { x: -10_000, y: -10_000, width: 20_000, height: 20_000 };

@@ -1,28 +1,42 @@
 import { useRouter } from "expo-router";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { GaugeCards } from "@/components/engine/GaugeCards";
+import { DemoDefaultsNote } from "@/components/engine/DemoDefaultsNote";
+import { PANEL_GAUGE_COLORS } from "@/components/engine/drawing/gaugeColors";
+import { LiveGauges } from "@/components/engine/LiveGauges";
 import { layOutPanel } from "@/components/engine/layout/panelLayout";
 import { NoLimitsBanner } from "@/components/engine/NoLimitsBanner";
 import { NoTanksPrompt } from "@/components/engine/NoTanksPrompt";
 import { TankOverlay } from "@/components/engine/TankOverlay";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
+import { useEngineTelemetry } from "@/hooks/useEngineTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { useViewport } from "@/hooks/useViewport";
+import type { Aircraft } from "@/types/aircraft";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
-const WATERMARK_SIZE = 24;
+const WATERMARK_SIZE = 18;
+
+/** True with a coolant limit or after a coolant reading, so that a dropout does not move the dials. */
+function useHasCoolantDial(aircraft: Aircraft): boolean {
+  const hasReading = useEngineTelemetry(({ readings }) => readings.coolant !== null);
+  const [aircraftWithReading, setAircraftWithReading] = useState<Aircraft | null>(null);
+  if (hasReading && aircraftWithReading !== aircraft) {
+    setAircraftWithReading(aircraft);
+  }
+  return typeof aircraft.limits?.coolantMax === "number" || aircraftWithReading === aircraft;
+}
 
 export function EnginePanel({ configuration }: { configuration: GaugeConfiguration }) {
   const { aircraft } = configuration;
   const router = useRouter();
   const viewport = useViewport();
   const isVisible = useIsPageVisible("engine");
-  const hasBanner = aircraft.limits === null;
-  const { scale, cards, tankCells, fuelBodyRect, bannerRect, watermarkRect } = useMemo(
-    () => layOutPanel(viewport, configuration, hasBanner),
-    [viewport, configuration, hasBanner]
+  const hasCoolantDial = useHasCoolantDial(aircraft);
+  const { scale, group, tankCells, tankArea, headerRect, bannerRect, footerRect } = useMemo(
+    () => layOutPanel(viewport, configuration, hasCoolantDial),
+    [viewport, configuration, hasCoolantDial]
   );
 
   function openTanksEditor() {
@@ -34,10 +48,13 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
 
   return (
     <>
-      {hasBanner ? <NoLimitsBanner aircraft={aircraft} rect={bannerRect} scale={scale} /> : null}
-      <GaugeCards
-        cards={cards}
+      {aircraft.limits === null && (
+        <NoLimitsBanner aircraft={aircraft} rect={bannerRect} scale={scale} />
+      )}
+      <LiveGauges
+        colors={PANEL_GAUGE_COLORS}
         configuration={configuration}
+        group={group}
         isVisible={isVisible}
         scale={scale}
         testID="engine-canvas"
@@ -46,11 +63,17 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
         <TankOverlay cell={cell} key={cell.tank.id} onEditTanks={openTanksEditor} scale={scale} />
       ))}
       {tankCells.length === 0 && (
-        <NoTanksPrompt onEditTanks={openTanksEditor} rect={fuelBodyRect} scale={scale} />
+        <NoTanksPrompt
+          isUnread={aircraft.tanksError !== undefined}
+          onEditTanks={openTanksEditor}
+          rect={tankArea}
+          scale={scale}
+        />
       )}
-      <View style={[styles.watermarkFrame, getAbsoluteStyle(watermarkRect, scale)]}>
+      <View style={[styles.watermarkFrame, getAbsoluteStyle(headerRect, scale)]}>
         <DemoWatermark size={WATERMARK_SIZE * scale} />
       </View>
+      <DemoDefaultsNote aircraft={aircraft} rect={footerRect} scale={scale} />
     </>
   );
 }

@@ -13,6 +13,8 @@ interface NoLimitsBannerProps {
 
 export function NoLimitsBanner({ aircraft, rect, scale }: NoLimitsBannerProps) {
   const router = useRouter();
+  const isUnread = aircraft.limitsError !== undefined;
+  const label = isUnread ? ENGINE_TEXT.openLimits : ENGINE_TEXT.setLimits;
 
   function openLimitsEditor() {
     router.navigate({
@@ -23,8 +25,8 @@ export function NoLimitsBanner({ aircraft, rect, scale }: NoLimitsBannerProps) {
 
   return (
     <InstrumentBanner
-      {...ENGINE_TEXT.noLimits}
-      actions={[{ label: ENGINE_TEXT.setLimits, variant: "primary", onPress: openLimitsEditor }]}
+      {...(isUnread ? ENGINE_TEXT.unreadLimits : ENGINE_TEXT.noLimits)}
+      actions={[{ label, variant: "primary", onPress: openLimitsEditor }]}
       border="cautionBand"
       scale={scale}
       style={getAbsoluteStyle(rect, scale)}

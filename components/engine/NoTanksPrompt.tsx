@@ -9,16 +9,19 @@ import type { Rect } from "@/types/geometry";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
 interface NoTanksPromptProps {
+  /** Whether the tanks are absent because their record could not be read. */
+  isUnread: boolean;
   rect: Rect;
   scale: number;
   onEditTanks: () => void;
 }
 
 /** Fills the empty fuel card with a link to the tanks editor. */
-export function NoTanksPrompt({ rect, scale, onEditTanks }: NoTanksPromptProps) {
+export function NoTanksPrompt({ isUnread, rect, scale, onEditTanks }: NoTanksPromptProps) {
+  const text = isUnread ? ENGINE_TEXT.unreadTanks : ENGINE_TEXT.noTanks;
   return (
     <AppPressable
-      aria-label={ENGINE_TEXT.addTanks}
+      aria-label={text.action}
       onPress={onEditTanks}
       role="button"
       style={({ pressed }) => [
@@ -27,12 +30,12 @@ export function NoTanksPrompt({ rect, scale, onEditTanks }: NoTanksPromptProps) 
         pressed && PRESSED_STYLE,
       ]}
     >
-      <AppIcon name="add-circle-outline" size={40 * scale} />
+      <AppIcon name={isUnread ? "alert-circle-outline" : "add-circle-outline"} size={40 * scale} />
       <InstrumentText color="accent" size={16 * scale}>
-        {ENGINE_TEXT.addTanks}
+        {text.action}
       </InstrumentText>
       <InstrumentText color="secondaryText" size={13 * scale} weight="medium">
-        {ENGINE_TEXT.noTanks}
+        {text.detail}
       </InstrumentText>
     </AppPressable>
   );

@@ -19,7 +19,7 @@ interface OverlayTextProps {
 }
 
 /** The gauge or the button around this text already announces it. */
-function OverlayText({ text, layout, scale, color }: OverlayTextProps) {
+export function OverlayText({ text, layout, scale, color }: OverlayTextProps) {
   const size = layout.size * scale;
   return (
     <View style={[styles.textFrame, getAbsoluteStyle(layout.rect, scale)]}>

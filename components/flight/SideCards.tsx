@@ -1,3 +1,4 @@
+import { EngineSideCard, MeasuredFuelCard } from "@/components/engine/SideCards";
 import { GlassPanel } from "@/components/flight/GlassPanel";
 import { TankEstimateCard } from "@/components/fuel/TankEstimateCard";
 import { useHasEngineData } from "@/hooks/useEngineTelemetry";
@@ -23,7 +24,9 @@ export function SideCards({ rects: { left, right }, scale }: SideCardsProps) {
     return (
       <>
         <GlassPanel rect={left} scale={scale} />
+        <MeasuredFuelCard rect={left} scale={scale} />
         <GlassPanel rect={right} scale={scale} />
+        <EngineSideCard rect={right} scale={scale} />
       </>
     );
   }

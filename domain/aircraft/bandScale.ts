@@ -1,3 +1,4 @@
+import { THRESHOLD_DEFINITIONS, type ThresholdDefinition } from "@/domain/engine/thresholds";
 import type { LimitsInput, VSpeeds } from "@/types/aircraft";
 
 export type BandKind = "normal" | "caution" | "flap";
@@ -40,30 +41,36 @@ export const SPEED_BAR: BarDefinition<keyof VSpeeds> = {
   ],
 };
 
+function getOilPointKind({ level }: ThresholdDefinition, index: number): PointKind {
+  if (level === "warning") {
+    return "limit";
+  }
+  return index === 0 ? "mark" : "edge";
+}
+
+/** The band between a low and a high threshold is normal; the others are cautions. */
 function createOilBar(
-  prefix: "oilPress" | "oilTemp",
-  minimumKind: PointKind
+  thresholds: readonly ThresholdDefinition[]
 ): BarDefinition<keyof LimitsInput> {
+  const points = thresholds.map((threshold, index) => ({
+    kind: getOilPointKind(threshold, index),
+    key: threshold.key,
+  }));
   return {
-    bands: [
-      { kind: "caution", fromKey: `${prefix}Min`, toKey: `${prefix}GreenLo` },
-      { kind: "normal", fromKey: `${prefix}GreenLo`, toKey: `${prefix}GreenHi` },
-      { kind: "caution", fromKey: `${prefix}GreenHi`, toKey: `${prefix}Max` },
-    ],
-    points: [
-      { kind: "limit", key: `${prefix}Max` },
-      { kind: minimumKind, key: `${prefix}Min` },
-      { kind: "edge", key: `${prefix}GreenLo` },
-      { kind: "edge", key: `${prefix}GreenHi` },
-    ],
+    bands: thresholds.flatMap((from, index) => {
+      const to = thresholds[index + 1];
+      const kind = from.isLow === to?.isLow ? "caution" : "normal";
+      return to === undefined ? [] : [{ kind, fromKey: from.key, toKey: to.key }];
+    }),
+    // The maximum comes first, because `selectSpacedPoints` prefers earlier points.
+    points: [...points.slice(-1), ...points.slice(0, -1)],
   };
 }
 
-export const OIL_PRESSURE_BAR = createOilBar("oilPress", "limit");
-/** Cold oil is a caution and never a warning, so the minimum is not a red line. */
-export const OIL_TEMPERATURE_BAR = createOilBar("oilTemp", "mark");
+export const OIL_PRESSURE_BAR = createOilBar(THRESHOLD_DEFINITIONS.oilPress);
+export const OIL_TEMPERATURE_BAR = createOilBar(THRESHOLD_DEFINITIONS.oilTemp);
 
-/** The part of the bar left free before the lowest point and after the highest. */
+/** The margin before the lowest point and after the highest. */
 const END_MARGIN_PERCENT = 7;
 
 /** Omits each band and point that lacks a value, so that an incomplete form still has a preview. */
@@ -89,7 +96,7 @@ export function buildBandScale<Key extends string>(
   return { bands, points };
 }
 
-/** Keeps points at least `minSpacingPercent` apart; of two that collide, the earlier one stays. */
+/** Omits each point that is closer than `minSpacingPercent` to an earlier selected point. */
 export function selectSpacedPoints(
   points: readonly ScalePoint[],
   minSpacingPercent: number

@@ -1,16 +1,18 @@
-import { type AlertRule, classifyFuelPercent, createAlertRules } from "@/domain/engine/alertRules";
 import { calculateFuelPercent } from "@/domain/engine/fuel";
 import { type EngineReadings, selectChannels } from "@/domain/engine/readings";
+import {
+  classifyValue,
+  type EngineChannel,
+  LOW_FUEL_THRESHOLD,
+  listThresholds,
+  type Threshold,
+  type ValueState,
+} from "@/domain/engine/thresholds";
 import type { Aircraft } from "@/types/aircraft";
 
 const ALERT_CLEAR_DELAY_MS = 2000;
 
-export type AlertLevel = "normal" | "caution" | "warning";
-
-export interface Alert {
-  level: AlertLevel;
-  /** Whether the value that raised the alert was too low rather than too high. */
-  isLow: boolean;
+export interface Alert extends ValueState {
   /** Start of the uninterrupted readings inside the limits; null after any other reading. */
   insideLimitsSinceMs: number | null;
   /** Start of the uninterrupted readings inside the green band; null after any other reading. */
@@ -27,7 +29,7 @@ export interface EngineAlerts {
   tanks: readonly Alert[];
 }
 
-export const NO_ALERT: Alert = {
+const NO_ALERT: Alert = {
   level: "normal",
   isLow: false,
   insideLimitsSinceMs: null,
@@ -44,32 +46,32 @@ export const NO_ALERTS: EngineAlerts = {
   tanks: [],
 };
 
-/** An alert rises at once and falls after the clear delay. A missing value holds it and restarts the delay. */
+/** The level rises immediately and falls after the clear delay. A null `value` restarts the delay. */
 function updateAlert(
   alert: Alert,
   value: number | null,
-  rule: AlertRule | null,
+  thresholds: readonly Threshold[],
   timeMs: number
 ): Alert {
-  if (rule === null) {
+  if (thresholds.length === 0) {
     return NO_ALERT;
   }
   if (value === null) {
     return { ...alert, insideLimitsSinceMs: null, insideGreenSinceMs: null };
   }
-  const zone = rule(value);
-  if (zone === "belowLimit" || zone === "aboveLimit") {
-    return { ...NO_ALERT, level: "warning", isLow: zone === "belowLimit" };
+  const state = classifyValue(value, thresholds);
+  if (state.level === "warning") {
+    return { ...NO_ALERT, ...state };
   }
 
   const insideLimitsSinceMs = alert.insideLimitsSinceMs ?? timeMs;
-  const insideGreenSinceMs = zone === "green" ? (alert.insideGreenSinceMs ?? timeMs) : null;
+  const insideGreenSinceMs = state.level === "normal" ? (alert.insideGreenSinceMs ?? timeMs) : null;
   const timedAlert = { ...alert, insideLimitsSinceMs, insideGreenSinceMs };
   if (alert.level === "warning" && timeMs - insideLimitsSinceMs < ALERT_CLEAR_DELAY_MS) {
     return timedAlert;
   }
   if (insideGreenSinceMs === null) {
-    return { ...timedAlert, level: "caution", isLow: zone === "belowGreen" };
+    return { ...timedAlert, ...state };
   }
   const isCaution = alert.level !== "normal" && timeMs - insideGreenSinceMs < ALERT_CLEAR_DELAY_MS;
   return { ...timedAlert, level: isCaution ? "caution" : "normal" };
@@ -82,24 +84,33 @@ export function updateEngineAlerts(
   { profile, limits, tanks }: Aircraft,
   timeMs: number
 ): EngineAlerts {
-  const rules = createAlertRules(limits);
+  function updateSingleAlert(channel: Exclude<EngineChannel, "egt" | "cht">): Alert {
+    return updateAlert(alerts[channel], readings[channel], listThresholds(limits, channel), timeMs);
+  }
 
   function updateCylinderAlerts(channel: "egt" | "cht"): Alert[] {
+    const thresholds = listThresholds(limits, channel);
     return selectChannels(readings[channel], profile.cylinderCount).map((temperatureC, index) =>
-      updateAlert(alerts[channel][index] ?? NO_ALERT, temperatureC, rules[channel], timeMs)
+      updateAlert(alerts[channel][index] ?? NO_ALERT, temperatureC, thresholds, timeMs)
     );
   }
 
   return {
-    rpm: updateAlert(alerts.rpm, readings.rpm, rules.rpm, timeMs),
-    oilPress: updateAlert(alerts.oilPress, readings.oilPress, rules.oilPress, timeMs),
-    oilTemp: updateAlert(alerts.oilTemp, readings.oilTemp, rules.oilTemp, timeMs),
-    coolant: updateAlert(alerts.coolant, readings.coolant, rules.coolant, timeMs),
+    rpm: updateSingleAlert("rpm"),
+    oilPress: updateSingleAlert("oilPress"),
+    oilTemp: updateSingleAlert("oilTemp"),
+    coolant: updateSingleAlert("coolant"),
     egt: updateCylinderAlerts("egt"),
     cht: updateCylinderAlerts("cht"),
     tanks: tanks.map(({ capacity, order }, index) => {
       const percent = calculateFuelPercent(readings.tankLevels[order] ?? null, capacity);
-      return updateAlert(alerts.tanks[index] ?? NO_ALERT, percent, classifyFuelPercent, timeMs);
+      return updateAlert(alerts.tanks[index] ?? NO_ALERT, percent, [LOW_FUEL_THRESHOLD], timeMs);
     }),
   };
+}
+
+export function hasEngineWarning({ egt, cht, tanks, ...singleAlerts }: EngineAlerts): boolean {
+  return [...Object.values(singleAlerts), ...egt, ...cht, ...tanks].some(
+    ({ level }) => level === "warning"
+  );
 }

@@ -18,7 +18,7 @@ export function calculateFuelPercent(
   return Number(clampToRange((levelL / capacityL) * 100, 0, 100).toFixed(PERCENT_DECIMAL_COUNT));
 }
 
-/** Limits a level to the capacity, so that a sender that reads high cannot add endurance. */
+/** Clamps `levelL` to `capacityL`, so that an over-reading sender does not increase endurance. */
 export function calculateUsableFuelL(
   levelL: number | null,
   capacityL: number | null
@@ -26,7 +26,7 @@ export function calculateUsableFuelL(
   return levelL === null || capacityL === null ? levelL : Math.min(levelL, capacityL);
 }
 
-/** Returns null unless every tank has a level, because a partial sum would pass for the total. */
+/** Returns null if `levelsL` is empty or any of `levelsL` is null. */
 export function calculateTotalFuelL(levelsL: readonly (number | null)[]): number | null {
   if (levelsL.length === 0 || !levelsL.every((levelL) => levelL !== null)) {
     return null;

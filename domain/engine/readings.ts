@@ -50,8 +50,8 @@ export function selectChannels(
   return Array.from({ length: channelCount }, (_, index) => values[index] ?? null);
 }
 
-/** Returns the index of the highest temperature, or null when fewer than two are known. */
-export function findHottestIndex(temperatures: readonly (number | null)[]): number | null {
-  const knownTemperatures = temperatures.filter((temperature) => temperature !== null);
-  return knownTemperatures.length < 2 ? null : temperatures.indexOf(Math.max(...knownTemperatures));
+/** Returns the index of the highest non-null value, or 0 if every value is null. */
+export function findHighestIndex(values: readonly (number | null)[]): number {
+  const knownValues = values.filter((value) => value !== null);
+  return Math.max(values.indexOf(Math.max(...knownValues)), 0);
 }

@@ -39,8 +39,8 @@ export const ENGINE_STATES: ScreenState[] = [
     pageIndex: ENGINE_PAGE_INDEX,
     elapsedMs: 5500,
   },
-  { name: "engine-strip-normal", scenario: "engine-normal" },
-  { name: "engine-strip-low-fuel", scenario: "engine-low-fuel" },
-  { name: "engine-strip-all-warnings", scenario: "engine-all-warnings" },
-  { name: "engine-strip-four-tanks", scenario: "engine-eight-cylinders" },
+  { name: "engine-cards-normal", scenario: "engine-normal" },
+  { name: "engine-cards-low-fuel", scenario: "engine-low-fuel" },
+  { name: "engine-cards-all-warnings", scenario: "engine-all-warnings" },
+  { name: "engine-cards-four-tanks", scenario: "engine-eight-cylinders" },
 ];

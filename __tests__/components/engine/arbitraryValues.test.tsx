@@ -44,7 +44,7 @@ test.each([
     "°F, bar and US gallons",
     { temperatureUnit: "fahrenheit", pressureUnit: "bar", volumeUnit: "usGallon" },
   ],
-])("any engine values are drawn and spoken as valid text in %s", async (_name, settings) => {
+])("any engine values are drawn and announced as valid text in %s", async (_name, settings) => {
   const app = await renderEnginePanel({ settings });
   const drawText = jest.spyOn(globalThis.CanvasKit.Canvas.prototype, "drawText");
 
@@ -54,11 +54,11 @@ test.each([
       await app.emitReadings(readings, 100);
       await app.emitReadings(null, 900);
       const drawnTexts = drawText.mock.calls.map(([text]) => text);
-      const spokenTexts = screen
+      const accessibilityTexts = screen
         .getAllByRole("img")
         .map(({ props }) => String(props["aria-valuetext"]));
       expect(drawnTexts.length).toBeGreaterThan(0);
-      expect([...drawnTexts, ...spokenTexts].join("\n")).not.toMatch(INVALID_TEXT);
+      expect([...drawnTexts, ...accessibilityTexts].join("\n")).not.toMatch(INVALID_TEXT);
     }),
     { seed: 912, numRuns: 100 }
   );

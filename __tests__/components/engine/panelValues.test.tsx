@@ -1,20 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import { countGaugePixels, renderEnginePanel } from "@/__tests__/components/engine/renderEngine";
-import { getSpokenValue } from "@/__tests__/support/renderApp";
+import { advanceTime, getSpokenValue } from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
-import { ROTAX_LIMITS } from "@/dev/sampleAircraft";
+import { LYCOMING_LIMITS, ROTAX_LIMITS } from "@/dev/sampleAircraft";
 
-const { cautionText, normalBand, warningBand, warningFill } = PALETTES.dark;
+const { cautionBand, cautionText, normalBand, warningBand, warningFill } = PALETTES.dark;
 
-function getAllSpokenValues() {
+function getAllAccessibilityValues() {
   return Object.fromEntries(
     screen.getAllByRole("img").map(({ props }) => [props["aria-label"], props["aria-valuetext"]])
   );
 }
 
-test("every gauge has a spoken value", async () => {
+test("every gauge has an accessibility value", async () => {
   await renderEnginePanel({ aircraft: { cylinderCount: 2 } });
-  expect(getAllSpokenValues()).toEqual({
+  expect(getAllAccessibilityValues()).toEqual({
     RPM: "5040 RPM",
     "Oil pressure": "52 psi",
     "Oil temperature": "98 °C",
@@ -34,7 +34,7 @@ test("every gauge follows the selected units", async () => {
     aircraft: { cylinderCount: 1, tankCapacities: { Main: 40 } },
     settings: { temperatureUnit: "fahrenheit", pressureUnit: "bar", volumeUnit: "usGallon" },
   });
-  expect(getAllSpokenValues()).toEqual({
+  expect(getAllAccessibilityValues()).toEqual({
     RPM: "5040 RPM",
     "Oil pressure": "3.6 bar",
     "Oil temperature": "208 °F",
@@ -72,7 +72,7 @@ test("only the value beyond its limit gets the red fill", async () => {
 test("a missing tank level empties its bar and withholds the total and the endurance", async () => {
   await renderEnginePanel({ readings: { tankLevels: [31.2, null] } });
   expect(countGaugePixels("Right tank", normalBand)).toBe(0);
-  expect(getAllSpokenValues()).toMatchObject({
+  expect(getAllAccessibilityValues()).toMatchObject({
     "Left tank": "78%, 31.2 L",
     "Right tank": "no data",
     "Total fuel": "no data",
@@ -85,4 +85,55 @@ test("a blank maximum gives a gauge without green or red", async () => {
   expect(countGaugePixels("Exhaust gas temperature", normalBand)).toBe(0);
   expect(countGaugePixels("Exhaust gas temperature", warningBand)).toBe(0);
   expect(countGaugePixels("Cylinder head temperature", normalBand)).toBeGreaterThan(0);
+});
+
+test("a healthy engine shows no bright yellow", async () => {
+  await renderEnginePanel();
+  expect(countGaugePixels("Oil pressure", cautionBand)).toBe(0);
+  expect(countGaugePixels("Oil temperature", cautionBand)).toBe(0);
+});
+
+test("the green band is dimmed while the value is outside it", async () => {
+  await renderEnginePanel({ readings: { oilTemp: 116 } });
+  expect(countGaugePixels("Oil temperature", normalBand)).toBe(0);
+  expect(countGaugePixels("Oil pressure", normalBand)).toBeGreaterThan(50);
+});
+
+describe("the coolant dial of an engine without a coolant limit", () => {
+  const airCooledEngine = { aircraft: { limits: LYCOMING_LIMITS }, readings: { coolant: null } };
+
+  test("is absent without a reading", async () => {
+    await renderEnginePanel(airCooledEngine);
+    expect(screen.queryByLabelText("Coolant temperature")).toBeNull();
+  });
+
+  test("appears with the first reading", async () => {
+    const app = await renderEnginePanel(airCooledEngine);
+    await app.emitReadings({ coolant: 80 });
+    await advanceTime(1000);
+    expect(getSpokenValue("Coolant temperature")).toBe("80 °C");
+  });
+
+  test("remains when the reading drops out", async () => {
+    const app = await renderEnginePanel({ ...airCooledEngine, readings: { coolant: 80 } });
+    await app.emitReadings({ coolant: null });
+    expect(getSpokenValue("Coolant temperature")).toBe("no data");
+  });
+});
+
+test("the coolant dial of an engine with a coolant limit is shown without a reading", async () => {
+  await renderEnginePanel({ readings: { coolant: null } });
+  expect(getSpokenValue("Coolant temperature")).toBe("no data");
+});
+
+describe("the demo", () => {
+  test("says that it uses default limits", async () => {
+    await renderEnginePanel({ aircraft: { limits: null }, settings: { demoMode: true } });
+    expect(screen.getByText("Demo limits, not your aircraft’s")).toBeOnTheScreen();
+  });
+
+  test("has no such note for a complete aircraft", async () => {
+    await renderEnginePanel({ settings: { demoMode: true } });
+    expect(screen.queryByText(/not your aircraft’s/)).toBeNull();
+  });
 });

@@ -14,7 +14,7 @@ async function sampleWarningFill(sampleCount) {
   return fillStates;
 }
 
-test("samples between two spoken updates redraw the canvas without a React render", async () => {
+test("samples between two accessibility updates redraw the canvas without a React render", async () => {
   const app = await renderEnginePanel();
   app.onCommit.mockClear();
   const pictures = new Set();

@@ -1,12 +1,16 @@
 import { TYPEFACES } from "@/__tests__/support/typefaces";
 import { createDrawingTools, recordPicture } from "@/components/drawing/drawingTools";
 import { drawGauges } from "@/components/engine/drawing/drawGauges";
+import { PANEL_GAUGE_COLORS } from "@/components/engine/drawing/gaugeColors";
 import { recordGaugeScene } from "@/components/engine/drawing/gaugeScene";
 import { layOutPanel } from "@/components/engine/layout/panelLayout";
-import { layOutStrip } from "@/components/engine/layout/stripLayout";
+import {
+  layOutEngineSideCard,
+  layOutFuelSideCard,
+} from "@/components/engine/layout/sideCardLayout";
 import { DEFAULT_SETTINGS } from "@/constants/defaultSettings";
 import { PALETTES } from "@/constants/palettes";
-import { createSampleAircraft, ROTAX_LIMITS } from "@/dev/sampleAircraft";
+import { createSampleAircraft, LYCOMING_LIMITS, ROTAX_LIMITS } from "@/dev/sampleAircraft";
 import { NO_ALERTS, updateEngineAlerts } from "@/domain/engine/alerts";
 import { createGaugeConfiguration, createGaugeReadings } from "@/domain/engine/gaugeReadings";
 
@@ -28,23 +32,30 @@ const WIDEST_READINGS = {
   cht: new Array(8).fill(300),
 };
 
-/** One to eight cylinders, paired with one to four tanks, in both sets of units. */
-const CONFIGURATIONS = UNIT_CHOICES.flatMap((units) =>
-  Array.from({ length: 8 }, (_, index) => {
-    const tankEntries = [..."ABCD"].slice(0, (index % 4) + 1).map((name) => [name, 1000]);
-    const aircraft = createSampleAircraft({
-      cylinderCount: index + 1,
-      limits: WIDEST_LIMITS,
-      tankCapacities: Object.fromEntries(tankEntries),
-    });
-    return createGaugeConfiguration(aircraft, units);
-  })
-);
+const TANK_NAME_SETS = [
+  ["A", "B", "C", "D"],
+  ["Left wingtip", "Right centre", "Header tank1", "Header tank2"],
+];
+
+/** One to eight cylinders, paired with one to four tanks, in both sets of units and of names. */
+function createConfigurations(limits) {
+  return UNIT_CHOICES.flatMap((units) =>
+    Array.from({ length: 16 }, (_, index) => {
+      const names = TANK_NAME_SETS[Math.floor(index / 8)].slice(0, (index % 4) + 1);
+      const aircraft = createSampleAircraft({
+        cylinderCount: (index % 8) + 1,
+        limits,
+        tankCapacities: Object.fromEntries(names.map((name) => [name, 1000])),
+      });
+      return createGaugeConfiguration(aircraft, units);
+    })
+  );
+}
 
 const tools = createDrawingTools(TYPEFACES, PALETTES.dark);
 
-/** Draws `cards` with the widest readings and returns the size and bounds of each distinct text. */
-function measureDrawnTexts(cards, configuration) {
+/** Draws `group` with the widest readings and returns the size and bounds of each distinct text. */
+function measureDrawnTexts(group, configuration) {
   const textsByKey = new Map();
   const drawText = jest
     .spyOn(globalThis.CanvasKit.Canvas.prototype, "drawText")
@@ -65,7 +76,12 @@ function measureDrawnTexts(cards, configuration) {
     });
   const alerts = updateEngineAlerts(NO_ALERTS, WIDEST_READINGS, configuration.aircraft, 0);
   const readings = createGaugeReadings({ readings: WIDEST_READINGS, alerts }, configuration);
-  const scene = recordGaugeScene(tools, cards);
+  // Alternative states overlap by design, so each alert frame contributes its normal texts only.
+  const frameLabels = group.alertFrames.flatMap(({ title, caption }) =>
+    [title ?? [], caption ?? []].flat()
+  );
+  const labelledGroup = { ...group, alertFrames: [], labels: [...group.labels, ...frameLabels] };
+  const scene = recordGaugeScene(tools, labelledGroup, PANEL_GAUGE_COLORS);
   recordPicture(tools, (painter) => drawGauges(painter, scene, { readings, isFlashOn: true }));
   drawText.mockRestore();
   return [...textsByKey.values()];
@@ -79,8 +95,8 @@ function calculateOverlapArea(first, second) {
   return Math.max(width, 0) * Math.max(height, 0);
 }
 
-function findTextFaults({ cards, scale }, configuration) {
-  const texts = measureDrawnTexts(cards, configuration);
+function findTextFaults({ group, scale, cards = group.cards }, configuration) {
+  const texts = measureDrawnTexts(group, configuration);
   const faults = texts.length === 0 ? ["no text was drawn"] : [];
   for (const [index, bounds] of texts.entries()) {
     if (bounds.size * scale < 11.99) {
@@ -88,7 +104,7 @@ function findTextFaults({ cards, scale }, configuration) {
     }
     if (
       !cards.some(
-        ({ rect }) => calculateOverlapArea(rect, bounds) > 0.999 * bounds.width * bounds.height
+        (rect) => calculateOverlapArea(rect, bounds) > 0.999 * bounds.width * bounds.height
       )
     ) {
       faults.push(`"${bounds.text}" leaves its card`);
@@ -103,9 +119,10 @@ function findTextFaults({ cards, scale }, configuration) {
 }
 
 describe.each([
-  ["without", false],
-  ["with", true],
-])("the panel %s a banner", (_name, hasBanner) => {
+  ["with every dial", WIDEST_LIMITS, true],
+  ["without the coolant dial", { ...LYCOMING_LIMITS, egtMax: 1100 }, false],
+  ["under the banner for missing limits", null, true],
+])("the panel %s", (_name, limits, hasCoolantDial) => {
   test.each([
     [667, 375, NO_INSETS],
     [800, 360, NO_INSETS],
@@ -117,22 +134,22 @@ describe.each([
     [700, 700, NO_INSETS],
   ])("has no small, clipped or overlapping text at %d×%d", (width, height, insets) => {
     const viewport = { width, height, insets, isTablet: height >= 600 };
-    const faults = CONFIGURATIONS.flatMap((configuration) =>
-      findTextFaults(layOutPanel(viewport, configuration, hasBanner), configuration)
+    const faults = createConfigurations(limits).flatMap((configuration) =>
+      findTextFaults(layOutPanel(viewport, configuration, hasCoolantDial), configuration)
     );
     expect([...new Set(faults)]).toEqual([]);
   });
 });
 
-test.each([560, 800])(
-  "the strip has no small, clipped or overlapping text at width %d",
-  (width) => {
-    const faults = CONFIGURATIONS.flatMap((configuration) =>
-      findTextFaults(
-        { cards: layOutStrip({ width, height: 52 }, configuration), scale: 1.1 },
-        configuration
-      )
+describe.each([
+  ["engine", layOutEngineSideCard],
+  ["fuel", layOutFuelSideCard],
+])("the %s side card", (_name, layOutCard) => {
+  test.each([120, 143])("has no small, clipped or overlapping text at %d pt", (side) => {
+    const rect = { x: 0, y: 0, width: side, height: side };
+    const faults = createConfigurations(WIDEST_LIMITS).flatMap((configuration) =>
+      findTextFaults({ ...layOutCard(rect, configuration), cards: [rect], scale: 1 }, configuration)
     );
     expect([...new Set(faults)]).toEqual([]);
-  }
-);
+  });
+});

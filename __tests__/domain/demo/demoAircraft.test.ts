@@ -1,5 +1,5 @@
 import { createSampleAircraft } from "@/dev/sampleAircraft";
-import { fillDemoDefaults } from "@/domain/demo/demoAircraft";
+import { fillDemoDefaults, findDemoDefaults } from "@/domain/demo/demoAircraft";
 
 test("without an aircraft the defaults supply a profile, limits and tanks", () => {
   expect(fillDemoDefaults(null)).toMatchObject({
@@ -23,4 +23,13 @@ test("a new profile keeps its own fields and gets the default limits and tanks",
 test("an aircraft with limits and tanks is unchanged, even if a capacity is blank", () => {
   const aircraft = createSampleAircraft({ tankCapacities: { Main: null } });
   expect(fillDemoDefaults(aircraft)).toEqual(aircraft);
+});
+
+test.each([
+  ["no aircraft", null, "both"],
+  ["an aircraft without limits", createSampleAircraft({ limits: null }), "limits"],
+  ["an aircraft without tanks", createSampleAircraft({ tankCapacities: {} }), "tanks"],
+  ["a complete aircraft", createSampleAircraft(), null],
+])("findDemoDefaults names the records that were filled in for %s", (_name, aircraft, expected) => {
+  expect(findDemoDefaults(fillDemoDefaults(aircraft))).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { CRUISE_READINGS } from "@/dev/scriptedEngineSource";
-import { findHottestIndex, sanitizeReadings } from "@/domain/engine/readings";
+import { findHighestIndex, sanitizeReadings } from "@/domain/engine/readings";
 
 test("plausible readings are unchanged", () => {
   expect(sanitizeReadings(CRUISE_READINGS)).toEqual(CRUISE_READINGS);
@@ -31,8 +31,8 @@ test("a sender slightly below zero reads zero", () => {
 test.each([
   [[700, null, 790, 750], 2],
   [[790, 790], 0],
-  [[700], null],
-  [[null, 700, null], null],
-])("the hottest index of %j is %s", (temperatures, expectedIndex) => {
-  expect(findHottestIndex(temperatures)).toBe(expectedIndex);
+  [[null, 700, null], 1],
+  [[null, null], 0],
+])("the highest index of %j is %s", (temperatures, expectedIndex) => {
+  expect(findHighestIndex(temperatures)).toBe(expectedIndex);
 });

@@ -1,114 +1,103 @@
 "worklet";
 
+import { ClipOp, type SkPicture } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
-import { drawRect } from "@/components/drawing/shapes";
-import { drawText } from "@/components/drawing/text";
-import type { GaugeScene } from "@/components/engine/drawing/gaugeScene";
-import { dimBands, drawBar, drawPointer, drawSweep } from "@/components/engine/drawing/indicators";
-import { ALERT_TEXT_COLORS, BAND_COLORS } from "@/components/engine/drawing/levelColors";
-import { drawHottestMarker, drawReadout } from "@/components/engine/drawing/readouts";
-import type { CardLayout, GaugeLayout } from "@/components/engine/layout/cardLayout";
-import { CORNER_RADII } from "@/constants/layout";
-import type { GaugeReading, GaugeReadings } from "@/domain/engine/gaugeReadings";
-import { ENGINE_TEXT } from "@/i18n/engineText";
+import { drawPictureAt } from "@/components/drawing/shapes";
+import type { GaugeScene, SceneGauge } from "@/components/engine/drawing/gaugeScene";
+import { BAR_CAP_LENGTH, getBarOutline } from "@/components/engine/drawing/linearArtwork";
+import { drawReadout } from "@/components/engine/drawing/readouts";
+import { getDialAngleDeg } from "@/components/engine/layout/dialLayout";
+import type { AlertFrameLayout, BarIndicator } from "@/components/engine/layout/gaugeLayout";
+import {
+  type GaugeReading,
+  type GaugeReadings,
+  MISSING_READING,
+} from "@/domain/engine/gaugeReadings";
+import { NORMAL_STATE, type ValueState } from "@/domain/engine/thresholds";
 
-const ALERT_OUTLINE_WIDTH = 2.5;
-const ALERT_WORD_SIZE = 13;
-/** A worklet copies each object that it references, and `ENGINE_TEXT` also holds functions. */
-const ALERT_WORDS = { low: ENGINE_TEXT.low, high: ENGINE_TEXT.high };
-
-interface GaugeFrame {
+export interface GaugeFrame {
   readings: GaugeReadings;
   isFlashOn: boolean;
-}
-
-interface LiveGauge {
-  layout: GaugeLayout;
-  reading: GaugeReading;
+  /** Set by the frame watchdog: every value is drawn as missing, and the alerts remain. */
+  isExpired: boolean;
 }
 
 /** After a change of aircraft the scene arrives one frame before its readings, so some may be absent. */
-function getLiveGauges(card: CardLayout, readings: GaugeReadings): LiveGauge[] {
-  const gauges: LiveGauge[] = [];
-  for (const layout of card.gauges) {
-    const reading = readings[layout.channel][layout.index];
-    if (reading !== undefined) {
-      gauges.push({ layout, reading });
-    }
-  }
-  return gauges;
+function getReading({ channel, index }: SceneGauge, frame: GaugeFrame): GaugeReading {
+  const reading = frame.readings[channel][index] ?? MISSING_READING;
+  return frame.isExpired ? { ...MISSING_READING, isHighest: reading.isHighest } : reading;
 }
 
-function drawCardAlert(
-  painter: Painter,
-  { rect, alertWordAnchor }: CardLayout,
-  gauges: LiveGauge[]
-): void {
-  for (const { reading } of gauges) {
-    // No card mixes cautions with warnings, so its first alert is also its most severe.
-    if (reading.level !== "normal") {
-      drawRect(painter, rect, {
-        color: BAND_COLORS[reading.level],
-        cornerRadius: CORNER_RADII.control,
-        strokeWidth: ALERT_OUTLINE_WIDTH,
-      });
-      if (alertWordAnchor) {
-        drawText(painter, reading.isLow ? ALERT_WORDS.low : ALERT_WORDS.high, alertWordAnchor, {
-          size: ALERT_WORD_SIZE,
-          color: ALERT_TEXT_COLORS[reading.level],
-          align: "right",
-        });
-      }
-      return;
-    }
-  }
+/** A channel with several readings has no cautions, so its first alert is also its most severe. */
+function findAlert({ channel, index }: AlertFrameLayout, readings: GaugeReadings): ValueState {
+  const reading =
+    index === null
+      ? readings[channel].find(({ alert }) => alert.level !== "normal")
+      : readings[channel][index];
+  return reading?.alert ?? NORMAL_STATE;
 }
 
-function drawGaugeFill(
-  painter: Painter,
-  { layout: { indicator }, reading: { fraction, level } }: LiveGauge
-): void {
-  if (indicator === undefined) {
+/** Translates `fullBar` until its cap is at `fraction`. The cap remains visible at 0. */
+function drawBar(painter: Painter, bar: BarIndicator, fullBar: SkPicture, fraction: number): void {
+  const length = bar.isVertical ? bar.rect.height : bar.rect.width;
+  const offset = Math.min(length * (1 - fraction), length - BAR_CAP_LENGTH);
+  painter.canvas.save();
+  painter.canvas.clipRRect(getBarOutline(bar), ClipOp.Intersect, true);
+  painter.canvas.translate(bar.isVertical ? 0 : -offset, bar.isVertical ? offset : 0);
+  painter.canvas.drawPicture(fullBar);
+  painter.canvas.restore();
+}
+
+/** Draws the parts that lie below the markings: a bar, or the band that contains the value. */
+function drawFill(painter: Painter, { indicator, artwork }: SceneGauge, reading: GaugeReading) {
+  if (artwork === null || reading.fraction === null) {
     return;
   }
-  if (indicator.kind === "bar") {
-    drawBar(painter, indicator, fraction, level);
-  } else if (fraction === null) {
-    dimBands(painter, indicator);
-  } else {
-    drawSweep(painter, indicator, fraction, level);
+  const activeBand = artwork.activeBands[reading.bandIndex];
+  if (indicator?.kind === "bar") {
+    drawBar(painter, indicator, artwork.pointers[reading.level], reading.fraction);
+  } else if (activeBand !== undefined) {
+    painter.canvas.drawPicture(activeBand);
   }
 }
 
-function drawGaugeValue(
-  painter: Painter,
-  { layout, reading }: LiveGauge,
-  isFlashOn: boolean
-): void {
-  if (layout.readout) {
-    drawReadout(painter, layout.readout, reading, isFlashOn);
+function drawPointer(painter: Painter, { indicator, artwork }: SceneGauge, reading: GaugeReading) {
+  if (artwork === null || reading.fraction === null) {
+    return;
   }
-  if (layout.indicator?.kind === "pointer" && reading.fraction !== null) {
-    drawPointer(painter, layout.indicator, reading.fraction);
-  }
-  if (layout.cylinderLabel && reading.isHottest) {
-    drawHottestMarker(painter, layout.cylinderLabel);
+  const pointer = artwork.pointers[reading.level];
+  if (indicator?.kind === "dial") {
+    const { x, y } = indicator.center;
+    painter.canvas.save();
+    painter.canvas.rotate(getDialAngleDeg(reading.fraction), x, y);
+    painter.canvas.drawPicture(pointer);
+    painter.canvas.restore();
+  } else if (indicator?.kind === "strip") {
+    drawPictureAt(painter, pointer, { x: indicator.rect.width * (reading.fraction - 1), y: 0 });
   }
 }
 
 export function drawGauges(painter: Painter, scene: GaugeScene, frame: GaugeFrame): void {
   painter.canvas.drawPicture(scene.background);
-  const gauges: LiveGauge[] = [];
-  for (const card of scene.cards) {
-    const cardGauges = getLiveGauges(card, frame.readings);
-    drawCardAlert(painter, card, cardGauges);
-    gauges.push(...cardGauges);
+  for (const alertFrame of scene.alertFrames) {
+    const { level, isLow } = findAlert(alertFrame, frame.readings);
+    painter.canvas.drawPicture(alertFrame.artwork[level][isLow ? "low" : "high"]);
   }
-  for (const gauge of gauges) {
-    drawGaugeFill(painter, gauge);
+  for (const gauge of scene.gauges) {
+    drawFill(painter, gauge, getReading(gauge, frame));
   }
   painter.canvas.drawPicture(scene.markings);
-  for (const gauge of gauges) {
-    drawGaugeValue(painter, gauge, frame.isFlashOn);
+
+  const readoutStyle = { colors: scene.colors, isFlashOn: frame.isFlashOn };
+  for (const gauge of scene.gauges) {
+    const reading = getReading(gauge, frame);
+    const { readout, hottestMarker } = gauge;
+    drawPointer(painter, gauge, reading);
+    if (readout && (reading.isHighest || !readout.isOnlyForHighest)) {
+      drawReadout(painter, readout, reading, readoutStyle);
+    }
+    if (hottestMarker && reading.isHottest) {
+      painter.canvas.drawPicture(hottestMarker);
+    }
   }
 }

@@ -1,121 +1,146 @@
-import { ClipOp, type SkPicture } from "@shopify/react-native-skia";
+import type { SkPicture } from "@shopify/react-native-skia";
 import { type DrawingTools, type Painter, recordPicture } from "@/components/drawing/drawingTools";
-import { drawLine, drawRect } from "@/components/drawing/shapes";
-import { drawText } from "@/components/drawing/text";
-import { BAND_COLORS } from "@/components/engine/drawing/levelColors";
+import { drawCircle, drawLine, drawRect } from "@/components/drawing/shapes";
 import {
-  drawTrackSegment,
-  getBarCornerRadius,
-  getTrackPoint,
-  getTrackThickness,
-} from "@/components/engine/drawing/track";
-import type { CardLayout, Indicator } from "@/components/engine/layout/cardLayout";
+  type AlertFrameArtwork,
+  recordAlertFrameArtwork,
+} from "@/components/engine/drawing/alertFrameArtwork";
+import {
+  drawLabel,
+  fillWithGradient,
+  type IndicatorArtwork,
+} from "@/components/engine/drawing/artworkParts";
+import {
+  drawDialFace,
+  drawDialTicks,
+  recordDialArtwork,
+} from "@/components/engine/drawing/dialArtwork";
+import type { GaugeColors } from "@/components/engine/drawing/gaugeColors";
+import {
+  drawBarTrack,
+  drawStripBands,
+  recordBarArtwork,
+  recordStripArtwork,
+} from "@/components/engine/drawing/linearArtwork";
+import type {
+  AlertFrameLayout,
+  GaugeGroup,
+  GaugeLayout,
+  Indicator,
+  LabelLayout,
+  LineLayout,
+} from "@/components/engine/layout/gaugeLayout";
 import { CORNER_RADII, OUTLINE_WIDTH } from "@/constants/layout";
-import type { ColorName } from "@/constants/palettes";
-import { calculateScaleFraction } from "@/domain/engine/gaugeScales";
+import type { Rect } from "@/types/geometry";
 
+const LIMIT_DASH = { length: 4, period: 8, opacity: 0.85 };
+const HOTTEST_DISC_RADIUS = 9;
+
+export interface SceneGauge extends GaugeLayout {
+  artwork: IndicatorArtwork | null;
+  hottestMarker: SkPicture | null;
+}
+
+/** Every part of a group of gauges that no sample changes. */
 export interface GaugeScene {
-  cards: CardLayout[];
-  /** Cards, labels, tracks and bands. */
+  colors: GaugeColors;
+  /** Cards, faces, tracks and inactive bands. */
   background: SkPicture;
-  /** Ticks and limit lines, which lie above the bars. */
+  /** Ticks, labels and limit lines, which lie above the active bands and the bars. */
   markings: SkPicture;
+  gauges: SceneGauge[];
+  alertFrames: (AlertFrameLayout & { artwork: AlertFrameArtwork })[];
 }
 
-function drawTrack(painter: Painter, indicator: Indicator): void {
-  if (indicator.kind === "bar") {
-    drawRect(painter, indicator.track.rect, {
-      color: "gaugeTrack",
-      cornerRadius: getBarCornerRadius(indicator.track),
-    });
-    return;
-  }
-  const { track, scale } = indicator;
-  painter.canvas.save();
-  if (track.shape !== "arc") {
-    const radius = getBarCornerRadius(track);
-    painter.canvas.clipRRect({ rect: track.rect, rx: radius, ry: radius }, ClipOp.Intersect, true);
-  }
-  if (scale.bands.length === 0) {
-    drawTrackSegment(painter, track, { start: 0, end: 1 }, { color: "gaugeTrack" });
-  }
-  for (const { from, to, level } of scale.bands) {
-    const fractions = {
-      start: calculateScaleFraction(scale, from),
-      end: calculateScaleFraction(scale, to),
-    };
-    drawTrackSegment(painter, track, fractions, { color: BAND_COLORS[level] });
-  }
-  painter.canvas.restore();
-}
-
-function drawCardBackground(painter: Painter, { rect, labels, gauges, divider }: CardLayout): void {
-  const cornerRadius = CORNER_RADII.control;
-  drawRect(painter, rect, { color: "panel", cornerRadius });
+function drawCard(painter: Painter, rect: Rect): void {
+  const cornerRadius = CORNER_RADII.panel;
+  fillWithGradient(
+    painter,
+    [
+      { point: { x: 0, y: rect.y }, color: "panelTop", opacity: 1 },
+      { point: { x: 0, y: rect.y + rect.height }, color: "panel", opacity: 1 },
+    ],
+    (paint) => painter.canvas.drawRRect({ rect, rx: cornerRadius, ry: cornerRadius }, paint)
+  );
   drawRect(painter, rect, { color: "outline", cornerRadius, strokeWidth: OUTLINE_WIDTH });
-  if (divider) {
-    drawRect(painter, divider, { color: "outline" });
+}
+
+function drawBackground(painter: Painter, group: GaugeGroup, colors: GaugeColors): void {
+  for (const card of group.cards) {
+    drawCard(painter, card);
+  }
+  for (const line of group.lines.filter(({ isLimit }) => !isLimit)) {
+    drawLine(painter, line.start, line.end, line);
+  }
+  for (const { indicator } of group.gauges) {
+    if (indicator?.kind === "dial") {
+      drawDialFace(painter, indicator, colors);
+    } else if (indicator?.kind === "strip") {
+      drawStripBands(painter, indicator, colors);
+    } else if (indicator?.kind === "bar") {
+      drawBarTrack(painter, indicator, colors);
+    }
+  }
+}
+
+function drawLimitLine(painter: Painter, { start, end, color, strokeWidth }: LineLayout): void {
+  for (let { x } = start; x + LIMIT_DASH.length <= end.x; x += LIMIT_DASH.period) {
+    drawLine(
+      painter,
+      { x, y: start.y },
+      { x: x + LIMIT_DASH.length, y: start.y },
+      { color, strokeWidth, opacity: LIMIT_DASH.opacity }
+    );
+  }
+}
+
+function drawMarkings(painter: Painter, { lines, labels, gauges }: GaugeGroup): void {
+  for (const line of lines.filter(({ isLimit }) => isLimit)) {
+    drawLimitLine(painter, line);
+  }
+  for (const { indicator } of gauges) {
+    if (indicator?.kind === "dial") {
+      drawDialTicks(painter, indicator);
+    }
   }
   for (const label of [...labels, ...gauges.flatMap(({ cylinderLabel }) => cylinderLabel ?? [])]) {
-    drawText(painter, label.text, label.anchor, label);
+    drawLabel(painter, label);
   }
 }
 
-/** Draws a line across the track at `value`, which extends `overhang` beyond each edge. */
-function drawCrossLine(
-  painter: Painter,
-  { track, scale }: Indicator,
-  value: number,
-  style: { color: ColorName; strokeWidth: number; overhang: number }
-): void {
-  const fraction = calculateScaleFraction(scale, value);
-  const offset = getTrackThickness(track) / 2 + style.overhang;
-  drawLine(
-    painter,
-    getTrackPoint(track, fraction, -offset),
-    getTrackPoint(track, fraction, offset),
-    style
-  );
+function recordIndicatorArtwork(tools: DrawingTools, indicator: Indicator, colors: GaugeColors) {
+  if (indicator.kind === "dial") {
+    return recordDialArtwork(tools, indicator, colors);
+  }
+  return indicator.kind === "bar"
+    ? recordBarArtwork(tools, indicator, colors)
+    : recordStripArtwork(tools, indicator, colors);
 }
 
-function drawMarkings(painter: Painter, indicator: Indicator): void {
-  for (const { value, label } of indicator.scale.ticks) {
-    drawCrossLine(painter, indicator, value, {
-      color: "panel",
-      strokeWidth: label === null ? 1 : 2,
-      overhang: 0.5,
-    });
-  }
-  const overhang = Math.min(getTrackThickness(indicator.track) * 0.3, 3);
-  const strokeWidth = indicator.kind === "bar" ? 2 : 3;
-  for (const { value, isLimit } of indicator.scale.marks) {
-    drawCrossLine(painter, indicator, value, {
-      color: isLimit ? "warningBand" : "secondaryText",
-      strokeWidth,
-      overhang,
-    });
-  }
+function recordHottestMarker(tools: DrawingTools, label: LabelLayout): SkPicture {
+  return recordPicture(tools, (painter) => {
+    drawCircle(painter, label.anchor, HOTTEST_DISC_RADIUS, { color: "primaryText" });
+    drawLabel(painter, { ...label, color: "panel" });
+  });
 }
 
-/** Records the parts of `cards` that no sample changes. */
-export function recordGaugeScene(tools: DrawingTools, cards: CardLayout[]): GaugeScene {
-  const indicators = cards.flatMap(({ gauges }) =>
-    gauges.flatMap(({ indicator }) => indicator ?? [])
-  );
+export function recordGaugeScene(
+  tools: DrawingTools,
+  group: GaugeGroup,
+  colors: GaugeColors
+): GaugeScene {
   return {
-    cards,
-    background: recordPicture(tools, (painter) => {
-      for (const card of cards) {
-        drawCardBackground(painter, card);
-      }
-      for (const indicator of indicators) {
-        drawTrack(painter, indicator);
-      }
-    }),
-    markings: recordPicture(tools, (painter) => {
-      for (const indicator of indicators) {
-        drawMarkings(painter, indicator);
-      }
-    }),
+    colors,
+    background: recordPicture(tools, (painter) => drawBackground(painter, group, colors)),
+    markings: recordPicture(tools, (painter) => drawMarkings(painter, group)),
+    gauges: group.gauges.map((gauge) => ({
+      ...gauge,
+      artwork: gauge.indicator ? recordIndicatorArtwork(tools, gauge.indicator, colors) : null,
+      hottestMarker: gauge.cylinderLabel ? recordHottestMarker(tools, gauge.cylinderLabel) : null,
+    })),
+    alertFrames: group.alertFrames.map((frame) => ({
+      ...frame,
+      artwork: recordAlertFrameArtwork(tools, frame, colors),
+    })),
   };
 }

@@ -3,74 +3,85 @@
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawRect } from "@/components/drawing/shapes";
 import { ALIGNMENT_RATIOS, drawText, measureTextWidth } from "@/components/drawing/text";
-import { ALERT_TEXT_COLORS } from "@/components/engine/drawing/levelColors";
-import type { LabelLayout, ReadoutLayout } from "@/components/engine/layout/cardLayout";
-import { CORNER_RADII } from "@/constants/layout";
+import type { GaugeColors } from "@/components/engine/drawing/gaugeColors";
+import type { ReadoutLayout } from "@/components/engine/layout/gaugeLayout";
+import { CAP_HEIGHT_RATIO } from "@/components/engine/layout/layoutParts";
 import type { ColorName } from "@/constants/palettes";
 import type { GaugeReading } from "@/domain/engine/gaugeReadings";
+import type { Rect } from "@/types/geometry";
 import { MISSING_VALUE } from "@/utils/format";
 
-const MAX_WARNING_BOX_PADDING = 4;
+const MAX_WARNING_FILL_PADDING = 4;
 
-function selectReadoutColor(
+interface ReadoutStyle {
+  colors: GaugeColors;
+  isFlashOn: boolean;
+}
+
+function selectDigitColor(
   readout: ReadoutLayout,
   { text, level }: GaugeReading,
-  isFlashOn: boolean
+  { colors, isFlashOn }: ReadoutStyle
 ): ColorName {
   if (level === "normal") {
-    return text === MISSING_VALUE ? "staleText" : readout.color;
+    return text === MISSING_VALUE ? colors.missingText : readout.color;
   }
-  return level === "warning" && isFlashOn ? "textOnWarning" : ALERT_TEXT_COLORS[level];
+  return level === "warning" && isFlashOn ? "textOnWarning" : colors.values[level];
 }
 
-/** Only the fill flashes. The outline stays, so that a glance in either phase shows the warning. */
-function drawWarningBox(
-  painter: Painter,
-  readout: ReadoutLayout,
-  textWidth: number,
-  isFlashOn: boolean
-): void {
-  const { anchor, size } = readout;
-  const padding = Math.min(size * 0.17, MAX_WARNING_BOX_PADDING);
-  const height = size * 0.76 + 2 * padding;
-  const box = {
-    x: anchor.x - textWidth * ALIGNMENT_RATIOS[readout.align ?? "center"] - padding,
-    y: anchor.y - height / 2,
-    width: textWidth + 2 * padding,
-    height,
+function drawWarningFill(painter: Painter, textRect: Rect): void {
+  const padding = Math.min(textRect.height * 0.22, MAX_WARNING_FILL_PADDING);
+  const rect = {
+    x: textRect.x - padding,
+    y: textRect.y - padding,
+    width: textRect.width + 2 * padding,
+    height: textRect.height + 2 * padding,
   };
-  const cornerRadius = height / 5;
-  drawRect(painter, box, { color: isFlashOn ? "warningFill" : "panel", cornerRadius });
-  drawRect(painter, box, { color: "warningFill", cornerRadius, strokeWidth: 1.5 });
+  drawRect(painter, rect, { color: "warningFill", cornerRadius: rect.height / 6 });
 }
 
+/** Draws the digits and their unit. In a warning, a red fill flashes behind them. */
 export function drawReadout(
   painter: Painter,
   readout: ReadoutLayout,
   reading: GaugeReading,
-  isFlashOn: boolean
+  style: ReadoutStyle
 ): void {
+  const { anchor, weight } = readout;
+  const unit = reading.text === MISSING_VALUE ? undefined : readout.unit;
+  const unitWidth = unit
+    ? unit.gap + measureTextWidth(painter, unit.text, { size: unit.size, weight: "medium" })
+    : 0;
   const fullWidth = measureTextWidth(painter, reading.text, readout);
-  const textWidth = Math.min(fullWidth, readout.maxWidth);
-  const style = {
-    ...readout,
-    size: (readout.size * textWidth) / fullWidth,
-    color: selectReadoutColor(readout, reading, isFlashOn),
-  };
-  if (reading.level === "warning") {
-    drawWarningBox(painter, style, textWidth, isFlashOn);
-  }
-  drawText(painter, reading.text, readout.anchor, style);
-}
+  const digitsWidth = Math.min(fullWidth, readout.maxWidth - unitWidth);
+  const size = (readout.size * digitsWidth) / fullWidth;
+  const width = digitsWidth + unitWidth;
+  const x = anchor.x - width * ALIGNMENT_RATIOS[readout.align ?? "center"];
+  const baselineY = anchor.y + (readout.size * CAP_HEIGHT_RATIO) / 2;
+  const height = size * CAP_HEIGHT_RATIO;
 
-export function drawHottestMarker(painter: Painter, label: LabelLayout): void {
-  const side = label.size + 4;
-  const box = {
-    x: label.anchor.x - side / 2,
-    y: label.anchor.y - side / 2,
-    width: side,
-    height: side,
-  };
-  drawRect(painter, box, { color: "primaryText", cornerRadius: CORNER_RADII.marker });
-  drawText(painter, label.text, label.anchor, { ...label, color: "panel" });
+  const isFilled = reading.level === "warning" && style.isFlashOn;
+  if (isFilled) {
+    drawWarningFill(painter, { x, y: baselineY - height, width, height });
+  }
+  const color = selectDigitColor(readout, reading, style);
+  drawText(
+    painter,
+    reading.text,
+    { x, y: baselineY - height / 2 },
+    { size, weight, color, align: "left" }
+  );
+  if (unit) {
+    drawText(
+      painter,
+      unit.text,
+      { x: x + digitsWidth + unit.gap, y: baselineY - (unit.size * CAP_HEIGHT_RATIO) / 2 },
+      {
+        size: unit.size,
+        weight: "medium",
+        color: isFilled ? color : style.colors.unitText,
+        align: "left",
+      }
+    );
+  }
 }

@@ -1,60 +1,46 @@
-import type { CardLayout } from "@/components/engine/layout/cardLayout";
-import { getCardBody } from "@/components/engine/layout/cardParts";
-import { layOutCylinderCard } from "@/components/engine/layout/cylinderCard";
-import { layOutDialCard } from "@/components/engine/layout/dialCard";
-import { layOutFuelCard } from "@/components/engine/layout/fuelCard";
-import { createPanelGrid } from "@/components/engine/layout/panelGrid";
-import { layOutCoolantCard, layOutFuelFlowCard } from "@/components/engine/layout/singleValueCards";
-import type { TankCell } from "@/components/engine/layout/tankCells";
+import { layOutCylinderCard } from "@/components/engine/layout/cylinderLayout";
+import { layOutDial } from "@/components/engine/layout/dialLayout";
+import { type FuelCardLayout, layOutFuelCard } from "@/components/engine/layout/fuelLayout";
+import { mergeGroups } from "@/components/engine/layout/gaugeLayout";
+import { createLeftDivider } from "@/components/engine/layout/layoutParts";
+import { createPanelGrid, type PanelGrid } from "@/components/engine/layout/panelGrid";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
-import { ENGINE_TEXT } from "@/i18n/engineText";
-import type { Rect, Viewport } from "@/types/geometry";
-import { UNITS } from "@/utils/units";
+import type { Viewport } from "@/types/geometry";
+import { getColumnRect } from "@/utils/geometry";
 
-interface PanelLayout {
-  /** Points per canvas unit. */
-  scale: number;
-  cards: CardLayout[];
-  tankCells: TankCell[];
-  fuelBodyRect: Rect;
-  bannerRect: Rect;
-  watermarkRect: Rect;
-}
+const DIAL_CHANNELS = ["oilPress", "oilTemp", "coolant"] as const;
+
+/** `group` contains every gauge of the panel. */
+type PanelLayout = FuelCardLayout & Pick<PanelGrid, "scale" | "bannerRect" | "footerRect">;
 
 export function layOutPanel(
   viewport: Viewport,
   configuration: GaugeConfiguration,
-  hasBanner: boolean
+  hasCoolantDial: boolean
 ): PanelLayout {
-  const { aircraft, units, scales } = configuration;
-  const { scale, bannerRect, getCardRect } = createPanelGrid(viewport, hasBanner);
-  const dialCaptions = {
-    rpm: aircraft.limits === null ? "" : ENGINE_TEXT.formatRedline(aircraft.limits.rpmRedline),
-    oilPress: UNITS[units.pressureUnit].symbol,
-    oilTemp: UNITS[units.temperatureUnit].symbol,
-  };
-  const dialCards = (["rpm", "oilPress", "oilTemp"] as const).map((channel) =>
-    layOutDialCard(getCardRect(channel), {
-      channel,
-      scale: scales[channel],
-      caption: dialCaptions[channel],
-    })
-  );
-  const fuelFlow = layOutFuelFlowCard(getCardRect("fuelFlow"), configuration);
-  const fuel = layOutFuelCard(getCardRect("fuel"), aircraft.tanks);
+  const { limits, tanks } = configuration.aircraft;
+  const channels = DIAL_CHANNELS.filter((channel) => channel !== "coolant" || hasCoolantDial);
+  const grid = createPanelGrid(viewport, { dialCount: channels.length, tanks }, limits === null);
+  const dialGroups = channels.map((channel, index) => {
+    const rect = getColumnRect(grid.dials, index, channels.length);
+    const hasDivider = index > 0 && grid.sharedCard === undefined;
+    return {
+      ...layOutDial(rect, channel, configuration),
+      lines: hasDivider ? [createLeftDivider(rect)] : [],
+    };
+  });
+  const fuelCard = layOutFuelCard(grid.fuel, configuration);
   return {
-    scale,
-    cards: [
-      ...dialCards,
-      layOutCoolantCard(getCardRect("coolant"), configuration),
-      layOutCylinderCard(getCardRect("egt"), "egt", configuration),
-      layOutCylinderCard(getCardRect("cht"), "cht", configuration),
-      fuelFlow.card,
-      fuel.card,
-    ],
-    tankCells: fuel.tankCells,
-    fuelBodyRect: getCardBody(fuel.card.rect),
-    bannerRect,
-    watermarkRect: fuelFlow.watermarkRect,
+    ...fuelCard,
+    group: mergeGroups([
+      { cards: grid.sharedCard ? [grid.sharedCard] : [grid.rpm, grid.dials] },
+      layOutDial(grid.rpm, "rpm", configuration),
+      ...dialGroups,
+      layOutCylinderCard(grid.cylinders, configuration),
+      fuelCard.group,
+    ]),
+    scale: grid.scale,
+    bannerRect: grid.bannerRect,
+    footerRect: grid.footerRect,
   };
 }

@@ -1,6 +1,5 @@
-import type { ReadoutLayout, StraightTrack } from "@/components/engine/layout/cardLayout";
-import { MIN_TEXT_SIZE } from "@/components/engine/layout/cardParts";
-import { GAPS } from "@/constants/layout";
+import type { ReadoutLayout } from "@/components/engine/layout/gaugeLayout";
+import { MIN_TEXT_SIZE } from "@/components/engine/layout/layoutParts";
 import type { FuelTank } from "@/types/aircraft";
 import type { Rect } from "@/types/geometry";
 import { getColumnRect, getRectCenter, getRowRect, insetRect } from "@/utils/geometry";
@@ -8,10 +7,15 @@ import { clampToRange } from "@/utils/numbers";
 
 export const LINE_HEIGHT_RATIO = 1.2;
 
-const MIN_COLUMN_WIDTH = 60;
-/** Widths at font size 1 of the widest percentage, "10.0%", and of a quantity such as "10.0 gal". */
-const PERCENT_WIDTH_RATIO = 2.76;
-const QUANTITY_WIDTH_RATIO = 3.7;
+const MIN_COLUMN_WIDTH = 62;
+const MAX_COLUMN_WIDTH = 130;
+const MAX_ROW_HEIGHT = 104;
+/** A lower row has two lines instead of three. */
+const MIN_TALL_ROW_HEIGHT = 66;
+/** Distance from the side of a cell to its contents, which clears the alert frame. */
+const CELL_PADDING = 8;
+const NAME_SIZE = 14;
+const QUANTITY_WIDTH = 52;
 /** Estimated widths at font size 1. East Asian scripts and emoji start at `FIRST_WIDE_CHARACTER`. */
 const LETTER_WIDTH_RATIOS = { regular: 0.62, wide: 1.1 };
 const FIRST_WIDE_CHARACTER = "\u2600";
@@ -27,7 +31,8 @@ export interface OverlayTextLayout {
 export interface TankCell {
   tank: FuelTank;
   rect: Rect;
-  track: StraightTrack;
+  bar: Rect;
+  isVertical: boolean;
   percent: Omit<ReadoutLayout, "color">;
   quantity: Omit<ReadoutLayout, "color">;
   name: OverlayTextLayout;
@@ -35,60 +40,46 @@ export interface TankCell {
   capacityPrompt: OverlayTextLayout;
 }
 
-function estimateNameWidthRatio(name: string): number {
-  return [...name].reduce(
-    (widthRatio, character) =>
-      widthRatio + LETTER_WIDTH_RATIOS[character < FIRST_WIDE_CHARACTER ? "regular" : "wide"],
-    0
+/** Returns the estimated width of the longest name at font size 1. */
+function estimateNameWidthRatio(tanks: readonly FuelTank[]): number {
+  const widthRatios = tanks.map(({ name }) =>
+    [...name].reduce(
+      (widthRatio, character) =>
+        widthRatio + LETTER_WIDTH_RATIOS[character < FIRST_WIDE_CHARACTER ? "regular" : "wide"],
+      0
+    )
   );
+  return Math.max(1, ...widthRatios);
 }
 
-/** From the top: percentage, bar, name, quantity. `nameWidthRatio` is that of the longest name. */
+function createLineRect(x: number, centerY: number, width: number, height = 18): Rect {
+  return { x, y: centerY - height / 2, width, height };
+}
+
+/** From the top: percentage, bar, name, quantity. */
 function layOutColumn(tank: FuelTank, rect: Rect, nameWidthRatio: number): TankCell {
   const { x } = getRectCenter(rect);
-  const percentWidth = rect.width - GAPS.md;
-  const percentSize = Math.min(rect.width * 0.34, 32);
-  const percentRect = { ...rect, height: percentSize + GAPS.md };
-  const textSize = 15;
-  const nameWidth = rect.width - GAPS.xs;
-  const nameSize = clampToRange(nameWidth / nameWidthRatio, MIN_TEXT_SIZE + 1, textSize);
-  const lineCount = nameWidth / nameWidthRatio < nameSize ? 2 : 1;
-  const nameHeight = lineCount * nameSize * LINE_HEIGHT_RATIO;
-  const quantityHeight = textSize + GAPS.xs;
-  const bottom = rect.y + rect.height - 2;
-  const nameRect = {
-    x: x - nameWidth / 2,
-    y: bottom - quantityHeight - nameHeight,
-    width: nameWidth,
-    height: nameHeight,
-  };
-  const barWidth = Math.min(rect.width * 0.62, 64);
-  const barTop = rect.y + percentRect.height;
+  const bottom = rect.y + rect.height;
+  const maxWidth = rect.width - 13;
+  const percentSize = Math.min(rect.width * 0.37, 30);
+  const percentY = rect.y + 19;
+  const barWidth = clampToRange(rect.width * 0.46, 28, 54);
+  const barTop = percentY + 19;
   return {
     tank,
     rect,
-    track: {
-      shape: "vertical",
-      rect: {
-        x: x - barWidth / 2,
-        y: barTop,
-        width: barWidth,
-        height: nameRect.y - GAPS.sm - barTop,
-      },
+    bar: { x: x - barWidth / 2, y: barTop, width: barWidth, height: bottom - 44 - barTop },
+    isVertical: true,
+    percent: { anchor: { x, y: percentY }, size: percentSize, maxWidth },
+    quantity: { anchor: { x, y: bottom - 13 }, size: 13, maxWidth: rect.width },
+    name: {
+      rect: createLineRect(rect.x, bottom - 30, rect.width),
+      size: Math.min(NAME_SIZE, (rect.width - 4) / nameWidthRatio),
+      lineCount: 1,
+      align: "center",
     },
-    percent: {
-      anchor: { x, y: getRectCenter(percentRect).y - 1 },
-      size: percentSize,
-      maxWidth: percentWidth,
-    },
-    quantity: {
-      anchor: { x, y: bottom - quantityHeight / 2 },
-      size: textSize,
-      maxWidth: nameWidth,
-    },
-    name: { rect: nameRect, size: nameSize, lineCount, align: "center" },
     capacityPrompt: {
-      rect: insetRect(percentRect, { right: 2, left: 2 }),
+      rect: createLineRect(x - 30, percentY - 1, 60, 32),
       size: 13,
       lineCount: 2,
       align: "center",
@@ -96,62 +87,99 @@ function layOutColumn(tank: FuelTank, rect: Rect, nameWidthRatio: number): TankC
   };
 }
 
-/** The name and the quantity share the upper line, the bar and the percentage the lower. */
-function layOutRow(tank: FuelTank, rect: Rect): TankCell {
-  const textSize = clampToRange(Math.min(rect.height * 0.28, rect.width * 0.08), MIN_TEXT_SIZE, 18);
-  const percentSize = Math.min(rect.height * 0.44, rect.width * 0.145, 36);
-  const upperHeight = textSize * LINE_HEIGHT_RATIO;
-  const lowerHeight = Math.max(percentSize * 1.25, rect.height * 0.45);
-  const upperLine = {
-    ...rect,
-    y: rect.y + (rect.height - upperHeight - lowerHeight) / 2,
-    height: upperHeight,
-  };
-  const lowerLine = { ...rect, y: upperLine.y + upperHeight, height: lowerHeight };
-  const right = rect.x + rect.width;
-  const quantityWidth = textSize * QUANTITY_WIDTH_RATIO;
-  const percentWidth = percentSize * PERCENT_WIDTH_RATIO;
-  const promptWidth = Math.max(textSize * 5.8, percentWidth);
-  const barMargin = lowerHeight * 0.18;
-  const barRight = (tank.capacity === null ? promptWidth : percentWidth) + GAPS.sm;
+/** From the top: name, percentage with quantity, bar. */
+function layOutTallRow(tank: FuelTank, rect: Rect): TankCell {
+  const { x, width } = insetRect(rect, { left: CELL_PADDING, right: CELL_PADDING });
+  const percentSize = clampToRange(rect.height * 0.3, 20, 30);
+  const barHeight = clampToRange(rect.height * 0.34 - 14, 9, 20);
+  const top = rect.y + (rect.height - (24 + percentSize + barHeight)) / 2;
+  const percentY = top + 19 + percentSize / 2;
   return {
     tank,
     rect,
-    track: {
-      shape: "horizontal",
-      rect: insetRect(lowerLine, { top: barMargin, right: barRight, bottom: barMargin }),
-    },
+    bar: { x, y: top + 23 + percentSize, width, height: barHeight },
+    isVertical: false,
     percent: {
-      anchor: { x: right, y: getRectCenter(lowerLine).y },
+      anchor: { x, y: percentY },
+      align: "left",
       size: percentSize,
-      maxWidth: percentWidth,
-      align: "right",
+      maxWidth: width - QUANTITY_WIDTH - 14,
     },
     quantity: {
-      anchor: { x: right, y: getRectCenter(upperLine).y },
-      size: textSize,
-      maxWidth: quantityWidth + GAPS.sm,
+      anchor: { x: x + width, y: percentY + (percentSize - 13) * 0.35 },
       align: "right",
+      size: 13,
+      maxWidth: QUANTITY_WIDTH + 8,
     },
-    name: {
-      rect: insetRect(upperLine, { right: quantityWidth }),
-      size: textSize,
+    name: { rect: createLineRect(x, top + 7, width), size: NAME_SIZE, lineCount: 1, align: "left" },
+    capacityPrompt: {
+      rect: createLineRect(x, percentY, width - QUANTITY_WIDTH),
+      size: NAME_SIZE,
       lineCount: 1,
       align: "left",
     },
-    capacityPrompt: { rect: lowerLine, size: textSize, lineCount: 1, align: "right" },
   };
 }
 
-/** Shows one column per tank where `area` is upright and wide enough, and otherwise one row. */
-export function layOutTankCells(area: Rect, tanks: readonly FuelTank[]): TankCell[] {
-  const hasColumns = area.height > area.width && area.width / tanks.length >= MIN_COLUMN_WIDTH;
-  // Columns centre their content, so they can extend into the card's padding.
-  const columnsArea = insetRect(area, { right: -GAPS.xs, left: -GAPS.xs });
-  const nameWidthRatio = Math.max(...tanks.map(({ name }) => estimateNameWidthRatio(name)));
-  return tanks.map((tank, index) =>
-    hasColumns
-      ? layOutColumn(tank, getColumnRect(columnsArea, index, tanks.length), nameWidthRatio)
-      : layOutRow(tank, getRowRect(area, index, tanks.length))
-  );
+/** The name and the quantity lie above the bar and the percentage. */
+function layOutLowRow(tank: FuelTank, rect: Rect): TankCell {
+  const { x, width } = insetRect(rect, { left: CELL_PADDING, right: CELL_PADDING });
+  const centerY = getRectCenter(rect).y;
+  const lineSpacing = clampToRange(rect.height * 0.44, 17, 22);
+  const nameY = centerY - lineSpacing / 2 - 1;
+  const barY = centerY + lineSpacing / 2 - 1;
+  const percentWidth = 58;
+  const bar = createLineRect(x, barY, width - percentWidth - 6, 10);
+  return {
+    tank,
+    rect,
+    bar,
+    isVertical: false,
+    percent: {
+      anchor: { x: x + width, y: barY },
+      align: "right",
+      size: lineSpacing - 1,
+      maxWidth: percentWidth,
+    },
+    quantity: {
+      anchor: { x: x + width, y: nameY },
+      align: "right",
+      size: MIN_TEXT_SIZE,
+      maxWidth: QUANTITY_WIDTH + 8,
+    },
+    name: {
+      rect: createLineRect(x, nameY, width - QUANTITY_WIDTH),
+      size: 13,
+      lineCount: 1,
+      align: "left",
+    },
+    capacityPrompt: {
+      rect: createLineRect(x, barY, width),
+      size: 13,
+      lineCount: 1,
+      align: "left",
+    },
+  };
+}
+
+/** Whether `width` has a column for each of `tanks`, with its whole name. */
+export function fitsTankColumns(width: number, tanks: readonly FuelTank[]): boolean {
+  const nameWidth = estimateNameWidthRatio(tanks) * MIN_TEXT_SIZE + 4;
+  return width >= tanks.length * Math.max(MIN_COLUMN_WIDTH, nameWidth);
+}
+
+/** Gives each tank a vertical bar or, if columns do not fit, a horizontal one. */
+export function layOutTankCells(rect: Rect, tanks: readonly FuelTank[]): TankCell[] {
+  const tankCount = tanks.length;
+  if (fitsTankColumns(rect.width, tanks)) {
+    const inset = Math.max(rect.width - tankCount * MAX_COLUMN_WIDTH, 0) / 2;
+    const columns = insetRect(rect, { left: inset, right: inset });
+    return tanks.map((tank, index) =>
+      layOutColumn(tank, getColumnRect(columns, index, tankCount), estimateNameWidthRatio(tanks))
+    );
+  }
+  const inset = Math.max(rect.height - tankCount * MAX_ROW_HEIGHT, 0) / 2;
+  const rows = insetRect(rect, { top: inset, bottom: inset });
+  const layOutRow = rows.height / tankCount >= MIN_TALL_ROW_HEIGHT ? layOutTallRow : layOutLowRow;
+  return tanks.map((tank, index) => layOutRow(tank, getRowRect(rows, index, tankCount)));
 }
