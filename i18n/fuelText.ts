@@ -19,7 +19,7 @@ export const FUEL_TEXT = {
   },
   reserveReached: "RESERVE REACHED",
   formatBeforeReserve: (volume: string) => `${volume} before reserve`,
-  formatReserve: (reserveMin: number, volume: string) => `Reserve ${reserveMin} min · ${volume}`,
+  formatReserve: (reserveMin: number) => `Reserve ${reserveMin} min`,
   formatFlightAircraft: (aircraftName: string) => `Fuel of this flight's ${aircraftName}`,
 
   tank: {
@@ -61,8 +61,7 @@ export const FUEL_TEXT = {
   prompts: {
     notSet: {
       title: "How much fuel is aboard?",
-      detail:
-        "KitGlass counts down to your reserve from the moment you taxi. It is a timer, not a gauge.",
+      detail: "KitGlass counts down to your reserve once you taxi. It is a timer, not a gauge.",
     },
     noTanks: {
       title: "No tanks yet",
@@ -119,10 +118,11 @@ export const FUEL_TEXT = {
     check: "CHECK",
   },
 
+  /** A newline marks where the alert slot can wrap a text. */
   alerts: {
-    switchTank: "SWITCH TANK EST",
-    reserveReached: "FUEL RESERVE EST",
-    feedLow: "FUEL LOW EST",
+    switchTank: "SWITCH\nTANK EST",
+    reserveReached: "FUEL EST\nAT RESERVE",
+    feedLow: "FUEL LOW\nEST",
     formatTankLow: (tankName: string) => `${tankName.toUpperCase()}\nFUEL LOW EST`,
   },
 

@@ -24,5 +24,20 @@ export const SET_FUEL_TEXT = {
     hint: "minutes",
     off: "Off",
   },
-  note: "This is a timer, not a gauge. It burns fuel at the cruise rate from your first taxi movement, so check the tanks before every flight.",
+  notes: {
+    timer: {
+      title: "A timer, not a gauge",
+      detail:
+        "Fuel burns at your cruise rate from the first taxi movement. Check the tanks before every flight.",
+    },
+    switching: {
+      title: "Tell it when you switch",
+      detail: "Tap the tank on the engine page. KitGlass cannot see your fuel selector.",
+    },
+    confirming: {
+      title: "It asks when it is unsure",
+      detail:
+        "After 12 hours on the ground, or a flight that it did not see in full, confirm the fuel or set it again.",
+    },
+  },
 } as const;

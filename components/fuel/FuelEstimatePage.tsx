@@ -3,7 +3,7 @@ import { type FuelPrompt, FuelPromptCard } from "@/components/fuel/FuelPromptCar
 import { FuelSummaryCard } from "@/components/fuel/FuelSummaryCard";
 import { FuelCaption } from "@/components/fuel/FuelText";
 import { NoDataBanner } from "@/components/fuel/NoDataBanner";
-import { TankCard } from "@/components/fuel/TankCard";
+import { TankCard, type TankCardShape } from "@/components/fuel/TankCard";
 import {
   describeEstimatedTank,
   describeUnsetTank,
@@ -20,7 +20,12 @@ import { FUEL_TEXT } from "@/i18n/fuelText";
 import type { Aircraft } from "@/types/aircraft";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
-const MAX_COLUMN_COUNTS = { phone: 2, tablet: 4, portrait: 2 };
+/** By arrangement, for one to four tanks. */
+const TANK_CARD_SHAPES = {
+  phone: ["wide", "column", "row", "row"],
+  tablet: ["wide", "wide", "column", "column"],
+  portrait: ["wide", "column", "row", "row"],
+} satisfies Record<string, TankCardShape[]>;
 /** Layout units; the card's height on a tablet and in portrait. */
 const SUMMARY_HEIGHTS = { tablet: 196, portrait: 262 };
 const PROMPT_HEIGHT = 228;
@@ -64,11 +69,8 @@ function useFuelPrompt(aircraft: Aircraft): FuelPrompt {
 function TankCards({ tanks }: { tanks: readonly TankCardContent[] }) {
   const { scale, arrangement } = useFuelLayout();
   const switchTank = useFuel((state) => state.switchTank);
-  const needsSwitch = useFuel(
-    ({ summary }) => summary !== null && (summary.alerts.isSwitchDue || summary.alerts.isFeedLow)
-  );
   const showToast = useShowToast();
-  const isRow = tanks.length > MAX_COLUMN_COUNTS[arrangement];
+  const shape = TANK_CARD_SHAPES[arrangement][tanks.length - 1] ?? "row";
 
   function switchToTank({ id, name }: TankCardContent) {
     const undoSwitch = switchTank(id);
@@ -80,15 +82,9 @@ function TankCards({ tanks }: { tanks: readonly TankCardContent[] }) {
   }
 
   return (
-    <View style={[styles.grow, !isRow && styles.columns, { gap: GAPS.sm * scale }]}>
+    <View style={[styles.grow, shape !== "row" && styles.columns, { gap: GAPS.sm * scale }]}>
       {tanks.map((tank) => (
-        <TankCard
-          isRow={isRow}
-          isSwitchUrgent={needsSwitch && !tank.isLow}
-          key={tank.id}
-          onSwitch={() => switchToTank(tank)}
-          tank={tank}
-        />
+        <TankCard key={tank.id} onSwitch={() => switchToTank(tank)} shape={shape} tank={tank} />
       ))}
     </View>
   );

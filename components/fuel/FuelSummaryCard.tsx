@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { FuelButton } from "@/components/fuel/FuelButton";
+import { FuelStatistics } from "@/components/fuel/FuelStatistics";
 import {
   EstimateBadge,
   FuelCaption,
@@ -12,17 +13,17 @@ import { LevelBar } from "@/components/fuel/LevelBar";
 import { useFuelLayout } from "@/components/fuel/useFuelLayout";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { Panel } from "@/components/ui/Panel";
-import { CORNER_RADII, GAPS, OUTLINE_WIDTH } from "@/constants/layout";
+import { CORNER_RADII, GAPS } from "@/constants/layout";
 import type { UnconfirmedReason } from "@/domain/fuel/fuelEstimate";
 import type { FuelSummary } from "@/domain/fuel/fuelSummary";
 import { useFuel } from "@/hooks/useFuel";
 import { usePalette } from "@/hooks/usePalette";
 import { FUEL_TEXT as TEXT } from "@/i18n/fuelText";
-import { MISSING_VALUE } from "@/utils/format";
 
 const SHORT_TIME_LENGTH = "9:59".length;
 /** Keeps a time of ten hours or more clear of the Set fuel button. */
 const LONG_TIME_SIZE_RATIO = 0.76;
+const MAX_NARROW_CAPTIONS_LENGTH = 42;
 
 interface FuelSummaryCardProps {
   summary: FuelSummary;
@@ -31,11 +32,18 @@ interface FuelSummaryCardProps {
 
 /** The whole track is the total capacity. It empties from the left, towards the reserve. */
 function ReserveBar({ summary }: { summary: FuelSummary }) {
-  const { scale } = useFuelLayout();
+  const { scale, arrangement, isNarrow } = useFuelLayout();
   const palette = usePalette();
   const { beforeReservePercent, reservePercent, alerts } = summary;
   const symbol = TEXT.volumeSymbols[summary.unit];
   const borderRadius = CORNER_RADII.marker * scale;
+  const beforeReserve = TEXT.formatBeforeReserve(`${summary.beforeReserveText} ${symbol}`);
+  const shortReserve = TEXT.formatReserve(summary.reserveMin);
+  const fullReserve = `${shortReserve} · ${summary.reserveText} ${symbol}`;
+  const isCrowded =
+    arrangement === "phone" &&
+    isNarrow &&
+    beforeReserve.length + fullReserve.length > MAX_NARROW_CAPTIONS_LENGTH;
   const reserveFill = alerts.isReserveReached
     ? { backgroundColor: palette.cautionBand }
     : { backgroundColor: palette.estimateHatch, opacity: 0.45 };
@@ -57,12 +65,8 @@ function ReserveBar({ summary }: { summary: FuelSummary }) {
         <View style={[reserveFill, { width: `${reservePercent}%` }]} />
       </View>
       <View style={styles.spreadRow}>
-        <FuelCaption size={13}>
-          {TEXT.formatBeforeReserve(`${summary.beforeReserveText} ${symbol}`)}
-        </FuelCaption>
-        <FuelCaption size={13}>
-          {TEXT.formatReserve(summary.reserveMin, `${summary.reserveText} ${symbol}`)}
-        </FuelCaption>
+        <FuelCaption size={13}>{beforeReserve}</FuelCaption>
+        <FuelCaption size={13}>{isCrowded ? shortReserve : fullReserve}</FuelCaption>
       </View>
     </View>
   );
@@ -143,51 +147,6 @@ function ConfirmationRequest({ reason, onSetFuel }: ConfirmationRequestProps) {
   );
 }
 
-function listStatistics({ unit, totalText, burnRateText, ...summary }: FuelSummary) {
-  const { statistics } = TEXT;
-  return [
-    { ...statistics.total, value: totalText, unit: TEXT.volumeSymbols[unit] },
-    { ...statistics.burnRate, value: burnRateText, unit: TEXT.formatFlowSymbol(unit) },
-    {
-      ...(summary.feedingTankName === null ? statistics.burnTime : statistics.timeOnTank),
-      value: String(summary.timeOnTankMin ?? MISSING_VALUE),
-      unit: TEXT.minutes,
-    },
-  ];
-}
-
-function Statistics({ summary }: { summary: FuelSummary }) {
-  const { scale, arrangement, isNarrow } = useFuelLayout();
-  const isBeside = arrangement === "tablet";
-  const frame = {
-    paddingHorizontal: (isBeside ? GAPS.xl : GAPS.lg) * scale,
-    paddingVertical: GAPS.md * scale,
-    borderColor: usePalette().divider,
-  };
-  return (
-    <View style={[isBeside ? styles.statisticsBeside : styles.statisticsBeneath, frame]}>
-      {listStatistics(summary).map(({ name, title, value, unit }) => (
-        <View
-          accessible
-          aria-label={name}
-          aria-valuetext={`${value} ${unit}`}
-          key={name}
-          role="img"
-          style={isBeside ? [styles.spreadRow, { width: 215 * scale }] : { gap: 5 * scale }}
-        >
-          <FuelTitle>{title}</FuelTitle>
-          <FuelQuantity
-            color={summary.unconfirmedReason === null ? "primaryText" : "staleText"}
-            size={arrangement === "phone" && isNarrow ? 28 : 32}
-            unit={unit}
-            value={value}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 /** The time to reserve and the totals. While unconfirmed, the reason replaces the time. */
 export function FuelSummaryCard({ summary, onSetFuel }: FuelSummaryCardProps) {
   const { scale, arrangement } = useFuelLayout();
@@ -209,7 +168,7 @@ export function FuelSummaryCard({ summary, onSetFuel }: FuelSummaryCardProps) {
           <ConfirmationRequest onSetFuel={onSetFuel} reason={unconfirmedReason} />
         )}
       </View>
-      <Statistics summary={summary} />
+      <FuelStatistics summary={summary} />
     </Panel>
   );
 }
@@ -223,10 +182,4 @@ const styles = StyleSheet.create({
   cornerButton: { position: "absolute" },
   reserveTrack: { flexDirection: "row", justifyContent: "flex-end", overflow: "hidden" },
   mirrored: { transform: [{ rotate: "180deg" }] },
-  statisticsBeneath: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    borderTopWidth: OUTLINE_WIDTH,
-  },
-  statisticsBeside: { justifyContent: "space-around", borderLeftWidth: OUTLINE_WIDTH },
 });

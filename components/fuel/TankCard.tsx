@@ -1,143 +1,71 @@
 import { StyleSheet, View } from "react-native";
-import { ButtonFace } from "@/components/fuel/FuelButton";
-import { EstimateBadge, FuelCaption, FuelQuantity, FuelText } from "@/components/fuel/FuelText";
+import { FuelQuantity, FuelText } from "@/components/fuel/FuelText";
 import { LevelBar } from "@/components/fuel/LevelBar";
-import type { TankCardContent, TankStatus } from "@/components/fuel/tankCardContent";
+import { TankFooter, TankHeading, TankOutline, TankPercent } from "@/components/fuel/TankParts";
+import type { TankCardContent } from "@/components/fuel/tankCardContent";
 import { useFuelLayout } from "@/components/fuel/useFuelLayout";
-import { AppIcon } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
-import { CORNER_RADII, GAPS, OUTLINE_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
-import { usePalette } from "@/hooks/usePalette";
+import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { FUEL_TEXT } from "@/i18n/fuelText";
 
 const TEXT = FUEL_TEXT.tank;
-const MAX_SHORT_NAME_LENGTH = 6;
-const MAX_SHORT_LEVEL_LENGTH = 3;
-const ROW_STATUS_WIDTH = 108;
+const MAX_SHORT_LEVEL_LENGTH = 2;
+const ROW_FOOTER_WIDTH = 108;
+const WIDE_TEXT_WIDTH = 176;
 
-function StatusLabel({ status, isCompact }: { status: TankStatus; isCompact: boolean }) {
+function TankLevel({ tank, size }: { tank: TankCardContent; size: number }) {
+  const { colors, unitSymbol, levelText } = tank;
+  return <FuelQuantity color={colors.value} size={size} unit={unitSymbol} value={levelText} />;
+}
+
+function ColumnBody({ tank }: { tank: TankCardContent }) {
   const { scale } = useFuelLayout();
-  const { title, detail, color, hasMarker } = status;
-  return (
-    <View style={[styles.status, { gap: 2 * scale }]}>
-      <View style={[styles.row, { gap: GAPS.xs * scale }]}>
-        {hasMarker ? <AppIcon color={color} name="play" size={14 * scale} /> : null}
-        <FuelText color={color} size={isCompact ? 14 : 16}>
-          {title}
-        </FuelText>
-      </View>
-      {detail === null ? null : <FuelCaption size={isCompact ? 12 : 14}>{detail}</FuelCaption>}
-    </View>
-  );
-}
-
-function LowLabel() {
-  return (
-    <FuelText color="warningText" size={14}>
-      {TEXT.low}
-    </FuelText>
-  );
-}
-
-interface TankBodyProps {
-  tank: TankCardContent;
-  isSwitchUrgent: boolean;
-}
-
-function ColumnBody({ tank, isSwitchUrgent }: TankBodyProps) {
-  const { scale } = useFuelLayout();
-  const { name, levelText, percent, colors, status } = tank;
-  const isShortName = name.length <= MAX_SHORT_NAME_LENGTH;
-  const badge = tank.isEstimated ? <EstimateBadge color={colors.value} /> : null;
-  const frame = {
-    borderRadius: 10 * scale,
-    borderColor: usePalette().outline,
-    padding: GAPS.sm * scale,
-  };
+  const isShortLevel = tank.capacityText.length <= MAX_SHORT_LEVEL_LENGTH;
   return (
     <View style={[styles.grow, { padding: GAPS.md * scale, gap: GAPS.sm * scale }]}>
-      <View style={[styles.spreadRow, { height: 20 * scale }]}>
-        <FuelText color={colors.name} size={isShortName ? 18 : 14}>
-          {name}
-        </FuelText>
-        {badge}
+      <TankHeading isWide={false} tank={tank} />
+      <View style={[styles.levelLine, { height: (isShortLevel ? 38 : 30) * scale }]}>
+        <TankLevel size={isShortLevel ? 42 : 32} tank={tank} />
+        <TankPercent size={18} tank={tank} />
       </View>
-      <View style={[styles.levelLine, { height: 38 * scale }]}>
-        <FuelQuantity
-          color={colors.value}
-          size={levelText.length > MAX_SHORT_LEVEL_LENGTH ? 32 : 40}
-          unit={tank.unitSymbol}
-          value={levelText}
-        />
-        {percent === null ? null : (
-          <FuelQuantity color={colors.value} size={18} unit="%" value={String(percent)} />
-        )}
-      </View>
-      <LevelBar
-        color={colors.level}
-        isVertical
-        percent={percent}
-        scale={scale}
-        style={[styles.tank, frame]}
-        trackColor="screen"
-      >
-        {tank.isLow ? <LowLabel /> : null}
-        <CapacityLabel text={tank.capacityLabel} />
-      </LevelBar>
-      {status === null ? (
-        <ButtonFace
-          label={isShortName ? TEXT.formatSwitchTo(name) : TEXT.switchTo}
-          variant={isSwitchUrgent ? "primary" : "secondary"}
-        />
-      ) : (
-        <View style={{ height: TOUCH_TARGETS.inFlight * scale }}>
-          <StatusLabel isCompact={false} status={status} />
+      <TankOutline tank={tank} />
+      <TankFooter tank={tank} />
+    </View>
+  );
+}
+
+function WideBody({ tank }: { tank: TankCardContent }) {
+  const { scale } = useFuelLayout();
+  return (
+    <View style={[styles.wide, { padding: GAPS.md * scale, gap: GAPS.md * scale }]}>
+      <View style={[styles.wideText, { width: WIDE_TEXT_WIDTH * scale }]}>
+        <TankHeading isWide tank={tank} />
+        <View style={{ gap: GAPS.xs * scale }}>
+          <TankLevel size={60} tank={tank} />
+          <TankPercent size={24} tank={tank} />
         </View>
-      )}
+        <TankFooter tank={tank} />
+      </View>
+      <TankOutline tank={tank} />
     </View>
   );
 }
 
-/** Has its own background, because the hatching of a full tank lies behind it. */
-function CapacityLabel({ text }: { text: string }) {
+function RowBody({ tank }: { tank: TankCardContent }) {
   const { scale } = useFuelLayout();
-  const frame = {
-    backgroundColor: usePalette().screen,
-    borderRadius: CORNER_RADII.marker * scale,
-    paddingHorizontal: GAPS.xs * scale,
-  };
-  return (
-    <View style={[styles.capacity, frame]}>
-      <FuelCaption size={12}>{text}</FuelCaption>
-    </View>
-  );
-}
-
-function RowBody({ tank, isSwitchUrgent }: TankBodyProps) {
-  const { scale } = useFuelLayout();
-  const { percent, colors, status } = tank;
+  const { percent, colors, isLow } = tank;
   const gap = GAPS.sm * scale;
+  const padding = { paddingLeft: GAPS.md * scale, paddingRight: 6 * scale };
   return (
-    <View
-      style={[
-        styles.grow,
-        styles.row,
-        { paddingLeft: GAPS.md * scale, paddingRight: 6 * scale, gap },
-      ]}
-    >
+    <View style={[styles.grow, styles.row, padding, { gap }]}>
       <View style={[styles.grow, { gap: 5 * scale }]}>
         <View style={styles.levelLine}>
           <FuelText color={colors.name} size={15}>
             {tank.name}
           </FuelText>
-          <FuelQuantity
-            color={colors.value}
-            size={22}
-            unit={tank.unitSymbol}
-            value={tank.levelText}
-          />
+          <TankLevel size={22} tank={tank} />
         </View>
         <View style={[styles.row, { gap }]}>
           <LevelBar
@@ -149,43 +77,43 @@ function RowBody({ tank, isSwitchUrgent }: TankBodyProps) {
           />
           {tank.isEstimated ? (
             <FuelText
-              color={tank.isLow ? "warningText" : "secondaryText"}
+              color={isLow ? "warningText" : "secondaryText"}
               size={12}
               style={[styles.rowPercent, { minWidth: 56 * scale }]}
             >
-              {TEXT.formatPercent(percent, tank.isLow)}
+              {TEXT.formatPercent(percent, isLow)}
             </FuelText>
           ) : null}
         </View>
       </View>
-      <View style={{ width: ROW_STATUS_WIDTH * scale, height: TOUCH_TARGETS.inFlight * scale }}>
-        {status === null ? (
-          <ButtonFace label={TEXT.switchTo} variant={isSwitchUrgent ? "primary" : "secondary"} />
-        ) : (
-          <StatusLabel isCompact status={status} />
-        )}
+      <View style={{ width: ROW_FOOTER_WIDTH * scale }}>
+        <TankFooter isCompact tank={tank} />
       </View>
     </View>
   );
 }
 
-interface TankCardProps extends TankBodyProps {
-  /** A row has a horizontal bar. */
-  isRow: boolean;
+const BODIES = { column: ColumnBody, wide: WideBody, row: RowBody };
+
+export type TankCardShape = keyof typeof BODIES;
+
+interface TankCardProps {
+  tank: TankCardContent;
+  shape: TankCardShape;
   onSwitch: () => void;
 }
 
 /** The whole card of a tank that does not feed is the target that switches to it. */
-export function TankCard({ tank, isRow, isSwitchUrgent, onSwitch }: TankCardProps) {
+export function TankCard({ tank, shape, onSwitch }: TankCardProps) {
   const { scale } = useFuelLayout();
-  const Body = isRow ? RowBody : ColumnBody;
+  const Body = BODIES[shape];
   const card = (
     <Panel
       border={tank.colors.border}
       style={[styles.grow, { borderRadius: CORNER_RADII.panel * scale }]}
       topFill={tank.colors.topFill}
     >
-      <Body isSwitchUrgent={isSwitchUrgent} tank={tank} />
+      <Body tank={tank} />
     </Panel>
   );
 
@@ -218,10 +146,8 @@ export function TankCard({ tank, isRow, isSwitchUrgent, onSwitch }: TankCardProp
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center" },
-  spreadRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   levelLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
-  tank: { flex: 1, flexDirection: "row", alignItems: "flex-start", borderWidth: OUTLINE_WIDTH },
-  capacity: { marginLeft: "auto" },
-  status: { flex: 1, alignItems: "center", justifyContent: "center" },
+  wide: { flex: 1, flexDirection: "row" },
+  wideText: { justifyContent: "space-between" },
   rowPercent: { textAlign: "right" },
 });

@@ -9,7 +9,7 @@ import { MISSING_VALUE } from "@/utils/format";
 
 const TEXT = FUEL_TEXT.tank;
 
-export interface TankStatus {
+interface TankStatus {
   title: string;
   detail: string | null;
   color: ColorName;
@@ -23,9 +23,12 @@ export interface TankCardContent {
   levelText: string;
   unitSymbol: string;
   percent: number | null;
+  capacityText: string;
   capacityLabel: string;
   isEstimated: boolean;
   isLow: boolean;
+  /** True if the feeding tank is low or due for a switch, and this tank is not low. */
+  isSwitchAdvised: boolean;
   accessibilityValue: string;
   colors: Record<"border" | "topFill" | "name" | "value" | "level", ColorName>;
   /** Null for a tank that can be switched to. */
@@ -105,6 +108,7 @@ export function describeEstimatedTank(summary: FuelSummary, tank: TankSummary): 
     unitSymbol,
     capacityLabel: TEXT.formatCapacity(`${tank.capacityText} ${unitSymbol}`),
     isEstimated: true,
+    isSwitchAdvised: (summary.alerts.isSwitchDue || summary.alerts.isFeedLow) && !tank.isLow,
     accessibilityValue: formatTankAccessibilityValue(summary, tank),
     colors: getColors(summary, tank),
     status: tank.isFeeding ? getFeedingStatus(summary) : null,
@@ -116,6 +120,7 @@ export function describeUnsetTank(
   unit: VolumeUnit
 ): TankCardContent {
   const unitSymbol = FUEL_TEXT.volumeSymbols[unit];
+  const capacityText = capacity === null ? MISSING_VALUE : formatAvailableVolume(capacity, unit);
   const title = capacity === null ? TEXT.withoutCapacity : TEXT.notSet;
   return {
     id,
@@ -123,12 +128,11 @@ export function describeUnsetTank(
     levelText: MISSING_VALUE,
     unitSymbol,
     percent: null,
-    capacityLabel:
-      capacity === null
-        ? ""
-        : TEXT.formatCapacity(`${formatAvailableVolume(capacity, unit)} ${unitSymbol}`),
+    capacityText,
+    capacityLabel: capacity === null ? "" : TEXT.formatCapacity(`${capacityText} ${unitSymbol}`),
     isEstimated: false,
     isLow: false,
+    isSwitchAdvised: false,
     accessibilityValue: title,
     colors: { ...NEUTRAL_COLORS, value: "staleText" },
     status: {

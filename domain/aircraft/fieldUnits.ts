@@ -7,6 +7,8 @@ import { convertToDisplayUnit, convertToStoredUnit, UNITS } from "@/utils/units"
 const INPUT_UNITS = {
   rpm: { symbol: "RPM", baseUnit: null },
   minute: { symbol: "min", baseUnit: null },
+  /** A US gallon, for a narrow input. */
+  gallon: { symbol: "gal", baseUnit: "usGallon" },
   litrePerHour: { symbol: "L/h", baseUnit: "litre" },
   usGallonPerHour: { symbol: "gal/h", baseUnit: "usGallon" },
 } as const;

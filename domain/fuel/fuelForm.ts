@@ -30,6 +30,9 @@ export const REMINDER_OPTIONS_MIN = [15, 30, 45, 60];
 
 const DEFAULT_RESERVE_MIN = 30;
 const LEVEL_STEPS: Record<VolumeUnit, number> = { litre: 1, usGallon: 0.5 };
+const SCALE_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200];
+const MAX_SCALE_MARK_COUNT = 6;
+const LEVEL_UNITS = { litre: "litre", usGallon: "gallon" } as const;
 const FLOW_UNITS = { litre: "litrePerHour", usGallon: "usGallonPerHour" } as const;
 
 export interface FuelFormValues {
@@ -42,6 +45,15 @@ export interface FuelFormValues {
   reminder: string;
 }
 
+/** Returns round values from 0 to `capacity`, with their positions on the slider from 0 to 1. */
+function listScaleMarks(capacity: number) {
+  const step = SCALE_STEPS.find((value) => capacity / value < MAX_SCALE_MARK_COUNT) ?? capacity;
+  return Array.from({ length: Math.floor(capacity / step) + 1 }, (_, index) => ({
+    label: String(index * step),
+    fraction: (index * step) / capacity,
+  }));
+}
+
 /** Returns the input of one tank, and the texts that its keys and slider produce. */
 function createLevelControl(tank: SizedTank, index: number, unit: VolumeUnit) {
   const field: NumberField = {
@@ -49,7 +61,7 @@ function createLevelControl(tank: SizedTank, index: number, unit: VolumeUnit) {
     path: `levels.${index}`,
     inputKind: "decimal",
     schema: z.number().nonnegative().max(tank.capacity),
-    unit,
+    unit: LEVEL_UNITS[unit],
   };
   const fullText = formatFieldValue(tank.capacity, unit);
   const capacity = Number(fullText);
@@ -79,7 +91,7 @@ function createLevelControl(tank: SizedTank, index: number, unit: VolumeUnit) {
     },
     getSliderText: (fraction: number) =>
       fraction >= 1 ? fullText : formatLevel(roundToStep(fraction * capacity, step)),
-    getScaleLabel: (fraction: number) => String(roundDown(fraction * capacity, 1)),
+    scaleMarks: listScaleMarks(capacity),
   };
 }
 

@@ -32,6 +32,11 @@ export function formatReserveVolume(volumeL: number, unit: VolumeUnit): string {
   return String(Number(formatVolume(volumeL, unit, roundUp)));
 }
 
+/** Rounds up to one decimal, and omits a decimal of zero. */
+export function formatBurnRate(burnLph: number, unit: VolumeUnit): string {
+  return String(roundUp(convertToDisplayUnit(burnLph, unit), 1));
+}
+
 type BurnPlan = Pick<FuelPlan, "burnLph" | "reserveMin">;
 
 export function calculateReserveL({ burnLph, reserveMin }: BurnPlan): number {

@@ -1,10 +1,10 @@
-import { formatFieldValue } from "@/domain/aircraft/fieldUnits";
 import { calculateFuelPercent, LOW_FUEL_PERCENT } from "@/domain/engine/fuel";
 import type { EstimatedTank, FuelEstimate, UnconfirmedReason } from "@/domain/fuel/fuelEstimate";
 import {
   calculateReserveL,
   calculateTimeToReserveMin,
   formatAvailableVolume,
+  formatBurnRate,
   formatHoursAndMinutes,
   formatReserveVolume,
   roundDown,
@@ -123,7 +123,7 @@ export function summarizeFuel(estimate: FuelEstimate, unit: VolumeUnit): FuelSum
     reserveMin,
     beforeReservePercent: calculateWholePercent(beforeReserveL, estimate.tanks) ?? 0,
     reservePercent: calculateWholePercent(Math.min(remainingL, reserveL), estimate.tanks) ?? 0,
-    burnRateText: formatFieldValue(estimate.burnLph, unit),
+    burnRateText: formatBurnRate(estimate.burnLph, unit),
     tanks,
     feedingTankName: otherTanks.length > 0 ? (feedingTanks[0]?.name ?? null) : null,
     isFeedUnknown,

@@ -19,6 +19,7 @@ import {
 } from "@/domain/fuel/fuelForm";
 import { SET_FUEL_TEXT as TEXT } from "@/i18n/setFuelText";
 
+const MAX_UNSCROLLED_TANK_COUNT = 2;
 const REMINDER_OPTIONS = [
   { value: REMINDER_OFF, label: TEXT.reminder.off },
   ...REMINDER_OPTIONS_MIN.map((timeMin) => ({ value: String(timeMin), label: String(timeMin) })),
@@ -75,7 +76,7 @@ export function FuelPlanCard({ tanks, fields, isFeedingAll }: FuelPlanCardProps)
     { value: ALL_TANKS, label: TEXT.feed.all },
   ];
   return (
-    <Panel style={styles.card}>
+    <Panel style={tanks.length <= MAX_UNSCROLLED_TANK_COUNT && styles.fullHeight}>
       <PlanSection>
         <FieldRow fields={fields} />
       </PlanSection>
@@ -87,7 +88,7 @@ export function FuelPlanCard({ tanks, fields, isFeedingAll }: FuelPlanCardProps)
           <Divider />
           <PlanSection>
             <AppText color="secondaryText" variant="caption">
-              {tanks.length > 1 ? TEXT.feed.allNote : TEXT.note}
+              {tanks.length > 1 ? TEXT.feed.allNote : TEXT.notes.timer.detail}
             </AppText>
           </PlanSection>
         </>
@@ -104,7 +105,7 @@ export function FuelPlanCard({ tanks, fields, isFeedingAll }: FuelPlanCardProps)
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  fullHeight: { flexGrow: 1 },
   section: { paddingHorizontal: 10, paddingTop: GAPS.sm, paddingBottom: 10 },
   tabletSection: { paddingHorizontal: GAPS.xl, paddingTop: GAPS.lg, paddingBottom: 20 },
   error: { marginBottom: GAPS.xs },

@@ -17,7 +17,6 @@ import { clampToRange } from "@/utils/numbers";
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 10;
 const LABEL_WIDTH = 48;
-const SCALE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 /** A drag counts once it is this far sideways, so that a vertical one scrolls the sheet instead. */
 const DRAG_START_DISTANCE = 8;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -28,7 +27,7 @@ interface LevelSliderProps {
   valueText: string;
   /** Null hides the thumb. */
   fraction: number | null;
-  getScaleLabel: (fraction: number) => string;
+  scaleMarks: readonly { label: string; fraction: number }[];
   onChange: (fraction: number) => void;
   onStep: (direction: -1 | 1) => void;
 }
@@ -37,7 +36,7 @@ export function LevelSlider({
   label,
   valueText,
   fraction,
-  getScaleLabel,
+  scaleMarks,
   onChange,
   onStep,
 }: LevelSliderProps) {
@@ -99,13 +98,13 @@ export function LevelSlider({
               },
             ]}
           />
-          {SCALE_FRACTIONS.map((scaleFraction) => (
-            <View key={scaleFraction} style={[styles.mark, { left: `${scaleFraction * 100}%` }]}>
+          {scaleMarks.map((mark) => (
+            <View key={mark.label} style={[styles.mark, { left: `${mark.fraction * 100}%` }]}>
               <View
-                style={[styles.tick, scaleFraction % 1 > 0 && { backgroundColor: palette.panel }]}
+                style={[styles.tick, mark.fraction % 1 > 0 && { backgroundColor: palette.panel }]}
               />
               <InstrumentText color="secondaryText" size={12} weight="medium">
-                {getScaleLabel(scaleFraction)}
+                {mark.label}
               </InstrumentText>
             </View>
           ))}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
 import { useFormLayout } from "@/components/forms/useFormLayout";
+import { FuelNotes } from "@/components/fuel/sheet/FuelNotes";
 import { FuelPlanCard } from "@/components/fuel/sheet/FuelPlanCard";
 import { TankLevelCard } from "@/components/fuel/sheet/TankLevelCard";
-import { AppText } from "@/components/ui/AppText";
 import { Quantity } from "@/components/ui/Quantity";
 import { GAPS } from "@/constants/layout";
 import type { SizedTank } from "@/domain/fuel/fuelEntry";
@@ -65,7 +65,7 @@ export function SetFuelSheet({ profileId, tanks }: SetFuelSheetProps) {
       <View style={[hasTwoColumns && styles.columns, { gap: sectionGap }]}>
         <View style={[hasTwoColumns && styles.tankColumn, { gap: sectionGap }]}>
           {levelControls.map((control) => (
-            <TankLevelCard control={control} key={control.tank.id} unitSymbol={unitSymbol} />
+            <TankLevelCard control={control} key={control.tank.id} />
           ))}
         </View>
         <View style={hasTwoColumns && styles.planColumn}>
@@ -76,11 +76,7 @@ export function SetFuelSheet({ profileId, tanks }: SetFuelSheetProps) {
           />
         </View>
       </View>
-      {isTablet && tanks.length > 1 ? (
-        <AppText color="secondaryText" style={styles.note} variant="caption">
-          {TEXT.note}
-        </AppText>
-      ) : null}
+      {isTablet ? <FuelNotes /> : null}
     </EditorScreen>
   );
 }
@@ -90,5 +86,4 @@ const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
   tankColumn: { flex: 1 },
   planColumn: { width: PLAN_WIDTH_FRACTION },
-  note: { textAlign: "center" },
 });

@@ -14,21 +14,18 @@ import { usePalette } from "@/hooks/usePalette";
 import { SET_FUEL_TEXT as TEXT } from "@/i18n/setFuelText";
 
 const MAX_SHORT_NAME_LENGTH = 8;
-
-interface TankLevelCardProps {
-  control: LevelControl;
-  /** The short symbol of the volume unit. */
-  unitSymbol: string;
-}
+/** A narrower sheet omits the capacity beneath the name. */
+const CAPACITY_MIN_WIDTH = 700;
 
 /** The four ways to enter one tank's level: typing, the step keys, the slider and Full. */
-export function TankLevelCard({ control, unitSymbol }: TankLevelCardProps) {
+export function TankLevelCard({ control }: { control: LevelControl }) {
   const { tank, field, fullText, getFraction, getSteppedText, getSliderText } = control;
   const palette = usePalette();
-  const { isTablet, fieldGap } = useFormLayout();
+  const { isTablet, fieldGap, scaledWidth } = useFormLayout();
   const { setValue, getValues } = useFormContext();
   const text: string = useWatch({ name: field.path });
   const fraction = getFraction(text);
+  const unitSymbol = getUnitSymbol(field.unit);
   const isFull = text === fullText;
 
   function setText(nextText: string) {
@@ -50,9 +47,11 @@ export function TankLevelCard({ control, unitSymbol }: TankLevelCardProps) {
               <AppText variant={tank.name.length > MAX_SHORT_NAME_LENGTH ? "label" : "heading"}>
                 {tank.name}
               </AppText>
-              <AppText color="secondaryText" variant="caption">
-                {TEXT.formatCapacity(`${fullText} ${unitSymbol}`)}
-              </AppText>
+              {scaledWidth < CAPACITY_MIN_WIDTH ? null : (
+                <AppText color="secondaryText" variant="caption">
+                  {TEXT.formatCapacity(`${fullText} ${unitSymbol}`)}
+                </AppText>
+              )}
             </View>
             <FieldButton
               accessibilityLabel={TEXT.formatDecrease(tank.name)}
@@ -74,11 +73,11 @@ export function TankLevelCard({ control, unitSymbol }: TankLevelCardProps) {
       <View style={[styles.sliderRow, { gap: fieldGap }]}>
         <LevelSlider
           fraction={fraction}
-          getScaleLabel={control.getScaleLabel}
           label={TEXT.formatSlider(tank.name)}
           onChange={(nextFraction) => setText(getSliderText(nextFraction))}
           onStep={stepLevel}
-          valueText={fraction === null ? "" : `${text} ${getUnitSymbol(field.unit)}`}
+          scaleMarks={control.scaleMarks}
+          valueText={fraction === null ? "" : `${text} ${unitSymbol}`}
         />
         <ActionButton
           accessibilityLabel={TEXT.formatFull(tank.name)}
@@ -93,6 +92,6 @@ export function TankLevelCard({ control, unitSymbol }: TankLevelCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: "center" },
-  name: { flex: 1, alignSelf: "center" },
+  name: { flex: 0.86, alignSelf: "center" },
   sliderRow: { flexDirection: "row", alignItems: "center" },
 });
