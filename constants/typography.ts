@@ -8,6 +8,7 @@ export const FONT_FAMILIES: Record<FontWeightName, string> = {
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 36, letterSpacing: -0.5 },
   largeNumeral: { fontFamily: FONT_FAMILIES.bold, fontSize: 28 },
+  largeTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 30, letterSpacing: -0.3 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 22 },
   numeral: { fontFamily: FONT_FAMILIES.bold, fontSize: 22 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18 },

@@ -1,7 +1,8 @@
 import { use } from "react";
 import { useWindowDimensions } from "react-native";
+import { useContentMargin } from "@/components/ui/useContentMargin";
 import { InFlightFormContext } from "@/components/ui/useTouchTargetSize";
-import { GAPS, MAX_CONTENT_WIDTH, TOUCH_TARGETS } from "@/constants/layout";
+import { GAPS, TOUCH_TARGETS } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 
 const NARROW_MAX_WIDTH = 480;
@@ -14,12 +15,7 @@ export function useFormLayout() {
     ? { phoneGap: GAPS.sm, phoneControlHeight: TOUCH_TARGETS.inFlight }
     : { phoneGap: GAPS.md, phoneControlHeight: 48 };
   const sectionGap = isTablet ? GAPS.xl : phoneGap;
-  const sideMargin = Math.max(
-    sectionGap,
-    insets.left,
-    insets.right,
-    (width - MAX_CONTENT_WIDTH) / 2
-  );
+  const sideMargin = useContentMargin(sectionGap);
   const scaledWidth = (width - 2 * sideMargin) / fontScale;
   return {
     isTablet,

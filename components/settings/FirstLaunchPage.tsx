@@ -6,6 +6,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
+import { useContentMargin } from "@/components/ui/useContentMargin";
 import { CORNER_RADII, GAPS, TOUCH_TARGETS } from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppContext";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -15,6 +16,12 @@ import { NOTICE_TEXT } from "@/i18n/settingsText";
 
 /** A tablet window with a side of this many points has room for the larger logo and spacing. */
 const LARGE_WINDOW_MIN_LONGER_SIDE = 900;
+
+const SPACINGS = {
+  compact: { padding: GAPS.md, gap: GAPS.sm },
+  regular: { padding: GAPS.lg, gap: GAPS.md },
+  large: { padding: GAPS.xxl, gap: GAPS.xl },
+};
 
 function Branding({ isLargeWindow }: { isLargeWindow: boolean }) {
   return (
@@ -44,7 +51,8 @@ function Branding({ isLargeWindow }: { isLargeWindow: boolean }) {
 function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
   const { clock, flightSource } = useAppContext().services;
   const updateSettings = usePreferences((state) => state.updateSettings);
-  const padding = isLargeWindow ? GAPS.xxl : GAPS.md;
+  const phoneSpacing = useWindowDimensions().fontScale > 1 ? SPACINGS.compact : SPACINGS.regular;
+  const { padding, gap } = isLargeWindow ? SPACINGS.large : phoneSpacing;
 
   async function acceptNotice() {
     await updateSettings({ disclaimerAcceptedAt: new Date(clock.getEpochMs()).toISOString() });
@@ -55,7 +63,7 @@ function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
     <Panel style={styles.panel}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={{ padding, gap: isLargeWindow ? GAPS.xl : GAPS.sm }}
+        contentContainerStyle={{ padding, gap }}
         persistentScrollbar
       >
         <AppText role="heading" variant="title">
@@ -75,7 +83,8 @@ function NoticePanel({ isLargeWindow }: { isLargeWindow: boolean }) {
 
 export function FirstLaunchPage() {
   const { width, height, insets, isTablet } = useViewport();
-  const { isLandscape, gap, horizontalPadding } = useColumnLayout();
+  const { isLandscape, gap } = useColumnLayout();
+  const paddingHorizontal = useContentMargin(gap);
   const { fontScale } = useWindowDimensions();
   const isLargeWindow = isTablet && Math.max(width, height) >= LARGE_WINDOW_MIN_LONGER_SIDE;
   return (
@@ -83,8 +92,7 @@ export function FirstLaunchPage() {
       style={[
         styles.page,
         isLandscape && styles.landscapePage,
-        horizontalPadding,
-        { paddingTop: insets.top + gap, paddingBottom: insets.bottom + gap },
+        { paddingHorizontal, paddingTop: insets.top + gap, paddingBottom: insets.bottom + gap },
       ]}
     >
       <View style={isLandscape && styles.brandingColumn}>
@@ -105,7 +113,7 @@ const styles = StyleSheet.create({
   landscapePage: { flexDirection: "row", gap: GAPS.md },
   brandingColumn: { flex: 2, maxWidth: 440, justifyContent: "center" },
   noticeColumn: { maxWidth: 540, justifyContent: "center" },
-  noticeRow: { flexShrink: 1 },
+  noticeRow: { flexShrink: 1, width: "100%", maxWidth: 620, alignSelf: "center" },
   branding: { alignItems: "center", gap: GAPS.xs },
   appName: { marginTop: GAPS.md },
   tagline: { textAlign: "center" },

@@ -26,7 +26,7 @@ export function MessagePanel({
   const textAlign = isHorizontal ? "left" : "center";
   return (
     <Panel style={[styles.panel, isHorizontal && styles.horizontal]}>
-      <Panel border="accent" fill="accentPanel" style={styles.iconPanel}>
+      <Panel border="accent" style={styles.iconPanel} topFill="accentPanel">
         <AppIcon name={icon} size={32} />
       </Panel>
       <View style={[styles.text, !isHorizontal && styles.centeredText]}>

@@ -9,28 +9,23 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { THEME_NAMES } from "@/constants/palettes";
 import { usePreferences } from "@/hooks/usePreferences";
 import { SENSOR_SOURCE_TEXT, SETTINGS_TEXT } from "@/i18n/settingsText";
-import type { Unit } from "@/types/settings";
-import { UNITS } from "@/utils/units";
-
-function createUnitOptions<Value extends Unit>(...units: Value[]) {
-  return units.map((value) => ({ value, label: UNITS[value].symbol }));
-}
+import { getUnitOptions } from "@/utils/units";
 
 function DisplaySection() {
   const text = SETTINGS_TEXT.display;
   return (
     <ListGroup title={text.heading}>
       <ChoiceRow
-        icon="speedometer-outline"
-        options={createUnitOptions("kt", "mph")}
-        settingKey="speedUnit"
-        title={text.speed}
-      />
-      <ChoiceRow
-        icon="sunny-outline"
+        icon="contrast-outline"
         options={THEME_NAMES.map((value) => ({ value, label: text.themes[value] }))}
         settingKey="theme"
         title={text.theme}
+      />
+      <ChoiceRow
+        icon="speedometer-outline"
+        options={getUnitOptions("speedUnit")}
+        settingKey="speedUnit"
+        title={text.speed}
       />
       <ChoiceRow
         icon="compass-outline"
@@ -51,14 +46,14 @@ function SensorsSection() {
   const openScreen = useOpenScreen();
   return (
     <ListGroup title={SETTINGS_TEXT.sensors.heading}>
+      <MountRow />
+      <AttitudeLevelRow />
       <LinkRow
         icon="hardware-chip-outline"
         onPress={() => openScreen("/sensor-source")}
         title={SENSOR_SOURCE_TEXT.title}
         value={SENSOR_SOURCE_TEXT.sources[sensorSource].shortTitle}
       />
-      <MountRow />
-      <AttitudeLevelRow />
     </ListGroup>
   );
 }
@@ -69,19 +64,19 @@ function EngineUnitsSection() {
     <ListGroup title={text.heading}>
       <ChoiceRow
         icon="thermometer-outline"
-        options={createUnitOptions("celsius", "fahrenheit")}
+        options={getUnitOptions("temperatureUnit")}
         settingKey="temperatureUnit"
         title={text.temperature}
       />
       <ChoiceRow
         icon="contract-outline"
-        options={createUnitOptions("psi", "bar")}
+        options={getUnitOptions("pressureUnit")}
         settingKey="pressureUnit"
         title={text.pressure}
       />
       <ChoiceRow
         icon="water-outline"
-        options={createUnitOptions("litre", "usGallon")}
+        options={getUnitOptions("volumeUnit")}
         settingKey="volumeUnit"
         title={text.volume}
       />
@@ -93,8 +88,8 @@ export function PreferenceSections() {
   return (
     <>
       <DisplaySection />
-      <SoundSection />
       <SensorsSection />
+      <SoundSection />
       <EngineUnitsSection />
     </>
   );

@@ -7,6 +7,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { GAPS } from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppContext";
 import { usePolledValue } from "@/hooks/usePolledValue";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -75,8 +76,8 @@ function ConnectionStatus() {
 
 export function SensorSourceScreen({ onBack }: { onBack: () => void }) {
   const moduleConnection = useConnection(useAppContext().services.engineModuleSource);
-  const { insets, isTablet } = useViewport();
-  const { hasTwoColumns, gap, horizontalPadding } = useColumnLayout(isTablet ? 1 : 2);
+  const { insets } = useViewport();
+  const { hasTwoColumns, gap, horizontalPadding } = useColumnLayout();
   return (
     <>
       <ScreenHeader onBack={onBack} title={TEXT.title} />
@@ -84,7 +85,7 @@ export function SensorSourceScreen({ onBack }: { onBack: () => void }) {
         alwaysBounceVertical={false}
         contentContainerStyle={[
           horizontalPadding,
-          { gap, paddingTop: gap, paddingBottom: insets.bottom + gap },
+          { gap, paddingTop: GAPS.xs, paddingBottom: insets.bottom + gap },
         ]}
       >
         <View style={[hasTwoColumns && styles.columns, { gap }]}>

@@ -25,7 +25,7 @@ export function SettingsPage() {
       ]}
     >
       {isTablet ? (
-        <AppText role="heading" style={styles.title} variant="display">
+        <AppText role="heading" style={styles.title} variant="largeTitle">
           {COMMON_TEXT.pages.settings}
         </AppText>
       ) : null}
@@ -53,7 +53,7 @@ export function SettingsPage() {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  title: { marginTop: GAPS.xl },
+  title: { marginTop: GAPS.lg, marginLeft: GAPS.xs },
   columns: { flex: 1, flexDirection: "row" },
   column: { flex: 1 },
   content: { paddingTop: GAPS.md, paddingBottom: GAPS.xs },

@@ -5,6 +5,7 @@ import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { GAPS, TOUCH_TARGETS } from "@/constants/layout";
+import { useViewport } from "@/hooks/useViewport";
 
 export interface ListRowContent {
   icon: IconName;
@@ -18,8 +19,9 @@ interface ListRowProps extends ListRowContent {
 }
 
 export function ListRow({ icon, title, detail, children }: ListRowProps) {
+  const { isTablet } = useViewport();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTablet && styles.tabletRow]}>
       <AppIcon name={icon} />
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAPS.md,
     paddingVertical: GAPS.xs,
   },
+  tabletRow: { minHeight: 60 },
   text: { flex: 1, paddingLeft: GAPS.md, paddingRight: GAPS.xs, paddingVertical: GAPS.xs },
   trailing: { flexDirection: "row", alignItems: "center", gap: GAPS.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import { IconButton } from "@/components/ui/IconButton";
+import { useContentMargin } from "@/components/ui/useContentMargin";
 import { GAPS } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 import { COMMON_TEXT } from "@/i18n/commonText";
@@ -17,16 +18,14 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, onBack, isSheet = false, children }: ScreenHeaderProps) {
-  const { insets } = useViewport();
+  const { insets, isTablet } = useViewport();
+  const margin = useContentMargin(isTablet ? GAPS.xl : GAPS.md);
+  const padding = isTablet ? GAPS.lg : GAPS.sm;
   return (
     <View
       style={[
         styles.header,
-        {
-          paddingTop: insets.top + GAPS.sm,
-          paddingLeft: Math.max(insets.left, GAPS.md),
-          paddingRight: Math.max(insets.right, GAPS.md),
-        },
+        { paddingTop: insets.top + padding, paddingBottom: padding, paddingHorizontal: margin },
       ]}
     >
       <IconButton
@@ -34,7 +33,12 @@ export function ScreenHeader({ title, onBack, isSheet = false, children }: Scree
         icon={isSheet ? "close" : "arrow-back"}
         onPress={onBack}
       />
-      <AppText numberOfLines={1} role="heading" style={styles.title} variant="title">
+      <AppText
+        numberOfLines={1}
+        role="heading"
+        style={styles.title}
+        variant={isTablet ? "largeTitle" : "title"}
+      >
         {title}
       </AppText>
       <DemoWatermark size={22} />
@@ -48,7 +52,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: GAPS.sm,
-    paddingBottom: GAPS.sm,
   },
   title: { flex: 1 },
 });

@@ -58,3 +58,26 @@ test("Next field follows the order of reordered tanks", async ({ page }) => {
   await expect(getInput(page, "Tank 2 name")).toBeFocused();
   await expect(getInput(page, "Tank 2 name")).toHaveValue("Left");
 });
+
+test("a unit change keeps the typed number and converts the others", async ({ page }) => {
+  await page.goto("/aircraft/kitfox?scenario=editor-filled");
+  await fillInputs(page, { Vne: "140" });
+
+  await page.getByRole("radio", { name: "MPH" }).tap();
+
+  await expect(getInput(page, "Vno")).toHaveValue("115.08");
+  await expect(getInput(page, "Vne")).toHaveValue("140");
+  await expect(page.getByTestId("band-label-vne")).toHaveText("140");
+});
+
+test("an order error stays visible when a keystroke moves it to another field", async ({
+  page,
+}) => {
+  await page.goto("/aircraft/kitfox?scenario=editor-filled");
+  await fillInputs(page, { Vs1: "30" });
+  await tapButton(page, "Save");
+
+  await fillInputs(page, { Vs0: "32" });
+
+  await expect(page.getByRole("alert")).toHaveText("Vs0 must be at or below Vs1 (30 kt).");
+});

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { ROTAX_LIMIT_TEXTS } from "@/dev/sampleLimitTexts";
 import { test } from "@/e2e/previewTest";
+import { scaleText } from "@/e2e/scaleText";
 import {
   acceptNotice,
   createAircraft,
@@ -49,4 +50,16 @@ test("a first launch leads through aircraft, limits, tanks and demo, and all sur
   await expect(page.getByText("N912KF · 4 cylinders · 46.5 L")).toBeVisible();
   await tapButton(page, "Engine");
   await expect(getInput(page, "RPM redline")).toHaveValue("5800");
+});
+
+test("the whole notice and its button fit the smallest phone at 130% text", async ({ page }) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await page.goto("/?scenario=first-launch&fontScale=1.3");
+  const acceptButton = page.getByRole("button", { name: "I understand" });
+  await acceptButton.waitFor();
+
+  await page.evaluate(scaleText, 1.3);
+
+  await expect(acceptButton).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/firm mount/)).toBeInViewport({ ratio: 1 });
 });

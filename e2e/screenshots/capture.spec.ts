@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { THEME_NAMES } from "@/constants/palettes";
 import { test } from "@/e2e/previewTest";
+import { scaleText } from "@/e2e/scaleText";
 import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
 import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
 import { FORM_STATES } from "@/e2e/screenshots/formStates";
@@ -30,25 +31,6 @@ const WINDOWS = [
   { name: "square", width: 700, height: 700, themes: ["day"] },
   { name: "large-text", width: 667, height: 375, themes: ["dark"], textScale: 1.3 },
 ];
-
-/** A browser has no system text size, so this enlarges the text that follows it on a device. */
-function scaleText(textScale) {
-  const fixedSizeTestIds = ["flight-page", "engine-page", "selector", "demo-watermark"];
-  const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input")].filter(
-    (element) =>
-      !(
-        element.dataset.isScaled ||
-        fixedSizeTestIds.some((testId) => element.closest(`[data-testid=${testId}]`))
-      )
-  );
-  const fontSizes = elements.map((element) =>
-    Number.parseFloat(getComputedStyle(element).fontSize)
-  );
-  for (const [index, element] of elements.entries()) {
-    element.style.fontSize = `${fontSizes[index] * textScale}px`;
-    element.dataset.isScaled = "true";
-  }
-}
 
 async function applyTextScale(page, textScale) {
   if (textScale !== 1) {
