@@ -6,7 +6,7 @@ export const COMMON_TEXT = {
   done: "Done",
   demoWatermark: "DEMO",
   createAircraftPrompt: "Create an aircraft in Settings",
-  selectAircraftPrompt: "Or select one of your aircraft there. None is active at the moment.",
+  selectAircraftPrompt: "Or select one of your aircraft there. None is active.",
   goToSettings: "Go to Settings",
   startDemo: "Start demo",
   pages: { flight: "Flight display", engine: "Engine panel", settings: "Settings" },

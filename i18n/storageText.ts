@@ -1,7 +1,7 @@
 import type { AppSettings } from "@/types/settings";
 
 const MAX_LISTED_NAME_COUNT = 3;
-const UNREAD_DETAIL = "This device's storage did not answer. Nothing has been deleted.";
+const UNREAD_DETAIL = "This device's storage did not answer.\nNothing has been deleted.";
 const CORRUPT_DETAIL = "Enter them again. Saving replaces the damaged ones.";
 
 function formatNameList(names: readonly string[]): string {

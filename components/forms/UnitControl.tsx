@@ -1,6 +1,7 @@
+import { Keyboard } from "react-native";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { usePreferences } from "@/hooks/usePreferences";
-import type { DisplayUnits } from "@/types/settings";
+import type { DisplayUnits, Unit } from "@/types/settings";
 import { getUnitOptions } from "@/utils/units";
 
 interface UnitControlProps {
@@ -12,11 +13,18 @@ interface UnitControlProps {
 export function UnitControl({ settingKey, accessibilityLabel }: UnitControlProps) {
   const unit = usePreferences((state) => state.settings[settingKey]);
   const updateSettings = usePreferences((state) => state.updateSettings);
+
+  function selectUnit(selectedUnit: Unit) {
+    // The keyboard would hide the fields that change, and the toast that explains them.
+    Keyboard.dismiss();
+    updateSettings({ [settingKey]: selectedUnit });
+  }
+
   return (
     <SegmentedControl
       accessibilityLabel={accessibilityLabel}
       isCompact
-      onSelect={(value) => updateSettings({ [settingKey]: value })}
+      onSelect={selectUnit}
       options={getUnitOptions(settingKey)}
       selectedValue={unit}
     />

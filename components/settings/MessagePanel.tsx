@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   panel: { alignItems: "center", gap: GAPS.lg, padding: GAPS.xl },
   horizontal: { flexDirection: "row" },
   iconPanel: { padding: GAPS.lg, borderRadius: CORNER_RADII.dialog },
-  text: { flexShrink: 1, gap: GAPS.sm },
+  text: { flexShrink: 1, maxWidth: 620, gap: GAPS.sm },
   centeredText: { maxWidth: 380 },
 });

@@ -31,7 +31,7 @@ export function AppDialog({ title, onClose, children }: AppDialogProps) {
           role="button"
           style={StyleSheet.absoluteFill}
         />
-        <Panel aria-label={title} role="dialog" style={styles.dialog}>
+        <Panel aria-label={title} role="dialog" style={styles.dialog} topFill="raisedPanel">
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
               {title}
@@ -45,7 +45,7 @@ export function AppDialog({ title, onClose, children }: AppDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: GAPS.xl },
+  backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: GAPS.md },
   dialog: { width: "100%", maxWidth: 420, maxHeight: "100%", borderRadius: CORNER_RADII.dialog },
-  content: { gap: GAPS.md, padding: GAPS.xl },
+  content: { gap: GAPS.md, paddingHorizontal: GAPS.xl, paddingVertical: GAPS.lg },
 });

@@ -79,8 +79,8 @@ describe("opens one screen", () => {
     await renderSettings();
     const { onClick } = screen.getByRole("button", { name: "Engine" }).props;
     await act(() => {
-      onClick({});
-      onClick({});
+      onClick({ nativeEvent: {} });
+      onClick({ nativeEvent: {} });
     });
     await advanceTime(0);
     await pressButton("Back");

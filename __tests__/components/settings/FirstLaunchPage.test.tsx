@@ -16,7 +16,7 @@ test("shows the notice on a fresh install", async () => {
   await renderFreshInstall();
   expect(screen.getByText(/not for IFR primary use/)).toBeOnTheScreen();
   expect(screen.getByText(/drift in sustained turns/)).toBeOnTheScreen();
-  expect(screen.getByText(/mount fixed to the airframe/)).toBeOnTheScreen();
+  expect(screen.getByText(/firm mount/)).toBeOnTheScreen();
 });
 
 test("accepting stores the time and preloads nothing", async () => {

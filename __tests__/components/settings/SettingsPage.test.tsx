@@ -13,12 +13,18 @@ test.each([
   ["bar", { pressureUnit: "bar" }],
   ["US gal", { volumeUnit: "usGallon" }],
   ["Day", { theme: "day" }],
+  ["Night", { theme: "night" }],
   ["True", { trackReference: "true" }],
 ])("selecting %s stores %j", async (label, expectedSettings) => {
   const app = await renderSettings();
   await pressControl("radio", label);
   expect(screen.getByRole("radio", { name: label })).toBeChecked();
   expect(readStoredValue(app, "settings")).toMatchObject(expectedSettings);
+});
+
+test("selecting a unit writes only the settings", async () => {
+  const app = await renderSettings();
+  await pressControl("radio", "MPH");
   expect(app.storage.writtenKeys).toEqual(["settings"]);
 });
 
@@ -55,7 +61,14 @@ test.each([
   ["portrait", { width: 820, height: 1180 }],
 ])("the %s layout has each section once", async (_layoutName, windowSize) => {
   await renderSettings({ windowSize });
-  for (const name of ["Aircraft", "Display", "Sensors", "Engine units", "Before you fly"]) {
+  for (const name of [
+    "Aircraft",
+    "Display",
+    "Sensors",
+    "Alerts",
+    "Engine units",
+    "Before you fly",
+  ]) {
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
   }
 });
