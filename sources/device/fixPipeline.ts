@@ -3,9 +3,10 @@ import { createAltitudeValidator } from "@/domain/sensors/altitudeValidation";
 import { createFixTimeline } from "@/domain/sensors/fixTimeline";
 import { calculateMagneticVariationDeg } from "@/domain/sensors/magneticVariation";
 import { calculateSeaLevelAltitudeM } from "@/domain/sensors/seaLevelAltitude";
+import { createTapeSmoother } from "@/domain/sensors/tapeSmoother";
 import { type ArrivedFix, createFixGate } from "@/sources/device/fixGate";
 import type { AttitudeEstimate, GpsMeasurement, VelocityEstimate } from "@/types/attitude";
-import type { FixValues, GpsSampleValues } from "@/types/flight";
+import type { FixValues, GpsSampleValues, TapeValues } from "@/types/flight";
 import type { LocationFix } from "@/types/sensors";
 import type { Clock } from "@/types/services";
 import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
@@ -61,11 +62,24 @@ function selectCurrentAltitudeFt(velocity: VelocityEstimate, fixAltitudeFt: numb
     : null;
 }
 
+function convertVelocity(
+  velocity: VelocityEstimate | null,
+  fixAltitudeFt: number | null
+): TapeValues {
+  return {
+    groundSpeedKt: velocity && velocity.speedMps / MPS_PER_KNOT,
+    trackDeg: velocity?.trueTrackDeg ?? null,
+    altitudeFt: velocity && selectCurrentAltitudeFt(velocity, fixAltitudeFt),
+  };
+}
+
 /** Checks each fix against the estimator, and converts both to the units of the display. */
 export function createFixPipeline(clock: Clock): FixPipeline {
   const gate = createFixGate();
   const getMeasurementTimeS = createFixTimeline();
   const assessAltitude = createAltitudeValidator();
+  const smoothTapes = createTapeSmoother();
+  let currentValues: TapeValues | null = null;
   let fixValues = NO_FIX_VALUES;
   let velocity: VelocityEstimate | null = null;
   let estimateTimeMs = Number.NEGATIVE_INFINITY;
@@ -119,9 +133,12 @@ export function createFixPipeline(clock: Clock): FixPipeline {
     },
 
     addEstimate(estimate) {
+      const nowMs = clock.getMonotonicMs();
+      const stepS = (nowMs - estimateTimeMs) / 1000;
       ({ velocity } = estimate);
-      estimateTimeMs = clock.getMonotonicMs();
-      applyFix(gate.addEstimate(estimate.isGpsRejected, estimateTimeMs));
+      estimateTimeMs = nowMs;
+      applyFix(gate.addEstimate(estimate.isGpsRejected, nowMs));
+      currentValues = smoothTapes(convertVelocity(velocity, fixValues.altitudeFt), stepS);
     },
 
     discardFix() {
@@ -134,11 +151,7 @@ export function createFixPipeline(clock: Clock): FixPipeline {
         ...fixValues,
         isGpsRejected: gate.isRejecting(),
         flightPathDeg: currentVelocity?.flightPathDeg ?? null,
-        currentValues: currentVelocity && {
-          groundSpeedKt: currentVelocity.speedMps / MPS_PER_KNOT,
-          trackDeg: currentVelocity.trueTrackDeg,
-          altitudeFt: selectCurrentAltitudeFt(currentVelocity, fixValues.altitudeFt),
-        },
+        currentValues: currentVelocity && currentValues,
       };
     },
   };
