@@ -1,6 +1,7 @@
 import { createScreenRotationTracker } from "@/device/iosScreenRotation";
 import { convertMotionPayload, type MotionPayload } from "@/device/motionPayload";
 import type {
+  AircraftMovement,
   MotionReading,
   MotionSensor,
   ScreenRotationDeg,
@@ -37,13 +38,13 @@ const ANDROID_UPDATE_INTERVAL_MS = 10;
 function createConvertingSensor(
   motionModule: MotionModule,
   updateIntervalMs: number,
-  convertPayload: (payload: MotionPayload) => MotionReading | null
+  convertPayload: (payload: MotionPayload, movement: AircraftMovement) => MotionReading | null
 ): MotionSensor {
   return {
-    subscribe(onReading) {
+    subscribe(onReading, getMovement) {
       motionModule.setUpdateInterval(updateIntervalMs);
       const subscription = motionModule.addListener((payload) => {
-        const reading = convertPayload(payload);
+        const reading = convertPayload(payload, getMovement());
         if (reading) {
           onReading(reading);
         }
@@ -67,26 +68,37 @@ function createIosMotionSensor(
   ]);
   // Outlives a subscription, because the module reports UNKNOWN until the next screen rotation.
   const rotationTracker = createScreenRotationTracker();
+  let lastOrientation: number | null = null;
 
   function applyOrientation(orientation: number) {
+    lastOrientation = orientation;
     rotationTracker.setReportedRotation(rotationByOrientation.get(orientation) ?? null);
   }
 
-  const sensor = createConvertingSensor(motionModule, IOS_UPDATE_INTERVAL_MS, (payload) => {
-    const screenRotationDeg = rotationTracker.resolveRotation(payload);
-    return screenRotationDeg === null
-      ? null
-      : convertMotionPayload(payload, "ios", screenRotationDeg);
-  });
+  const sensor = createConvertingSensor(
+    motionModule,
+    IOS_UPDATE_INTERVAL_MS,
+    (payload, movement) => {
+      const screenRotationDeg = rotationTracker.resolveRotation(payload, movement);
+      return screenRotationDeg === null
+        ? null
+        : convertMotionPayload(payload, "ios", screenRotationDeg);
+    }
+  );
 
   return {
     ...sensor,
-    subscribe(onReading) {
+    subscribe(onReading, getMovement) {
       const orientationSubscription = orientationModule.addOrientationChangeListener((event) =>
         applyOrientation(event.orientationInfo.orientation)
       );
-      orientationModule.getOrientationAsync().then(applyOrientation);
-      const unsubscribeFromMotion = sensor.subscribe(onReading);
+      orientationModule.getOrientationAsync().then((orientation) => {
+        // After the background the module repeats its last report, which gravity may have corrected.
+        if (orientation !== lastOrientation) {
+          applyOrientation(orientation);
+        }
+      });
+      const unsubscribeFromMotion = sensor.subscribe(onReading, getMovement);
       return () => {
         unsubscribeFromMotion();
         orientationSubscription.remove();

@@ -27,7 +27,9 @@ export function useLevelAttitude() {
       showToast({ kind: "error", text: MOUNT_TEXT.levellingRefusals.demo });
       return;
     }
-    const measurement = services.flightSource.measureMountOffset();
+    const measurement = services.flightSource.measureMountOffset(
+      stores.currentFlight.getState().flightPhase
+    );
     if (measurement.status === "measured") {
       saveMountOffset(measurement.offset, MOUNT_TEXT.levelled);
     } else {

@@ -42,6 +42,7 @@ export function startMountSupervisor({
     showToast({
       kind: "info",
       text: MOUNT_TEXT.yokeDetected,
+      canWait: true,
       action: { label: MOUNT_TEXT.undo, onPress: () => updateSettings({ mountType: "fixed" }) },
     });
     updateSettings({ mountType: "yoke" });

@@ -63,7 +63,7 @@ export function startSourceSelection(stores: AppStores, services: SourceServices
     preferences: stores.preferences,
     flightTelemetry: stores.flightTelemetry,
     showToast: stores.toast.getState().showToast,
-    getFlightId: () => null,
+    getFlightId: () => stores.currentFlight.getState().flight?.id ?? null,
   });
   const unsubscribePreferences = stores.preferences.subscribe(selectSources);
   selectSources();

@@ -1,4 +1,5 @@
 import type { AttitudeStatus, MountOffset } from "@/types/attitude";
+import type { FlightPhase } from "@/types/currentFlight";
 import type { MountType } from "@/types/settings";
 import type { Unsubscribe } from "@/types/subscription";
 
@@ -92,7 +93,7 @@ export interface DeviceFlightSource extends FlightSource {
   setMountOffset: (offset: MountOffset) => void;
   setMountType: (mountType: MountType) => void;
   /** Returns the offset at which the current device pose reads level, without applying it. */
-  measureMountOffset: () => MountMeasurement;
+  measureMountOffset: (flightPhase: FlightPhase) => MountMeasurement;
   /** Shows the system prompt and applies the answer to a running subscription. Never rejects. */
   requestLocationPermission: () => Promise<void>;
 }

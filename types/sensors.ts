@@ -16,9 +16,18 @@ export interface MotionReading {
   screenRotationDeg: ScreenRotationDeg;
 }
 
+/** `slow` is at most taxi speed. `unknown` is without a fix, and not last seen `fast`. */
+export type AircraftMovement = "slow" | "fast" | "unknown";
+
 export interface MotionSensor {
-  /** The same reading can be delivered more than once. */
-  subscribe: (onReading: (reading: MotionReading) => void) => Unsubscribe;
+  /**
+   * The same reading can be delivered more than once. `getMovement` tells whether gravity may
+   * correct the screen rotation.
+   */
+  subscribe: (
+    onReading: (reading: MotionReading) => void,
+    getMovement: () => AircraftMovement
+  ) => Unsubscribe;
 }
 
 /** Every value is finite; null is unknown. */

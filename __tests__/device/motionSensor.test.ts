@@ -9,7 +9,10 @@ async function subscribeToSensor(platform, orientationName = "LANDSCAPE_RIGHT") 
   const sensor = createMotionSensor(platform, motionModule, orientationModule);
   const rotationsDeg: number[] = [];
   const startSubscription = () =>
-    sensor.subscribe((reading) => rotationsDeg.push(reading.screenRotationDeg));
+    sensor.subscribe(
+      (reading) => rotationsDeg.push(reading.screenRotationDeg),
+      () => "slow"
+    );
   const unsubscribe = startSubscription();
   await Promise.resolve();
   return { motionModule, orientationModule, rotationsDeg, startSubscription, unsubscribe };

@@ -66,7 +66,8 @@ describe.each(["ios", "android"])("raw %s payloads", (platform) => {
 
 test("a device levelled on a mount tilted 30° reads level after a relaunch", async () => {
   const mountPose = { pitchDeg: -30, rollDeg: 0 };
-  const app = await renderAppOnDevice({ mountPose });
+  const profile = () => ({ speedKt: 0, rollDeg: 0, pitchDeg: 0 });
+  const app = await renderAppOnDevice({ mountPose, profile });
   await app.advanceFlight(4);
   expect(getSpokenValue("Attitude")).toBe("pitch 30° down, bank 0°");
 

@@ -1,9 +1,4 @@
-import {
-  composeRotations,
-  createRotation,
-  invertRotation,
-  rotateVectorInversely,
-} from "@/domain/attitude/vectorMath";
+import { composeRotations, createRotation, invertRotation } from "@/domain/attitude/vectorMath";
 import type { AttitudeEstimate, MountOffset, Quaternion, Vector3 } from "@/types/attitude";
 import { convertToDegrees, convertToRadians } from "@/utils/angles";
 
@@ -31,12 +26,9 @@ export function calculateDownVector(
   ];
 }
 
-/**
- * Returns the offset at which `down` reads level. `down` has any length and is in the aircraft
- * axes that `currentMount` defines.
- */
-export function calculateMountOffset(down: Vector3, currentMount: Quaternion): MountOffset {
-  const [x, y, z] = rotateVectorInversely(currentMount, down);
+/** Returns the offset at which `screenDown`, a vertical of any length in screen axes, reads level. */
+export function calculateMountOffset(screenDown: Vector3): MountOffset {
+  const [x, y, z] = screenDown;
   return {
     pitchDeg: convertToDegrees(Math.atan2(-x, z)),
     rollDeg: convertToDegrees(Math.atan2(y, Math.hypot(x, z))),

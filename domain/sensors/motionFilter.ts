@@ -8,11 +8,11 @@ const SLIP_TIME_CONSTANT_S = 0.3;
 const LOAD_FACTOR_TIME_CONSTANT_S = 0.15;
 const ANGULAR_RATE_TIME_CONSTANT_S = 0.25;
 /** Limits the weight of the first sample after a gap, which can be a vibration peak. */
-const MAX_STEP_S = 0.05;
+export const MAX_FILTER_STEP_S = 0.05;
 /** The filters start here for the same reason, not at their first sample. */
 const LEVEL_SPECIFIC_FORCE_MPS2: Vector3 = [0, 0, -STANDARD_GRAVITY_MPS2];
 
-interface MotionFilter {
+export interface MotionFilter {
   addSample: (sample: ImuSample, stepS: number) => void;
   rotateAxes: (rotation: Quaternion) => void;
   /** Positive when the ball is right of centre. */
@@ -35,7 +35,7 @@ export function createMotionFilter(): MotionFilter {
 
   return {
     addSample(sample, stepS) {
-      const limitedStepS = Math.min(stepS, MAX_STEP_S);
+      const limitedStepS = Math.min(stepS, MAX_FILTER_STEP_S);
       slipFilter.addInput(sample.specificForceMps2, limitedStepS);
       loadFactorFilter.addInput(sample.specificForceMps2, limitedStepS);
       angularRate.addInput(sample.angularRateRadPerS, limitedStepS);

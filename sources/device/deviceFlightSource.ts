@@ -1,4 +1,5 @@
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
+import { createMountMonitor } from "@/domain/mount/mountMonitor";
 import { createFixPipeline, createGpsMeasurement } from "@/sources/device/fixPipeline";
 import {
   type LocationSupervisor,
@@ -9,11 +10,10 @@ import {
   type MotionPipeline,
   NO_MOTION_VALUES,
 } from "@/sources/device/motionPipeline";
-import type { AttitudeEstimator, MountOffset } from "@/types/attitude";
+import type { AttitudeEstimator } from "@/types/attitude";
 import type { DeviceFlightSource, FlightSourceListener } from "@/types/flight";
-import type { LocationSensor, MotionSensor } from "@/types/sensors";
+import type { LocationSensor, MotionReading, MotionSensor } from "@/types/sensors";
 import type { AppLifecycle, Clock } from "@/types/services";
-import type { MountType } from "@/types/settings";
 
 interface DeviceFlightSourceDependencies {
   clock: Clock;
@@ -46,7 +46,7 @@ function subscribeToSensors(
     });
   }
 
-  const unsubscribeFromMotion = motionSensor.subscribe((reading) => {
+  function handleReading(reading: MotionReading) {
     const nowMs = clock.getMonotonicMs();
     const values = motionPipeline.addReading(reading, nowMs);
     if (values) {
@@ -54,7 +54,11 @@ function subscribeToSensors(
       fixPipeline.addEstimate(values);
       emitSample(nowMs);
     }
-  });
+  }
+
+  const unsubscribeFromMotion = motionSensor.subscribe(handleReading, () =>
+    motionPipeline.getMovement(clock.getMonotonicMs())
+  );
 
   const locationSupervisor = startLocationSupervisor(locationSensor, clock, {
     onAccess(access) {
@@ -91,19 +95,17 @@ function subscribeToSensors(
   };
 }
 
-/** Each subscription has its own estimator and filters, so no state spans a pause. */
+/** Each subscription has its own estimator and filters, so only the mount's state spans a pause. */
 export function createDeviceFlightSource(
   dependencies: DeviceFlightSourceDependencies
 ): DeviceFlightSource {
   const { clock, locationSensor, createEstimator = createAttitudeEstimator } = dependencies;
   const subscriptions = new Set<SensorSubscription>();
-  let mountOffset: MountOffset = { pitchDeg: 0, rollDeg: 0 };
-  let mountType: MountType = "fixed";
+  const mount = createMountMonitor();
 
   return {
     subscribe(listener) {
-      const motionPipeline = createMotionPipeline(createEstimator(), mountOffset);
-      motionPipeline.setMountType(mountType);
+      const motionPipeline = createMotionPipeline(createEstimator(), mount);
       const subscription = subscribeToSensors(dependencies, motionPipeline, listener);
       subscriptions.add(subscription);
       return () => {
@@ -112,24 +114,13 @@ export function createDeviceFlightSource(
       };
     },
 
-    setMountOffset(offset) {
-      mountOffset = offset;
-      for (const { motionPipeline } of subscriptions) {
-        motionPipeline.setMountOffset(offset);
-      }
-    },
+    setMountOffset: mount.setOffset,
+    setMountType: mount.setType,
 
-    setMountType(type) {
-      mountType = type;
-      for (const { motionPipeline } of subscriptions) {
-        motionPipeline.setMountType(type);
-      }
-    },
-
-    measureMountOffset() {
+    measureMountOffset(flightPhase) {
       const [subscription] = subscriptions;
       return subscription
-        ? subscription.motionPipeline.measureMountOffset(clock.getMonotonicMs())
+        ? subscription.motionPipeline.measureMountOffset(flightPhase, clock.getMonotonicMs())
         : { status: "noMotionData" };
     },
 

@@ -1,25 +1,21 @@
 import { rotateVector } from "@/domain/attitude/vectorMath";
-import { isAttitudeUsable, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
-import {
-  calculateAxesChange,
-  calculateDownVector,
-  calculateMountOffset,
-  createMountRotation,
-} from "@/domain/mount/mountRotation";
-import { createMotionFilter } from "@/domain/sensors/motionFilter";
+import { exceedsGpsErrorLimit, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
+import { createGroundSpeedTracker } from "@/domain/mount/groundSpeedTracker";
+import { createLevelling } from "@/domain/mount/levelling";
+import type { MountMonitor } from "@/domain/mount/mountMonitor";
+import { createMountObservation } from "@/domain/mount/mountObservation";
+import { calculateAxesChange } from "@/domain/mount/mountRotation";
+import { createMotionFilter, MAX_FILTER_STEP_S } from "@/domain/sensors/motionFilter";
 import type {
   AttitudeEstimate,
   AttitudeEstimator,
   GpsMeasurement,
   ImuSample,
-  MountOffset,
-  Quaternion,
 } from "@/types/attitude";
+import type { FlightPhase } from "@/types/currentFlight";
 import type { FlightSample, MountMeasurement } from "@/types/flight";
-import type { MotionReading } from "@/types/sensors";
-import type { MountType } from "@/types/settings";
+import type { AircraftMovement, MotionReading } from "@/types/sensors";
 
-const MAX_LEVELLING_RATE_DEG_PER_S = 2;
 /** The motion filter is within 1% of a constant input after this much uninterrupted data. */
 const FILTER_SETTLING_TIME_MS = 2000;
 
@@ -54,19 +50,19 @@ export interface MotionPipeline {
   /** Returns null for a reading that is not later than the previous one. */
   addReading: (reading: MotionReading, nowMs: number) => MotionValues | null;
   addGpsMeasurement: (measurement: Omit<GpsMeasurement, "timeS">, nowMs: number) => void;
-  setMountOffset: (offset: MountOffset) => void;
-  setMountType: (mountType: MountType) => void;
-  measureMountOffset: (nowMs: number) => MountMeasurement;
+  getMovement: (nowMs: number) => AircraftMovement;
+  measureMountOffset: (flightPhase: FlightPhase, nowMs: number) => MountMeasurement;
 }
 
-/** Rotates readings into aircraft axes and passes them to `estimator` and the motion filter. */
+/** Rotates readings into aircraft axes and passes them to `estimator`, the filters and `mount`. */
 export function createMotionPipeline(
   estimator: AttitudeEstimator,
-  initialOffset: MountOffset
+  mount: MountMonitor
 ): MotionPipeline {
   const filter = createMotionFilter();
-  let mount = createMountRotation(initialOffset);
-  let mountType: MountType = "fixed";
+  const groundSpeed = createGroundSpeedTracker();
+  const levelling = createLevelling();
+  let mountRotation = mount.getRotation();
   let previousReading: MotionReading | null = null;
   let arrivalTimeMs = Number.NEGATIVE_INFINITY;
   let settledTimeMs = Number.POSITIVE_INFINITY;
@@ -75,55 +71,71 @@ export function createMotionPipeline(
     return nowMs - arrivalTimeMs >= MOTION_TIMEOUT_MS;
   }
 
-  function rotateAxes(rotation: Quaternion) {
-    estimator.rotateBodyAxes(rotation);
-    filter.rotateAxes(rotation);
+  /** Carries the estimator and the filter over a change of the mount or of the screen rotation. */
+  function updateAxes({ screenRotationDeg }: MotionReading): void {
+    mount.setScreenRotation(screenRotationDeg);
+    const nextRotation = mount.getRotation();
+    const screenChangeDeg =
+      screenRotationDeg - (previousReading?.screenRotationDeg ?? screenRotationDeg);
+    if (previousReading && (nextRotation !== mountRotation || screenChangeDeg !== 0)) {
+      const axesChange = calculateAxesChange(mountRotation, nextRotation, screenChangeDeg);
+      estimator.rotateBodyAxes(axesChange);
+      filter.rotateAxes(axesChange);
+    }
+    mountRotation = nextRotation;
+  }
+
+  function processReading(reading: MotionReading, stepS: number, nowMs: number): MotionValues {
+    const sample: ImuSample = {
+      timeS: reading.timeS,
+      angularRateRadPerS: rotateVector(mountRotation, reading.angularRateRadPerS),
+      specificForceMps2: rotateVector(mountRotation, reading.specificForceMps2),
+    };
+    estimator.addImuSample(sample);
+    filter.addSample(sample, stepS);
+    const estimate = estimator.getEstimate();
+    const observation = createMountObservation(sample, filter, {
+      stepS: Math.min(stepS, MAX_FILTER_STEP_S),
+      estimate,
+      groundSpeedMps: estimate.velocity?.speedMps ?? groundSpeed.getLastSpeedMps(),
+    });
+    levelling.addObservation(observation, mountRotation);
+    const { rollDeg, isYokeMode, mountFault, liftG } = mount.addObservation(observation);
+    return {
+      motionTimeMs: nowMs,
+      attitudeStatus: estimate.status,
+      pitchDeg: estimate.pitchDeg,
+      rollDeg,
+      slipG: filter.getSlipG(),
+      loadFactorG: liftG ?? filter.getLoadFactorG(),
+      isYokeMode,
+      mountFault,
+      velocity: estimate.velocity,
+      isGpsRejected: estimate.isGpsRejected,
+    };
   }
 
   return {
     addReading(reading, nowMs) {
       const isFirstReading = previousReading === null;
-      const { timeS, screenRotationDeg } = previousReading ?? reading;
+      const stepS = reading.timeS - (previousReading ?? reading).timeS;
+      updateAxes(reading);
       previousReading = reading;
-      // The offset describes the upright picture in the mount, so a screen rotation leaves it valid.
-      if (reading.screenRotationDeg !== screenRotationDeg) {
-        rotateAxes(
-          calculateAxesChange(mount, mount, reading.screenRotationDeg - screenRotationDeg)
-        );
-      }
-      const stepS = reading.timeS - timeS;
       if (stepS <= 0 && !isFirstReading) {
         return null;
       }
-
       if (isExpired(nowMs)) {
         settledTimeMs = nowMs + FILTER_SETTLING_TIME_MS;
       }
       arrivalTimeMs = nowMs;
-
-      const sample: ImuSample = {
-        timeS: reading.timeS,
-        angularRateRadPerS: rotateVector(mount, reading.angularRateRadPerS),
-        specificForceMps2: rotateVector(mount, reading.specificForceMps2),
-      };
-      estimator.addImuSample(sample);
-      filter.addSample(sample, stepS);
-      const estimate = estimator.getEstimate();
-      return {
-        motionTimeMs: nowMs,
-        attitudeStatus: estimate.status,
-        pitchDeg: estimate.pitchDeg,
-        rollDeg: estimate.rollDeg,
-        slipG: filter.getSlipG(),
-        loadFactorG: filter.getLoadFactorG(),
-        isYokeMode: mountType === "yoke",
-        mountFault: null,
-        velocity: estimate.velocity,
-        isGpsRejected: estimate.isGpsRejected,
-      };
+      return processReading(reading, stepS, nowMs);
     },
 
     addGpsMeasurement(measurement, nowMs) {
+      const isPoor = exceedsGpsErrorLimit(measurement.horizontalAccuracyM);
+      if (!(isPoor || estimator.getEstimate().isGpsRejected)) {
+        groundSpeed.addSpeed(measurement.speedMps, nowMs);
+      }
       // Only a recent reading relates the monotonic clock to the sensor's clock.
       if (previousReading && !isExpired(nowMs)) {
         const timeS = previousReading.timeS + (nowMs - arrivalTimeMs) / 1000;
@@ -131,32 +143,16 @@ export function createMotionPipeline(
       }
     },
 
-    setMountOffset(offset) {
-      const nextMount = createMountRotation(offset);
-      const hasChanged = nextMount.some((component, index) => component !== mount[index]);
-      if (previousReading && hasChanged) {
-        rotateAxes(calculateAxesChange(mount, nextMount, 0));
-      }
-      mount = nextMount;
-    },
+    getMovement: groundSpeed.getMovement,
 
-    setMountType(type) {
-      mountType = type;
-    },
-
-    measureMountOffset(nowMs) {
+    measureMountOffset(flightPhase, nowMs) {
       if (isExpired(nowMs) || arrivalTimeMs < settledTimeMs) {
         return { status: "noMotionData" };
       }
-      if (filter.getAngularSpeedDegPerS() > MAX_LEVELLING_RATE_DEG_PER_S) {
-        return { status: "moving" };
-      }
-      // A wrong offset can be the reason that there is no estimate, so levelling works without one.
-      const estimate = estimator.getEstimate();
-      const down = isAttitudeUsable(estimate.status)
-        ? calculateDownVector(estimate)
-        : filter.getApparentDown();
-      return { status: "measured", offset: calculateMountOffset(down, mount) };
+      return levelling.measureOffset({
+        isAirborne: flightPhase === "airborne",
+        speedMps: groundSpeed.getCurrentSpeedMps(nowMs),
+      });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { assert, double, property, record } from "fast-check";
 import { matchVector } from "@/__tests__/support/sensorFixtures";
-import { rotateVector } from "@/domain/attitude/vectorMath";
+import { rotateVector, rotateVectorInversely } from "@/domain/attitude/vectorMath";
 import {
   calculateAxesChange,
   calculateDownVector,
@@ -20,7 +20,7 @@ test.each([
   ["flat", [1, 0, 0], -90, 0],
   ["flat and leaning 3° right", [0.9986, 0.0523, 0], -90, 3],
 ])("measures the offset of a device that is %s", (_pose, down, pitchDeg, rollDeg) => {
-  expect(calculateMountOffset(down, NO_MOUNT)).toEqual({
+  expect(calculateMountOffset(down)).toEqual({
     pitchDeg: expect.closeTo(pitchDeg, 1),
     rollDeg: expect.closeTo(rollDeg, 1),
   });
@@ -45,7 +45,9 @@ test("levels any attitude, whatever the previous offset", () => {
       const previousMount = createMountRotation(previousOffset);
       const down = calculateDownVector(attitude);
 
-      const nextMount = createMountRotation(calculateMountOffset(down, previousMount));
+      const nextMount = createMountRotation(
+        calculateMountOffset(rotateVectorInversely(previousMount, down))
+      );
 
       const axesChange = calculateAxesChange(previousMount, nextMount, 0);
       expect(rotateVector(axesChange, down)).toEqual(matchVector([0, 0, 1], 9));

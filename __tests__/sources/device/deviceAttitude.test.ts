@@ -11,7 +11,7 @@ function getAttitudeErrorDeg({ samples }, expected) {
 }
 
 function levelDevice({ flightSource }) {
-  flightSource.setMountOffset(flightSource.measureMountOffset().offset);
+  flightSource.setMountOffset(flightSource.measureMountOffset("airborne").offset);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -70,7 +70,7 @@ describe.each([
 
     device.advanceFlight(8);
 
-    expect(device.flightSource.measureMountOffset().offset).toEqual({
+    expect(device.flightSource.measureMountOffset("airborne").offset).toEqual({
       pitchDeg: expect.closeTo(mountPose.pitchDeg, 1),
       rollDeg: expect.closeTo(mountPose.rollDeg, 1),
     });
@@ -102,10 +102,11 @@ describe.each([
   });
 });
 
-test.each([true, false])("refuses to level in a turn when hasGpsFix is %s", async (hasGpsFix) => {
-  const device = await subscribeToSimulatedDevice({ hasGpsFix, profile: createTurnProfile(15) });
+test("refuses to level in a turn with no GPS", async () => {
+  const profile = createTurnProfile(15);
+  const device = await subscribeToSimulatedDevice({ hasGpsFix: false, profile });
 
   device.advanceFlight(20);
 
-  expect(device.flightSource.measureMountOffset()).toEqual({ status: "moving" });
+  expect(device.flightSource.measureMountOffset("parked")).toEqual({ status: "moving" });
 });

@@ -129,5 +129,5 @@ test("cannot measure the mount offset without a subscription", async () => {
 
   unsubscribe();
 
-  expect(flightSource.measureMountOffset()).toEqual({ status: "noMotionData" });
+  expect(flightSource.measureMountOffset("parked")).toEqual({ status: "noMotionData" });
 });

@@ -1,5 +1,6 @@
 import { GRAVITY, matchVector } from "@/__tests__/support/sensorFixtures";
 import { rotateVector } from "@/domain/attitude/vectorMath";
+import { createMountMonitor } from "@/domain/mount/mountMonitor";
 import { createMotionPipeline } from "@/sources/device/motionPipeline";
 
 const NO_OFFSET = { pitchDeg: 0, rollDeg: 0 };
@@ -22,9 +23,17 @@ function createPipeline({ offset = NO_OFFSET, estimate = {} } = {}) {
     addImuSample: jest.fn(),
     addGpsMeasurement: jest.fn(),
     rotateBodyAxes: jest.fn(),
-    getEstimate: () => ({ status: "unaided", pitchDeg: 0, rollDeg: 0, ...estimate }),
+    getEstimate: () => ({
+      status: "unaided",
+      pitchDeg: 0,
+      rollDeg: 0,
+      velocity: null,
+      ...estimate,
+    }),
   };
-  return { estimator, pipeline: createMotionPipeline(estimator, offset) };
+  const mount = createMountMonitor();
+  mount.setOffset(offset);
+  return { estimator, mount, pipeline: createMotionPipeline(estimator, mount) };
 }
 
 function addReadingsUntil(pipeline, endMs, overrides = {}) {
@@ -88,10 +97,11 @@ test("declares the axes change of a screen rotation on a tilted mount", () => {
 });
 
 test("declares no axes change when the offset is set to its current value", () => {
-  const { pipeline, estimator } = createPipeline({ offset: RECLINED_OFFSET });
+  const { pipeline, estimator, mount } = createPipeline({ offset: RECLINED_OFFSET });
   pipeline.addReading(createReading(), 0);
 
-  pipeline.setMountOffset({ ...RECLINED_OFFSET });
+  mount.setOffset({ ...RECLINED_OFFSET });
+  pipeline.addReading(createReading({ timeS: 100.02 }), 20);
 
   expect(estimator.rotateBodyAxes).not.toHaveBeenCalled();
 });
@@ -101,37 +111,65 @@ describe("measureMountOffset", () => {
     const { pipeline } = createPipeline({ offset: RECLINED_OFFSET, estimate: { pitchDeg: 4 } });
     addReadingsUntil(pipeline, 3000);
 
-    expect(pipeline.measureMountOffset(3000).offset.pitchDeg).toBeCloseTo(-26);
+    expect(pipeline.measureMountOffset("parked", 3000).offset.pitchDeg).toBeCloseTo(-26);
   });
 
   test.each(["aligning", "failed"])("uses the accelerometer when attitude is %s", (status) => {
     const { pipeline } = createPipeline({ estimate: { status } });
     addReadingsUntil(pipeline, 3000);
 
-    expect(pipeline.measureMountOffset(3000).offset.pitchDeg).toBeCloseTo(-30, 1);
+    expect(pipeline.measureMountOffset("parked", 3000).offset.pitchDeg).toBeCloseTo(-30, 1);
   });
 
   test.each([
     [1.9, "measured"],
     [2.1, "moving"],
   ])("at %d°/s returns %s", (rateDegPerS, expected) => {
-    const { pipeline } = createPipeline();
+    const { pipeline } = createPipeline({ offset: RECLINED_OFFSET });
     addReadingsUntil(pipeline, 3000, { angularRateRadPerS: [0, 0, (rateDegPerS * Math.PI) / 180] });
 
-    expect(pipeline.measureMountOffset(3000).status).toBe(expected);
+    expect(pipeline.measureMountOffset("parked", 3000).status).toBe(expected);
+  });
+
+  test.each([
+    ["no force", [0, 0, 0]],
+    ["half of gravity", [0, 0, -GRAVITY / 2]],
+    ["1.3 g", [0, 0, -1.3 * GRAVITY]],
+  ])("refuses an accelerometer that reads %s", (_description, specificForceMps2) => {
+    const { pipeline } = createPipeline({ estimate: { status: "aligning" } });
+    addReadingsUntil(pipeline, 3000, { specificForceMps2 });
+
+    expect(pipeline.measureMountOffset("parked", 3000)).toEqual({ status: "notGravity" });
+  });
+
+  test("refuses when the plumb line is 30° from the estimated vertical", () => {
+    const { pipeline } = createPipeline();
+    addReadingsUntil(pipeline, 3000);
+
+    expect(pipeline.measureMountOffset("parked", 3000)).toEqual({ status: "notGravity" });
+  });
+
+  test.each([
+    ["upside down", [0, 0, GRAVITY]],
+    ["sideways", [0, GRAVITY, 0]],
+  ])("refuses a picture that is %s", (_description, specificForceMps2) => {
+    const { pipeline } = createPipeline({ estimate: { status: "aligning" } });
+    addReadingsUntil(pipeline, 3000, { specificForceMps2 });
+
+    expect(pipeline.measureMountOffset("parked", 3000)).toEqual({ status: "notUpright" });
   });
 
   test("refuses while the filters are settling", () => {
     const { pipeline } = createPipeline();
     addReadingsUntil(pipeline, 1900);
 
-    expect(pipeline.measureMountOffset(1900)).toEqual({ status: "noMotionData" });
+    expect(pipeline.measureMountOffset("parked", 1900)).toEqual({ status: "noMotionData" });
   });
 
   test("refuses when motion has been silent for 1 s", () => {
     const { pipeline } = createPipeline();
     addReadingsUntil(pipeline, 3000);
 
-    expect(pipeline.measureMountOffset(4000)).toEqual({ status: "noMotionData" });
+    expect(pipeline.measureMountOffset("parked", 4000)).toEqual({ status: "noMotionData" });
   });
 });

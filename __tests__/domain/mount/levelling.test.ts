@@ -1,0 +1,63 @@
+import { startFlight } from "@/__tests__/domain/mount/flyOnMount";
+import { createRotationDeg } from "@/benchmarks/attitude/faultModels";
+import { calculatePulse, calculateRamp } from "@/benchmarks/attitude/randomFlights";
+import { MPS_PER_KNOT } from "@/utils/units";
+
+const CRUISE = { airspeedMps: 115 * MPS_PER_KNOT };
+
+/** Flies `controls` from 10 s on, and levels at 30 s. */
+function measureInManoeuvre(controls, flightPhase = "airborne") {
+  const flight = startFlight({ ...CRUISE, getControls: (timeS) => (timeS < 10 ? {} : controls) });
+  flight.flyUntil(30);
+  return flight.measureOffset(flightPhase);
+}
+
+test.each([
+  ["an 11° bank", { bankDeg: 11 }, "turning"],
+  ["a 4° bank", { bankDeg: -4 }, "turning"],
+  ["a 7° climb", { pitchDeg: 7 }, "climbing"],
+  ["a 3° descent", { pitchDeg: -3 }, "climbing"],
+  ["a deceleration of 1.5 kt/s", { accelerationMps2: -0.75 }, "accelerating"],
+])("refuses in %s", (_description, controls, status) => {
+  expect(measureInManoeuvre(controls)).toEqual({ status });
+});
+
+test("refuses in a bank at flight speed before the phase has become airborne", () => {
+  expect(measureInManoeuvre({ bankDeg: 11 }, "parked")).toEqual({ status: "turning" });
+});
+
+test("refuses in flight after GPS is lost", () => {
+  const flight = startFlight({ ...CRUISE, hasGps: (timeS) => timeS < 15 });
+  flight.flyUntil(25);
+
+  expect(flight.measureOffset("airborne")).toEqual({ status: "unconfirmed" });
+});
+
+test("refuses in flight just after the device has been moved", () => {
+  const getDevicePose = (timeS) => createRotationDeg([0, -10 * calculateRamp(timeS, 20, 1), 0]);
+  const flight = startFlight({ ...CRUISE, getDevicePose });
+  flight.flyUntil(22);
+
+  expect(flight.measureOffset("airborne").status).not.toBe("measured");
+});
+
+test("refuses while taxiing", () => {
+  const getControls = (timeS) => ({ accelerationMps2: calculatePulse(timeS, 5, 10, 1) });
+  const flight = startFlight({ airspeedMps: 0, getControls });
+  flight.flyUntil(20);
+
+  expect(flight.measureOffset("taxiing")).toEqual({ status: "rolling" });
+});
+
+test("measures the pose within 1.5° in level flight that rocks by 3°", () => {
+  const flight = startFlight({
+    ...CRUISE,
+    devicePose: createRotationDeg([0, -20, 0]),
+    getControls: (timeS) => ({ bankDeg: 6 * Math.sin(1.6 * timeS) }),
+  });
+  flight.flyUntil(30);
+
+  const { pitchDeg, rollDeg } = flight.measureOffset("airborne").offset;
+
+  expect(Math.hypot(pitchDeg + 20, rollDeg)).toBeLessThan(1.5);
+});

@@ -1,0 +1,113 @@
+import { composeRotations, createRotation } from "@/domain/attitude/vectorMath";
+import { createBankSelector } from "@/domain/mount/bankSelector";
+import { createCabinYawMonitor } from "@/domain/mount/cabinYawMonitor";
+import { createGroundAttitudeMonitor } from "@/domain/mount/groundAttitudeMonitor";
+import { createLevelMonitor } from "@/domain/mount/levelMonitor";
+import { createLiftBankFilter } from "@/domain/mount/liftBank";
+import type { MountObservation } from "@/domain/mount/mountObservation";
+import { createMountRotation } from "@/domain/mount/mountRotation";
+import { createYokeDetector } from "@/domain/mount/yokeDetector";
+import type { MountOffset, Quaternion } from "@/types/attitude";
+import type { FlightSample, MountFault } from "@/types/flight";
+import type { ScreenRotationDeg } from "@/types/sensors";
+import type { MountType } from "@/types/settings";
+import { convertToRadians, normalizeSignedAngle } from "@/utils/angles";
+
+/** Beyond this the device is within 35° of flat, where gravity cannot confirm the screen rotation. */
+const MIN_FLAT_PITCH_DEG = 55;
+
+/** The first fault that is present goes on display. */
+const FAULTS_BY_PRIORITY: MountFault[] = [
+  "needsLevelling",
+  "mountMoving",
+  "checkLevel",
+  "checkBank",
+];
+
+type MountValues = Pick<FlightSample, "rollDeg" | "isYokeMode" | "mountFault"> & {
+  /** Null on a fixed mount, where the device's vertical axis gives the load factor. */
+  liftG: number | null;
+};
+
+export interface MountMonitor {
+  setOffset: (offset: MountOffset) => void;
+  setType: (type: MountType) => void;
+  setScreenRotation: (rotationDeg: ScreenRotationDeg) => void;
+  /** Returns the rotation from screen axes to aircraft axes: the same object until it changes. */
+  getRotation: () => Quaternion;
+  addObservation: (observation: MountObservation) => MountValues;
+}
+
+/** Holds what is known about the mount, and runs the monitors that docs/mount.md describes. */
+export function createMountMonitor(): MountMonitor {
+  const measureLiftBank = createLiftBankFilter();
+  const selectBank = createBankSelector();
+  const detectYoke = createYokeDetector();
+  let detectImplausibleRest = createGroundAttitudeMonitor();
+  let detectLevelError = createLevelMonitor();
+  let measureCabinYaw = createCabinYawMonitor();
+
+  let offset: MountOffset = { pitchDeg: 0, rollDeg: 0 };
+  let isYokeMode = false;
+  let screenRotationDeg: ScreenRotationDeg | null = null;
+  let cabinYawDeg = 0;
+  let rotation = createMountRotation(offset);
+
+  function isFlat(): boolean {
+    return Math.abs(offset.pitchDeg) >= MIN_FLAT_PITCH_DEG;
+  }
+
+  /** Also discards the findings, which applied to the previous axes. */
+  function changeAxes(yawDeg: number): void {
+    cabinYawDeg = isFlat() ? yawDeg : 0;
+    rotation = composeRotations(
+      createRotation([0, 0, convertToRadians(cabinYawDeg)]),
+      createMountRotation(offset)
+    );
+    detectImplausibleRest = createGroundAttitudeMonitor();
+    detectLevelError = createLevelMonitor();
+    measureCabinYaw = createCabinYawMonitor();
+  }
+
+  return {
+    setOffset(nextOffset) {
+      if (nextOffset.pitchDeg !== offset.pitchDeg || nextOffset.rollDeg !== offset.rollDeg) {
+        offset = nextOffset;
+        changeAxes(cabinYawDeg);
+      }
+    },
+    setType(type) {
+      isYokeMode = type === "yoke";
+    },
+    setScreenRotation(rotationDeg) {
+      // The offset describes the upright picture in the mount, so a screen rotation leaves it valid.
+      if (rotationDeg !== screenRotationDeg && cabinYawDeg !== 0) {
+        changeAxes(0);
+      }
+      screenRotationDeg = rotationDeg;
+    },
+    getRotation: () => rotation,
+
+    addObservation(observation) {
+      const lift = measureLiftBank(observation);
+      const bank = selectBank(observation, lift, isYokeMode);
+      const isLevelled = offset.pitchDeg !== 0 || offset.rollDeg !== 0;
+      const faults: Record<MountFault, boolean> = {
+        needsLevelling: !isLevelled && detectImplausibleRest(observation, isYokeMode),
+        mountMoving: detectYoke(observation, lift) && !isYokeMode,
+        checkLevel: detectLevelError(observation, isYokeMode),
+        checkBank: bank.isDoubtful,
+      };
+      const yawErrorDeg = isFlat() ? measureCabinYaw(observation) : 0;
+      if (yawErrorDeg !== 0) {
+        changeAxes(normalizeSignedAngle(cabinYawDeg + yawErrorDeg));
+      }
+      return {
+        rollDeg: bank.rollDeg,
+        isYokeMode,
+        mountFault: FAULTS_BY_PRIORITY.find((fault) => faults[fault]) ?? null,
+        liftG: isYokeMode ? lift.liftG : null,
+      };
+    },
+  };
+}
