@@ -7,7 +7,7 @@ import {
 import { createGravityAiding } from "@/domain/attitude/gravityAiding";
 import { createHeadingCheck } from "@/domain/attitude/headingCheck";
 import type { ImuStep } from "@/domain/attitude/imuMonitor";
-import type { FilterHealth, FixResult } from "@/domain/attitude/integrityMonitor";
+import type { FilterHealth, FixOutcome } from "@/domain/attitude/integrityMonitor";
 import {
   addUncertainty,
   calculateSigma,
@@ -20,23 +20,27 @@ import {
   EMPTY_INTERVAL,
   integrateImuStep,
   propagateCovariance,
+  rotateInterval,
 } from "@/domain/attitude/propagation";
 import { GPS_TIMEOUT_S, MIN_NAVIGATION_SPEED_MPS } from "@/domain/attitude/sampleValidation";
 import {
   composeRotations,
+  createRotation,
   invertRotation,
   rotateVector,
   scaleVector,
   subtractVectors,
   ZERO_VECTOR,
 } from "@/domain/attitude/vectorMath";
-import type { GpsMeasurement, Quaternion, VelocityEstimate } from "@/types/attitude";
+import type { GpsMeasurement, Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
 /** The covariance is the expensive part, and changes little in this time. */
 const CORRECTION_INTERVAL_S = 0.25;
-/** Half of the speed that starts navigation, so that slow taxiing does not alternate the modes. */
-const STOPPED_SPEED_MPS = MIN_NAVIGATION_SPEED_MPS / 2;
+/** Above the noise of a parked receiver. */
+const STOPPED_SPEED_MPS = 0.4;
+/** An aircraft that heads into a strong wind stands still over the ground for fewer fixes. */
+const STOPPED_FIX_COUNT = 60;
 /** The tilt error that gravity aiding acquires while the aircraft starts to roll. */
 const GROUND_START_TILT_SIGMA_RAD = convertToRadians(1);
 /** The Kalman filter corrects a smaller error by itself. A device that lies sideways has more. */
@@ -47,8 +51,9 @@ export interface AidedFilter {
   addStep: (step: ImuStep, fix: GpsMeasurement | null) => FilterHealth | null;
   /** Maps body axes, with the mount yaw removed, to earth axes. */
   getAttitude: () => Quaternion;
-  /** Null unless the filter is navigating. */
-  getVelocity: () => VelocityEstimate | null;
+  /** Null unless the filter is navigating, as is the result of `predictFixVelocity`. */
+  getVelocity: (timeS: number) => VelocityEstimate | null;
+  predictFixVelocity: (fix: GpsMeasurement, timeS: number) => Vector3 | null;
   getCovariance: () => number[][];
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
@@ -66,12 +71,13 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
   /** Once true, the filter holds the heading better than the check measures it. */
   let isHeadingConfirmed = false;
   let lastSlowFix: GpsMeasurement | null = null;
+  let stoppedFixCount = 0;
 
   function getKnownSlowSpeedMps(timeS: number): number | null {
     return lastSlowFix && timeS - lastSlowFix.timeS < GPS_TIMEOUT_S ? lastSlowFix.speedMps : null;
   }
 
-  function restartNavigation(fix: GpsMeasurement, headingErrorRad: number): FixResult {
+  function restartNavigation(fix: GpsMeasurement, headingErrorRad: number): FixOutcome {
     const isGroundStart = !navigation && getKnownSlowSpeedMps(fix.timeS) !== null;
     // Otherwise the filter has been mistaking accelerations for tilt and gyro bias.
     addUncertainty(
@@ -80,18 +86,18 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
         ? { tilt: GROUND_START_TILT_SIGMA_RAD }
         : { tilt: INITIAL_TILT_SIGMA_RAD, gyroBias: INITIAL_GYRO_BIAS_SIGMA_RAD_PER_S }
     );
-    navigation = startNavigation(filter, fix, headingErrorRad);
+    interval = rotateInterval(interval, createRotation([0, 0, headingErrorRad]));
+    navigation = startNavigation(filter, fix, { headingErrorRad, isGroundStart });
     gravityAiding = createGravityAiding(filter);
-
-    return isGroundStart ? "consistent" : "unconfirmed";
+    return { result: isGroundStart ? "consistent" : "unconfirmed", residualMps: 0 };
   }
 
-  function applyFix(fix: GpsMeasurement, step: ImuStep): FixResult {
+  function applyFix(fix: GpsMeasurement, step: ImuStep): FixOutcome {
     const { attitude } = filter.state;
     const measuredErrorRad = headingCheck.measureHeadingError(fix, attitude);
     if (!navigation && fix.speedMps < MIN_NAVIGATION_SPEED_MPS) {
       lastSlowFix = fix;
-      return "consistent";
+      return { result: "consistent", residualMps: 0 };
     }
 
     const assumedErrorRad = navigation
@@ -107,12 +113,14 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
       return restartNavigation(fix, assumedErrorRad);
     }
 
-    const fixResult = navigation.applyFix(fix, step.timeS);
-    if (fixResult === "consistent" && fix.speedMps < STOPPED_SPEED_MPS) {
+    const outcome = navigation.applyFix(fix, step.timeS);
+    const isStopped = outcome.result === "consistent" && fix.speedMps < STOPPED_SPEED_MPS;
+    stoppedFixCount = isStopped ? stoppedFixCount + 1 : 0;
+    if (stoppedFixCount >= STOPPED_FIX_COUNT) {
       navigation = null;
       lastSlowFix = fix;
     }
-    return fixResult;
+    return outcome;
   }
 
   function applyConstraints(timeS: number): void {
@@ -145,24 +153,28 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
       }
 
       propagateCovariance(filter, interval);
-      const fixResult = pendingFix && applyFix(pendingFix, step);
+      const fixOutcome = pendingFix && applyFix(pendingFix, step);
       applyConstraints(step.timeS);
       interval = EMPTY_INTERVAL;
       pendingFix = null;
+      const isMoving = navigation !== null && stoppedFixCount === 0;
       return {
-        fixResult,
+        fixOutcome,
         tiltSigmaRad: calculateSigma(filter, "tilt"),
         gravityDisagreementS: gravityAiding.getDisagreementS(),
+        isTurnUnexplained: gravityAiding.isTurnUnexplained(),
+        isDeviceDisplaced: navigation?.isDeviceDisplaced() ?? false,
         // Some devices report a constant rate at rest, so a constant gyro is a fault only in motion.
-        isGyroStuck: navigation !== null && step.gyro.isStuck,
-        isAccelerometerStuck: navigation !== null && step.accelerometer.isStuck,
+        isGyroStuck: isMoving && step.gyro.isStuck,
+        isAccelerometerStuck: isMoving && step.accelerometer.isStuck,
       };
     },
     getAttitude: () =>
       navigation
         ? composeRotations(filter.state.attitude, navigation.getYawRemoval())
         : filter.state.attitude,
-    getVelocity: () => navigation?.getVelocity() ?? null,
+    getVelocity: (timeS) => navigation?.getVelocity(timeS) ?? null,
+    predictFixVelocity: (fix, timeS) => navigation?.predictFixVelocity(fix, timeS) ?? null,
     getCovariance: () => filter.covariance.to2DArray(),
     rotateBodyAxes(rotation) {
       const { state } = filter;

@@ -4,18 +4,23 @@ import {
   calculateYawRateRadPerS,
   createAlignedFilter,
 } from "@/domain/attitude/alignment";
+import { createCorrectionSmoother } from "@/domain/attitude/correctionSmoother";
+import { createFalseFixMonitor } from "@/domain/attitude/falseFixMonitor";
 import { createFixBuffer } from "@/domain/attitude/fixBuffer";
+import { createGyroSignMonitor } from "@/domain/attitude/gyroSignMonitor";
 import { createImuMonitor, type ImuMonitor, type ImuStep } from "@/domain/attitude/imuMonitor";
 import { createIntegrityMonitor } from "@/domain/attitude/integrityMonitor";
-import { isValidImuSample } from "@/domain/attitude/sampleValidation";
+import {
+  isValidImuSample,
+  MAX_CONSECUTIVE_FIX_INTERVAL_S,
+} from "@/domain/attitude/sampleValidation";
 import { createTurnDetector } from "@/domain/attitude/turnDetector";
 import {
-  calculateRollAndPitch,
-  composeRotations,
-  IDENTITY_ROTATION,
-  invertRotation,
+  convertDownToRollAndPitch,
+  rotateVectorInversely,
+  Z_AXIS,
 } from "@/domain/attitude/vectorMath";
-import type { AttitudeEstimator, GpsMeasurement } from "@/types/attitude";
+import type { AttitudeEstimator, AttitudeStatus, GpsMeasurement } from "@/types/attitude";
 
 /** An aircraft can reach any bank in a longer gap, so the estimator aligns again. */
 const MAX_IMU_GAP_S = 1;
@@ -33,10 +38,15 @@ export interface InspectableAttitudeEstimator extends AttitudeEstimator {
 export function createAttitudeEstimator(): InspectableAttitudeEstimator {
   const fixBuffer = createFixBuffer();
   const integrityMonitor = createIntegrityMonitor();
+  const falseFixMonitor = createFalseFixMonitor();
+  const gyroSignMonitor = createGyroSignMonitor();
+  const smoother = createCorrectionSmoother();
   const detectTurn = createTurnDetector();
   let imuMonitor: ImuMonitor | null = null;
   let filter: AidedFilter | null = null;
-  let attitude = IDENTITY_ROTATION;
+  let lastAidedTimeS = Number.NEGATIVE_INFINITY;
+  /** Never cleared: the fault is in the adapter, so a new alignment would repeat it. */
+  let isGyroReversed = false;
   let outOfOrderCount = 0;
   let alignmentTimeS = 0;
   let hasAlignmentFailed = false;
@@ -66,10 +76,30 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     );
   }
 
-  function processStep(step: ImuStep): void {
-    let fix = fixBuffer.takeFix(step);
+  /** Returns the fix that has arrived before `step`, unless it is false. */
+  function takeTrustedFix(step: ImuStep): GpsMeasurement | null {
+    falseFixMonitor.addStep(step);
+    gyroSignMonitor.addStep(step);
+    const fix = fixBuffer.takeFix(step);
+    if (!fix) {
+      return null;
+    }
+    const isTrusted = falseFixMonitor.checkFix(fix, {
+      velocityMps: filter?.predictFixVelocity(fix, step.timeS) ?? null,
+      isConfirmed: step.timeS - lastAidedTimeS < MAX_CONSECUTIVE_FIX_INTERVAL_S,
+    });
+    if (!isTrusted) {
+      return null;
+    }
+    gyroSignMonitor.addFix(fix);
+    isGyroReversed ||= getStatus(step.timeS) !== "aided" && gyroSignMonitor.isAxisReversed();
+    return fix;
+  }
+
+  function advanceFilter(step: ImuStep): void {
+    let fix = takeTrustedFix(step);
     if (!filter) {
-      fix = fixBuffer.getRecentFix(step.timeS);
+      fix = falseFixMonitor.isRejecting() ? null : fixBuffer.getRecentFix(step.timeS);
       filter = alignFilter(step, fix);
     }
     const health = filter?.addStep(step, fix);
@@ -77,7 +107,31 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
       filter = null;
       hasAlignmentFailed = step.timeS - alignmentTimeS < CONVERGENCE_TIME_S;
     }
-    attitude = filter?.getAttitude() ?? attitude;
+  }
+
+  function getStatus(timeS: number): AttitudeStatus {
+    if (isGyroReversed) {
+      return "failed";
+    }
+    const status = integrityMonitor.getStatus(timeS);
+    const isSuspect = falseFixMonitor.isRejecting() || !smoother.isSettled();
+    return status === "aided" && isSuspect ? "unaided" : status;
+  }
+
+  function processStep(step: ImuStep): void {
+    const previousStatus = getStatus(step.timeS - step.durationS);
+    advanceFilter(step);
+    if (filter) {
+      const down = rotateVectorInversely(filter.getAttitude(), Z_AXIS);
+      if (previousStatus === "aided" || previousStatus === "unaided") {
+        smoother.followTarget(down, step);
+      } else {
+        smoother.resetToTarget(down);
+      }
+    }
+    if (getStatus(step.timeS) === "aided") {
+      lastAidedTimeS = step.timeS;
+    }
   }
 
   return {
@@ -100,18 +154,19 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     },
     addGpsMeasurement: fixBuffer.addFix,
     getEstimate() {
-      const { rollDeg, pitchDeg } = calculateRollAndPitch(attitude);
-      const status = integrityMonitor.getStatus(imuMonitor?.getTimeS() ?? 0);
+      const timeS = imuMonitor?.getTimeS() ?? 0;
+      const { rollDeg, pitchDeg } = convertDownToRollAndPitch(smoother.getDown());
+      const status = getStatus(timeS);
       return {
         rollDeg,
         pitchDeg,
         status,
-        velocity: status === "aided" ? (filter?.getVelocity() ?? null) : null,
-        isGpsRejected: integrityMonitor.isGpsRejected(),
+        velocity: status === "aided" ? (filter?.getVelocity(timeS) ?? null) : null,
+        isGpsRejected: falseFixMonitor.isRejecting() || integrityMonitor.hasFixJumped(),
       };
     },
     rotateBodyAxes(rotation) {
-      attitude = composeRotations(attitude, invertRotation(rotation));
+      smoother.rotateBodyAxes(rotation);
       imuMonitor?.rotateBodyAxes(rotation);
       filter?.rotateBodyAxes(rotation);
     },

@@ -19,6 +19,10 @@ const MAX_MAGNITUDE_ERROR_MPS2 = 0.5;
 const MIN_DISAGREEMENT_MPS2 = 0.85;
 /** The apparent acceleration of a tilt error of 30°. Larger errors count as this one. */
 const FULL_DISAGREEMENT_MPS2 = 5;
+/** The acceleration of a coordinated turn at 7° of bank, and more than any turn at walking speed. */
+const MIN_BANKED_TURN_MPS2 = 1.2;
+/** Longer than a swing of the hand, or a swerve on the ground. */
+const MAX_UNEXPLAINED_TURN_S = 1;
 
 export interface GravityAiding {
   /** `speedMps` is null without GPS, and otherwise too low for navigation. */
@@ -28,6 +32,8 @@ export interface GravityAiding {
    * as much as 9 s at the 10° that a takeoff run imitates.
    */
   getDisagreementS: () => number;
+  /** The device is in a banked turn, which the speed of the fixes rules out. */
+  isTurnUnexplained: () => boolean;
 }
 
 function isOneG({ meanForceMps2 }: ImuInterval): boolean {
@@ -39,6 +45,7 @@ export function createGravityAiding(filter: KalmanFilter): GravityAiding {
   const detectTurn = createTurnDetector();
   const noise = createResidualNoise(MIN_GRAVITY_SIGMA_MPS2, MIN_GRAVITY_SIGMA_MPS2);
   let disagreementS = 0;
+  let bankedTurnS = 0;
 
   function updateDisagreement(interval: ImuInterval, accelerationMps2: number): void {
     if (accelerationMps2 < MIN_DISAGREEMENT_MPS2) {
@@ -52,12 +59,15 @@ export function createGravityAiding(filter: KalmanFilter): GravityAiding {
   return {
     correctFilter(interval, speedMps) {
       const isTurning = detectTurn(interval.meanRateRadPerS[2], interval.durationS);
+      const accelerationMps2 = addVectors(interval.meanForceMps2, GRAVITY_MPS2);
+      const isBankedTurn =
+        isTurning && Math.hypot(accelerationMps2[0], accelerationMps2[1]) > MIN_BANKED_TURN_MPS2;
+      bankedTurnS = isBankedTurn ? bankedTurnS + interval.durationS : 0;
       // A turn at walking speed has no significant acceleration.
-      if (isTurning && !(speedMps !== null && isOneG(interval))) {
+      if (isBankedTurn || (isTurning && !(speedMps !== null && isOneG(interval)))) {
         return;
       }
       const { state } = filter;
-      const accelerationMps2 = addVectors(interval.meanForceMps2, GRAVITY_MPS2);
       noise.addResiduals(accelerationMps2);
       // Averaging in earth axes keeps the mean valid while the device rotates.
       const bodyForceMps2 = addVectors(
@@ -72,5 +82,6 @@ export function createGravityAiding(filter: KalmanFilter): GravityAiding {
       updateDisagreement(interval, vec3.length(accelerationMps2));
     },
     getDisagreementS: () => disagreementS,
+    isTurnUnexplained: () => bankedTurnS > MAX_UNEXPLAINED_TURN_S,
   };
 }

@@ -3,6 +3,7 @@ import { createAccelerationHistory } from "@/domain/attitude/accelerationHistory
 import { TYPICAL_GPS_LATENCY_S } from "@/domain/attitude/alignment";
 import type { ImuStep } from "@/domain/attitude/imuMonitor";
 import { calculateGpsVelocity } from "@/domain/attitude/measurements";
+import { MAX_CONSECUTIVE_FIX_INTERVAL_S } from "@/domain/attitude/sampleValidation";
 import {
   addScaledVector,
   composeRotations,
@@ -20,8 +21,6 @@ import {
 import type { GpsMeasurement, Quaternion, Vector3 } from "@/types/attitude";
 import { STANDARD_GRAVITY_MPS2 } from "@/utils/units";
 
-/** A longer interval means a missed fix, and reaches back beyond the acceleration history. */
-const MAX_FIX_INTERVAL_S = 1.6;
 /** Fewer pairs can correlate by chance. More would let the gyro drift along a curve. */
 const MIN_PAIR_COUNT = 5;
 const MAX_PAIR_COUNT = 10;
@@ -108,7 +107,7 @@ export function createHeadingCheck(): HeadingCheck {
     },
     measureHeadingError(fix, attitude) {
       pairs =
-        previousFix && fix.timeS - previousFix.timeS < MAX_FIX_INTERVAL_S
+        previousFix && fix.timeS - previousFix.timeS < MAX_CONSECUTIVE_FIX_INTERVAL_S
           ? [...pairs, createPair(previousFix, fix)].slice(-MAX_PAIR_COUNT)
           : [];
       previousFix = fix;

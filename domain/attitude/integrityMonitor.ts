@@ -1,9 +1,12 @@
+import { createResidualMonitor } from "@/domain/attitude/residualMonitor";
 import { GPS_TIMEOUT_S } from "@/domain/attitude/sampleValidation";
 import type { AttitudeStatus } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
 const FAULT_SCORE_CHANGES = {
   consistent: -0.25,
+  /** The track has stalled in a turn that the gyro confirms, which casts no doubt on the filter. */
+  lagging: 0,
   inconsistent: 1,
   /** Most likely a fault of the receiver, so the filter may coast through nine of these. */
   jump: 0.5,
@@ -29,11 +32,19 @@ const FAILURE_HOLD_S = 2;
 
 export type FixResult = keyof typeof FAULT_SCORE_CHANGES;
 
+export interface FixOutcome {
+  result: FixResult;
+  /** Distance between the velocity of the fix and its prediction, or 0 without a prediction. */
+  residualMps: number;
+}
+
 export interface FilterHealth {
   /** Null without a new fix. */
-  fixResult: FixResult | null;
+  fixOutcome: FixOutcome | null;
   tiltSigmaRad: number;
   gravityDisagreementS: number;
+  isTurnUnexplained: boolean;
+  isDeviceDisplaced: boolean;
   isGyroStuck: boolean;
   isAccelerometerStuck: boolean;
 }
@@ -44,10 +55,12 @@ export interface IntegrityMonitor {
   /** Declares that the filter was discarded. */
   resetStatus: () => void;
   getStatus: (timeS: number) => AttitudeStatus;
-  isGpsRejected: () => boolean;
+  /** The latest fix has jumped away from motion sensors that were predicting well. */
+  hasFixJumped: () => boolean;
 }
 
 export function createIntegrityMonitor(): IntegrityMonitor {
+  const residualMonitor = createResidualMonitor();
   let status: AttitudeStatus = "aligning";
   let faultScore = 0;
   let lastFix: { result: FixResult; timeS: number } | null = null;
@@ -65,6 +78,15 @@ export function createIntegrityMonitor(): IntegrityMonitor {
     return failureTimeS !== null && timeS - failureTimeS < FAILURE_HOLD_S;
   }
 
+  function addFixOutcome({ result, residualMps }: FixOutcome, timeS: number): void {
+    const isPredicted = lastFix !== null && timeS - lastFix.timeS < GPS_TIMEOUT_S;
+    if (isPredicted && (result === "consistent" || result === "inconsistent")) {
+      residualMonitor.addResidual(residualMps);
+    }
+    lastFix = { result, timeS };
+    faultScore = Math.max(faultScore + FAULT_SCORE_CHANGES[result], 0);
+  }
+
   function selectStatus(health: FilterHealth, timeS: number): AttitudeStatus {
     if (health.isGyroStuck || isFailureHeld(timeS)) {
       return "failed";
@@ -73,13 +95,15 @@ export function createIntegrityMonitor(): IntegrityMonitor {
     const maxTiltSigmaRad =
       status === "aided" ? MAX_AIDED_TILT_SIGMA_RAD : CONFIRMING_TILT_SIGMA_RAD;
     const isConfirmed =
-      recentFix?.result === "consistent" &&
+      (recentFix?.result === "consistent" || recentFix?.result === "lagging") &&
+      !residualMonitor.isExcessive() &&
       faultScore <= MAX_AIDED_FAULT_SCORE &&
       health.tiltSigmaRad <= maxTiltSigmaRad &&
       health.gravityDisagreementS <= MAX_AIDED_GRAVITY_DISAGREEMENT_S &&
+      !health.isTurnUnexplained &&
       !health.isAccelerometerStuck;
     if (isConfirmed) {
-      return "aided";
+      return health.isDeviceDisplaced ? "unaided" : "aided";
     }
     // While GPS can still correct it, hide an attitude that is coarse or that follows a failure.
     const isCoarse = status === "aligning" && faultScore > MAX_ALIGNED_FAULT_SCORE;
@@ -88,9 +112,8 @@ export function createIntegrityMonitor(): IntegrityMonitor {
 
   return {
     checkHealth(health, timeS) {
-      if (health.fixResult) {
-        lastFix = { result: health.fixResult, timeS };
-        faultScore = Math.max(faultScore + FAULT_SCORE_CHANGES[health.fixResult], 0);
+      if (health.fixOutcome) {
+        addFixOutcome(health.fixOutcome, timeS);
       }
       // A NaN sigma fails its comparison, and therefore the filter.
       const isUsable =
@@ -110,6 +133,6 @@ export function createIntegrityMonitor(): IntegrityMonitor {
     },
     resetStatus,
     getStatus: (timeS) => (isFailureHeld(timeS) ? "failed" : status),
-    isGpsRejected: () => lastFix?.result === "jump",
+    hasFixJumped: () => lastFix?.result === "jump" && !residualMonitor.isExcessive(),
   };
 }

@@ -1,7 +1,7 @@
 import { createAccelerationHistory } from "@/domain/attitude/accelerationHistory";
 import { createAirflowAiding } from "@/domain/attitude/airflowAiding";
 import { createAltitudeAiding } from "@/domain/attitude/altitudeAiding";
-import type { FixResult } from "@/domain/attitude/integrityMonitor";
+import type { FixOutcome } from "@/domain/attitude/integrityMonitor";
 import {
   type KalmanFilter,
   resetUncertainty,
@@ -10,7 +10,14 @@ import {
 
 import type { ImuInterval } from "@/domain/attitude/propagation";
 import { GPS_TIMEOUT_S } from "@/domain/attitude/sampleValidation";
-import { composeRotations, createRotation, ZERO_VECTOR } from "@/domain/attitude/vectorMath";
+import {
+  addScaledVector,
+  composeRotations,
+  createRotation,
+  projectOntoPlane,
+  Z_AXIS,
+  ZERO_VECTOR,
+} from "@/domain/attitude/vectorMath";
 import { createVelocityAiding, resetHorizontalVelocity } from "@/domain/attitude/velocityAiding";
 import type { GpsMeasurement, Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
 import { convertToDegrees, convertToRadians, normalizeBearing } from "@/utils/angles";
@@ -26,10 +33,13 @@ const UNCORRECTED_TIMEOUT_S = 20;
 /** The aiding of a device whose velocity is known and above walking speed. */
 export interface Navigation {
   addAcceleration: (endTimeS: number, durationS: number, accelerationMps2: Vector3) => void;
-  applyFix: (fix: GpsMeasurement, timeS: number) => FixResult;
+  applyFix: (fix: GpsMeasurement, timeS: number) => FixOutcome;
   applyConstraints: (interval: ImuInterval, timeS: number) => void;
   hasExpired: (timeS: number) => boolean;
-  getVelocity: () => VelocityEstimate;
+  /** Returns the horizontal velocity at the time when `fix` was measured. */
+  predictFixVelocity: (fix: GpsMeasurement, timeS: number) => Vector3;
+  getVelocity: (timeS: number) => VelocityEstimate;
+  isDeviceDisplaced: () => boolean;
   getYawRemoval: () => Quaternion;
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
@@ -38,7 +48,7 @@ export interface Navigation {
 export function startNavigation(
   filter: KalmanFilter,
   firstFix: GpsMeasurement,
-  headingErrorRad: number
+  { headingErrorRad, isGroundStart }: { headingErrorRad: number; isGroundStart: boolean }
 ): Navigation {
   const headingRotation = createRotation([0, 0, headingErrorRad]);
   filter.state.attitude = composeRotations(headingRotation, filter.state.attitude);
@@ -53,29 +63,42 @@ export function startNavigation(
   const history = createAccelerationHistory();
   const velocityAiding = createVelocityAiding(filter);
   const altitudeAiding = createAltitudeAiding(filter);
-  const airflowAiding = createAirflowAiding(filter);
+  const airflowAiding = createAirflowAiding(filter, isGroundStart);
   let lastFixTimeS = firstFix.timeS;
-
   let lastAirflowTimeS = firstFix.timeS;
+
+  function getMotionSinceFix(fix: GpsMeasurement, timeS: number) {
+    return history.getMotionBetween(fix.timeS - filter.state.gpsLatencyS, timeS);
+  }
 
   return {
     addAcceleration: history.addStep,
     applyFix(fix, timeS) {
-      const getMotion = () => history.getMotionBetween(fix.timeS - filter.state.gpsLatencyS, timeS);
-      const fixResult = velocityAiding.correctFilter(fix, getMotion());
-      lastFixTimeS = timeS;
-      if (fix.altitudeM !== null) {
-        altitudeAiding.correctFilter(fix.altitudeM, getMotion());
+      const outcome = velocityAiding.correctFilter(fix, getMotionSinceFix(fix, timeS));
+      // The filter coasts through a jump as through an outage.
+      if (outcome.result !== "jump") {
+        lastFixTimeS = timeS;
       }
-      return fixResult;
+      if (fix.altitudeM !== null) {
+        altitudeAiding.correctFilter(fix.altitudeM, getMotionSinceFix(fix, timeS), timeS);
+      }
+      return outcome;
+    },
+    predictFixVelocity(fix, timeS) {
+      const { meanAccelerationMps2, durationS } = getMotionSinceFix(fix, timeS);
+      return projectOntoPlane(
+        addScaledVector(filter.state.velocityMps, meanAccelerationMps2, -durationS),
+        Z_AXIS
+      );
     },
     applyConstraints(interval, timeS) {
+      velocityAiding.addInterval(interval);
       if (airflowAiding.correctFilter(interval, timeS - lastFixTimeS < GPS_TIMEOUT_S)) {
         lastAirflowTimeS = timeS;
       }
     },
     hasExpired: (timeS) => timeS - Math.max(lastFixTimeS, lastAirflowTimeS) > UNCORRECTED_TIMEOUT_S,
-    getVelocity() {
+    getVelocity(timeS) {
       const [northMps, eastMps, downMps] = filter.state.velocityMps;
       const speedMps = Math.hypot(northMps, eastMps);
       return {
@@ -83,9 +106,10 @@ export function startNavigation(
         trueTrackDeg: normalizeBearing(convertToDegrees(Math.atan2(eastMps, northMps))),
         verticalSpeedMps: -downMps,
         flightPathDeg: convertToDegrees(Math.atan2(-downMps, speedMps)),
-        altitudeM: altitudeAiding.getAltitudeM(),
+        altitudeM: altitudeAiding.getAltitudeM(timeS),
       };
     },
+    isDeviceDisplaced: airflowAiding.isDeviceDisplaced,
     getYawRemoval: airflowAiding.getYawRemoval,
     rotateBodyAxes: airflowAiding.rotateBodyAxes,
   };

@@ -105,6 +105,15 @@ export function integrateImuStep(
   };
 }
 
+/** Returns `interval` in earth axes that are turned by `rotation`, as after a reset of the heading. */
+export function rotateInterval(interval: ImuInterval, rotation: Quaternion): ImuInterval {
+  return {
+    ...interval,
+    meanForceMps2: rotateVector(rotation, interval.meanForceMps2),
+    meanRateRadPerS: rotateVector(rotation, interval.meanRateRadPerS),
+  };
+}
+
 function calculateDriftDecay(durationS: number): number {
   return Math.exp(-durationS / ALTITUDE_DRIFT_TIME_CONSTANT_S);
 }

@@ -7,6 +7,10 @@ import { filterToRange } from "@/utils/numbers";
 export const GPS_TIMEOUT_S = 3.5;
 /** Faster than walking. Below this speed the track says little about the heading of the device. */
 export const MIN_NAVIGATION_SPEED_MPS = 3;
+/** About 30 kt. A slower aircraft is on the ground, or in a strong headwind. */
+export const MIN_FLIGHT_SPEED_MPS = 15;
+/** A longer interval between two fixes means that one was missed. */
+export const MAX_CONSECUTIVE_FIX_INTERVAL_S = 1.6;
 
 /** Beyond 2,000°/s and 16 g on every axis, the widest ranges of phone sensors. */
 const MAX_ANGULAR_RATE_RAD_PER_S = 61;

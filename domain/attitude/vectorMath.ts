@@ -117,11 +117,20 @@ export function createRotationFromAxes(forward: Vector3, down: Vector3): Quatern
   return result;
 }
 
-/** Returns the Euler angles of `attitude`, which maps body axes to earth axes. */
-export function calculateRollAndPitch(attitude: Quaternion): { rollDeg: number; pitchDeg: number } {
-  const [downX, downY, downZ] = rotateVectorInversely(attitude, Z_AXIS);
+/** Returns the angle from `start` to `end` about the z axis, from -π to π. */
+export function calculateAngleAboutZ(start: Vector3, end: Vector3): number {
+  return Math.atan2(start[0] * end[1] - start[1] * end[0], start[0] * end[0] + start[1] * end[1]);
+}
+
+/** Returns the Euler angles at which gravity points along `down`, a vector in body axes. */
+export function convertDownToRollAndPitch([downX, downY, downZ]: Vector3) {
   return {
     rollDeg: convertToDegrees(Math.atan2(downY, downZ)),
     pitchDeg: convertToDegrees(Math.atan2(-downX, Math.hypot(downY, downZ))),
   };
+}
+
+/** Returns the Euler angles of `attitude`, which maps body axes to earth axes. */
+export function calculateRollAndPitch(attitude: Quaternion): { rollDeg: number; pitchDeg: number } {
+  return convertDownToRollAndPitch(rotateVectorInversely(attitude, Z_AXIS));
 }

@@ -1,6 +1,6 @@
 import { vec3 } from "gl-matrix";
 import type { MotionSinceFix } from "@/domain/attitude/accelerationHistory";
-import type { FixResult } from "@/domain/attitude/integrityMonitor";
+import type { FixOutcome, FixResult } from "@/domain/attitude/integrityMonitor";
 import {
   addUncertainty,
   type KalmanFilter,
@@ -8,8 +8,12 @@ import {
   resetUncertainty,
 } from "@/domain/attitude/kalmanFilter";
 import { calculateGpsVelocity, measureGpsVelocity } from "@/domain/attitude/measurements";
+import type { ImuInterval } from "@/domain/attitude/propagation";
 import { createResidualNoise } from "@/domain/attitude/residualNoise";
-import type { GpsMeasurement } from "@/types/attitude";
+import { GPS_TIMEOUT_S } from "@/domain/attitude/sampleValidation";
+import { createTrackLagMonitor } from "@/domain/attitude/trackLagMonitor";
+import { subtractVectors } from "@/domain/attitude/vectorMath";
+import type { GpsMeasurement, Vector3 } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
 /** Doppler noise of a good receiver, and the value assumed until the noise has been measured. */
@@ -22,6 +26,14 @@ const LATENCY_JITTER_S = 0.05;
 /** A consistent filter exceeds this on 1 fix in 3,000. */
 const VELOCITY_GATE_SIGMAS = 4;
 
+/** A receiver reports 0 and no track for any speed up to about twice this. */
+const STANDSTILL_SIGMA_MPS = 0.4;
+/** Below the gate, because a lag that passed the gate would be learned as latency and tilt. */
+const MIN_LAG_SIGMAS = 2.5;
+/** A track stalls for up to three fixes. The filter coasts through twice as many, with a flag. */
+const MAX_AIDED_LAG_COUNT = 3;
+const MAX_LAG_COUNT = 6;
+
 /** Between two fixes, the motion sensors would need a tilt error of 30° to produce this. */
 const MIN_JUMP_MPS = 5;
 
@@ -33,7 +45,8 @@ const RECOVERY_GYRO_BIAS_SIGMA_RAD_PER_S = convertToRadians(1);
 const RECOVERY_ACCELEROMETER_BIAS_SIGMA_MPS2 = 0.1;
 
 export interface VelocityAiding {
-  correctFilter: (fix: GpsMeasurement, motion: MotionSinceFix) => FixResult;
+  addInterval: (interval: ImuInterval) => void;
+  correctFilter: (fix: GpsMeasurement, motion: MotionSinceFix) => FixOutcome;
 }
 
 export function resetHorizontalVelocity(filter: KalmanFilter, fix: GpsMeasurement): void {
@@ -44,18 +57,22 @@ export function resetHorizontalVelocity(filter: KalmanFilter, fix: GpsMeasuremen
 
 /**
  * Corrects the filter from GPS velocity. An outlier never moves the attitude. A single one is
- * skipped, and so is a jump. After that either sensor may be at fault: the velocity restarts
- * from the fix, and attitude and biases become uncertain, so that later fixes can correct them.
+ * skipped, and so are a jump and a lagging track. After that either sensor may be at fault: the
+ * velocity restarts from the fix, and attitude and biases become uncertain, so that later fixes
+ * can correct them.
  */
 export function createVelocityAiding(filter: KalmanFilter): VelocityAiding {
   const noise = createResidualNoise(MIN_VELOCITY_SIGMA_MPS, INITIAL_VELOCITY_SIGMA_MPS);
+  const trackLagMonitor = createTrackLagMonitor();
   let outlierCount = 0;
+  let lagCount = 0;
+  let previousFixTimeS = Number.NEGATIVE_INFINITY;
 
   function calculateSigmaMps(fix: GpsMeasurement, motion: MotionSinceFix): number {
     return Math.hypot(
       Math.max(noise.getSigma(), VELOCITY_SIGMA_PER_ACCURACY_PER_S * fix.horizontalAccuracyM),
       LATENCY_JITTER_S * vec3.length(motion.startAccelerationMps2),
-      fix.trueTrackDeg === null ? fix.speedMps : 0
+      fix.trueTrackDeg === null ? Math.max(fix.speedMps, STANDSTILL_SIGMA_MPS) : 0
     );
   }
 
@@ -71,27 +88,60 @@ export function createVelocityAiding(filter: KalmanFilter): VelocityAiding {
     prepareCorrection(filter, measurements, calculateSigmaMps(fix, motion)).apply();
   }
 
+  function handleOutlier(
+    fix: GpsMeasurement,
+    motion: MotionSinceFix,
+    residualMps: number
+  ): FixResult {
+    // After an outage the prediction has drifted, so a large residual is no jump of the receiver.
+    const isAfterOutage = fix.timeS - previousFixTimeS > GPS_TIMEOUT_S;
+    if (outlierCount === 0 && residualMps > MIN_JUMP_MPS && !isAfterOutage) {
+      return "jump";
+    }
+    outlierCount += 1;
+    if (outlierCount > 1) {
+      startRecovery(fix, motion);
+    }
+    return "inconsistent";
+  }
+
+  function applyFix(fix: GpsMeasurement, motion: MotionSinceFix): FixOutcome {
+    const gpsVelocityMps = calculateGpsVelocity(fix);
+    const measurements = measureGpsVelocity(filter.state, motion, gpsVelocityMps);
+    const residualsMps = measurements.map(({ residual }) => residual);
+    const residualVectorMps: Vector3 = [residualsMps[0] ?? 0, residualsMps[1] ?? 0, 0];
+    const residualMps = vec3.length(residualVectorMps);
+    const correction = prepareCorrection(filter, measurements, calculateSigmaMps(fix, motion));
+    const isLagging =
+      correction.residualSigmas > MIN_LAG_SIGMAS &&
+      outlierCount <= 1 &&
+      lagCount < MAX_LAG_COUNT &&
+      trackLagMonitor.isTrackLagging(
+        gpsVelocityMps,
+        subtractVectors(gpsVelocityMps, residualVectorMps)
+      );
+    if (isLagging) {
+      lagCount += 1;
+      return { result: lagCount > MAX_AIDED_LAG_COUNT ? "jump" : "lagging", residualMps };
+    }
+
+    noise.addResiduals(residualsMps);
+    if (correction.residualSigmas > VELOCITY_GATE_SIGMAS) {
+      return { result: handleOutlier(fix, motion, residualMps), residualMps };
+    }
+    correction.apply();
+    trackLagMonitor.setReference(gpsVelocityMps);
+    outlierCount = 0;
+    lagCount = 0;
+    return { result: "consistent", residualMps };
+  }
+
   return {
+    addInterval: trackLagMonitor.addInterval,
     correctFilter(fix, motion) {
-      const measurements = measureGpsVelocity(filter.state, motion, calculateGpsVelocity(fix));
-      const residualsMps = measurements.map(({ residual }) => residual);
-      const correction = prepareCorrection(filter, measurements, calculateSigmaMps(fix, motion));
-      noise.addResiduals(residualsMps);
-      if (correction.residualSigmas <= VELOCITY_GATE_SIGMAS) {
-        correction.apply();
-        outlierCount = 0;
-
-        return "consistent";
-      }
-
-      if (outlierCount === 0 && Math.hypot(...residualsMps) > MIN_JUMP_MPS) {
-        return "jump";
-      }
-      outlierCount += 1;
-      if (outlierCount > 1) {
-        startRecovery(fix, motion);
-      }
-      return "inconsistent";
+      const outcome = applyFix(fix, motion);
+      previousFixTimeS = fix.timeS;
+      return outcome;
     },
   };
 }
