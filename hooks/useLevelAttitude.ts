@@ -33,7 +33,11 @@ export function useLevelAttitude() {
     if (measurement.status === "measured") {
       saveMountOffset(measurement.offset, MOUNT_TEXT.levelled);
     } else {
-      showToast({ kind: "error", text: MOUNT_TEXT.levellingRefusals[measurement.status] });
+      showToast({
+        kind: "error",
+        text: MOUNT_TEXT.levellingRefusals[measurement.status],
+        action: { label: MOUNT_TEXT.tryAgain, onPress: levelAttitude },
+      });
     }
   }
 

@@ -3,6 +3,7 @@ import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
 import { FLIGHT_SCENARIOS } from "@/dev/scenarios/flightScenarios";
 import { FORM_SCENARIOS } from "@/dev/scenarios/formScenarios";
 import { FUEL_SCENARIOS } from "@/dev/scenarios/fuelScenarios";
+import { MOUNT_SCENARIOS } from "@/dev/scenarios/mountScenarios";
 import type { Scenario } from "@/dev/scenarios/scenario";
 import { SETTINGS_SCENARIOS } from "@/dev/scenarios/settingsScenarios";
 
@@ -10,6 +11,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...FLIGHT_SCENARIOS,
   ...ENGINE_SCENARIOS,
   ...FUEL_SCENARIOS,
+  ...MOUNT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...FORM_SCENARIOS,
   ...BENCHMARK_SCENARIOS,

@@ -6,6 +6,7 @@ import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
 import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
 import { FORM_STATES } from "@/e2e/screenshots/formStates";
 import { FUEL_STATES } from "@/e2e/screenshots/fuelStates";
+import { MOUNT_STATES } from "@/e2e/screenshots/mountStates";
 import { openOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
 import { SETTINGS_STATES } from "@/e2e/screenshots/settingsStates";
 
@@ -13,6 +14,7 @@ const STATES = [
   ...FLIGHT_STATES,
   ...ENGINE_STATES,
   ...FUEL_STATES,
+  ...MOUNT_STATES,
   ...SETTINGS_STATES,
   ...FORM_STATES,
 ];

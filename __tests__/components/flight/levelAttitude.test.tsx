@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { performGesture } from "@/__tests__/support/gestures";
-import { pressButton, readStoredValue, renderApp } from "@/__tests__/support/renderApp";
+import { performGesture, tapTargets } from "@/__tests__/support/gestures";
+import {
+  advanceTime,
+  pressButton,
+  readStoredValue,
+  renderApp,
+} from "@/__tests__/support/renderApp";
 
 const MEASURED_OFFSET = { pitchDeg: 30, rollDeg: -2 };
 
@@ -47,4 +52,33 @@ test("refuses with a reason during the demo", async () => {
 
   expect(screen.getByText("Exit the demo to level the horizon.")).toBeOnTheScreen();
   expect(app.storage.writtenKeys).toEqual([]);
+});
+
+test("Try again levels once the aircraft has stopped turning", async () => {
+  const app = await levelWithMeasurement({ status: "turning" });
+  app.flightSource.mountMeasurement = { status: "measured", offset: MEASURED_OFFSET };
+
+  await pressButton("Try again");
+
+  expect(app.flightSource.mountOffset).toEqual(MEASURED_OFFSET);
+});
+
+test("passes the published flight phase to the measurement", async () => {
+  const app = await renderApp();
+  const measureMountOffset = jest.spyOn(app.flightSource, "measureMountOffset");
+  await advanceTime(6000);
+
+  await performGesture("Attitude");
+
+  expect(measureMountOffset).toHaveBeenCalledWith("airborne");
+});
+
+test("CHECK LEVEL leads to levelling in flight", async () => {
+  const app = await renderApp({ flight: { mountFault: "checkLevel" } });
+  app.flightSource.mountMeasurement = { status: "measured", offset: MEASURED_OFFSET };
+
+  await tapTargets("CHECK LEVEL");
+  await pressButton("Level now");
+
+  expect(app.flightSource.mountOffset).toEqual(MEASURED_OFFSET);
 });
