@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import appConfig from "@/app.json";
 import { playBrowserSound } from "@/dev/browserAlertPlayer";
+import { downloadCsvFile } from "@/dev/downloadCsvFile";
 import { createMemoryStorage } from "@/dev/memoryStorage";
 import { ScrollPager } from "@/dev/ScrollPager";
 import type { Scenario } from "@/dev/scenarios/scenario";
@@ -48,6 +49,7 @@ export function createPreviewServices(scenario: Scenario, theme: ThemeName): App
     createUuid: randomUUID,
     acquireWakeLock: () => ignoreCall,
     triggerHapticPulse: ignoreCall,
+    shareCsvFile: downloadCsvFile,
     playAlertSound: playBrowserSound,
     readBatteryStatus: () => Promise.resolve({ levelFraction: 0.82, isCharging: false }),
     openSystemSettings: ignoreCall,

@@ -14,6 +14,7 @@ import { Platform } from "react-native";
 import { createAlertPlayer } from "@/device/alertPlayer";
 import { appLifecycle } from "@/device/appLifecycle";
 import { createBatteryReader } from "@/device/battery";
+import { shareCsvFile } from "@/device/csvSharing";
 import { enterFullScreen } from "@/device/fullScreen";
 import { triggerHapticPulse } from "@/device/haptics";
 import { ignoreRejection } from "@/device/ignoreRejection";
@@ -60,6 +61,7 @@ export function createDeviceServices(): AppServices {
     createUuid: randomUUID,
     acquireWakeLock,
     triggerHapticPulse,
+    shareCsvFile,
     playAlertSound: createAlertPlayer({ createAudioPlayer, setAudioModeAsync }),
     readBatteryStatus: createBatteryReader({ BatteryState, getPowerStateAsync }),
     openSystemSettings,

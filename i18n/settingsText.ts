@@ -42,7 +42,6 @@ export const SETTINGS_TEXT = {
     duplicate: "Duplicate",
     delete: "Delete",
     formatDeleteTitle: (aircraftName: string) => `Delete ${aircraftName}?`,
-    deleteDetail: "Its V-speeds, engine limits and tanks are deleted too. This cannot be undone.",
   },
   display: {
     heading: "Display",

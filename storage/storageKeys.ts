@@ -14,3 +14,11 @@ export function getTanksKey(profileId: string): string {
 export function getFuelKey(profileId: string): string {
   return `fuel:${profileId}`;
 }
+
+export function getFlightIndexKey(profileId: string): string {
+  return `flightLog:${profileId}`;
+}
+
+export function getFlightPageKey(profileId: string, year: number): string {
+  return `flights:${profileId}:${year}`;
+}

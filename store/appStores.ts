@@ -12,6 +12,7 @@ import {
   type EngineTelemetryStore,
 } from "@/store/engineTelemetryStore";
 import { createFlightFrameStore, type FlightFrameStore } from "@/store/flightFrameStore";
+import { type FlightLogStore, loadFlightLogStore } from "@/store/flightLogStore";
 import {
   createFlightTelemetryStore,
   type FlightTelemetryStore,
@@ -35,6 +36,7 @@ export interface AppStores {
   engineTelemetry: EngineTelemetryStore;
   currentFlight: CurrentFlightStore;
   fuel: FuelStore;
+  flightLog: FlightLogStore;
   guidance: GuidanceStore;
   guidanceReadings: GuidanceReadingsStore;
   flightFrame: FlightFrameStore;
@@ -86,6 +88,14 @@ export async function loadAppStores({
     showToast,
     reportReadFailures,
   });
+  const flightLog = await loadFlightLogStore({
+    records,
+    aircraft,
+    currentFlight,
+    getFuelUsedL: fuel.getState().getFuelUsedL,
+    showToast,
+    reportReadFailures,
+  });
   const guidanceReadings = createGuidanceReadingsStore({
     preferences,
     guidance,
@@ -110,6 +120,7 @@ export async function loadAppStores({
     engineTelemetry,
     currentFlight,
     fuel,
+    flightLog,
     guidance,
     guidanceReadings,
     flightFrame: createFlightFrameStore({ flightTelemetry, currentFlight, guidanceReadings }),

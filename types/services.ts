@@ -57,6 +57,8 @@ export interface AppServices {
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => Unsubscribe;
   triggerHapticPulse: () => void;
+  /** Opens the system's share sheet for a file with `text`. A cancelled sheet also resolves. */
+  shareCsvFile: (fileName: string, text: string) => Promise<void>;
   /** Resolves when the sound has started. */
   playAlertSound: (level: AlertLevel) => Promise<void>;
   readBatteryStatus: () => Promise<BatteryStatus>;

@@ -34,3 +34,8 @@ export function formatElapsedTime(durationS: number): string {
   const seconds = String(durationS % 60).padStart(2, "0");
   return `${Math.floor(durationS / 3600)}:${minutes}:${seconds}`;
 }
+
+/** Formats whole minutes as H:MM. */
+export function formatHoursAndMinutes(durationMin: number): string {
+  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, "0")}`;
+}

@@ -1,3 +1,4 @@
+import type { Href } from "expo-router";
 import type { ReactNode } from "react";
 import {
   type FieldErrors,
@@ -36,6 +37,8 @@ interface EditorScreenProps<Values extends FieldValues, Output> {
   fields: readonly FormField[];
   /** Resolves to false if the write failed; the editor then stays open with its values. */
   onSave: (output: Output) => Promise<boolean>;
+  /** The screen that the editor closes to; defaults to the pager. */
+  exitHref?: Href;
   isSheet?: boolean;
   /** Shown beside Save while no field is being edited. */
   headerContent?: ReactNode;
@@ -48,6 +51,7 @@ function EditorFrame<Values extends FieldValues, Output>({
   defaultValues,
   fields,
   onSave,
+  exitHref = "/",
   isSheet,
   headerContent,
   children,
@@ -55,7 +59,7 @@ function EditorFrame<Values extends FieldValues, Output>({
   const { setFocus } = useFormContext();
   const { isDirty } = useFormState();
   const { sectionGap, contentPadding } = useFormLayout();
-  const { isConfirming, requestClose, forceClose, cancelClose } = useEditorExit(isDirty);
+  const { isConfirming, requestClose, forceClose, cancelClose } = useEditorExit(isDirty, exitHref);
   const {
     scrollViewRef,
     contentRef,

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove, useRouter } from "expo-router";
+import { type Href, useNavigation, usePreventRemove, useRouter } from "expo-router";
 import { useState } from "react";
 
 /** Intercepts every back navigation, the system's included, while the editor has unsaved changes. */
-export function useEditorExit(hasUnsavedChanges: boolean) {
+export function useEditorExit(hasUnsavedChanges: boolean, exitHref: Href) {
   const router = useRouter();
   const navigation = useNavigation();
   const [exitState, setExitState] = useState<"editing" | "confirming" | "closed">("editing");
@@ -13,7 +13,7 @@ export function useEditorExit(hasUnsavedChanges: boolean) {
   function requestClose() {
     // A save can complete after its editor has closed, and must not close a later screen.
     if (navigation.isFocused()) {
-      router.dismissTo("/");
+      router.dismissTo(exitHref);
     }
   }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { FlightLogLink } from "@/components/flightLog/FlightLogLink";
 import { formatAircraftSummary, getSetupHint } from "@/components/settings/aircraftSummary";
 import { getEditorLinks } from "@/components/settings/editorLinks";
 import { SpeedSummary } from "@/components/settings/SpeedSummary";
@@ -11,7 +12,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
-import { GAPS } from "@/constants/layout";
+import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
 import { type RecordProblem, SETTINGS_TEXT } from "@/i18n/settingsText";
@@ -88,6 +89,9 @@ function ActiveAircraftDetails({ aircraft }: { aircraft: Aircraft }) {
           />
         ))}
       </View>
+      <Panel fill="raisedPanel" style={styles.flightLogLink}>
+        <FlightLogLink onOpen={openScreen} profileId={aircraft.profile.id} />
+      </Panel>
     </View>
   );
 }
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     columnGap: GAPS.sm,
   },
   details: { paddingHorizontal: GAPS.md, paddingBottom: GAPS.md },
+  flightLogLink: { borderRadius: CORNER_RADII.control },
   editorButtons: { flexDirection: "row", flexWrap: "wrap", gap: GAPS.sm },
   editorButton: { flexGrow: 1, gap: GAPS.xs, paddingHorizontal: GAPS.xs },
 });

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { FlightLogLink } from "@/components/flightLog/FlightLogLink";
 import { getEditorLinks } from "@/components/settings/editorLinks";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -9,19 +10,22 @@ import { LinkRow } from "@/components/ui/LinkRow";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { GAPS } from "@/constants/layout";
 import { useAircraft } from "@/hooks/useAircraft";
+import { useFlightLogSummary } from "@/hooks/useFlightLog";
 import { COMMON_TEXT } from "@/i18n/commonText";
+import { FLIGHT_LOG_TEXT } from "@/i18n/flightLogText";
 import { SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Aircraft } from "@/types/aircraft";
 
 const TEXT = SETTINGS_TEXT.aircraft;
 
-/** Offers the editors, duplicate and delete. Delete replaces the menu with a confirmation. */
+/** Offers the editors, the flights, duplicate and delete. Delete replaces the menu with a confirmation. */
 export function AircraftMenu({ aircraft, onClose }: { aircraft: Aircraft; onClose: () => void }) {
   const duplicateProfile = useAircraft((state) => state.duplicateProfile);
   const deleteProfile = useAircraft((state) => state.deleteProfile);
   const openScreen = useOpenScreen();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id, name } = aircraft.profile;
+  const flightCount = useFlightLogSummary(id)?.flightCount ?? null;
 
   function runAction(action: () => unknown) {
     onClose();
@@ -33,7 +37,7 @@ export function AircraftMenu({ aircraft, onClose }: { aircraft: Aircraft; onClos
       <ConfirmDialog
         cancelLabel={COMMON_TEXT.cancel}
         confirmLabel={TEXT.delete}
-        detail={TEXT.deleteDetail}
+        detail={FLIGHT_LOG_TEXT.formatAircraftDeletion(flightCount)}
         onCancel={onClose}
         onConfirm={() => runAction(() => deleteProfile(id))}
         title={TEXT.formatDeleteTitle(name)}
@@ -53,6 +57,7 @@ export function AircraftMenu({ aircraft, onClose }: { aircraft: Aircraft; onClos
             valueColor="cautionText"
           />
         ))}
+        <FlightLogLink onOpen={(href) => runAction(() => openScreen(href))} profileId={id} />
       </ListGroup>
       {/* Delete is on the side of the confirmation's Cancel, so a double tap cannot confirm it. */}
       <View style={styles.actions}>

@@ -8,21 +8,26 @@ interface IconTileProps {
   icon: IconName;
   color?: ColorName;
   fill?: ColorName;
+  /** Length of a side, in points. */
+  size?: number;
 }
 
-export function IconTile({ icon, color = "accent", fill = "accentPanel" }: IconTileProps) {
+export function IconTile({
+  icon,
+  color = "accent",
+  fill = "accentPanel",
+  size = 40,
+}: IconTileProps) {
   const palette = usePalette();
   return (
-    <View style={[styles.tile, { backgroundColor: palette[fill] }]}>
-      <AppIcon color={color} name={icon} />
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: palette[fill] }]}>
+      <AppIcon color={color} name={icon} size={size * 0.55} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    width: 40,
-    height: 40,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: CORNER_RADII.control,

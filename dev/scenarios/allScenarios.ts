@@ -1,5 +1,6 @@
 import { BENCHMARK_SCENARIOS } from "@/dev/scenarios/benchmarkScenarios";
 import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
+import { FLIGHT_LOG_SCENARIOS } from "@/dev/scenarios/flightLogScenarios";
 import { FLIGHT_SCENARIOS } from "@/dev/scenarios/flightScenarios";
 import { FORM_SCENARIOS } from "@/dev/scenarios/formScenarios";
 import { FUEL_SCENARIOS } from "@/dev/scenarios/fuelScenarios";
@@ -11,6 +12,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...FLIGHT_SCENARIOS,
   ...ENGINE_SCENARIOS,
   ...FUEL_SCENARIOS,
+  ...FLIGHT_LOG_SCENARIOS,
   ...MOUNT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...FORM_SCENARIOS,

@@ -6,6 +6,7 @@ import { convertToDisplayUnit, convertToStoredUnit, UNITS } from "@/utils/units"
 /** Units that only inputs have. A value converts as `baseUnit` does, or not at all if that is null. */
 const INPUT_UNITS = {
   rpm: { symbol: "RPM", baseUnit: null },
+  hour: { symbol: "h", baseUnit: null },
   minute: { symbol: "min", baseUnit: null },
   /** A US gallon, for a narrow input. */
   gallon: { symbol: "gal", baseUnit: "usGallon" },

@@ -30,7 +30,7 @@ import {
 } from "@/domain/engine/thresholds";
 import type { Aircraft } from "@/types/aircraft";
 import type { DisplayUnits } from "@/types/settings";
-import { formatNumber, MISSING_VALUE } from "@/utils/format";
+import { formatHoursAndMinutes, formatNumber, MISSING_VALUE } from "@/utils/format";
 
 const FUEL_DECIMAL_BELOW_PERCENT = 15;
 const LOW_FUEL_SCALE = { ...FUEL_SCALE, format: createPlainFormat(0.1, 1) };
@@ -128,9 +128,7 @@ function roundTankQuantity(
 }
 
 function formatEndurance(enduranceMin: number | null): string {
-  return enduranceMin === null
-    ? MISSING_VALUE
-    : `${Math.floor(enduranceMin / 60)}:${String(enduranceMin % 60).padStart(2, "0")}`;
+  return enduranceMin === null ? MISSING_VALUE : formatHoursAndMinutes(enduranceMin);
 }
 
 function createFuelReadings(

@@ -13,14 +13,13 @@ import {
   calculateReserveL,
   calculateTimeToReserveMin,
   formatAvailableVolume,
-  formatHoursAndMinutes,
   formatReserveVolume,
   roundDown,
 } from "@/domain/fuel/fuelReadouts";
 import { isTankFeeding } from "@/domain/fuel/tankLevels";
 import { SET_FUEL_TEXT as TEXT } from "@/i18n/setFuelText";
 import type { VolumeUnit } from "@/types/settings";
-import { MISSING_VALUE } from "@/utils/format";
+import { formatHoursAndMinutes, MISSING_VALUE } from "@/utils/format";
 import { clampToRange, roundToStep } from "@/utils/numbers";
 import { convertToDisplayUnit } from "@/utils/units";
 

@@ -51,8 +51,3 @@ export function calculateTimeToReserveMin(
   const timeMin = roundDown((remainingL / burnLph) * 60) - reserveMin;
   return Math.min(Math.max(0, timeMin), MAX_DISPLAYED_TIME_MIN);
 }
-
-/** Formats whole minutes as H:MM. */
-export function formatHoursAndMinutes(durationMin: number): string {
-  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, "0")}`;
-}

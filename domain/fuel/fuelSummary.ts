@@ -5,7 +5,6 @@ import {
   calculateTimeToReserveMin,
   formatAvailableVolume,
   formatBurnRate,
-  formatHoursAndMinutes,
   formatReserveVolume,
   roundDown,
 } from "@/domain/fuel/fuelReadouts";
@@ -16,7 +15,7 @@ import {
   sumLevelsL,
 } from "@/domain/fuel/tankLevels";
 import type { VolumeUnit } from "@/types/settings";
-import { MISSING_VALUE } from "@/utils/format";
+import { formatHoursAndMinutes, MISSING_VALUE } from "@/utils/format";
 
 export interface TankSummary {
   id: string;

@@ -3,6 +3,7 @@ import { THEME_NAMES } from "@/constants/palettes";
 import { test } from "@/e2e/previewTest";
 import { scaleText } from "@/e2e/scaleText";
 import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
+import { FLIGHT_LOG_STATES } from "@/e2e/screenshots/flightLogStates";
 import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
 import { FORM_STATES } from "@/e2e/screenshots/formStates";
 import { FUEL_STATES } from "@/e2e/screenshots/fuelStates";
@@ -17,6 +18,7 @@ const STATES = [
   ...MOUNT_STATES,
   ...SETTINGS_STATES,
   ...FORM_STATES,
+  ...FLIGHT_LOG_STATES,
 ];
 
 const WINDOWS = [
