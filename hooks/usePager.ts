@@ -7,6 +7,8 @@ export type PageName = (typeof PAGE_NAMES)[number];
 interface PagerContextValue {
   /** Empty while another route covers the pager; includes the neighbours during a swipe. */
   visiblePages: readonly PageName[];
+  isSelectorOpen: boolean;
+  /** Also closes an open selector. */
   showPage: (page: PageName) => void;
 }
 

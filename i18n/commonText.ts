@@ -3,6 +3,7 @@ export const COMMON_TEXT = {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
+  dismissMessage: "Dismiss message",
   done: "Done",
   demoWatermark: "DEMO",
   createAircraftPrompt: "Create an aircraft in Settings",

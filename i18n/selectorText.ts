@@ -1,3 +1,9 @@
+/** Drawn on the UI thread, so it holds strings only. */
+export const DIAL_TEXT = {
+  modes: { off: "COURSE", course: "COURSE", home: "HOME" },
+  offValue: "OFF",
+} as const;
+
 export const SELECTOR_TEXT = {
   type: "Type",
   enter: "Enter",
@@ -6,8 +12,6 @@ export const SELECTOR_TEXT = {
     title: "Course dial",
     compassRose: "Compass rose",
     references: { magnetic: "Magnetic", true: "True" },
-    modes: { off: "COURSE", course: "COURSE", home: "HOME" },
-    offValue: "OFF",
     useTrack: "Use track",
     off: "Off",
     reverse: "Reverse",

@@ -13,6 +13,7 @@ import { ThemePicker } from "@/components/flight/ThemePicker";
 import { TimePill } from "@/components/flight/TimePill";
 import { useFlightLayout } from "@/components/flight/useFlightLayout";
 import { FuelField } from "@/components/fuel/FuelField";
+import { SelectorBackdrop } from "@/components/selectors/SelectorBackdrop";
 import { useFlightTelemetry } from "@/hooks/useFlightTelemetry";
 import { useHasFuelEstimate } from "@/hooks/useFuel";
 import { useGuidance } from "@/hooks/useGuidance";
@@ -41,31 +42,33 @@ export function FlightDisplay({
 
   return (
     <>
-      <FlightCanvas layout={layout} speeds={speeds} />
-      <InstrumentTargets layout={layout} {...selectorActions} />
-      {isTablet ? <DataRow layout={layout} /> : <TimePill layout={layout} />}
-      {sideCards !== null && <SideCards rects={sideCards} scale={scale} />}
-      <CourseField layout={layout} onOpenSelector={selectorActions.onOpenCourse} />
-      {isHomeSelected && !isTablet ? <HomeReadout layout={layout} /> : null}
-      {hasFuelEstimate && !isTablet ? (
-        <>
-          <GlassPanel rect={cornerField} scale={scale} />
-          <FuelField rect={cornerField} scale={scale} />
-        </>
-      ) : (
-        <AltitudeBugField layout={layout} onOpenSelector={selectorActions.onOpenAltitudeBug} />
-      )}
-      <StatusChip layout={layout} onPressDemo={() => onDemoBannerChange(!isDemoBannerOpen)} />
-      <AttitudeFlags layout={layout} />
-      <ThemePicker layout={layout} />
+      <SelectorBackdrop>
+        <FlightCanvas layout={layout} speeds={speeds} />
+        <InstrumentTargets layout={layout} {...selectorActions} />
+        {isTablet ? <DataRow layout={layout} /> : <TimePill layout={layout} />}
+        {sideCards !== null && <SideCards rects={sideCards} scale={scale} />}
+        <CourseField layout={layout} onOpenSelector={selectorActions.onOpenCourse} />
+        {isHomeSelected && !isTablet ? <HomeReadout layout={layout} /> : null}
+        {hasFuelEstimate && !isTablet ? (
+          <>
+            <GlassPanel rect={cornerField} scale={scale} />
+            <FuelField rect={cornerField} scale={scale} />
+          </>
+        ) : (
+          <AltitudeBugField layout={layout} onOpenSelector={selectorActions.onOpenAltitudeBug} />
+        )}
+        <StatusChip layout={layout} onPressDemo={() => onDemoBannerChange(!isDemoBannerOpen)} />
+        <AttitudeFlags layout={layout} />
+        <ThemePicker layout={layout} />
+        {bannerReason !== null && (
+          <FlightBanner
+            layout={layout}
+            onCloseDemoBanner={() => onDemoBannerChange(false)}
+            reason={bannerReason}
+          />
+        )}
+      </SelectorBackdrop>
       <AlertSlot rect={layout.alertSlot} scale={scale} />
-      {bannerReason !== null && (
-        <FlightBanner
-          layout={layout}
-          onCloseDemoBanner={() => onDemoBannerChange(false)}
-          reason={bannerReason}
-        />
-      )}
     </>
   );
 }

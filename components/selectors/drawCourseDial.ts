@@ -7,7 +7,7 @@ import { drawText } from "@/components/drawing/text";
 import type { ColorName } from "@/constants/palettes";
 import type { GuidanceReadings } from "@/domain/guidance/guidanceReadings";
 import { CARDINAL_LETTERS } from "@/i18n/flightText";
-import { SELECTOR_TEXT } from "@/i18n/selectorText";
+import { DIAL_TEXT } from "@/i18n/selectorText";
 import { formatBearing, MISSING_VALUE } from "@/utils/format";
 import { getPointOnCircle } from "@/utils/geometry";
 
@@ -66,16 +66,15 @@ export function drawCourseDial(
   compassRose: SkPicture,
   { courseMode, courseDeg, courseDeviationDeg, isHomeStale }: GuidanceReadings
 ): void {
-  const { modes, offValue } = SELECTOR_TEXT.course;
   painter.canvas.drawPicture(compassRose);
   drawText(
     painter,
-    modes[courseMode],
+    DIAL_TEXT.modes[courseMode],
     { ...CENTER, y: CENTER.y - 24 },
     { size: 12, color: "secondaryText" }
   );
   if (courseDeg === null) {
-    const text = courseMode === "off" ? offValue : MISSING_VALUE;
+    const text = courseMode === "off" ? DIAL_TEXT.offValue : MISSING_VALUE;
     drawText(painter, text, CENTER, { size: 32, color: "secondaryText" });
     return;
   }

@@ -16,17 +16,16 @@ import type { PagerHandle } from "@/types/services";
 
 interface PagerPageProps {
   page: PageName;
-  /** Null while a selector is open. */
-  accessiblePage: PageName | null;
+  currentPage: PageName;
   children: ReactNode;
 }
 
-function PagerPage({ page, accessiblePage, children }: PagerPageProps) {
+function PagerPage({ page, currentPage, children }: PagerPageProps) {
   return (
     <View
-      aria-hidden={page !== accessiblePage}
+      aria-hidden={page !== currentPage}
       collapsable={false}
-      style={[styles.page, accessiblePage === null && styles.coveredPage]}
+      style={styles.page}
       testID={`${page}-page`}
     >
       <CrashBoundary
@@ -50,6 +49,7 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
   useWakeLock(isFocused && currentPage !== "settings");
 
   function showPage(page: PageName) {
+    setOpenSelector(null);
     pagerRef.current?.setPage(PAGE_NAMES.indexOf(page));
   }
 
@@ -59,27 +59,27 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
 
   // A page that slides in must already be live, or it would show the values it had when it left.
   const exposedPages = isScrolling ? PAGE_NAMES : [currentPage];
-  const accessiblePage = openSelector === null ? currentPage : null;
+  const isSelectorOpen = openSelector !== null;
 
   return (
-    <PagerContext value={{ visiblePages: isFocused ? exposedPages : [], showPage }}>
+    <PagerContext value={{ visiblePages: isFocused ? exposedPages : [], isSelectorOpen, showPage }}>
       <Pager
         initialPageIndex={PAGE_NAMES.indexOf(initialPage)}
-        isPagingEnabled={openSelector === null}
+        isPagingEnabled={!isSelectorOpen}
         onPageSelected={(pageIndex) => setCurrentPage(PAGE_NAMES[pageIndex] ?? currentPage)}
         onScrollingChange={setIsScrolling}
         ref={pagerRef}
       >
-        <PagerPage accessiblePage={accessiblePage} key="flight" page="flight">
+        <PagerPage currentPage={currentPage} key="flight" page="flight">
           <FlightPage
             onOpenAltitudeBug={() => setOpenSelector("altitudeBug")}
             onOpenCourse={() => setOpenSelector("course")}
           />
         </PagerPage>
-        <PagerPage accessiblePage={accessiblePage} key="engine" page="engine">
+        <PagerPage currentPage={currentPage} key="engine" page="engine">
           <EnginePage />
         </PagerPage>
-        <PagerPage accessiblePage={accessiblePage} key="settings" page="settings">
+        <PagerPage currentPage={currentPage} key="settings" page="settings">
           <SettingsPage />
         </PagerPage>
       </Pager>
@@ -93,6 +93,4 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
 
 const styles = StyleSheet.create({
   page: { width: "100%", height: "100%", overflow: "hidden" },
-  // On Android, gestures pass through the transparent area around a selector.
-  coveredPage: { pointerEvents: "none" },
 });

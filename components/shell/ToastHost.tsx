@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import {
@@ -14,6 +15,7 @@ import {
   TOUCH_TARGETS,
 } from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppContext";
+import { COMMON_TEXT } from "@/i18n/commonText";
 import type { ToastMessage } from "@/types/toast";
 
 const TOAST_DURATION_MS = 6000;
@@ -33,7 +35,7 @@ function ToastContent({ message, onDismiss }: { message: ToastMessage; onDismiss
       border={isError ? "warningText" : "accent"}
       fill="raisedPanel"
       role="alert"
-      style={[styles.toast, action === undefined && styles.passive]}
+      style={styles.toast}
     >
       <AppIcon
         color={isError ? "warningText" : "accent"}
@@ -52,7 +54,14 @@ function ToastContent({ message, onDismiss }: { message: ToastMessage; onDismiss
           style={styles.action}
           variant="primary"
         />
-      ) : null}
+      ) : (
+        <AppPressable
+          aria-label={COMMON_TEXT.dismissMessage}
+          onPress={onDismiss}
+          role="button"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Panel>
   );
 }
@@ -94,7 +103,6 @@ const styles = StyleSheet.create({
     paddingLeft: GAPS.md,
     borderRadius: CORNER_RADII.control,
   },
-  passive: { pointerEvents: "none" },
   text: { flexShrink: 1, paddingVertical: GAPS.xs, paddingRight: GAPS.md },
   action: { alignSelf: "stretch", minWidth: 88, margin: -OUTLINE_WIDTH },
 });

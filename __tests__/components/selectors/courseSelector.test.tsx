@@ -8,7 +8,9 @@ import {
   renderApp,
   swipeLeft,
 } from "@/__tests__/support/renderApp";
+import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
+import { systemClock } from "@/utils/systemClock";
 
 async function openCourseDial(flight = {}) {
   const app = await renderApp({
@@ -176,4 +178,18 @@ test("changing from magnetic to true keeps the direction over the ground", async
   await advanceTime(200);
 
   expect(readStoredValue(app, "course")).toMatchObject({ courseDeg: 180, reference: "true" });
+});
+
+test("a tap on a red engine alert closes the dial and opens the engine panel", async () => {
+  await renderApp({
+    storedData: { settings: { sensorSource: "module" } },
+    engineModuleSource: createScriptedEngineSource(systemClock, () => ({ oilPress: 2 })),
+  });
+  await advanceTime(500);
+  await tapTargets("Track");
+
+  await tapTargets(screen.getByRole("button", { name: /OIL/ }).props["aria-label"]);
+
+  expect(screen.queryByLabelText("Course dial")).toBeNull();
+  expect(getSpokenValue("Page")).toBe("Engine panel");
 });
