@@ -134,13 +134,19 @@ export function createGuidanceStore({
     },
   }));
 
-  preferences.subscribe(({ settings }, { settings: previousSettings }) => {
-    followDemoMode();
-    store.setState(deriveSelection());
-    // A stored course without a reference would load in the new one.
-    if (settings.trackReference !== previousSettings.trackReference && pilotCourse.isOn) {
-      writeCourse();
+  preferences.subscribe(
+    ({ settings, isUnread }, { settings: previousSettings, isUnread: wasUnread }) => {
+      // A stored course without a reference is in the stored setting, which a late read supplies.
+      if (wasUnread && !isUnread && storedCourse?.reference === undefined) {
+        pilotCourse = { ...pilotCourse, reference: settings.trackReference, ...changesSinceLaunch };
+      }
+      followDemoMode();
+      store.setState(deriveSelection());
+      // A stored course without a reference would load in the new one.
+      if (settings.trackReference !== previousSettings.trackReference && pilotCourse.isOn) {
+        writeCourse();
+      }
     }
-  });
+  );
   return store;
 }

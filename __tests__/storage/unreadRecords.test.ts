@@ -43,6 +43,16 @@ describe("after one rejected read of settings", () => {
   });
 });
 
+test("a stored course without a reference takes it from settings that are read late", async () => {
+  const rawEntries = { course: '{"courseDeg":270}' };
+  const storage = createStorage({ settings: { trackReference: "true" }, rawEntries });
+  storage.shouldReject = (_operation, key) => key === "settings";
+  const app = await launchStores(storage);
+  storage.shouldReject = () => false;
+  await app.retryReads();
+  expect(app.guidance.getState()).toMatchObject({ courseDeg: 270, courseReference: "true" });
+});
+
 describe("while reads of settings are rejected, a change", () => {
   test("is not written", async () => {
     const app = await launchWithRejectedReads("settings");

@@ -13,7 +13,7 @@ function launchWithAircraft(...optionsList) {
 }
 
 describe("createProfile", () => {
-  test("stores the profile without inventing limits or tanks", async () => {
+  test("stores the profile without limits or tanks", async () => {
     const app = await launchWithAircraft();
     expect(await app.createProfile(PROFILE_INPUT)).toBe(true);
     const timestamps = { createdAt: LAUNCH_TIME, updatedAt: LAUNCH_TIME };

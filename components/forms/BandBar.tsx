@@ -19,7 +19,7 @@ const LINE_OVERHANG = 5;
 interface BandBarProps {
   preview: BandScale;
   trackHeight?: number;
-  /** Adds a tick above each band edge, which ties a label to its position. */
+  /** Adds a tick above each band edge, at the position of its label. */
   hasEdgeTicks?: boolean;
 }
 

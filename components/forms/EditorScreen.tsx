@@ -107,7 +107,7 @@ function EditorFrame<Values extends FieldValues, Output>({
   };
 
   return (
-    // Padding serves Android too: an edge-to-edge window is not resized for the keyboard.
+    // Android needs `padding` too: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenHeader isSheet={isSheet} onBack={requestClose} title={isolatedField?.name ?? title}>
         {navigation.activeField ? <KeyboardControls navigation={navigation} /> : headerContent}
@@ -141,7 +141,7 @@ function EditorFrame<Values extends FieldValues, Output>({
   );
 }
 
-/** The frame that all editors share: header, Save, keyboard handling and the discard question. */
+/** The frame that all editors share: header, Save, keyboard handling and the exit confirmation. */
 export function EditorScreen<Values extends FieldValues, Output>(
   props: EditorScreenProps<Values, Output>
 ) {

@@ -7,7 +7,7 @@ import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { EDITOR_TEXT } from "@/i18n/formText";
 
 /**
- * Replaces the return key that the iOS number pad lacks. It sits in the header, because a landscape
+ * Replaces the return key that the iOS number pad lacks. It is in the header, because a landscape
  * phone has no height for a toolbar above the keyboard.
  */
 export function KeyboardControls({ navigation }: { navigation: FieldNavigation }) {

@@ -37,7 +37,7 @@ function TanksForm({ aircraft: { profile, tanks, tanksError } }: { aircraft: Air
   const summaries = summarizeTanks(useFormValues(form));
   const totalCapacityL = calculateTotalFuelL(summaries.map(({ capacityL }) => capacityL));
 
-  // A move or a deletion changes the path of the focused input, so each ends the editing first.
+  // A move or a deletion changes the path of the focused input, so each blurs it first.
   function moveTank(index: number, targetIndex: number) {
     Keyboard.dismiss();
     move(index, targetIndex);

@@ -3,7 +3,7 @@ import type { RowRef } from "@/components/forms/useScrollRowIntoView";
 
 interface EditorContextValue {
   isSaving: boolean;
-  /** The path of the edited field while the keyboard leaves room for one row only; else null. */
+  /** The focused field's path while the height above the keyboard fits one row only; else null. */
   isolatedPath: string | null;
   lastFieldPath: string | undefined;
   onFieldFocus: (path: string, rowRef: RowRef) => void;

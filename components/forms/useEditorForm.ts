@@ -13,7 +13,7 @@ interface FormDefinition<Values extends FieldValues, Output> {
   defaultValues: NoInfer<DefaultValues<Values>>;
 }
 
-/** Leaves revalidation and the focus after a failed Save to `EditorScreen`. */
+/** Disables revalidation and error focus, which `EditorScreen` implements. */
 export function useEditorForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,

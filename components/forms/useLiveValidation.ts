@@ -6,7 +6,7 @@ import { FIELD_ERROR_TEXT } from "@/i18n/formText";
 /**
  * react-hook-form revalidates only the changed field, but an edit can cause or resolve an error on
  * another. Each keystroke therefore rechecks every field in error. New errors wait for the returned
- * function, called on blur, so that a half-typed number and a field not reached yet show none.
+ * function, called on blur, so that incomplete input and unvisited fields show none.
  *
  * An order error can also move to the other field of its rule. After a keystroke has cleared an
  * error, every filled field is therefore rechecked until the blur.

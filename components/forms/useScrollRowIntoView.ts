@@ -22,7 +22,7 @@ export function useScrollRowIntoView() {
         const { offset, height } = scrollWindowRef.current;
         const maxOffset = top - GAPS.sm;
         const minOffset = top + rowHeight + GAPS.sm - height;
-        // If the row does not fit, minOffset wins: the input and its error matter more than the label.
+        // If the row does not fit, `minOffset` takes precedence, which hides the label instead of the error.
         scrollViewRef.current?.scrollTo({
           y: Math.max(Math.min(offset, maxOffset), minOffset),
           animated: false,

@@ -19,7 +19,9 @@ export function useUnitChange(fields: readonly FormField[], defaultValues: Field
   useEffect(() => {
     const previousUnits = previousFieldsRef.current.map(({ unit }) => unit);
     previousFieldsRef.current = fields;
-    const changedFields = fields.filter(({ unit }) => !previousUnits.includes(unit));
+    const changedFields = fields.filter(
+      ({ unit, storedText }) => storedText !== undefined && !previousUnits.includes(unit)
+    );
     if (changedFields.length === 0) {
       return;
     }

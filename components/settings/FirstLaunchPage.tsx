@@ -14,7 +14,7 @@ import { useViewport } from "@/hooks/useViewport";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import { NOTICE_TEXT } from "@/i18n/settingsText";
 
-/** A tablet window with a side of this many points has room for the larger logo and spacing. */
+/** A tablet window with a side of this many points uses the larger logo and spacing. */
 const LARGE_WINDOW_MIN_LONGER_SIDE = 900;
 
 const SPACINGS = {

@@ -13,7 +13,7 @@ export function SettingsPage() {
   const { insets, isTablet } = useViewport();
   const { hasTwoColumns, gap, horizontalPadding } = useColumnLayout();
   const sectionGap = isTablet ? GAPS.xl : GAPS.lg;
-  // A tablet has room for the notice under the aircraft, which balances its two columns.
+  // On a tablet the notice follows the aircraft, so that both columns have similar heights.
   const isAboutInFirstColumn = isTablet || !hasTwoColumns;
 
   return (

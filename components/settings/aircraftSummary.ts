@@ -7,7 +7,7 @@ import { NO_BREAK_SPACE } from "@/utils/format";
 
 const TEXT = SETTINGS_TEXT.aircraft;
 
-/** Returns litres, or null without tanks or with a blank capacity: a partial sum would mislead. */
+/** Returns litres, or null if `tanks` is empty or any `capacity` is null. */
 function calculateTotalCapacity(tanks: readonly FuelTank[]): number | null {
   return calculateTotalFuelL(tanks.map(({ capacity }) => capacity));
 }

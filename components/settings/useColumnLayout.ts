@@ -4,7 +4,7 @@ import { GAPS, MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { useViewport } from "@/hooks/useViewport";
 
 const LANDSCAPE_MIN_ASPECT_RATIO = 1.2;
-/** At a font scale of 1. In a narrower column, a row's title has no room beside its control. */
+/** At a font scale of 1. In a narrower column, a row's title does not fit beside its control. */
 const TWO_COLUMN_MIN_WIDTH = 640;
 const ONE_COLUMN_MAX_WIDTH = 680;
 

@@ -11,11 +11,11 @@ interface EmptyStateProps {
   detail: string;
   /** Marks a failure, as opposed to something that has not been set up. */
   isCaution?: boolean;
-  /** The buttons that lead out of this state. */
+  /** The action buttons. */
   children: ReactNode;
 }
 
-/** Fills a page that has nothing to show, and says what to do next. */
+/** A full-page message with actions, shown in place of missing content. */
 export function EmptyState({ icon, title, detail, isCaution = false, children }: EmptyStateProps) {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

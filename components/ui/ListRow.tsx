@@ -40,7 +40,7 @@ interface PressableRowProps extends ListRowProps {
   role: "button" | "radio" | "switch";
   /** Omit for a button. */
   isChecked?: boolean;
-  /** Spoken after `title`; defaults to `detail`. */
+  /** Announced after `title`; defaults to `detail`. */
   accessibilityHint?: string;
   onPress: () => void;
 }

@@ -70,7 +70,7 @@ export function createNumberFieldGroup<Key extends string>(
       parseNumberField(texts[key], field, getStoredValuesInUnitOf(key))
     );
     const values = mapValues(results, ({ value }) => value);
-    // The stored record is valid, so of two conflicting fields the unchanged one is not at fault.
+    // The stored record is valid, so of two conflicting fields the changed one gets the error.
     const rules = orderRules.map((rule) =>
       values[rule.field] === storedValues[rule.field] ? invertOrderRule(rule) : rule
     );

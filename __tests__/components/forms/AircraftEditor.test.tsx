@@ -15,7 +15,7 @@ import {
 } from "@/__tests__/support/renderApp";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
 
-test("stores a new aircraft without inventing limits or tanks", async () => {
+test("stores a new aircraft without limits or tanks", async () => {
   const app = await renderApp({ initialUrl: NEW_AIRCRAFT_URL });
 
   await fillFields({ ...VALID_AIRCRAFT_TEXTS, Registration: "ZU-TAF" });

@@ -28,7 +28,7 @@ test('stores the redline "5,800" as 5800 RPM', async () => {
   expect(readStoredValue(app, "limits:kitfox").rpmRedline).toBe(5800);
 });
 
-test("stores °F and bar as °C and psi, and changes no untouched limit", async () => {
+test("stores limits typed in °F and bar as °C and psi", async () => {
   const app = await renderApp({
     storedData: { settings: CONVERTED_UNITS },
     initialUrl: LIMITS_URL,
@@ -52,7 +52,7 @@ test("names the selected unit in each input", async () => {
   expect(screen.getAllByHintText("bar")).toHaveLength(4);
 });
 
-test("words an error in the selected unit", async () => {
+test("formats an error in the selected unit", async () => {
   await renderApp({ storedData: { settings: CONVERTED_UNITS }, initialUrl: LIMITS_URL });
 
   await fillFields({ "Oil temperature maximum": "130" });

@@ -85,7 +85,7 @@ test("renumbers the tanks after a deleted one", async () => {
   ]);
 });
 
-test("asks before discarding a new order", async () => {
+test("requires a confirmation to discard a changed order", async () => {
   await openTanksEditor({ Main: 60, Header: 9 });
   await pressButton("Move tank 2 up");
 
@@ -100,7 +100,7 @@ test("disables the deletion of the only tank", async () => {
   expect(screen.getByRole("button", { name: "Delete tank 1" })).toBeDisabled();
 });
 
-test("offers no fifth tank", async () => {
+test("hides Add tank at MAX_TANK_COUNT", async () => {
   await openTanksEditor({ Left: 40, Right: 40, Header: 9 });
 
   await pressButton("Add tank");

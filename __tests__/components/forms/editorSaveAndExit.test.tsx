@@ -65,7 +65,7 @@ describe.each([
   });
 });
 
-test("a second Save after a failed write closes the editor without a question", async () => {
+test("a second Save after a failed write closes the editor without a confirmation", async () => {
   const app = await renderApp({ initialUrl: AIRCRAFT_URL });
   await typeText("Vne", "125");
   app.storage.shouldReject = () => true;
@@ -89,7 +89,7 @@ test("Keep editing returns to the typed values", async () => {
   expect(screen.getByLabelText("Vne")).toHaveDisplayValue("125");
 });
 
-test("the navigator's back action, which Android's back button dispatches, asks before discarding", async () => {
+test("the navigator's back action, which Android's back button dispatches, requires a confirmation", async () => {
   await renderApp({ initialUrl: AIRCRAFT_URL });
   await typeText("Vne", "125");
 
@@ -98,7 +98,7 @@ test("the navigator's back action, which Android's back button dispatches, asks 
   expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
 });
 
-test("Back asks nothing once an edit has been reverted", async () => {
+test("Back shows no confirmation after an edit has been reverted", async () => {
   await renderApp({ initialUrl: AIRCRAFT_URL });
   await typeText("Vne", "125");
   await typeText("Vne", "120");

@@ -36,7 +36,7 @@ describe("during a slow write", () => {
     expect(screen.getByLabelText("Vne")).toBeDisabled();
   });
 
-  test("Back says that the save is in progress", async () => {
+  test("Back reports that the save is in progress", async () => {
     await startSlowSave();
 
     await pressButton("Back");

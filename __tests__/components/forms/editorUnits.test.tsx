@@ -58,7 +58,7 @@ describe("changing the unit inside an editor", () => {
     expect(screen.getByLabelText("Vne")).toHaveDisplayValue("120");
   });
 
-  test("says that the typed numbers have a new unit", async () => {
+  test("shows a toast that the typed numbers have a new unit", async () => {
     await renderApp({ initialUrl: AIRCRAFT_URL });
     await fillFields({ Vne: "140" });
 
@@ -88,7 +88,7 @@ describe("changing the unit inside an editor", () => {
     expect(screen.queryByText(/must be at most/)).toBeNull();
   });
 
-  test("follows a tank that has been moved", async () => {
+  test("keeps the typed capacity of a moved tank", async () => {
     await renderApp({ initialUrl: TANKS_URL });
     await fillFields({ "Tank 1 capacity": "13" });
     await pressButton("Move tank 1 down");

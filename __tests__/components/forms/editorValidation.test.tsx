@@ -13,7 +13,7 @@ describe("the editor of a new aircraft", () => {
     await renderApp({ initialUrl: NEW_AIRCRAFT_URL });
   });
 
-  test("shows no error for a half-typed number or for a field not reached yet", async () => {
+  test("shows no error for incomplete input or an unvisited field", async () => {
     await fillFields({ Vno: "100" });
 
     await typeText("Vne", "12");
@@ -41,7 +41,7 @@ describe("the editor of a new aircraft", () => {
     expect(screen.getAllByRole("alert", { name: "Required" })).toHaveLength(6);
   });
 
-  test("gives a screen reader the error as the hint of its input", async () => {
+  test("sets the error as the accessibilityHint of its input", async () => {
     await fillFields({ Vne: "301" });
 
     expect(screen.getByHintText("Vne must be at most 300 kt.")).toBe(screen.getByLabelText("Vne"));

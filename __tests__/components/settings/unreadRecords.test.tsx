@@ -37,7 +37,7 @@ describe("Settings", () => {
   test.each([
     ["limits:kitfox", "Engine limits could not be read"],
     ["tanks:kitfox", "Tanks could not be read"],
-  ])("says on the card that %s is unread", async (key, expectedHint) => {
+  ])("reports on the card that %s is unread", async (key, expectedHint) => {
     await renderSettings({ storage: createFailingStorage(key) });
 
     expect(screen.getByText(expectedHint)).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe.each([
     expect(screen.getByLabelText(label)).toHaveDisplayValue(storedText);
   });
 
-  test("offers no form while the read is rejected", async () => {
+  test("renders no form while the read is rejected", async () => {
     await renderApp({ initialUrl, storage: createFailingStorage(key, 2) });
 
     expect(isEditorOpen()).toBe(false);
@@ -86,7 +86,7 @@ describe.each([
     expect(screen.getByLabelText(label)).toHaveDisplayValue(storedText);
   });
 
-  test("says that a corrupt record is damaged", async () => {
+  test("reports a corrupt record", async () => {
     await renderApp({ initialUrl, storedData: { rawEntries: { [key]: "{" } } });
 
     expect(screen.getByText(/are damaged$/)).toBeOnTheScreen();

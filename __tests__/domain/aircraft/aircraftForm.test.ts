@@ -51,7 +51,7 @@ describe("the form of a new aircraft", () => {
     });
   });
 
-  test("leaves blank and invalid speeds out of the preview values", () => {
+  test("omits blank and invalid speeds from the preview values", () => {
     expect(readValidSpeeds({ ...VALID_TEXTS, vs0: "70", vfe: "" })).toEqual({
       vs1: 45,
       vno: 100,

@@ -93,7 +93,7 @@ test.each([
   ...createLimitCases({ pressureUnit: "bar", temperatureUnit: "fahrenheit" }),
   ...["litre", "usGallon"].map(createCapacityCase),
 ])(
-  "any typed text gives a right number or an inline error: $field.name in $field.unit",
+  "any typed text yields the expected number or an inline error: $field.name in $field.unit",
   ({ field, schema, buildValues, reloadText }) => {
     let acceptedCount = 0;
 
