@@ -1,11 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { shallow } from "zustand/vanilla/shallow";
 import { createObservation, EMPTY_OBSERVATION } from "@/domain/currentFlight/flightObservation";
 import {
-  createFlightRecord,
   flightRecordSchema,
   mergeStoredTracker,
-  restoreFlightTracker,
   resumeFlightTracker,
 } from "@/domain/currentFlight/flightRecord";
 import {
@@ -22,8 +19,8 @@ import {
 } from "@/domain/currentFlight/flightTracker";
 import { CURRENT_FLIGHT_TEXT } from "@/i18n/currentFlightText";
 import type { RecordStorage } from "@/storage/recordStorage";
-import { createRecordWriter } from "@/storage/recordWriter";
 import { CURRENT_FLIGHT_KEY } from "@/storage/storageKeys";
+import { connectFlightRecordWriter } from "@/store/flightRecordWriter";
 import type { FlightTelemetryStore } from "@/store/flightTelemetryStore";
 import type { PreferencesStore } from "@/store/preferencesStore";
 import type { LandedFlight } from "@/types/currentFlight";
@@ -32,7 +29,6 @@ import type { ShowToast } from "@/types/toast";
 
 /** Limits 60 Hz samples to about 10 updates a second, and passes every sample of a 10 Hz source. */
 const MIN_UPDATE_INTERVAL_MS = 90;
-const WRITE_INTERVAL_MS = 30_000;
 
 interface Trackers {
   realTracker: FlightTracker;
@@ -58,17 +54,6 @@ interface CurrentFlightOptions extends Pick<AppServices, "clock" | "createUuid">
   getAltitudeBugFt: () => number | null;
   showToast: ShowToast;
   reportReadFailures: (recordNames: readonly string[]) => void;
-}
-
-/** A change of one of these values is written at once. */
-function selectRecordPhases({ airborne, taxiBack, altitudeAlert, unloggedFlights }: FlightTracker) {
-  const isArmed = airborne !== null && altitudeAlert.phase !== "approaching";
-  return [
-    airborne?.flight.id,
-    taxiBack?.flight.id,
-    isArmed && altitudeAlert.bugFt,
-    unloggedFlights,
-  ];
 }
 
 export async function loadCurrentFlightStore({
@@ -168,41 +153,17 @@ export async function loadCurrentFlightStore({
     }
   });
 
-  let writtenPhases = selectRecordPhases(restoreFlightTracker(record));
-  let lastWriteMs = Number.NEGATIVE_INFINITY;
-  let needsRetry = false;
-  let hasReportedFailure = false;
-
-  const writeRecord = createRecordWriter({
+  connectFlightRecordWriter({
+    store,
+    clock,
     records,
-    key: CURRENT_FLIGHT_KEY,
-    schema: flightRecordSchema,
-    getValue: () => createFlightRecord(store.getState().realTracker, lastUpdate.epochMs),
+    initialRecord: record,
+    getTrackerEpochMs: () => lastUpdate.epochMs,
     onLateRead(storedRecord) {
       const storedTracker = resumeFlightTracker(storedRecord, lastUpdate.epochMs);
       setRealTracker(mergeStoredTracker(store.getState().realTracker, storedTracker));
     },
-    onFailure() {
-      needsRetry = true;
-      // Each retry would otherwise cover the instruments with the same toast.
-      if (!hasReportedFailure) {
-        hasReportedFailure = true;
-        showToast({ kind: "error", text: CURRENT_FLIGHT_TEXT.writeFailure });
-      }
-    },
-  });
-
-  store.subscribe(({ realTracker }) => {
-    const phases = selectRecordPhases(realTracker);
-    const nowMs = clock.getMonotonicMs();
-    const isDue =
-      (realTracker.airborne !== null || needsRetry) && nowMs - lastWriteMs >= WRITE_INTERVAL_MS;
-    if (isDue || !shallow(phases, writtenPhases)) {
-      writtenPhases = phases;
-      lastWriteMs = nowMs;
-      needsRetry = false;
-      writeRecord();
-    }
+    showToast,
   });
 
   return store;

@@ -30,10 +30,9 @@ function createSourceSwitch<Source>(connectSource: (source: Source) => Unsubscri
  */
 export function startSourceSelection(stores: AppStores, services: SourceServices): Unsubscribe {
   const { clock, lifecycle, flightSource, engineModuleSource } = services;
-  const demoSources = createDemoSources({
-    clock,
-    getAircraft: () => stores.displayedAircraft.getState().aircraft,
-  });
+  const getAircraft = () => stores.displayedAircraft.getState().aircraft;
+  /** Lasts from the start of the demo to its exit, so that the background does not restart the loop. */
+  let demoSources: ReturnType<typeof createDemoSources> | null = null;
   const setFlightSource = createSourceSwitch(stores.flightTelemetry.getState().connectSource);
   const setEngineSource = createSourceSwitch(stores.engineTelemetry.getState().connectSource);
 
@@ -46,14 +45,15 @@ export function startSourceSelection(stores: AppStores, services: SourceServices
     const { disclaimerAcceptedAt, demoMode, sensorSource } = stores.preferences.getState().settings;
     const isInBackground = lifecycle.getState() === "background";
     stores.currentFlight.getState().setIsInBackground(isInBackground);
+    demoSources = demoMode ? (demoSources ?? createDemoSources({ clock, getAircraft })) : null;
     if (disclaimerAcceptedAt === null || isInBackground) {
       disconnectSources();
-    } else if (demoMode) {
-      setFlightSource(demoSources.flightSource);
-      setEngineSource(demoSources.engineSource);
-    } else {
+    } else if (demoSources === null) {
       setFlightSource(flightSource);
       setEngineSource(sensorSource === "module" ? engineModuleSource : noneEngineSource);
+    } else {
+      setFlightSource(demoSources.flightSource);
+      setEngineSource(demoSources.engineSource);
     }
   }
 

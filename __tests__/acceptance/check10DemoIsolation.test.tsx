@@ -17,26 +17,48 @@ async function findPagesWithWatermark() {
   return pages;
 }
 
-test.each([
+async function toggleDemo() {
+  await pressControl("switch", "Demo mode");
+  await advanceTime(2000);
+}
+
+describe.each([
   ["no profile", []],
   [
     "a profile without limits or tanks",
     [createSampleAircraft({ limits: null, tankCapacities: {} })],
   ],
   ["a complete profile", [createSampleAircraft()]],
-])(
-  "acceptance check 10: the demo toggles its watermark and leaves storage unchanged, with %s",
-  async (_description, aircraftList) => {
-    const app = await renderSettings({ storedData: { aircraftList } });
+])("acceptance check 10, with %s", (_description, aircraftList) => {
+  function renderParked() {
+    return renderSettings({ storedData: { aircraftList }, flight: { groundSpeedKt: 0 } });
+  }
+
+  test("turning the demo on shows the watermark on every page", async () => {
+    await renderParked();
+
+    await toggleDemo();
+
+    expect(await findPagesWithWatermark()).toEqual(PAGE_NAMES);
+  });
+
+  test("turning the demo off removes the watermark from every page", async () => {
+    await renderParked();
+    await toggleDemo();
+
+    await toggleDemo();
+
+    expect(await findPagesWithWatermark()).toEqual([]);
+  });
+
+  test("the demo changes nothing in storage but its own switch", async () => {
+    const app = await renderParked();
     const initialEntries = new Map(app.storage.entries);
 
-    await pressControl("switch", "Demo mode");
-    await advanceTime(2000);
-    expect(await findPagesWithWatermark()).toEqual(PAGE_NAMES);
+    await toggleDemo();
+    await toggleDemo();
 
-    await pressControl("switch", "Demo mode");
-    expect(await findPagesWithWatermark()).toEqual([]);
     expect(app.storage.writtenKeys).toEqual(["settings", "settings"]);
     expect(app.storage.entries).toEqual(initialEntries);
-  }
-);
+  });
+});

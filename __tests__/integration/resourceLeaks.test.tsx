@@ -15,6 +15,7 @@ test("100 cycles of demo, background and page changes leak no subscription or ti
   const engineModuleSource = createScriptedEngineSource(systemClock, () => null);
   const app = await renderApp({
     engineModuleSource,
+    flight: { groundSpeedKt: 0 },
     storedData: { settings: { sensorSource: "module" } },
   });
   const initialTimerCount = await countLastingTimers();

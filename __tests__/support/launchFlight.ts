@@ -68,6 +68,17 @@ export async function launchFlight({
         typeof readings === "function" ? readings : () => readings;
       await jest.advanceTimersByTimeAsync(durationMs);
     },
+    async setDemoMode(demoMode) {
+      await app.updateSettings({ demoMode });
+      await jest.advanceTimersByTimeAsync(100);
+    },
+    /** The monotonic clock stands still for `sleepMs`, as while the device sleeps. */
+    async visitBackground(awakeMs, sleepMs = 0) {
+      services.lifecycle.setState("background");
+      await jest.advanceTimersByTimeAsync(awakeMs);
+      stepWallClock(sleepMs);
+      services.lifecycle.setState("active");
+    },
     /** Ends the app without a further write, as a crash does, and launches it after `gapMs`. */
     async restart(gapMs, options = {}) {
       await jest.advanceTimersByTimeAsync(0);

@@ -1,4 +1,6 @@
+import { ALERT_SCENARIOS } from "@/dev/scenarios/alertScenarios";
 import { BENCHMARK_SCENARIOS } from "@/dev/scenarios/benchmarkScenarios";
+import { CURRENT_FLIGHT_SCENARIOS } from "@/dev/scenarios/currentFlightScenarios";
 import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
 import { FLIGHT_LOG_SCENARIOS } from "@/dev/scenarios/flightLogScenarios";
 import { FLIGHT_SCENARIOS } from "@/dev/scenarios/flightScenarios";
@@ -10,6 +12,8 @@ import { SETTINGS_SCENARIOS } from "@/dev/scenarios/settingsScenarios";
 
 export const SCENARIOS: Record<string, Scenario> = {
   ...FLIGHT_SCENARIOS,
+  ...CURRENT_FLIGHT_SCENARIOS,
+  ...ALERT_SCENARIOS,
   ...ENGINE_SCENARIOS,
   ...FUEL_SCENARIOS,
   ...FLIGHT_LOG_SCENARIOS,

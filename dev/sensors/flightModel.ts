@@ -35,10 +35,9 @@ export interface SimulatedAircraftState extends FlightCondition, Navigation, Dyn
 }
 
 /** Over Oshkosh, Wisconsin. */
-const INITIAL_NAVIGATION: Navigation = {
+const INITIAL_NAVIGATION = {
   latitudeDeg: 43.984,
   longitudeDeg: -88.557,
-  altitudeM: 3000 * METRES_PER_FOOT,
   trueTrackDeg: 70,
 };
 
@@ -98,8 +97,17 @@ function advanceNavigation(state: SimulatedAircraftState, stepS: number): Naviga
   };
 }
 
-export function createInitialFlightState(profile: FlightProfile): SimulatedAircraftState {
-  return { timeS: 0, ...profile(0), ...INITIAL_NAVIGATION, ...calculateDynamics(profile, 0) };
+export function createInitialFlightState(
+  profile: FlightProfile,
+  altitudeFt = 3000
+): SimulatedAircraftState {
+  return {
+    timeS: 0,
+    ...profile(0),
+    ...INITIAL_NAVIGATION,
+    altitudeM: altitudeFt * METRES_PER_FOOT,
+    ...calculateDynamics(profile, 0),
+  };
 }
 
 export function advanceFlightState(

@@ -3,7 +3,9 @@ import { convertToDegrees } from "@/utils/angles";
 import { clampToRange } from "@/utils/numbers";
 import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
 
-const CIRCUIT_DURATION_S = 200;
+export const FIELD_ELEVATION_FT = 808;
+export const CIRCUIT_DURATION_S = 300;
+const CRUISE_LOOP_DURATION_S = 200;
 const CRUISE_SPEED_KT = 90;
 const CLIMB_RATE_MPS = (600 * METRES_PER_FOOT) / 60;
 const ATTITUDE_TRANSITION_S = 4;
@@ -18,10 +20,9 @@ function calculateRamp(timeS: number, startS: number, transitionS: number): numb
 
 /** Repeats a right turn, a climb, a left turn and an equal descent, with straight legs between. */
 export function getCircuitCondition(timeS: number): FlightCondition {
-  const circuitTimeS = timeS % CIRCUIT_DURATION_S;
+  const loopTimeS = timeS % CRUISE_LOOP_DURATION_S;
   const calculatePulse = (startS: number, endS: number, transitionS = ATTITUDE_TRANSITION_S) =>
-    calculateRamp(circuitTimeS, startS, transitionS) -
-    calculateRamp(circuitTimeS, endS, transitionS);
+    calculateRamp(loopTimeS, startS, transitionS) - calculateRamp(loopTimeS, endS, transitionS);
 
   const speedKt =
     CRUISE_SPEED_KT -
@@ -42,4 +43,28 @@ export function createTurnProfile(bankDeg: number): FlightProfile {
     rollDeg: bankDeg * calculateRamp(timeS, TURN_ENTRY_TIME_S, ATTITUDE_TRANSITION_S),
     pitchDeg: 0,
   });
+}
+
+export function getParkedCondition(): FlightCondition {
+  return { speedKt: 0, rollDeg: 0, pitchDeg: 0 };
+}
+
+/**
+ * A whole flight: taxi from 30 s, the take-off roll from 55 s, a left-hand circuit 600 ft above the
+ * field, touchdown at 245 s, and parking from 275 s.
+ */
+export function getTrafficCircuitCondition(timeS: number): FlightCondition {
+  const calculatePulse = (startS: number, endS: number, transitionS = ATTITUDE_TRANSITION_S) =>
+    calculateRamp(timeS, startS, transitionS) - calculateRamp(timeS, endS, transitionS);
+
+  const speedKt = 8 * calculatePulse(30, 271) + 62 * calculatePulse(55, 243, SPEED_TRANSITION_S);
+  const climbRateFpm = 800 * calculatePulse(68, 113) - 600 * calculatePulse(181, 241);
+  const climbRateMps = (climbRateFpm * METRES_PER_FOOT) / 60;
+  return {
+    speedKt,
+    // Each turn is 180° at 70 kt.
+    rollDeg: -25 * (calculatePulse(100, 124.85) + calculatePulse(190, 214.85)),
+    pitchDeg:
+      speedKt === 0 ? 0 : convertToDegrees(Math.asin(climbRateMps / (speedKt * MPS_PER_KNOT))),
+  };
 }

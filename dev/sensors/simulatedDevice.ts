@@ -38,6 +38,7 @@ export interface SimulationOptions extends Partial<Installation> {
   hasGpsFix?: boolean;
   hasMotionSensor?: boolean;
   profile?: FlightProfile;
+  initialAltitudeFt?: number;
 }
 
 interface SimulatedDevice {
@@ -48,6 +49,8 @@ interface SimulatedDevice {
   orientationModule: FakeOrientationModule;
   /** Advances the flight by 1/60 s and emits a motion payload, and a position on every 60th call. */
   emitFrame: () => void;
+  /** Advances the flight to `timeS` without emitting, as while the sensors are off. */
+  skipToTime: (timeS: number) => void;
   getFlightState: () => SimulatedAircraftState;
 }
 
@@ -62,6 +65,7 @@ export function createSimulatedDevice(
     hasGpsFix = true,
     hasMotionSensor = true,
     profile = getCircuitCondition,
+    initialAltitudeFt,
   }: SimulationOptions = {}
 ): SimulatedDevice {
   const installation = { platform, screenRotationDeg, mountPose };
@@ -71,7 +75,7 @@ export function createSimulatedDevice(
     IOS_ORIENTATION_BY_ROTATION[screenRotationDeg]
   );
   const startEpochMs = clock.getEpochMs();
-  let state = createInitialFlightState(profile);
+  let state = createInitialFlightState(profile, initialAltitudeFt);
   let fixState = state;
   let frameCount = 0;
 
@@ -96,6 +100,13 @@ export function createSimulatedDevice(
       }
       if (hasGpsFix && frameCount % FRAME_RATE_HZ === 0) {
         locationModule.emitPosition(createLocationPayload(fixState, platform, startEpochMs));
+      }
+    },
+    skipToTime(timeS) {
+      while (state.timeS < timeS) {
+        state = advanceFlightState(state, profile, 1 / FRAME_RATE_HZ);
+        fixState = state;
+        frameCount = 0;
       }
     },
     getFlightState: () => state,

@@ -25,15 +25,21 @@ function startFrameTimer(clock: Clock, emitFrame: () => void): Unsubscribe {
   return () => clearInterval(timer);
 }
 
+interface SimulatedSourceOptions extends SimulationOptions {
+  /** The flight time at which each subscription starts. By default it resumes where it stopped. */
+  getStartTimeS?: () => number;
+}
+
 /** The flight source of a simulated device that flies in real time for its one subscriber. */
 export function createSimulatedFlightSource(
   services: SimulationServices,
-  options?: SimulationOptions
+  { getStartTimeS = () => 0, ...options }: SimulatedSourceOptions = {}
 ): DeviceFlightSource {
-  const { flightSource, emitFrame } = createSimulatedDevice(services, options);
+  const { flightSource, emitFrame, skipToTime } = createSimulatedDevice(services, options);
   return {
     ...flightSource,
     subscribe(listener) {
+      skipToTime(getStartTimeS());
       const unsubscribe = flightSource.subscribe(listener);
       const stopFrameTimer = startFrameTimer(services.clock, emitFrame);
       return () => {

@@ -11,6 +11,7 @@ import {
 } from "@/domain/currentFlight/flightObservation";
 import {
   assessLanding,
+  calculateExtraDelayMs,
   hasClimbed,
   type SteadyInterval,
   updateSteadyInterval,
@@ -193,19 +194,21 @@ function updateInFlight(tracker: FlightTracker, airborne: AirborneState): Flight
   const flight = isUnobserved(airborne)
     ? airborne.flight
     : { ...airborne.flight, ...updateExtremes(airborne.flight, observation) };
+  const isLanded = landing === "landed" && steadyInterval !== null;
+  const extraDelayMs = isLanded ? calculateExtraDelayMs(steadyInterval, timeMs) : 0;
   const updatedTracker = {
     ...tracker,
     steadyInterval,
     airborne: isObserved
       ? {
           flight,
-          lastObservedMs: flight.durationMs,
+          lastObservedMs: flight.durationMs - extraDelayMs,
           isRolloutObserved: landing !== "flying",
           gapStartMs: null,
         }
       : { ...airborne, flight },
   };
-  return landing === "landed" ? endFlight(updatedTracker) : updatedTracker;
+  return isLanded ? endFlight(updatedTracker) : updatedTracker;
 }
 
 /** The altitude that the altitude alert may use. Null until a flight is confirmed after a gap. */

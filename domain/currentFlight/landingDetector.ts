@@ -60,6 +60,11 @@ function isDoubtful({ altitudeFt, motion }: SteadyInterval, extremes: FlightExtr
   return motion === null || (climbFt >= MIN_CLIMB_FT && descentFt < MIN_CLIMB_FT);
 }
 
+/** Returns the time by which a doubtful landing was confirmed later than a certain one would be. */
+export function calculateExtraDelayMs({ startMs }: SteadyInterval, timeMs: number): number {
+  return timeMs - startMs - LANDING_DELAY_MS;
+}
+
 /** `rollout` is a probable landing whose delay has not elapsed. */
 export function assessLanding(
   interval: SteadyInterval | null,

@@ -29,7 +29,7 @@ async function enterTanks(page) {
 test("a first launch leads through aircraft, limits, tanks and demo, and all survive a reload", async ({
   page,
 }) => {
-  await page.goto("/");
+  await page.goto("/?scenario=parked");
   await acceptNotice(page);
   await createAircraft(page);
   await enterLimits(page);

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { THEME_NAMES } from "@/constants/palettes";
 import { test } from "@/e2e/previewTest";
 import { scaleText } from "@/e2e/scaleText";
+import { ALERT_STATES } from "@/e2e/screenshots/alertStates";
 import { ENGINE_STATES } from "@/e2e/screenshots/engineStates";
 import { FLIGHT_LOG_STATES } from "@/e2e/screenshots/flightLogStates";
 import { FLIGHT_STATES } from "@/e2e/screenshots/flightStates";
@@ -13,6 +14,7 @@ import { SETTINGS_STATES } from "@/e2e/screenshots/settingsStates";
 
 const STATES = [
   ...FLIGHT_STATES,
+  ...ALERT_STATES,
   ...ENGINE_STATES,
   ...FUEL_STATES,
   ...MOUNT_STATES,

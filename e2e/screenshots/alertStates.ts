@@ -1,0 +1,25 @@
+import { tapButtons, tapOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
+import type { ScreenState } from "@/e2e/screenshots/screenState";
+
+export const ALERT_STATES: ScreenState[] = [
+  { name: "alert-warning", scenario: "alert-oil-pressure" },
+  { name: "alert-long-tank-name", scenario: "alert-fuel-low" },
+  { name: "alert-caution", scenario: "alert-engine-lost", elapsedMs: 4500 },
+  {
+    name: "alert-acknowledged",
+    scenario: "alert-battery",
+    prepare: tapButtons("DEVICE BATTERY 18%"),
+  },
+  {
+    name: "settings-sound",
+    scenario: "alert-battery",
+    pageIndex: 2,
+    prepare: (page) => page.getByLabel("Test warning sound").scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "settings-demo-while-moving",
+    scenario: "alert-battery",
+    pageIndex: 2,
+    prepare: (page) => tapOnPausedClock(page.getByRole("switch", { name: "Demo mode" })),
+  },
+];
