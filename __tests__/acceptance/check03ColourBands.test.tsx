@@ -1,6 +1,6 @@
 import { captureFlightCanvas, FLIGHT_LAYOUT } from "@/__tests__/support/flightCanvas";
 import { advanceTime, renderApp } from "@/__tests__/support/renderApp";
-import { SPEED_TAPE_RANGE_KT } from "@/components/flight/instruments/speedTape";
+import { getUnitsPerKnot } from "@/components/flight/instruments/speedTape";
 import { getTapeWindow } from "@/components/flight/instruments/tape";
 import { PALETTES } from "@/constants/palettes";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
@@ -10,9 +10,7 @@ const DEMO_SPEED_KT = 80;
 const TAPE_WINDOW = getTapeWindow(FLIGHT_LAYOUT.speedTape);
 
 function convertRowToSpeed(y) {
-  return (
-    DEMO_SPEED_KT + ((FLIGHT_LAYOUT.center.y - y) / (TAPE_WINDOW.height / 2)) * SPEED_TAPE_RANGE_KT
-  );
+  return DEMO_SPEED_KT + (FLIGHT_LAYOUT.center.y - y) / getUnitsPerKnot(FLIGHT_LAYOUT);
 }
 
 /** Returns the speeds between which the pixel column `inset` from the tape's right edge has `color`. */
@@ -28,10 +26,10 @@ test("acceptance check 3: the demo's speed tape draws white 40–70, green 45–
   await advanceTime(2500);
 
   const canvas = captureFlightCanvas();
-  const { flapBand, normalBand, cautionBand, warningBand } = PALETTES.dark;
+  const { flapBand, overlayNormalBand, overlayCautionBand, overlayWarningBand } = PALETTES.dark;
   const belowReadout = {
     ...TAPE_WINDOW,
-    x: TAPE_WINDOW.x + TAPE_WINDOW.width - 13,
+    x: TAPE_WINDOW.x + TAPE_WINDOW.width - 14,
     width: 1,
     y: FLIGHT_LAYOUT.center.y + 10,
   };
@@ -39,13 +37,13 @@ test("acceptance check 3: the demo's speed tape draws white 40–70, green 45–
     ...belowReadout,
     height: TAPE_WINDOW.height / 2 - 10,
   });
-  const [yellowFromKt, yellowToKt] = measureBand(canvas, cautionBand, 6);
-  const [redFromKt, redToKt] = measureBand(canvas, warningBand, 6);
+  const [yellowFromKt, yellowToKt] = measureBand(canvas, overlayCautionBand, 6);
+  const [redFromKt, redToKt] = measureBand(canvas, overlayWarningBand, 6);
 
   expect([whiteBounds.bottom, whiteBounds.top].map(convertRowToSpeed).map(Math.round)).toEqual([
     40, 70,
   ]);
-  expect(measureBand(canvas, normalBand, 6).map(Math.round)).toEqual([45, 100]);
+  expect(measureBand(canvas, overlayNormalBand, 6).map(Math.round)).toEqual([45, 100]);
   expect(yellowFromKt).toBeCloseTo(100, 0);
   expect(yellowToKt).toBeCloseTo(redFromKt, 0);
   expect((redFromKt + redToKt) / 2).toBeCloseTo(120, 0);

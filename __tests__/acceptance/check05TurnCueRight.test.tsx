@@ -14,7 +14,7 @@ test("acceptance check 5: course 090 and track 070 give TURN R 20°", () => {
 });
 
 test("acceptance check 5: the CDI needle is drawn at full right deflection", () => {
-  const needle = captureFlightCanvas().findColorBounds(PALETTES.dark.guidance, headingStrip);
+  const needle = captureFlightCanvas().findColorBounds(PALETTES.dark.overlayGuidance, headingStrip);
 
   expect((needle.left + needle.right) / 2).toBe(center.x + CDI_HALF_WIDTH);
 });

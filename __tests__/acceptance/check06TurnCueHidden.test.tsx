@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { captureFlightCanvas } from "@/__tests__/support/flightCanvas";
+import { captureFlightCanvas, FLIGHT_LAYOUT } from "@/__tests__/support/flightCanvas";
 import { getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 
@@ -8,5 +8,7 @@ test("acceptance check 6: no turn cue is shown at 10 kt", async () => {
 
   expect(getSpokenValue("Groundspeed")).toBe("10 knots");
   expect(screen.queryByLabelText("Turn cue")).toBeNull();
-  expect(captureFlightCanvas().findColorBounds(PALETTES.dark.guidance)).toBeNull();
+  for (const region of [FLIGHT_LAYOUT.attitude, FLIGHT_LAYOUT.headingStrip]) {
+    expect(captureFlightCanvas().findColorBounds(PALETTES.dark.overlayGuidance, region)).toBeNull();
+  }
 });

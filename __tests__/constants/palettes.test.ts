@@ -1,3 +1,4 @@
+import { calculateLuminance } from "@/__tests__/support/luminance";
 import { PALETTES } from "@/constants/palettes";
 
 const PANEL_COLOR_NAMES = ["screen", "panel", "raisedPanel", "accentPanel"];
@@ -54,14 +55,6 @@ function parseColor(hexColor) {
 function blendColors(translucentColor, baseColor) {
   const alpha = translucentColor[3];
   return baseColor.map((channel, index) => translucentColor[index] * alpha + channel * (1 - alpha));
-}
-
-/** WCAG 2 relative luminance. */
-function calculateLuminance(color) {
-  const [red, green, blue] = color.map((channel) =>
-    channel <= 0.040_45 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4
-  );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
 function calculateContrast(...colors) {

@@ -45,7 +45,7 @@ export function captureCanvas(testId, { width, height } = PHONE_SIZE) {
     return bounds;
   }
 
-  return { getColor, findColorBounds };
+  return { bytes, getColor, findColorBounds };
 }
 
 /** Returns each string that any canvas draws while `runAction` runs. */

@@ -13,7 +13,7 @@ import type { Point, Rect } from "@/types/geometry";
 
 export interface ShapeStyle {
   color: ColorName;
-  /** Replaces the alpha of `color`. */
+  /** Below 1, replaces the alpha of `color`. */
   opacity?: number;
   /** Strokes the outline instead of filling the shape. */
   strokeWidth?: number;
@@ -32,7 +32,7 @@ interface Arc {
 export function configurePaint(painter: Painter, style: ShapeStyle): SkPaint {
   const paint = style.strokeWidth === undefined ? painter.fillPaint : painter.strokePaint;
   paint.setColor(painter.colors[style.color]);
-  if (style.opacity !== undefined) {
+  if (style.opacity !== undefined && style.opacity < 1) {
     paint.setAlphaf(style.opacity);
   }
   if (style.strokeWidth !== undefined) {

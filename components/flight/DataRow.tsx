@@ -18,20 +18,23 @@ const { fields } = FLIGHT_TEXT;
 const { labels } = FLIGHT_ACCESSIBILITY_TEXT;
 const VALUE_SIZE = 19;
 /** The least width of each cell, in canvas units. The cells share the remainder equally. */
-const CELL_WIDTHS = { time: 98, fuel: 112, home: 206, battery: 88 };
+const CELL_WIDTHS = { time: 96, fuel: 112, home: 214, battery: 88 };
 
 interface CellProps extends PropsWithChildren<ViewProps> {
   width: number;
   scale: number;
 }
 
+interface BatteryCellProps {
+  levelFraction: number;
+  isCharging: boolean;
+  scale: number;
+}
+
 function Cell({ width, scale, children, ...viewProps }: CellProps) {
   const palette = usePalette();
   return (
-    <View
-      {...viewProps}
-      style={[styles.cell, { flexBasis: width * scale, paddingHorizontal: 10 * scale }]}
-    >
+    <View {...viewProps} style={[styles.cell, { flexBasis: width * scale }]}>
       <View style={[styles.divider, { backgroundColor: palette.glassEdge }]} />
       {children}
     </View>
@@ -53,10 +56,11 @@ function UtcCell({ scale }: { scale: number }) {
 
 function HomeCell({ home, scale }: { home: HomeValues; scale: number }) {
   const color = home.isStale ? "overlayStaleText" : "overlayText";
+  // Fixed widths keep the fields in position while their values change.
   const values = [
-    { title: fields.home, value: home.bearing, unit: home.referenceLetter },
-    { title: fields.distance, value: home.distance, unit: home.distanceUnit },
-    { title: fields.time, value: home.time, unit: home.timeUnit },
+    { title: fields.home, value: home.bearing, unit: home.referenceLetter, width: 66 },
+    { title: fields.distance, value: home.distance, unit: home.distanceUnit, width: 80 },
+    { title: fields.time, value: home.time, unit: home.timeUnit, width: 52 },
   ];
   return (
     <Cell
@@ -64,11 +68,8 @@ function HomeCell({ home, scale }: { home: HomeValues; scale: number }) {
       scale={scale}
       width={CELL_WIDTHS.home}
     >
-      {values.map((value) => (
-        <View
-          key={value.title}
-          style={value.title === fields.distance ? styles.wide : styles.narrow}
-        >
+      {values.map(({ width, ...value }) => (
+        <View key={value.title} style={{ width: width * scale }}>
           <DataField {...value} color={color} scale={scale} valueSize={VALUE_SIZE} />
         </View>
       ))}
@@ -113,12 +114,6 @@ function BatteryCell({ levelFraction, isCharging, scale }: BatteryCellProps) {
   );
 }
 
-interface BatteryCellProps {
-  levelFraction: number;
-  isCharging: boolean;
-  scale: number;
-}
-
 /** A tablet's top row. The fields that have a value share its width; UTC is the first to be omitted. */
 export function DataRow({ layout }: { layout: FlightLayout }) {
   const { topRow, statusChip, themeButton, scale } = layout;
@@ -153,10 +148,12 @@ export function DataRow({ layout }: { layout: FlightLayout }) {
         )}
         {hasFuelEstimate ? (
           <Cell scale={scale} width={CELL_WIDTHS.fuel}>
-            <FuelField
-              rect={{ ...ORIGIN, width: CELL_WIDTHS.fuel, height: topRow.height }}
-              scale={scale}
-            />
+            <View style={{ width: CELL_WIDTHS.fuel * scale, height: topRow.height * scale }}>
+              <FuelField
+                rect={{ ...ORIGIN, width: CELL_WIDTHS.fuel, height: topRow.height }}
+                scale={scale}
+              />
+            </View>
           </Cell>
         ) : null}
         {home !== null && <HomeCell home={home} scale={scale} />}
@@ -170,8 +167,6 @@ export function DataRow({ layout }: { layout: FlightLayout }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  cell: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
+  cell: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "center" },
   divider: { position: "absolute", left: 0, top: "18%", bottom: "18%", width: 1 },
-  narrow: { flex: 1 },
-  wide: { flex: 1.25 },
 });

@@ -76,8 +76,11 @@ export function ThemePicker({ layout }: { layout: FlightLayout }) {
   }
 
   function getOptionRect(index: number): Rect {
-    const offset = (THEME_NAMES.length - index) * (OPTION_SIZE.width + OPTION_GAP) - OPTION_GAP;
-    return { x: selectorArea.x + selectorArea.width - offset, y: selectorArea.y, ...OPTION_SIZE };
+    return {
+      x: selectorArea.x + selectorArea.width - OPTION_SIZE.width,
+      y: selectorArea.y + index * (OPTION_SIZE.height + OPTION_GAP),
+      ...OPTION_SIZE,
+    };
   }
 
   return (

@@ -1,5 +1,6 @@
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import { CORNER_RADII, GAPS, PAGE_DOTS_HEIGHT } from "@/constants/layout";
+import { useDisplayedAircraft } from "@/hooks/useAircraft";
 import { PAGE_NAMES, type PageName, usePager } from "@/hooks/usePager";
 import { usePalette } from "@/hooks/usePalette";
 import { useViewport } from "@/hooks/useViewport";
@@ -12,6 +13,8 @@ export function PageDots({ currentPage }: { currentPage: PageName }) {
   const palette = usePalette();
   const { insets } = useViewport();
   const { showPage } = usePager();
+  const hasAircraft = useDisplayedAircraft() !== null;
+  const isOverHorizon = currentPage === "flight" && hasAircraft;
 
   function showAdjacentPage({ nativeEvent }: AccessibilityActionEvent) {
     const indexStep = nativeEvent.actionName === "increment" ? 1 : -1;
@@ -34,8 +37,11 @@ export function PageDots({ currentPage }: { currentPage: PageName }) {
           style={[
             styles.dot,
             page === currentPage
-              ? { width: 16, backgroundColor: palette.primaryText }
-              : { backgroundColor: palette.staleText },
+              ? {
+                  width: 16,
+                  backgroundColor: palette[isOverHorizon ? "overlayText" : "primaryText"],
+                }
+              : { backgroundColor: palette[isOverHorizon ? "overlayStaleText" : "staleText"] },
           ]}
         />
       ))}

@@ -1,3 +1,9 @@
+import {
+  createAirborneEntries,
+  createAirborneFuelEntries,
+  HOME_COURSE_ENTRIES,
+} from "@/dev/sampleAirborneFlight";
+import { createSampleAircraft } from "@/dev/sampleAircraft";
 import type { Scenario } from "@/dev/scenarios/scenario";
 import {
   createScriptedFlightSource,
@@ -9,7 +15,21 @@ import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource
 import type { StoredData } from "@/dev/storedData";
 import { loadFonts } from "@/device/loadFonts";
 
-const CLIMBING_TURN = { pitchDeg: 4, rollDeg: 14, slipG: 0.01, verticalSpeedFpm: 520 };
+const CLIMBING_TURN = {
+  pitchDeg: 7,
+  rollDeg: 15,
+  slipG: 0.01,
+  flightPathDeg: 3.1,
+  verticalSpeedFpm: 520,
+};
+const CRUISE_DATA = {
+  settings: { altitudeBugFt: 3500 },
+  rawEntries: {
+    ...createAirborneEntries(3008),
+    ...createAirborneFuelEntries(createSampleAircraft()),
+  },
+};
+const HOME_DATA = { rawEntries: { ...CRUISE_DATA.rawEntries, ...HOME_COURSE_ENTRIES } };
 const ALTITUDE_BUG_DATA = { settings: { altitudeBugFt: 3500 }, courseDeg: 70 };
 
 function createScriptedScenario(script: FlightScript, storedData: StoredData = {}): Scenario {
@@ -52,9 +72,43 @@ export const FLIGHT_SCENARIOS: Record<string, Scenario> = {
     ...CLIMBING_TURN,
     groundSpeedKt: 91.4 + 8 * Math.sin(elapsedMs / 6000),
   })),
-  "on-course": createScriptedScenario(() => ({ pitchDeg: 2, trackDeg: 89, groundSpeedKt: 70 }), {
-    settings: { speedUnit: "mph", trackReference: "true" },
-  }),
+  "cross-country": createScriptedScenario(
+    () => ({ ...CLIMBING_TURN, groundSpeedKt: 95, altitudeFt: 3320 }),
+    CRUISE_DATA
+  ),
+  "course-off": createScriptedScenario(
+    () => ({ pitchDeg: 7, rollDeg: -8, flightPathDeg: 2.3, trackDeg: 284, verticalSpeedFpm: 380 }),
+    { ...CRUISE_DATA, settings: { mountType: "yoke" }, courseDeg: null }
+  ),
+  home: createScriptedScenario(() => ({ pitchDeg: 2, flightPathDeg: 0, trackDeg: 41 }), HOME_DATA),
+  "home-stale": {
+    storedData: { ...HOME_DATA, settings: { speedUnit: "mph" } },
+    createServices({ clock }) {
+      const lastFixMs = clock.getMonotonicMs() + 2000;
+      const script = () => ({ fixTimeMs: Math.min(clock.getMonotonicMs(), lastFixMs) });
+      return { flightSource: createScriptedFlightSource(clock, script) };
+    },
+  },
+  "long-flight": createScriptedScenario(
+    () => ({
+      altitudeFt: 12_484,
+      groundSpeedKt: 118,
+      trackDeg: 268,
+      verticalSpeedFpm: -1250,
+      loadFactorG: 1.7,
+      attitudeStatus: "unaided",
+    }),
+    {
+      settings: { altitudeBugFt: 12_500 },
+      rawEntries: { ...CRUISE_DATA.rawEntries, ...createAirborneEntries(38_888) },
+    }
+  ),
+  "on-course": createScriptedScenario(
+    () => ({ pitchDeg: 2, flightPathDeg: 0, trackDeg: 89, groundSpeedKt: 70 }),
+    {
+      settings: { speedUnit: "mph", trackReference: "true" },
+    }
+  ),
   taxi: createScriptedScenario(() => ({ groundSpeedKt: 2, altitudeFt: 810 })),
   aligning: createScriptedScenario(() => ({ attitudeStatus: "aligning" })),
   "no-sensors": createScriptedScenario(() => ({ ...NO_FIX_FIELDS, motionTimeMs: null })),
@@ -70,6 +124,7 @@ export const FLIGHT_SCENARIOS: Record<string, Scenario> = {
   },
   "steep-turn": createScriptedScenario(() => ({
     rollDeg: -60,
+    flightPathDeg: 0,
     pitchDeg: 3,
     loadFactorG: 2.1,
     slipG: -0.08,

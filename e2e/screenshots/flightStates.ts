@@ -19,6 +19,10 @@ const STATIC_SCENARIOS = [
 ];
 const SETTLING_SCENARIOS = [
   "climbing-turn",
+  "cross-country",
+  "course-off",
+  "home",
+  "long-flight",
   "searching",
   "permission-undetermined",
   "permission-denied",
@@ -43,6 +47,8 @@ export const FLIGHT_STATES: ScreenState[] = [
     elapsedMs: 4000,
   })),
   { name: "flight-on-course", scenario: "on-course", elapsedMs: 12_000 },
+  { name: "flight-home-stale", scenario: "home-stale", elapsedMs: 9000 },
+  { name: "flight-theme-picker", scenario: "cross-country", prepare: tapButtons("Display theme") },
   { name: "flight-demo-at-launch", scenario: "demo" },
   { name: "flight-demo", scenario: "demo", elapsedMs: 8000, prepare: tapButtons("Keep demo") },
   { name: "flight-level-progress", scenario: "taxi", prepare: holdAttitudeIndicator(700) },

@@ -1,5 +1,7 @@
-import { act } from "@testing-library/react-native";
+import { Skia } from "@shopify/react-native-skia";
+import { act, screen } from "@testing-library/react-native";
 import { getCanvasPicture } from "@/__tests__/support/captureCanvas";
+import { tapTargets } from "@/__tests__/support/gestures";
 import { advanceTime, renderApp, swipeLeft } from "@/__tests__/support/renderApp";
 
 function getManoeuvreFields(timeMs) {
@@ -24,7 +26,7 @@ test("600 samples with unchanged status redraw the canvas without a React commit
   expect(app.onCommit).not.toHaveBeenCalled();
 });
 
-test("commits the spoken values once a second", async () => {
+test("commits the accessibility values and the clock once a second", async () => {
   const app = await renderApp();
   app.flightSource.script = getManoeuvreFields;
   await advanceTime(1000);
@@ -47,4 +49,40 @@ test("does not redraw while Settings is open for 10 s", async () => {
   await advanceTime(10_000);
 
   expect(getCanvasPicture("flight-canvas") === pictureBefore).toBe(true);
+});
+
+describe("sprites", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test("are not rasterized again when a banner opens", async () => {
+    const app = await renderApp();
+    const createSurface = jest.spyOn(Skia.Surface, "Make");
+
+    await act(async () => app.flightSource.setLocationAccess("denied"));
+
+    expect(screen.getByText("Location is not allowed")).toBeOnTheScreen();
+    expect(createSurface).not.toHaveBeenCalled();
+  });
+
+  test("are not rasterized again when the speed unit changes", async () => {
+    await renderApp();
+    const createSurface = jest.spyOn(Skia.Surface, "Make");
+
+    await tapTargets("Groundspeed");
+
+    expect(createSurface).not.toHaveBeenCalled();
+  });
+
+  test("are disposed when a theme change replaces them", async () => {
+    await renderApp();
+    const drawImage = jest.spyOn(globalThis.CanvasKit.Canvas.prototype, "drawImageRectOptions");
+    await advanceTime(100);
+    const replacedImages = drawImage.mock.calls.map(([image]) => image);
+
+    await tapTargets("Display theme", "Night");
+    await advanceTime(100);
+
+    expect(new Set(replacedImages.map((image) => image.isDeleted()))).toEqual(new Set([true]));
+    expect(screen.getByText("GPS OK")).toBeOnTheScreen();
+  });
 });

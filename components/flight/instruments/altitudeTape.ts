@@ -6,7 +6,12 @@ import { type ArtworkBuilder, drawSprite, drawSpriteAt } from "@/components/draw
 import { drawText, measureTextWidth } from "@/components/drawing/text";
 import { type FlightLayout, VSI_WIDTH } from "@/components/flight/flightLayout";
 import { calculateFadeOpacity, drawReadoutBox } from "@/components/flight/instruments/glass";
-import { BUG_BOUNDS, BUG_HALF_WIDTH, drawBug } from "@/components/flight/instruments/markers";
+import {
+  BUG_BOUNDS,
+  BUG_DEPTH,
+  BUG_HALF_WIDTH,
+  drawBug,
+} from "@/components/flight/instruments/markers";
 import {
   type RollingDigits,
   splitRollingDigits,
@@ -29,7 +34,7 @@ import type { FlightFrame } from "@/domain/flight/flightFrame";
 import { INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { Point } from "@/types/geometry";
 import { formatNumber, MISSING_VALUE } from "@/utils/format";
-import { insetRect } from "@/utils/geometry";
+import { getRectCenter, insetRect } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 
 export const ALTITUDE_UNITS_PER_FOOT = 0.5;
@@ -40,6 +45,8 @@ const LEADING_SIZE = 38;
 const WIDE_LEADING_WIDTH = 70;
 const DRUM = { width: 36, halfHeight: 34, rowHeight: 22, size: 26, neighbourSize: 17 };
 const NEIGHBOUR_OPACITY = 0.5;
+/** Outside this range, a label beside the readout has five characters and reaches the drum. */
+const SHORT_LABEL_RANGE_FT = { minimum: -900, maximum: 9900 };
 
 export type AltitudeTape = ReturnType<typeof createAltitudeTape>;
 
@@ -68,7 +75,8 @@ function createReadoutBox(builder: ArtworkBuilder, left: number, drumCenter: Poi
 
 function rasterizeBug(builder: ArtworkBuilder, ...styles: ShapeStyle[]) {
   return builder.rasterize(BUG_BOUNDS, (painter) => {
-    painter.canvas.rotate(-90, 0, 0);
+    painter.canvas.translate(BUG_DEPTH, 0);
+    painter.canvas.rotate(90, 0, 0);
     drawBug(painter, ...styles);
   });
 }
@@ -79,6 +87,17 @@ export function createAltitudeTape(builder: ArtworkBuilder, layout: FlightLayout
   const drumCenter = { x: column.x + column.width - 3 - DRUM.width / 2, y: center.y };
   const wideBoxLeft = drumCenter.x - DRUM.width / 2 + 3 - WIDE_LEADING_WIDTH;
   const outline = { color: "textOutline", strokeWidth: 1.6 } as const;
+  const scale = createTapeScale(builder, {
+    window: getTapeWindow(column),
+    datumY: center.y,
+    unitsPerValue: ALTITUDE_UNITS_PER_FOOT,
+    minimumValue: Number.NEGATIVE_INFINITY,
+    tickStep: 20,
+    labelStep: 100,
+    tickX: column.x + 1,
+    direction: 1,
+    readoutHalfHeight: BOX_HALF_HEIGHT,
+  });
   return {
     drumCenter,
     glass: builder.record((painter) => {
@@ -86,17 +105,8 @@ export function createAltitudeTape(builder: ArtworkBuilder, layout: FlightLayout
       drawHeaderText(painter, column, INSTRUMENT_TEXT.altitude, "left", "overlayText");
       drawHeaderText(painter, column, INSTRUMENT_TEXT.feet, "right", "overlaySecondaryText");
     }),
-    scale: createTapeScale(builder, {
-      window: getTapeWindow(column),
-      datumY: center.y,
-      unitsPerValue: ALTITUDE_UNITS_PER_FOOT,
-      minimumValue: Number.NEGATIVE_INFINITY,
-      tickStep: 20,
-      labelStep: 100,
-      tickX: column.x + 1,
-      direction: 1,
-      readoutHalfHeight: DRUM.halfHeight,
-    }),
+    scale,
+    longLabelScale: { ...scale, readoutHalfHeight: DRUM.halfHeight },
     narrowBox: createReadoutBox(builder, column.x + 4 + POINTER_LENGTH, drumCenter),
     wideBox: createReadoutBox(builder, wideBoxLeft, drumCenter),
     bugs: {
@@ -162,7 +172,7 @@ function drawBugLabel(
 /** Draws the bug and its value, and returns its position. */
 function drawAltitudeBug(
   painter: Painter,
-  { scale, bugs }: AltitudeTape,
+  { scale, bugs }: Pick<AltitudeTape, "scale" | "bugs">,
   { altitudeBugFt, altitudeBugState }: FlightFrame,
   altitudeFt: number,
   x: number
@@ -191,18 +201,27 @@ function drawAltitudeBug(
 
 export function drawAltitudeTape(painter: Painter, tape: AltitudeTape, frame: FlightFrame): void {
   const { altitudeFt, isAltitudeReliable } = frame;
-  const { scale, drumCenter } = tape;
+  const { drumCenter } = tape;
   painter.canvas.drawPicture(tape.glass);
   if (altitudeFt === null) {
-    const anchor = { x: scale.window.x + scale.window.width / 2, y: drumCenter.y };
+    const anchor = { x: getRectCenter(tape.scale.window).x, y: drumCenter.y };
     drawSprite(painter, tape.narrowBox.sprite);
     drawText(painter, MISSING_VALUE, anchor, { size: LEADING_SIZE, color: "readoutStaleText" });
     return;
   }
   const digits = splitRollingDigits(altitudeFt);
   const box = digits.leadingText.length > 2 ? tape.wideBox : tape.narrowBox;
+  const hasShortLabels =
+    altitudeFt > SHORT_LABEL_RANGE_FT.minimum && altitudeFt < SHORT_LABEL_RANGE_FT.maximum;
+  const scale = hasShortLabels ? tape.scale : tape.longLabelScale;
   drawTapeTicks(painter, scale, altitudeFt);
-  const bugY = drawAltitudeBug(painter, tape, frame, altitudeFt, box.tipX - 3);
+  const bugY = drawAltitudeBug(
+    painter,
+    { scale, bugs: tape.bugs },
+    frame,
+    altitudeFt,
+    box.tipX - 3
+  );
   drawTapeLabels(painter, scale, altitudeFt, isAltitudeReliable, bugY);
   drawSprite(painter, box.sprite);
   drawReadoutDigits(

@@ -96,7 +96,7 @@ function drawYokeLabel(painter: Painter, rect: Rect) {
 
 /** The parts that move with the attitude have their origin at the aircraft symbol. */
 export function createAttitudeArtwork(builder: ArtworkBuilder, layout: FlightLayout) {
-  const { rollArcRadius, slipIndicator } = layout;
+  const { size, center, rollArcRadius, slipIndicator, headingStrip } = layout;
   const extent = getHorizonExtent(layout);
 
   function rasterizeIndex(tipY: number, height: number, color: ColorName) {
@@ -116,6 +116,8 @@ export function createAttitudeArtwork(builder: ArtworkBuilder, layout: FlightLay
     ),
     pitchLadder: createPitchLadder(builder, layout),
     rollScale: builder.record((painter) => drawRollScale(painter, rollArcRadius)),
+    /** Keeps an inverted roll scale from showing through the heading strip. */
+    rollScaleWindow: { x: -center.x, y: -center.y, width: size.width, height: headingStrip.y },
     zeroBankIndex: rasterizeIndex(-rollArcRadius - 2, -12, "overlayText"),
     standardRateMark: rasterizeIndex(-rollArcRadius - 2, -8.5, "overlayNormal"),
     rollPointer: rasterizeIndex(-rollArcRadius + 3, 13, "aircraftSymbol"),

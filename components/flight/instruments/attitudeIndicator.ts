@@ -1,7 +1,7 @@
 "worklet";
 
 import type { Painter } from "@/components/drawing/drawingTools";
-import { drawCircle, drawLine, drawPictureAt } from "@/components/drawing/shapes";
+import { clipToRect, drawCircle, drawLine, drawPictureAt } from "@/components/drawing/shapes";
 import { drawSprite, drawSpriteAt } from "@/components/drawing/sprites";
 import type { FlightLayout } from "@/components/flight/flightLayout";
 import type { AttitudeArtwork } from "@/components/flight/instruments/attitudeArtwork";
@@ -77,6 +77,11 @@ function drawHorizon(
   // The line stays at zero pitch even while the colours are clamped.
   drawPictureAt(painter, artwork.horizonLine, { x: 0, y: horizonY });
   drawPitchLadder(painter, ladder, frame, flightPathY);
+  canvas.restore();
+
+  canvas.save();
+  clipToRect(painter, artwork.rollScaleWindow);
+  canvas.rotate(-frame.rollDeg, 0, 0);
   drawRollScale(painter, artwork, frame.standardRateBankDeg);
   canvas.restore();
 

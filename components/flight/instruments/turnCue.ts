@@ -66,7 +66,7 @@ function createCommand(builder: ArtworkBuilder, slot: Rect, direction: "left" | 
         { size: Math.max(MIN_LABEL_SIZE, 14 * scale), color: "overlayText", isOutlined: true }
       );
     }),
-    angleAnchor: { x: x + 2 * scale, y: slot.y + 71 * scale },
+    angleAnchor: { x: x + (direction === "right" ? 3 : -2) * scale, y: slot.y + 71 * scale },
     angleStyle: { size: 40 * scale, color: "overlayText", isOutlined: true } as const,
   };
 }
