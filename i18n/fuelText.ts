@@ -1,6 +1,8 @@
 import type { VolumeUnit } from "@/types/settings";
 
 const VOLUME_SYMBOLS: Record<VolumeUnit, string> = { litre: "L", usGallon: "gal" };
+const MAX_SUFFIXED_NAME_LENGTH = 6;
+const TANK_WORD = /tank/i;
 
 export const FUEL_TEXT = {
   volumeSymbols: VOLUME_SYMBOLS,
@@ -15,9 +17,9 @@ export const FUEL_TEXT = {
     total: { name: "Estimated total fuel", title: "TOTAL EST" },
     burnRate: { name: "Burn rate", title: "BURN RATE" },
     timeOnTank: { name: "Time on this tank", title: "ON THIS TANK" },
-    burnTime: { name: "Time counted", title: "COUNTED" },
+    burnTime: { name: "Burn time", title: "BURN TIME" },
   },
-  reserveReached: "RESERVE REACHED",
+  reserveReached: "AT RESERVE",
   formatBeforeReserve: (volume: string) => `${volume} before reserve`,
   formatReserve: (reserveMin: number) => `Reserve ${reserveMin} min`,
   formatFlightAircraft: (aircraftName: string) => `Fuel of this flight's ${aircraftName}`,
@@ -31,7 +33,9 @@ export const FUEL_TEXT = {
     askFeed: "Which tank feeds?",
     stillFeeding: "Still feeding",
     notBurning: "Counts from taxi",
+    awaitingFix: "Needs GPS to count",
     notSet: "not set",
+    unknown: "unknown",
     withoutCapacity: "set capacity",
     formatPercent: (percent: number | null, isLow: boolean) =>
       `${isLow ? "LOW " : ""}${percent === null ? "" : `${percent}% `}EST`,
@@ -49,7 +53,7 @@ export const FUEL_TEXT = {
       longStop:
         "It has been 12 hours on the ground. The aircraft may have flown or been refuelled.",
       missedTakeoff: "KitGlass did not see the take-off, so you may have less than this.",
-      missedLanding: "KitGlass did not see the last landing, so it counted until now.",
+      missedLanding: "KitGlass did not see a landing, so it kept counting while it was closed.",
       lastSeenTaxiing:
         "KitGlass last saw you taxiing. If you have flown since, you have less than this.",
       clockBackwards: "This device's clock went back, so you may have less than this.",
@@ -98,7 +102,7 @@ export const FUEL_TEXT = {
     limitsUnread: "Limits unread",
     latchedWarning: "when data was lost",
     noData: "no data",
-    noDataWithWarning: "no data, warning",
+    noDataWithWarning: { low: "no data, low warning", high: "no data, high warning" },
     gauges: {
       rpm: { name: "RPM", title: "RPM", shortTitle: "RPM" },
       oilPress: { name: "Oil pressure", title: "OIL PRESS", shortTitle: "OIL P" },
@@ -114,7 +118,13 @@ export const FUEL_TEXT = {
     title: "FUEL",
     estimateTitle: "FUEL EST",
     tanksTitle: "TANKS EST",
-    unknownTank: "TANK?",
+    lowTitle: "FUEL LOW",
+    unknownTank: "WHICH TANK?",
+    /** Above a time, "LEFT" alone would read as the time that is left. */
+    formatTank: (tankName: string) =>
+      tankName.length > MAX_SUFFIXED_NAME_LENGTH || TANK_WORD.test(tankName)
+        ? tankName
+        : `${tankName.toUpperCase()} TANK`,
     check: "CHECK",
   },
 

@@ -37,7 +37,7 @@ interface FuelTrackerOptions extends Pick<AppServices, "clock" | "lifecycle"> {
 function createWriteTrigger(estimate: FuelEstimate, unit: VolumeUnit): string {
   const { isBurning, motion, flight, unobservedMs } = estimate;
   return JSON.stringify([
-    summarizeFuel(estimate, unit),
+    { ...summarizeFuel(estimate, unit), isAwaitingFix: null },
     isBurning && motion,
     flight?.id,
     unobservedMs === null,
@@ -58,13 +58,14 @@ export function createFuelTracker({
   let readError: ReadError | null = null;
   let updatedMonotonicMs = 0;
   let isInBackground = false;
+  let isRemoved = false;
   let lastWriteTrigger: string | null = null;
 
   const writeEstimate = createRecordWriter({
     records,
     key,
     schema: fuelEstimateSchema,
-    getValue: () => estimate,
+    getValue: () => (isRemoved ? null : estimate),
     onLateRead: adoptStoredEstimate,
     onFailure: onWriteFailure,
   });
@@ -157,7 +158,7 @@ export function createFuelTracker({
       storeEstimate(createEnteredEstimate(entry), true);
     },
     removeEstimate() {
-      estimate = null;
+      isRemoved = true;
       return records.removeRecord(key);
     },
   };

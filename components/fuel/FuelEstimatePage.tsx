@@ -102,7 +102,7 @@ export function FuelEstimatePage({ activeAircraft }: { activeAircraft: Aircraft 
   const summary = lacksCapacity ? null : estimateSummary;
   const tanks =
     summary?.tanks.map((tank) => describeEstimatedTank(summary, tank)) ??
-    aircraft.tanks.map((tank) => describeUnsetTank(tank, unit));
+    aircraft.tanks.map((tank) => describeUnsetTank(tank, unit, prompt.isFault));
 
   function getMainCardSize() {
     if (tanks.length === 0) {

@@ -14,52 +14,36 @@ import type { Rect } from "@/types/geometry";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
 const TEXT = FUEL_TEXT.field;
-/** A longer tank name takes the whole label line, and an icon replaces the word FUEL. */
-const MAX_SHORT_NAME_LENGTH = 6;
 
-function getTankLabel(summary: FuelSummary): { text: string; color: ColorName } | null {
-  const { feedingTankName, isFeedUnknown, unconfirmedReason, alerts } = summary;
+function getLabel({ unconfirmedReason, isFeedUnknown, feedingTankName, alerts }: FuelSummary) {
   if (unconfirmedReason !== null) {
-    return null;
+    return TEXT.estimateTitle;
   }
   if (isFeedUnknown) {
-    return { text: TEXT.unknownTank, color: "overlayWarning" };
+    return TEXT.unknownTank;
   }
-  if (feedingTankName === null) {
-    return alerts.isFeedLow ? { text: FUEL_TEXT.tank.low, color: "overlayWarning" } : null;
+  if (feedingTankName !== null) {
+    return TEXT.formatTank(feedingTankName);
   }
-  const isShort = feedingTankName.length <= MAX_SHORT_NAME_LENGTH;
-  const text = isShort ? feedingTankName.toUpperCase() : feedingTankName;
-  if (alerts.isFeedLow) {
-    return { text, color: "overlayWarning" };
-  }
-  return { text, color: alerts.isSwitchDue ? "overlayCaution" : "overlayAccent" };
+  return alerts.isFeedLow ? TEXT.lowTitle : TEXT.title;
 }
 
-function LabelLine({ summary, scale }: { summary: FuelSummary; scale: number }) {
-  const tankLabel = getTankLabel(summary);
-  const size = 12 * scale;
-  if (tankLabel === null) {
-    return (
-      <InstrumentText color="overlaySecondaryText" size={size} style={styles.title}>
-        {summary.unconfirmedReason === null ? TEXT.title : TEXT.estimateTitle}
-      </InstrumentText>
-    );
+function getLabelColor({ unconfirmedReason, feedingTankName, alerts }: FuelSummary): ColorName {
+  if (alerts.isFeedLow) {
+    return "overlayWarning";
   }
-  return (
-    <View style={[styles.labelLine, { gap: 3 * scale }]}>
-      {tankLabel.text.length > MAX_SHORT_NAME_LENGTH ? (
-        <AppIcon color="overlaySecondaryText" name="water" size={9 * scale} />
-      ) : (
-        <InstrumentText color="overlaySecondaryText" size={size} style={styles.title}>
-          {`${TEXT.title} ·`}
-        </InstrumentText>
-      )}
-      <InstrumentText color={tankLabel.color} size={size} style={styles.tankName}>
-        {tankLabel.text}
-      </InstrumentText>
-    </View>
-  );
+  if (alerts.isSwitchDue) {
+    return "overlayCaution";
+  }
+  const namesTank = unconfirmedReason === null && feedingTankName !== null;
+  return namesTank ? "overlayAccent" : "overlaySecondaryText";
+}
+
+function getTimeColor({ unconfirmedReason, isAwaitingFix, alerts }: FuelSummary): ColorName {
+  if (alerts.isReserveReached) {
+    return "overlayCaution";
+  }
+  return unconfirmedReason !== null || isAwaitingFix ? "overlayStaleText" : "overlayText";
 }
 
 /** The time to reserve and the feeding tank, over the flight display's glass. */
@@ -70,8 +54,8 @@ export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
     return null;
   }
   const isConfirmed = summary.unconfirmedReason === null;
+  const labelColor = getLabelColor(summary);
   const valueSize = (rect.height < TOUCH_TARGETS.inFlight ? 19 : 24) * scale;
-  const timeColor = summary.alerts.isReserveReached ? "overlayCaution" : "overlayText";
 
   return (
     <TapTarget
@@ -79,11 +63,16 @@ export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
       label={FUEL_TEXT.accessibility.field}
       onTap={() => showPage("engine")}
       pressedStyle={PRESSED_STYLE}
-      style={[styles.field, getAbsoluteStyle(rect, scale), { paddingLeft: 10 * scale }]}
+      style={[styles.field, getAbsoluteStyle(rect, scale), { paddingLeft: 9 * scale }]}
     >
-      <LabelLine scale={scale} summary={summary} />
+      <View style={[styles.labelLine, { gap: 3 * scale }]}>
+        <AppIcon color={labelColor} name="water" size={10 * scale} />
+        <InstrumentText color={labelColor} size={12 * scale} style={styles.label}>
+          {getLabel(summary)}
+        </InstrumentText>
+      </View>
       <View style={[styles.valueLine, { gap: 5 * scale }]}>
-        <InstrumentText color={isConfirmed ? timeColor : "overlayStaleText"} size={valueSize}>
+        <InstrumentText color={getTimeColor(summary)} size={valueSize}>
           {summary.timeToReserveText}
         </InstrumentText>
         <InstrumentText
@@ -100,7 +89,6 @@ export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
 const styles = StyleSheet.create({
   field: { justifyContent: "center", paddingRight: 3 },
   labelLine: { flexDirection: "row", alignItems: "center" },
-  title: { letterSpacing: 0.6 },
-  tankName: { flexShrink: 1 },
+  label: { flexShrink: 1 },
   valueLine: { flexDirection: "row", alignItems: "baseline" },
 });

@@ -76,7 +76,7 @@ function TimeToReserve({ summary, onSetFuel }: FuelSummaryCardProps) {
   const { scale, arrangement, isNarrow } = useFuelLayout();
   const { timeToReserveText, alerts } = summary;
   const fullSize = arrangement === "phone" && isNarrow ? 80 : 100;
-  const isLongTime = timeToReserveText.length > SHORT_TIME_LENGTH;
+  const isLongTime = arrangement === "phone" && timeToReserveText.length > SHORT_TIME_LENGTH;
   return (
     <>
       <View style={[styles.row, { gap: 10 * scale }]}>

@@ -37,7 +37,7 @@ export function FuelQuantity({ value, unit, size, color }: FuelQuantityProps) {
       <FuelText color={color} size={size} style={{ lineHeight: size * scale }}>
         {value}
       </FuelText>
-      <FuelCaption size={size > 60 ? 18 : 14}>{unit}</FuelCaption>
+      <FuelCaption size={size >= 60 ? 18 : 14}>{unit}</FuelCaption>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { Path, Svg } from "react-native-svg";
+import { DashGauge, GAUGE_CHANNELS } from "@/components/fuel/DashGauge";
 import { FuelCaption, FuelText } from "@/components/fuel/FuelText";
 import { useFuelLayout } from "@/components/fuel/useFuelLayout";
 import { useOpenScreen } from "@/components/settings/useOpenScreen";
@@ -14,7 +14,6 @@ import { isFuelEstimateAlert } from "@/domain/fuel/fuelAlerts";
 import { useAlerts } from "@/hooks/useAlerts";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDemoGuard } from "@/hooks/useDemoGuard";
-import { useEngineTelemetry } from "@/hooks/useEngineTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { usePalette } from "@/hooks/usePalette";
 import { usePolledValue } from "@/hooks/usePolledValue";
@@ -22,52 +21,9 @@ import { usePreferences } from "@/hooks/usePreferences";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import { FUEL_TEXT } from "@/i18n/fuelText";
 import type { Aircraft } from "@/types/aircraft";
-import { MISSING_VALUE } from "@/utils/format";
 
 const TEXT = FUEL_TEXT.banner;
 const BANNER_HEIGHT = 60;
-const GAUGE_CHANNELS = ["rpm", "oilPress", "oilTemp", "coolant", "fuelFlow", "egt", "cht"] as const;
-/** A 210° arc in a view box of 38 by 25. */
-const GAUGE_ARC_PATH = "M1.9 23.6A17.7 17.7 0 1 1 36.1 23.6";
-
-type GaugeChannel = (typeof GAUGE_CHANNELS)[number];
-
-function DashGauge({ channel, isShort }: { channel: GaugeChannel; isShort: boolean }) {
-  const { scale } = useFuelLayout();
-  const palette = usePalette();
-  const hasWarning = useEngineTelemetry(
-    ({ alerts }) =>
-      channel !== "fuelFlow" && [alerts[channel]].flat().some(({ level }) => level === "warning")
-  );
-  const color = hasWarning ? "warningText" : "staleText";
-  const { name, title, shortTitle } = TEXT.gauges[channel];
-  return (
-    <View
-      accessible
-      aria-label={name}
-      aria-valuetext={hasWarning ? TEXT.noDataWithWarning : TEXT.noData}
-      role="img"
-      style={[styles.gauge, { gap: 5 * scale }]}
-    >
-      <Svg height={25 * scale} viewBox="0 0 38 25" width={38 * scale}>
-        <Path
-          d={GAUGE_ARC_PATH}
-          fill="none"
-          opacity={hasWarning ? 1 : 0.5}
-          stroke={palette[color]}
-          strokeLinecap="round"
-          strokeWidth={2}
-        />
-      </Svg>
-      <FuelText color={color} size={16} style={[styles.dash, { top: 7 * scale }]}>
-        {MISSING_VALUE}
-      </FuelText>
-      <FuelText color={color} size={12}>
-        {isShort ? shortTitle : title}
-      </FuelText>
-    </View>
-  );
-}
 
 function SourceLink() {
   const { scale } = useFuelLayout();
@@ -225,8 +181,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-evenly",
   },
-  gauge: { alignItems: "center" },
-  dash: { position: "absolute" },
   action: { alignItems: "center", justifyContent: "center", borderLeftWidth: OUTLINE_WIDTH },
   warning: { justifyContent: "center" },
 });

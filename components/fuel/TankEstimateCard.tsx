@@ -16,7 +16,7 @@ const SIDE_PADDING = 10;
 const LARGE_SIZES = { value: 15, bar: 10 };
 const SMALL_SIZES = { value: 11, bar: 4 };
 const MAX_LARGE_TANK_COUNT = 2;
-const MAX_SHORT_NAME_LENGTH = 7;
+const MAX_SHORT_NAME_LENGTH = 5;
 
 function getColors(
   { unconfirmedReason }: FuelSummary,
@@ -38,9 +38,25 @@ interface TankLineProps {
   scale: number;
 }
 
+function hasLongTankName({ tanks }: FuelSummary): boolean {
+  return tanks.some(({ name }) => name.length > MAX_SHORT_NAME_LENGTH);
+}
+
+function UnitLabel({ summary, scale }: Omit<TankLineProps, "tank">) {
+  return (
+    <InstrumentText
+      color="overlaySecondaryText"
+      size={LABEL_SIZE * scale}
+      style={{ marginLeft: 2 * scale }}
+    >
+      {FUEL_TEXT.volumeSymbols[summary.unit]}
+    </InstrumentText>
+  );
+}
+
 function TankLine({ summary, tank, scale }: TankLineProps) {
   const colors = getColors(summary, tank);
-  const hasLongName = summary.tanks.some(({ name }) => name.length > MAX_SHORT_NAME_LENGTH);
+  const hasLongName = hasLongTankName(summary);
   const sizes = summary.tanks.length > MAX_LARGE_TANK_COUNT ? SMALL_SIZES : LARGE_SIZES;
   // A long name needs the whole line, so its marker moves into the card's padding.
   const markerMargin = hasLongName
@@ -68,6 +84,7 @@ function TankLine({ summary, tank, scale }: TankLineProps) {
         >
           {tank.levelText}
         </InstrumentText>
+        {hasLongName ? null : <UnitLabel scale={scale} summary={summary} />}
       </View>
       <LevelBar
         color={colors.bar}
@@ -93,9 +110,7 @@ export function TankEstimateCard({ rect, scale }: { rect: Rect; scale: number })
         <InstrumentText color="overlaySecondaryText" size={LABEL_SIZE * scale} style={styles.name}>
           {FUEL_TEXT.field.tanksTitle}
         </InstrumentText>
-        <InstrumentText color="overlaySecondaryText" size={LABEL_SIZE * scale}>
-          {FUEL_TEXT.volumeSymbols[summary.unit]}
-        </InstrumentText>
+        {hasLongTankName(summary) ? <UnitLabel scale={scale} summary={summary} /> : null}
       </View>
       <View style={[styles.tanks, { paddingBottom: 4 * scale }]}>
         {summary.tanks.map((tank) => (
@@ -109,6 +124,6 @@ export function TankEstimateCard({ rect, scale }: { rect: Rect; scale: number })
 const styles = StyleSheet.create({
   card: { pointerEvents: "none" },
   tanks: { flex: 1, justifyContent: "space-evenly" },
-  line: { flexDirection: "row", alignItems: "center" },
+  line: { flexDirection: "row", alignItems: "baseline" },
   name: { flex: 1 },
 });

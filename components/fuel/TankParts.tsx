@@ -23,7 +23,11 @@ export function TankHeading({ tank, isWide }: TankPartProps & { isWide: boolean 
   const { name, colors } = tank;
   return (
     <View style={[styles.heading, { height: 20 * scale }]}>
-      <FuelText color={colors.name} size={isWide || name.length <= MAX_SHORT_NAME_LENGTH ? 18 : 14}>
+      <FuelText
+        color={colors.name}
+        size={isWide || name.length <= MAX_SHORT_NAME_LENGTH ? 18 : 14}
+        style={styles.name}
+      >
         {name}
       </FuelText>
       {tank.isEstimated ? <EstimateBadge color={colors.value} /> : null}
@@ -100,6 +104,7 @@ export function TankFooter({ tank, isCompact = false }: TankPartProps & { isComp
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  name: { flexShrink: 1 },
   outline: { flex: 1, flexDirection: "row", alignItems: "flex-start", borderWidth: OUTLINE_WIDTH },
   capacity: { marginLeft: "auto" },
   status: { alignItems: "center", justifyContent: "center" },

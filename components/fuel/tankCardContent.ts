@@ -76,7 +76,7 @@ function getColors({ unconfirmedReason, alerts }: FuelSummary, { isFeeding, isLo
 function getFeedingDetail(summary: FuelSummary): string | null {
   const { isBurning, timeToSwitchMin, feedingTankName, tanks } = summary;
   if (!isBurning) {
-    return TEXT.notBurning;
+    return summary.isAwaitingFix ? TEXT.awaitingFix : TEXT.notBurning;
   }
   if (timeToSwitchMin !== null) {
     return TEXT.formatSwitchIn(timeToSwitchMin);
@@ -117,11 +117,13 @@ export function describeEstimatedTank(summary: FuelSummary, tank: TankSummary): 
 
 export function describeUnsetTank(
   { id, name, capacity }: FuelTank,
-  unit: VolumeUnit
+  unit: VolumeUnit,
+  isEstimateUnread: boolean
 ): TankCardContent {
   const unitSymbol = FUEL_TEXT.volumeSymbols[unit];
   const capacityText = capacity === null ? MISSING_VALUE : formatAvailableVolume(capacity, unit);
-  const title = capacity === null ? TEXT.withoutCapacity : TEXT.notSet;
+  const levelStatus = isEstimateUnread ? TEXT.unknown : TEXT.notSet;
+  const title = capacity === null ? TEXT.withoutCapacity : levelStatus;
   return {
     id,
     name,

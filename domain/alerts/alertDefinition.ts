@@ -30,7 +30,7 @@ export interface AlertDefinition {
   text: string | ((inputs: AlertInputs) => string) | null;
   page: RankedAlert["page"];
   /** When the alert is shown but makes no sound. */
-  inhibit: "onGround" | "engineStoppedOnGround";
+  inhibit: "onGround" | "engineStoppedOnGround" | "noFuelBurnOnGround";
   /**
    * `untilAcknowledged` sounds every 10 s, also if the alert clears and returns in between.
    * `whileSustained` does so only while the alert is active without interruption.

@@ -53,8 +53,12 @@ function raiseOccurrence(
 
 function isAudible(occurrence: AlertOccurrence, inputs: AlertInputs): boolean {
   const { definition, clearedAtMs, isAcknowledged } = occurrence;
-  const isInhibited =
-    !inputs.isAirborne && (definition.inhibit === "onGround" || inputs.isEngineStopped);
+  const groundInhibits = {
+    onGround: true,
+    engineStoppedOnGround: inputs.isEngineStopped,
+    noFuelBurnOnGround: inputs.fuel?.isBurning !== true,
+  };
+  const isInhibited = !inputs.isAirborne && groundInhibits[definition.inhibit];
   return clearedAtMs === null && !isAcknowledged && !isInhibited;
 }
 

@@ -4,7 +4,7 @@ import { FUEL_TEXT } from "@/i18n/fuelText";
 
 const TEXT = FUEL_TEXT.alerts;
 const ID_PREFIX = "fuelEstimate:";
-const FUEL_ALERT = { page: "engine", inhibit: "engineStoppedOnGround" } as const;
+const FUEL_ALERT = { page: "engine", inhibit: "noFuelBurnOnGround" } as const;
 
 /** Each tank has its own alert, so that acknowledging one cannot silence the next after a switch. */
 function createLowFeedAlert(tankIndex: number): AlertDefinition {

@@ -83,5 +83,6 @@ export function markUnconfirmed(estimate: FuelEstimate, reason: UnconfirmedReaso
 }
 
 export function confirmEstimate(estimate: FuelEstimate): FuelEstimate {
-  return { ...estimate, unconfirmedReason: null, groundTimeMs: 0, unobservedMs: null };
+  const unobservedMs = estimate.unobservedMs === null ? null : 0;
+  return { ...estimate, unconfirmedReason: null, groundTimeMs: 0, unobservedMs };
 }

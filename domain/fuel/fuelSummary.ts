@@ -40,6 +40,8 @@ export interface FuelSummary {
   unit: VolumeUnit;
   unconfirmedReason: UnconfirmedReason | null;
   isBurning: boolean;
+  /** No fuel burns, and without a fix the start of the taxi cannot be detected. */
+  isAwaitingFix: boolean;
   /** A dash while unconfirmed. */
   timeToReserveText: string;
   totalText: string;
@@ -115,6 +117,7 @@ export function summarizeFuel(estimate: FuelEstimate, unit: VolumeUnit): FuelSum
     unit,
     unconfirmedReason,
     isBurning,
+    isAwaitingFix: !isBurning && estimate.motion === "unknown",
     timeToReserveText: isConfirmed ? formatHoursAndMinutes(timeToReserveMin) : MISSING_VALUE,
     totalText: formatAvailableVolume(remainingL, unit),
     beforeReserveText: formatAvailableVolume(beforeReserveL, unit),

@@ -1,21 +1,23 @@
 import { StyleSheet, View } from "react-native";
+import { useFormLayout } from "@/components/forms/useFormLayout";
 import { AppText } from "@/components/ui/AppText";
 import { IconTile } from "@/components/ui/IconTile";
 import { Panel } from "@/components/ui/Panel";
 import { GAPS } from "@/constants/layout";
 import { SET_FUEL_TEXT } from "@/i18n/setFuelText";
 
-const NOTES = [
-  { ...SET_FUEL_TEXT.notes.timer, icon: "timer-outline" },
-  { ...SET_FUEL_TEXT.notes.switching, icon: "swap-horizontal" },
-  { ...SET_FUEL_TEXT.notes.confirming, icon: "checkmark-circle-outline" },
-] as const;
+const { timer, switching, confirming } = SET_FUEL_TEXT.notes;
+const TIMER_NOTE = { ...timer, icon: "timer-outline" } as const;
+const SWITCHING_NOTE = { ...switching, icon: "swap-horizontal" } as const;
+const CONFIRMING_NOTE = { ...confirming, icon: "checkmark-circle-outline" } as const;
 
 /** Explains the estimate, where the window has room for it. */
-export function FuelNotes() {
+export function FuelNotes({ hasTankChoice }: { hasTankChoice: boolean }) {
+  const { isTablet } = useFormLayout();
+  const notes = [TIMER_NOTE, ...(hasTankChoice ? [SWITCHING_NOTE] : []), CONFIRMING_NOTE];
   return (
-    <Panel style={styles.panel}>
-      {NOTES.map(({ icon, title, detail }) => (
+    <Panel style={[styles.panel, { padding: isTablet ? GAPS.xl : GAPS.md }]}>
+      {notes.map(({ icon, title, detail }) => (
         <View key={title} style={styles.note}>
           <IconTile icon={icon} />
           <AppText variant="label">{title}</AppText>
@@ -29,6 +31,6 @@ export function FuelNotes() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: "row", gap: GAPS.xxl, padding: GAPS.xl },
+  panel: { flexDirection: "row", gap: GAPS.xxl },
   note: { flex: 1, gap: GAPS.sm },
 });

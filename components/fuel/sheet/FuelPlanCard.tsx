@@ -69,26 +69,21 @@ interface FuelPlanCardProps {
   isFeedingAll: boolean;
 }
 
-/** A single tank has no feed to choose, and tanks that feed together have no reminder. */
-export function FuelPlanCard({ tanks, fields, isFeedingAll }: FuelPlanCardProps) {
+/** Tanks that feed together have no reminder. */
+function FeedSections({ tanks, isFeedingAll }: Omit<FuelPlanCardProps, "fields">) {
   const feedOptions = [
     ...tanks.map(({ id, name }) => ({ value: id, label: name })),
     { value: ALL_TANKS, label: TEXT.feed.all },
   ];
   return (
-    <Panel style={tanks.length <= MAX_UNSCROLLED_TANK_COUNT && styles.fullHeight}>
-      <PlanSection>
-        <FieldRow fields={fields} />
-      </PlanSection>
-      {tanks.length > 1 ? (
-        <ChoiceSection label={TEXT.feed.label} options={feedOptions} path="feed" />
-      ) : null}
+    <>
+      <ChoiceSection label={TEXT.feed.label} options={feedOptions} path="feed" />
       {isFeedingAll ? (
         <>
           <Divider />
           <PlanSection>
             <AppText color="secondaryText" variant="caption">
-              {tanks.length > 1 ? TEXT.feed.allNote : TEXT.notes.timer.detail}
+              {TEXT.feed.allNote}
             </AppText>
           </PlanSection>
         </>
@@ -100,12 +95,23 @@ export function FuelPlanCard({ tanks, fields, isFeedingAll }: FuelPlanCardProps)
           path="reminder"
         />
       )}
+    </>
+  );
+}
+
+export function FuelPlanCard({ tanks, fields, isFeedingAll }: FuelPlanCardProps) {
+  return (
+    <Panel style={tanks.length <= MAX_UNSCROLLED_TANK_COUNT && styles.fullHeight}>
+      <PlanSection>
+        <FieldRow fields={fields} />
+      </PlanSection>
+      {tanks.length > 1 ? <FeedSections isFeedingAll={isFeedingAll} tanks={tanks} /> : null}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  fullHeight: { flexGrow: 1 },
+  fullHeight: { flexGrow: 1, justifyContent: "space-evenly" },
   section: { paddingHorizontal: 10, paddingTop: GAPS.sm, paddingBottom: 10 },
   tabletSection: { paddingHorizontal: GAPS.xl, paddingTop: GAPS.lg, paddingBottom: 20 },
   error: { marginBottom: GAPS.xs },

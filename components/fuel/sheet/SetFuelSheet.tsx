@@ -76,7 +76,7 @@ export function SetFuelSheet({ profileId, tanks }: SetFuelSheetProps) {
           />
         </View>
       </View>
-      {isTablet ? <FuelNotes /> : null}
+      {isTablet || tanks.length === 1 ? <FuelNotes hasTankChoice={tanks.length > 1} /> : null}
     </EditorScreen>
   );
 }

@@ -1,0 +1,197 @@
+import { screen } from "@testing-library/react-native";
+import { renderFuelPage, TIME_LABEL } from "@/__tests__/components/fuel/renderFuel";
+import { advanceTime, getSpokenValue, pressButton } from "@/__tests__/support/renderApp";
+import { createMemoryStorage } from "@/dev/memoryStorage";
+import { createSampleAircraft } from "@/dev/sampleAircraft";
+import { createFuelEntries } from "@/dev/sampleFuel";
+import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
+import { createStorageEntries } from "@/dev/storedData";
+import { systemClock } from "@/utils/systemClock";
+
+const MINUTE_MS = 60_000;
+
+function queryButton(name) {
+  return screen.queryByRole("button", { name });
+}
+
+describe("before fuel is set", () => {
+  test("no time and no level is shown", async () => {
+    await renderFuelPage({ fuel: null });
+
+    expect(screen.queryByLabelText(TIME_LABEL)).toBeNull();
+    expect(getSpokenValue("Left tank estimate")).toBe("not set");
+  });
+
+  test.each([
+    ["no tanks", {}, "Add tanks"],
+    ["a tank without a capacity", { Left: 40, Right: null }, "Set capacity"],
+  ])("an aircraft with %s gets a link to the tanks editor", async (_, tankCapacities, label) => {
+    await renderFuelPage({ fuel: null, aircraft: { tankCapacities } });
+    expect(queryButton("Set fuel")).toBeNull();
+
+    await pressButton(label);
+
+    expect(screen.getByLabelText("Tank 1 capacity")).toBeOnTheScreen();
+  });
+});
+
+describe("with an estimate", () => {
+  test("the time, the total, the time on the tank and each tank are shown", async () => {
+    await renderFuelPage({ fuel: { levelsL: [26, 31], timeOnTankMs: 20 * MINUTE_MS } });
+
+    expect(
+      [
+        TIME_LABEL,
+        "Estimated total fuel",
+        "Time on this tank",
+        "Left tank estimate",
+        "Switch to Right",
+      ].map(getSpokenValue)
+    ).toEqual(["2:40 to reserve", "57 L", "20 min", "26 L, 65%, feeding", "31 L, 77%"]);
+  });
+
+  test("the values follow the volume unit", async () => {
+    await renderFuelPage({ settings: { volumeUnit: "usGallon" } });
+
+    expect(["Estimated total fuel", "Burn rate"].map(getSpokenValue)).toEqual([
+      "19.0 gal",
+      "4.8 gal/h",
+    ]);
+  });
+
+  test("one tap switches the tank", async () => {
+    await renderFuelPage();
+
+    await pressButton("Switch to Right");
+
+    expect(getSpokenValue("Right tank estimate")).toBe("40 L, 100%, feeding");
+  });
+
+  test("Undo restores the previous tank", async () => {
+    await renderFuelPage();
+    await pressButton("Switch to Right");
+
+    await pressButton("Undo");
+
+    expect(getSpokenValue("Left tank estimate")).toBe("32 L, 80%, feeding");
+  });
+
+  test("tanks that feed together offer no switch", async () => {
+    await renderFuelPage({ fuel: { feedingTankId: null } });
+
+    expect(queryButton(/^Switch to/)).toBeNull();
+  });
+
+  test("an empty feeding tank asks which tank feeds, and the answer takes the excess", async () => {
+    await renderFuelPage({ fuel: { levelsL: [0, 31], excessL: 2 } });
+    expect(screen.getByText("Which tank feeds?")).toBeOnTheScreen();
+    expect(getSpokenValue("Switch to Right")).toBe("unknown");
+
+    await pressButton("Switch to Right");
+
+    expect(getSpokenValue("Right tank estimate")).toBe("29 L, 72%, feeding");
+  });
+
+  test("nothing renders while the displayed values stay the same", async () => {
+    const app = await renderFuelPage();
+    await advanceTime(2000);
+    app.onCommit.mockClear();
+
+    await advanceTime(5000);
+
+    expect(app.onCommit).not.toHaveBeenCalled();
+  });
+});
+
+describe("while unconfirmed", () => {
+  beforeEach(() => renderFuelPage({ fuel: { unconfirmedReason: "longStop" } }));
+
+  test("the reason replaces the time", () => {
+    expect(screen.getByText(/12 hours on the ground/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(TIME_LABEL)).toBeNull();
+  });
+
+  test("Confirm restores the time", async () => {
+    await pressButton("Confirm");
+
+    expect(getSpokenValue(TIME_LABEL)).toBe("3:30 to reserve");
+  });
+});
+
+test("Try again shows an unread estimate, unconfirmed", async () => {
+  const storage = createMemoryStorage(
+    createStorageEntries({ rawEntries: createFuelEntries(createSampleAircraft()) })
+  );
+  storage.shouldReject = (_, key) => key === "fuel:kitfox";
+  await renderFuelPage({ storage });
+  storage.shouldReject = () => false;
+
+  await pressButton("Try again");
+
+  expect(getSpokenValue("Left tank estimate")).toBe("32 L, 80%, feeding, unconfirmed");
+});
+
+describe("the banner", () => {
+  test("says No engine data, with a dash on each gauge", async () => {
+    await renderFuelPage();
+
+    expect(screen.getByText("No engine data")).toBeOnTheScreen();
+    expect(screen.getAllByText("—")).toHaveLength(7);
+  });
+
+  test("opens Sensor source", async () => {
+    await renderFuelPage();
+
+    await pressButton("Sensor source");
+
+    expect(screen.getByRole("heading", { name: "Sensor source" })).toBeOnTheScreen();
+  });
+
+  test("says Coming soon with the external module selected", async () => {
+    await renderFuelPage({ settings: { sensorSource: "module" } });
+
+    expect(screen.getByText("Coming soon")).toBeOnTheScreen();
+  });
+
+  test("links to missing limits", async () => {
+    await renderFuelPage({ aircraft: { limits: null } });
+
+    await pressButton("Set limits");
+
+    expect(screen.getByLabelText("RPM redline")).toBeOnTheScreen();
+  });
+
+  test("starts the demo while parked", async () => {
+    await renderFuelPage();
+
+    await pressButton("Start demo");
+
+    expect(screen.getByTestId("demo-watermark")).toBeOnTheScreen();
+  });
+
+  test.each([21, 90])("does not offer the demo at %d kt", async (groundSpeedKt) => {
+    await renderFuelPage({ flight: { groundSpeedKt } });
+
+    expect(queryButton("Start demo")).toBeNull();
+  });
+
+  test("keeps a warning that was active when the data was lost", async () => {
+    await renderFuelPage({
+      settings: { sensorSource: "module" },
+      engineModuleSource: createScriptedEngineSource(systemClock, (elapsedMs) =>
+        elapsedMs < 1000 ? { oilPress: 8 } : null
+      ),
+    });
+
+    await advanceTime(4000);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/^OIL PRESS LOW/);
+    expect(getSpokenValue("Oil pressure")).toBe("no data, low warning");
+  });
+
+  test("does not show the estimate's own warning as a lost measurement", async () => {
+    await renderFuelPage({ fuel: { levelsL: [3, 40] } });
+
+    expect(screen.queryByText("when data was lost")).toBeNull();
+  });
+});

@@ -1,0 +1,86 @@
+import {
+  getFuel,
+  launchAirborne,
+  launchWithFuel,
+  MINUTE_MS,
+  RIGHT_ID,
+} from "@/__tests__/fuel/launchFuel";
+import { CRUISE, PARKED } from "@/__tests__/support/launchFlight";
+
+const SWITCH_DUE = { reminderMin: 30, timeOnTankMs: 30 * MINUTE_MS };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+function getAlerts(app) {
+  return app.stores.alerts.getState();
+}
+
+function listAlerts(app) {
+  return getAlerts(app).rankedAlerts.map(
+    ({ level, text }) => `${level}: ${text.replace("\n", " ")}`
+  );
+}
+
+test.each([
+  [{}, []],
+  [SWITCH_DUE, ["caution: SWITCH TANK EST"]],
+  [{ levelsL: [8, 0] }, ["caution: FUEL EST AT RESERVE"]],
+  [{ levelsL: [4, 40] }, ["warning: LEFT FUEL LOW EST"]],
+  [{ levelsL: [4, 4] }, ["warning: FUEL LOW EST", "caution: FUEL EST AT RESERVE"]],
+  [{ levelsL: [0, 6], feedingTankId: null, reserveMin: 0 }, ["warning: FUEL LOW EST"]],
+  [{ levelsL: [4, 4], unconfirmedReason: "longStop" }, []],
+])("in flight, %j raises %j", async (fuel, expectedAlerts) => {
+  expect(listAlerts(await launchAirborne(fuel))).toEqual(expectedAlerts);
+});
+
+test("a switch clears SWITCH TANK", async () => {
+  const app = await launchAirborne(SWITCH_DUE);
+
+  getFuel(app).switchTank(RIGHT_ID);
+
+  expect(listAlerts(app)).toEqual([]);
+});
+
+test("a low feeding tank sounds every 10 s in flight", async () => {
+  const app = await launchAirborne({ levelsL: [4, 40] });
+  app.playAlertSound.mockClear();
+
+  await app.fly(CRUISE, 30_000);
+
+  expect(app.playAlertSound.mock.calls).toEqual([["warning"], ["warning"], ["warning"]]);
+});
+
+test("a low feeding tank is silent while parked", async () => {
+  const app = await launchWithFuel({ levelsL: [4, 40] });
+
+  await app.fly(PARKED, 30_000);
+
+  expect(listAlerts(app)).toEqual(["warning: LEFT FUEL LOW EST"]);
+  expect(app.playAlertSound).not.toHaveBeenCalled();
+});
+
+test("a low feeding tank sounds during the taxi", async () => {
+  const app = await launchWithFuel({ levelsL: [4, 40] });
+
+  await app.fly({ ...PARKED, groundSpeedKt: 10 }, 6000);
+
+  expect(app.playAlertSound.mock.calls).toEqual([["warning"]]);
+});
+
+test("acknowledging one low tank does not silence the next", async () => {
+  const app = await launchAirborne({ levelsL: [4, 4], reserveMin: 0 });
+  getAlerts(app).acknowledgeAlert(getAlerts(app).rankedAlerts[0].id);
+
+  getFuel(app).switchTank(RIGHT_ID);
+
+  expect(getAlerts(app).rankedAlerts).toMatchObject([{ isAcknowledged: false }]);
+});
+
+test("measured levels clear the estimate's alerts", async () => {
+  const app = await launchAirborne({ levelsL: [4, 4] });
+
+  await app.runEngine({}, 1000);
+
+  expect(listAlerts(app)).toEqual([]);
+});

@@ -1,0 +1,267 @@
+import {
+  createEntry,
+  getFuel,
+  getRemainingL,
+  KITFOX,
+  LEFT_ID,
+  launchAirborne,
+  launchWithFuel,
+  MINUTE_MS,
+  RIGHT_ID,
+  takeOff,
+} from "@/__tests__/fuel/launchFuel";
+import { CRUISE, PARKED, stepWallClock } from "@/__tests__/support/launchFlight";
+import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
+
+const TAXI = { ...PARKED, groundSpeedKt: 10 };
+const TEN_MINUTES_MS = 10 * MINUTE_MS;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function visitBackground(app, durationMs) {
+  app.lifecycle.setState("background");
+  // The monotonic clock pauses while the device sleeps.
+  stepWallClock(durationMs);
+  app.lifecycle.setState("active");
+  await jest.advanceTimersByTimeAsync(0);
+  return app;
+}
+
+async function land(app) {
+  await app.fly(TAXI, 5000);
+  await app.fly(PARKED, 2 * MINUTE_MS);
+}
+
+test("publishes no summary until fuel is set", async () => {
+  const app = await launchAirborne(null);
+
+  expect(getFuel(app).summary).toBeNull();
+});
+
+test("72 L at 18 L/h reads 3:30 when set, and 2:40 in the 50th minute from the taxi", async () => {
+  const app = await launchWithFuel(null);
+  await getFuel(app).setFuel("kitfox", createEntry());
+  await app.fly(PARKED, 5 * MINUTE_MS);
+  const parkedTime = getFuel(app).summary.timeToReserveText;
+
+  await app.fly(TAXI, 5 * MINUTE_MS);
+  await app.fly(CRUISE, 45 * MINUTE_MS);
+
+  expect([parkedTime, getFuel(app).summary.timeToReserveText]).toEqual(["3:30", "2:40"]);
+});
+
+describe("10 minutes in flight burn 3 L and leave the estimate confirmed", () => {
+  const interruptions = {
+    "without GPS": async (app) => {
+      await app.fly(NO_FIX_FIELDS, TEN_MINUTES_MS);
+      return app;
+    },
+    "in the background": (app) => visitBackground(app, TEN_MINUTES_MS),
+    "in the demo": async (app) => {
+      app.updateSettings({ demoMode: true });
+      await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
+      app.updateSettings({ demoMode: false });
+      return app;
+    },
+    "across a restart": (app) => app.restart(TEN_MINUTES_MS, { flight: CRUISE }),
+    "with the clock stepped back 90 s": async (app) => {
+      stepWallClock(-90_000);
+      await app.fly(CRUISE, TEN_MINUTES_MS);
+      return app;
+    },
+    "with the clock stepped forward an hour": async (app) => {
+      stepWallClock(60 * MINUTE_MS);
+      await app.fly(CRUISE, TEN_MINUTES_MS);
+      return app;
+    },
+  };
+
+  test.each(Object.keys(interruptions))("%s", async (name) => {
+    const firstApp = await launchAirborne();
+    const initialL = getRemainingL(firstApp);
+
+    const app = await interruptions[name](firstApp);
+
+    expect(initialL - getRemainingL(app)).toBeCloseTo(3, 2);
+    await app.fly(CRUISE, 20_000);
+    expect(getFuel(app).summary.unconfirmedReason).toBeNull();
+  });
+});
+
+test("a clock step just before a restart does not count as flight time", async () => {
+  const app = await launchAirborne();
+  const initialL = getRemainingL(app);
+  stepWallClock(60 * MINUTE_MS);
+  await app.fly(CRUISE, 2000);
+
+  const nextApp = await app.restart(TEN_MINUTES_MS - 2000, { flight: CRUISE });
+
+  expect(initialL - getRemainingL(nextApp)).toBeCloseTo(3, 2);
+});
+
+test("stops burning after the landing", async () => {
+  const app = await launchAirborne();
+  await land(app);
+  const landedL = getRemainingL(app);
+
+  await app.fly(PARKED, TEN_MINUTES_MS);
+
+  expect(getRemainingL(app)).toBe(landedL);
+});
+
+test("reports the fuel used by a landed flight, also after a restart", async () => {
+  const app = await launchAirborne();
+  const flightId = app.getFlightState().flight.id;
+  await app.fly(CRUISE, 20 * MINUTE_MS);
+  await land(app);
+
+  const nextApp = await app.restart(MINUTE_MS);
+
+  expect(getFuel(nextApp).getFuelUsedL(flightId)).toBeCloseTo(6.2, 0);
+});
+
+test("reports no fuel used for a flight in which fuel was first set", async () => {
+  const app = await launchAirborne(null);
+  await getFuel(app).setFuel("kitfox", createEntry());
+  await app.fly(CRUISE, MINUTE_MS);
+
+  expect(getFuel(app).getFuelUsedL(app.getFlightState().flight.id)).toBeNull();
+});
+
+test("an entry in the air is confirmed and burns at once", async () => {
+  const app = await launchAirborne(null);
+  await getFuel(app).setFuel("kitfox", createEntry());
+  await app.fly(CRUISE, TEN_MINUTES_MS);
+
+  expect(getFuel(app).summary.timeToReserveText).toBe("3:20");
+});
+
+test("marks a parked estimate as awaiting a fix while there is no GPS", async () => {
+  const app = await launchWithFuel({}, { flight: NO_FIX_FIELDS });
+  await app.fly(NO_FIX_FIELDS, 2000);
+
+  expect(getFuel(app).summary.isAwaitingFix).toBe(true);
+});
+
+describe("selecting another aircraft in flight", () => {
+  async function flyWithOtherAircraftSelected() {
+    const app = await launchAirborne();
+    app.updateSettings({ activeProfileId: "zenith" });
+    await app.fly(CRUISE, TEN_MINUTES_MS);
+    return app;
+  }
+
+  test("burns from the aircraft that took off", async () => {
+    const app = await flyWithOtherAircraftSelected();
+
+    expect([Math.round(getRemainingL(app)), getRemainingL(app, "zenith")]).toEqual([69, 72]);
+  });
+
+  test("shows the fuel of the aircraft that took off", async () => {
+    const { aircraft, summary } = getFuel(await flyWithOtherAircraftSelected());
+
+    expect([aircraft.profile.id, summary.totalText]).toEqual(["kitfox", "68"]);
+  });
+});
+
+describe("the estimate turns unconfirmed", () => {
+  const causes = {
+    longStop: async () => (await launchWithFuel()).restart(12 * 60 * MINUTE_MS),
+    missedTakeoff: async () => {
+      const app = await launchWithFuel({}, { flight: CRUISE });
+      await app.fly(CRUISE, 10_000);
+      return app;
+    },
+    missedLanding: async () => {
+      const app = await (await launchAirborne()).restart(TEN_MINUTES_MS);
+      await app.fly(PARKED, 2 * MINUTE_MS);
+      return app;
+    },
+    lastSeenTaxiing: async () => {
+      const app = await launchWithFuel();
+      await app.fly(TAXI, MINUTE_MS);
+      return visitBackground(app, 60 * MINUTE_MS);
+    },
+    clockBackwards: async () => visitBackground(await launchWithFuel(), -MINUTE_MS),
+    tanksChanged: async () => {
+      const app = await launchWithFuel();
+      await app.stores.aircraft.getState().saveTanks("kitfox", KITFOX.tanks.slice(0, 1));
+      return app;
+    },
+  };
+
+  test.each(Object.keys(causes))("for %s, and stays so across a restart", async (reason) => {
+    const app = await (await causes[reason]()).restart(2 * MINUTE_MS);
+
+    expect(getFuel(app).summary).toMatchObject({
+      unconfirmedReason: reason,
+      timeToReserveText: "—",
+    });
+  });
+});
+
+test("a confirmation after 45 minutes in the background gives the fuel that is left", async () => {
+  const app = await visitBackground(await launchAirborne(), 45 * MINUTE_MS);
+  await app.fly(CRUISE, 20_000);
+
+  getFuel(app).confirmFuel();
+
+  expect(getFuel(app).summary.timeToReserveText).toBe("2:44");
+});
+
+describe("measured levels", () => {
+  test("replace the summary", async () => {
+    const app = await launchAirborne();
+
+    await app.runEngine({}, 1000);
+
+    expect(getFuel(app).summary).toBeNull();
+  });
+
+  test("do not enter the estimate, which returns when the data is lost", async () => {
+    const app = await launchAirborne();
+    await app.runEngine({ tankLevels: [10, 10] }, TEN_MINUTES_MS);
+
+    await app.runEngine(null, 4000);
+
+    expect(getFuel(app).summary.totalText).toBe("68");
+  });
+});
+
+describe("the demo on the ground", () => {
+  async function runDemo() {
+    const app = await launchWithFuel();
+    app.updateSettings({ demoMode: true });
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    return app;
+  }
+
+  test("hides the estimate", async () => {
+    expect(getFuel(await runDemo()).summary).toBeNull();
+  });
+
+  test("burns nothing", async () => {
+    expect(getRemainingL(await runDemo())).toBe(72);
+  });
+});
+
+test("the Undo of a switch does nothing after a later switch", async () => {
+  const app = await takeOff(await launchWithFuel({ feedingTankId: null }));
+  const undoFirstSwitch = getFuel(app).switchTank(LEFT_ID);
+  getFuel(app).switchTank(RIGHT_ID);
+
+  undoFirstSwitch();
+
+  expect(getFuel(app).summary.feedingTankName).toBe("Right");
+});
+
+test("the Undo of a switch does nothing after an entry", async () => {
+  const app = await launchWithFuel();
+  const undoSwitch = getFuel(app).switchTank(RIGHT_ID);
+  await getFuel(app).setFuel("kitfox", createEntry([10, 10], { feedingTankId: RIGHT_ID }));
+
+  undoSwitch();
+
+  expect(getFuel(app).summary).toMatchObject({ feedingTankName: "Right", totalText: "20" });
+});
