@@ -1,10 +1,11 @@
+import type { FlightRecord } from "@/domain/currentFlight/flightRecord";
 import {
   calculateTotals,
   type FlightIndex,
   getPageYear,
   MS_PER_MINUTE,
 } from "@/domain/flightLog/flightLogRecords";
-import { getFlightIndexKey, getFlightPageKey } from "@/storage/storageKeys";
+import { CURRENT_FLIGHT_KEY, getFlightIndexKey, getFlightPageKey } from "@/storage/storageKeys";
 import type { HourSettings, LoggedFlight } from "@/types/flightLog";
 
 const NEWEST_TAKEOFF_EPOCH_MS = Date.parse("2026-10-17T09:42:00Z");
@@ -57,4 +58,19 @@ export function createFlightLogEntries(
     index.pages.push({ year, totals: calculateTotals(pageFlights) });
   }
   return { ...entries, [getFlightIndexKey(profileId)]: JSON.stringify(index) };
+}
+
+/** Returns the storage entry of `flights` that have landed and are not in the log yet. */
+export function createUnloggedFlightEntries(
+  flights: readonly LoggedFlight[],
+  profileId: string | null = "kitfox"
+): Record<string, string> {
+  const record: FlightRecord = {
+    savedAtEpochMs: 0,
+    airborne: null,
+    altitudeAlert: { bugFt: null, phase: "approaching" },
+    taxiBack: null,
+    unloggedFlights: flights.map((flight) => ({ ...flight, profileId, minAltitudeFt: 800 })),
+  };
+  return { [CURRENT_FLIGHT_KEY]: JSON.stringify(record) };
 }

@@ -3,29 +3,17 @@ import {
   createFlightLogEntries,
   createSampleFlight,
   createSampleFlights,
+  createUnloggedFlightEntries,
 } from "@/dev/sampleFlights";
 import type { Scenario } from "@/dev/scenarios/scenario";
 import { createScriptedFlightSource } from "@/dev/scriptedFlightSource";
 import type { StoredData } from "@/dev/storedData";
 import { MAX_FLIGHT_COUNT } from "@/domain/flightLog/flightLogRecords";
-import { CURRENT_FLIGHT_KEY, getFlightPageKey } from "@/storage/storageKeys";
+import { getFlightPageKey } from "@/storage/storageKeys";
 
 const GOAL = { goalHours: 40 };
+const UNLOGGED_FLIGHT = createSampleFlight(11, { takeoffEpochMs: Date.parse("2026-10-24T10:00Z") });
 const PAGE_KEY = getFlightPageKey("kitfox", 2026);
-
-const UNLOGGED_FLIGHT_RECORD = JSON.stringify({
-  savedAtEpochMs: 0,
-  airborne: null,
-  altitudeAlert: { bugFt: null, phase: "approaching" },
-  taxiBack: null,
-  unloggedFlights: [
-    {
-      ...createSampleFlight(-1, { durationMs: 3_600_000 }),
-      profileId: "kitfox",
-      minAltitudeFt: 800,
-    },
-  ],
-});
 
 /** `createEntries` runs only if the scenario is selected, since some have thousands of flights. */
 function createLogScenario(
@@ -100,7 +88,7 @@ export const FLIGHT_LOG_SCENARIOS: Record<string, Scenario> = {
     [getFlightPageKey("kitfox", 2025)]: "{",
   })),
   "flights-waiting": createLogScenario(
-    () => ({ ...createSampleLog(), [CURRENT_FLIGHT_KEY]: UNLOGGED_FLIGHT_RECORD }),
+    () => ({ ...createSampleLog(), ...createUnloggedFlightEntries([UNLOGGED_FLIGHT]) }),
     {},
     { rejectsWrites: true }
   ),
