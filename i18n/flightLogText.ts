@@ -75,7 +75,7 @@ export const FLIGHT_LOG_TEXT = {
   empty: {
     title: "No flights yet",
     detail:
-      "Fly with KitGlass open and this aircraft active. Each flight appears here after you land.",
+      "Fly with KitGlass open and this aircraft active. Each flight appears here after you land. Hours flown before go under Goal.",
   },
   unread: {
     title: "Could not read the flights",

@@ -34,7 +34,7 @@ function FlightActions({ profileId, row: { flight, flightNumber } }: FlightActio
   return (
     <>
       <ActionButton
-        icon="pencil"
+        icon="create-outline"
         label={TEXT.correct}
         onPress={() => openScreen(getDurationEditorHref(profileId, flight.id))}
         style={styles.correctButton}

@@ -39,7 +39,7 @@ function MonthHeading({ row }: { row: MonthRow }) {
 /** Marks a duration that was corrected or, until then, one that may be too short. */
 function DurationMark({ flight }: { flight: LoggedFlight }) {
   if (flight.correctedDurationMin !== null) {
-    return <AppIcon color="secondaryText" name="pencil" size={14} />;
+    return <AppIcon color="secondaryText" name="create-outline" size={16} />;
   }
   return flight.isTakeoffObserved && flight.isLandingObserved ? null : (
     <AppIcon color="cautionText" name="alert-circle" size={16} />

@@ -4,7 +4,9 @@ import { FlightDetail } from "@/components/flightLog/FlightDetail";
 import { FlightList } from "@/components/flightLog/FlightList";
 import { FlightLogNotices } from "@/components/flightLog/FlightLogNotices";
 import { SummaryCard } from "@/components/flightLog/SummaryCard";
-import { MessagePanel } from "@/components/settings/MessagePanel";
+import { AppText } from "@/components/ui/AppText";
+import { IconTile } from "@/components/ui/IconTile";
+import { Panel } from "@/components/ui/Panel";
 import { GAPS, MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { calculateTotalMin } from "@/domain/flightLog/flightFormat";
 import { createFlightRows } from "@/domain/flightLog/flightRows";
@@ -14,7 +16,7 @@ import type { AircraftProfile } from "@/types/aircraft";
 import type { FlightList as FlightListData, FlightLogSummary } from "@/types/flightLog";
 
 const TWO_COLUMN_MIN_WIDTH = 620;
-const LARGE_DETAIL_MIN_WIDTH = 480;
+const LARGE_DETAIL_MIN_WIDTH = 450;
 const LIST_WIDTHS = { minimum: 280, phoneRatio: 0.43, tabletRatio: 0.38 };
 /** In a tall window the detail keeps its proportions instead of filling the height. */
 const MAX_DETAIL_HEIGHTS = { regular: 460, large: 640 };
@@ -40,6 +42,20 @@ function useFlightLogLayout() {
   };
 }
 
+function NoFlightsPanel() {
+  return (
+    <Panel style={[styles.grow, styles.noFlights]}>
+      <IconTile icon="book-outline" size={56} />
+      <AppText role="heading" variant="title">
+        {TEXT.empty.title}
+      </AppText>
+      <AppText color="secondaryText" style={styles.noFlightsDetail}>
+        {TEXT.empty.detail}
+      </AppText>
+    </Panel>
+  );
+}
+
 interface FlightLogContentsProps {
   profile: AircraftProfile;
   summary: FlightLogSummary;
@@ -62,11 +78,11 @@ export function FlightLogContents({ profile, summary, list }: FlightLogContentsP
     return (
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[sidePadding, { gap, paddingBottom: bottomPadding }]}
+        contentContainerStyle={[styles.grow, sidePadding, { gap, paddingBottom: bottomPadding }]}
       >
         {summaryCard}
         {notices}
-        <MessagePanel {...TEXT.empty} icon="aircraft" isHorizontal={!isTablet && hasTwoColumns} />
+        <NoFlightsPanel />
       </ScrollView>
     );
   }
@@ -112,4 +128,7 @@ export function FlightLogContents({ profile, summary, list }: FlightLogContentsP
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  noFlights: { alignItems: "center", justifyContent: "center", gap: GAPS.sm, padding: GAPS.lg },
+  noFlightsDetail: { maxWidth: 440, textAlign: "center" },
 });

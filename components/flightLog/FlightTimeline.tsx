@@ -69,7 +69,7 @@ function DurationNote({ flight }: { flight: LoggedFlight }) {
   const color = isCorrected ? "secondaryText" : "cautionText";
   return (
     <View style={styles.note}>
-      <AppIcon color={color} name={isCorrected ? "pencil" : "alert-circle"} size={16} />
+      <AppIcon color={color} name={isCorrected ? "create-outline" : "alert-circle"} size={16} />
       <AppText color={color} style={styles.noteText} variant="caption">
         {text}
       </AppText>

@@ -26,9 +26,7 @@ function AircraftIdentity({ profile, summary }: SummaryCardProps) {
     <View style={[styles.identity, { gap: isTablet ? GAPS.lg : GAPS.sm }]}>
       <IconTile color="textOnAccent" fill="accent" icon="aircraft" size={isTablet ? 64 : 40} />
       <View style={styles.fill}>
-        <AppText numberOfLines={2} variant={isTablet ? "title" : "heading"}>
-          {profile.name}
-        </AppText>
+        <AppText variant={isTablet ? "title" : "heading"}>{profile.name}</AppText>
         <AppText color="secondaryText" variant={isTablet ? "body" : "caption"}>
           {detail}
         </AppText>

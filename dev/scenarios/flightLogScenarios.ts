@@ -15,7 +15,7 @@ const GOAL = { goalHours: 40 };
 const UNLOGGED_FLIGHT = createSampleFlight(11, { takeoffEpochMs: Date.parse("2026-10-24T10:00Z") });
 const PAGE_KEY = getFlightPageKey("kitfox", 2026);
 
-/** `createEntries` runs only if the scenario is selected, since some have thousands of flights. */
+/** `createEntries` runs only if the scenario is selected, since one has thousands of flights. */
 function createLogScenario(
   createEntries: () => Record<string, string>,
   storedData: StoredData = {},
@@ -95,6 +95,10 @@ export const FLIGHT_LOG_SCENARIOS: Record<string, Scenario> = {
   "flights-full": createLogScenario(() =>
     createFlightLogEntries(createSampleFlights(MAX_FLIGHT_COUNT, 2))
   ),
-  "flights-200": createLogScenario(() => createFlightLogEntries(createSampleFlights(200, 3))),
-  "flights-2000": createLogScenario(() => createFlightLogEntries(createSampleFlights(2000, 3))),
+  // The benchmark fills the storage itself. Without samples, only the log's own work is measured.
+  "flights-in-browser-storage": {
+    createServices: ({ clock }) => ({
+      flightSource: createScriptedFlightSource(clock, () => null),
+    }),
+  },
 };

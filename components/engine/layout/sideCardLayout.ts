@@ -87,9 +87,14 @@ function layOutTankRow(row: Rect, tank: FuelTank, index: number): SideCardLayout
   const gap = clampToRange(row.height * 0.14, 3, 7);
   const textY = getRectCenter(row).y - (barHeight + gap) / 2;
   const bar = { x, y: textY + size * 0.36 + gap, width, height: barHeight };
-  const percentWidth = size * 2 + 13;
+  const percentWidth = size * 2 + 14;
   const label = ENGINE_TEXT.accessibility.formatTankLabel(tank.name);
-  const nameRect = { x, y: textY - 7, width: width - percentWidth, height: 16 };
+  const nameRect = {
+    x,
+    y: textY + (size - MIN_TEXT_SIZE) * 0.35 - 8.5,
+    width: width - percentWidth,
+    height: 16,
+  };
   const indicator = { kind: "bar", scale: FUEL_SCALE, rect: bar } as const;
   return {
     group: mergeGroups([
