@@ -3,7 +3,7 @@ import { createTaskQueue, type EnqueueTask } from "@/storage/taskQueue";
 import type { KeyValueStorage } from "@/types/services";
 import type { ReadError } from "@/types/storage";
 
-export interface ReadResult<Value> {
+interface ReadResult<Value> {
   /** Null for an absent key and after an error. */
   value: Value | null;
   error: ReadError | null;

@@ -8,11 +8,12 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import type { IconName } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
+import { Divider } from "@/components/ui/Divider";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
-import { CORNER_RADII, GAPS } from "@/constants/layout";
+import { GAPS } from "@/constants/layout";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
 import { type RecordProblem, SETTINGS_TEXT } from "@/i18n/settingsText";
@@ -76,23 +77,24 @@ function ActiveAircraftDetails({ aircraft }: { aircraft: Aircraft }) {
   const { isTablet } = useViewport();
   const openScreen = useOpenScreen();
   return (
-    <View style={[styles.details, { gap: isTablet ? GAPS.md : GAPS.sm }]}>
-      <SpeedSummary speeds={aircraft.profile} />
-      <View style={styles.editorButtons}>
-        {getEditorLinks(aircraft).map(({ shortLabel, icon, href, problem }) => (
-          <ActionButton
-            icon={problem ? PROBLEM_ICONS[problem] : icon}
-            key={shortLabel}
-            label={shortLabel}
-            onPress={() => openScreen(href)}
-            style={styles.editorButton}
-          />
-        ))}
+    <>
+      <View style={[styles.details, { gap: isTablet ? GAPS.md : GAPS.sm }]}>
+        <SpeedSummary speeds={aircraft.profile} />
+        <View style={styles.editorButtons}>
+          {getEditorLinks(aircraft).map(({ shortLabel, icon, href, problem }) => (
+            <ActionButton
+              icon={problem ? PROBLEM_ICONS[problem] : icon}
+              key={shortLabel}
+              label={shortLabel}
+              onPress={() => openScreen(href)}
+              style={styles.editorButton}
+            />
+          ))}
+        </View>
       </View>
-      <Panel fill="raisedPanel" style={styles.flightLogLink}>
-        <FlightLogLink onOpen={openScreen} profileId={aircraft.profile.id} />
-      </Panel>
-    </View>
+      <Divider />
+      <FlightLogLink onOpen={openScreen} profileId={aircraft.profile.id} />
+    </>
   );
 }
 
@@ -144,7 +146,6 @@ const styles = StyleSheet.create({
     columnGap: GAPS.sm,
   },
   details: { paddingHorizontal: GAPS.md, paddingBottom: GAPS.md },
-  flightLogLink: { borderRadius: CORNER_RADII.control },
   editorButtons: { flexDirection: "row", flexWrap: "wrap", gap: GAPS.sm },
   editorButton: { flexGrow: 1, gap: GAPS.xs, paddingHorizontal: GAPS.xs },
 });

@@ -13,12 +13,13 @@ import { convertToDisplayUnit, UNITS } from "@/utils/units";
 
 const SPEED_KEYS = ["vs0", "vs1", "vfe", "vno", "vne"] as const;
 
-/** The five V-speeds in the selected unit, above the bands that they give the speed tape. */
+/** The speed tape's bands, and the five V-speeds in the selected unit. */
 export function SpeedSummary({ speeds }: { speeds: VSpeeds }) {
   const unit = usePreferences((state) => state.settings.speedUnit);
   const { isTablet } = useViewport();
   return (
     <View style={styles.summary}>
+      <BandBar preview={buildBandScale(SPEED_BAR, speeds)} trackHeight={8} />
       <View style={styles.row}>
         {SPEED_KEYS.map((key) => (
           <View accessible key={key}>
@@ -33,7 +34,6 @@ export function SpeedSummary({ speeds }: { speeds: VSpeeds }) {
           </View>
         ))}
       </View>
-      <BandBar preview={buildBandScale(SPEED_BAR, speeds)} trackHeight={8} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
+import { useViewport } from "@/hooks/useViewport";
 import { COMMON_TEXT } from "@/i18n/commonText";
 
 interface AppDialogProps {
@@ -21,10 +22,11 @@ interface AppDialogProps {
  */
 export function AppDialog({ title, onClose, children }: AppDialogProps) {
   const palette = usePalette();
+  const paddingBottom = Math.max(useViewport().insets.bottom, GAPS.md);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay isOpen onRequestClose={onClose}>
-      <View aria-modal style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
+      <View aria-modal style={[styles.backdrop, { backgroundColor: palette.scrim, paddingBottom }]}>
         <AppPressable
           aria-label={COMMON_TEXT.close}
           onPress={onClose}
@@ -46,6 +48,6 @@ export function AppDialog({ title, onClose, children }: AppDialogProps) {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: GAPS.md },
-  dialog: { width: "100%", maxWidth: 420, maxHeight: "100%", borderRadius: CORNER_RADII.dialog },
+  dialog: { width: "100%", maxWidth: 480, maxHeight: "100%", borderRadius: CORNER_RADII.dialog },
   content: { gap: GAPS.md, paddingHorizontal: GAPS.xl, paddingVertical: GAPS.lg },
 });

@@ -87,9 +87,19 @@ const SETTINGS_PAGE_STATES: ScreenState[] = [
 export const SETTINGS_STATES: ScreenState[] = [
   { name: "first-launch", scenario: "first-launch" },
   ...SETTINGS_PAGE_STATES.map((state) => ({ ...state, pageIndex: 2 })),
-  { name: "settings-unread", scenario: "unread-settings", elapsedMs: AFTER_TOAST_MS, prepare: tapButtons("I understand") },
+  {
+    name: "settings-unread",
+    scenario: "unread-settings",
+    elapsedMs: AFTER_TOAST_MS,
+    prepare: tapButtons("I understand"),
+  },
   { name: "prompt-unread-aircraft", scenario: "unread-aircraft", elapsedMs: AFTER_TOAST_MS },
-  { name: "engine-unread-records", scenario: "unread-records", pageIndex: 1, elapsedMs: AFTER_TOAST_MS },
+  {
+    name: "engine-unread-records",
+    scenario: "unread-records",
+    pageIndex: 1,
+    elapsedMs: AFTER_TOAST_MS,
+  },
   { name: "prompt-none-active", scenario: "settings-none-active" },
   { name: "sensor-source", scenario: "settings", path: "/sensor-source" },
   { name: "sensor-source-connected", scenario: "sensor-module-connected", path: "/sensor-source" },
