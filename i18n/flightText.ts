@@ -84,7 +84,6 @@ export const FLIGHT_ACCESSIBILITY_TEXT = {
     speed: "Switches between knots and MPH",
     altitude: "Sets the altitude bug",
     course: "Opens the course dial",
-    engineAlert: "Opens the engine panel",
     mountFlag: "Explains the flag",
     theme: "Shows the three themes",
     demoChip: "Offers to exit the demo",

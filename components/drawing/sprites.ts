@@ -26,7 +26,7 @@ export interface Sprite {
  * Rasterizes what `drawContent` draws inside `bounds`, so that a frame needs one call for it.
  * The sprite's edges lie on the pixel grid, which keeps it as sharp as direct drawing.
  */
-export function rasterizeSprite(
+function rasterizeSprite(
   tools: DrawingTools,
   bounds: Rect,
   pixelsPerUnit: number,
@@ -103,9 +103,9 @@ function drawImage(painter: Painter, sprite: Sprite, rect: Rect, opacity: number
   );
 }
 
-export function drawSprite(painter: Painter, sprite: Sprite, opacity = 1): void {
+export function drawSprite(painter: Painter, sprite: Sprite): void {
   "worklet";
-  drawImage(painter, sprite, sprite.rect, opacity);
+  drawImage(painter, sprite, sprite.rect, 1);
 }
 
 /** Draws `sprite` with the origin of its content at `origin`. */

@@ -38,12 +38,12 @@ export function InstrumentTargets({
     updateSettings({ speedUnit: speedUnit === "kt" ? "mph" : "kt" });
   }
 
-  // The strip's target includes the raised track box.
+  // The strip's target includes the raised track box, and lies under the altitude tape's.
   const trackRect = insetRect(headingStrip, { top: trackBox.y - headingStrip.y });
   const buttons = [
+    { name: "track", rect: trackRect, hint: hints.course, onTap: onOpenCourse },
     { name: "speed", rect: speedTape, hint: hints.speed, onTap: toggleSpeedUnit },
     { name: "altitude", rect: altitudeTape, hint: hints.altitude, onTap: onOpenAltitudeBug },
-    { name: "track", rect: trackRect, hint: hints.course, onTap: onOpenCourse },
   ] as const;
   const indicators = [
     { name: "turnCue", rect: layout.turnCues.right },

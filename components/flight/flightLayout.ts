@@ -2,12 +2,23 @@ import { PAGE_DOTS_HEIGHT, TOUCH_TARGETS } from "@/constants/layout";
 import type { Point, Rect, Viewport } from "@/types/geometry";
 import { insetRect } from "@/utils/geometry";
 
-/** The narrowest safe area, in canvas units, that holds both tapes and the roll arc. */
-const MIN_CONTENT_WIDTH = 667;
 /** A narrower display takes the narrow altitude tape. */
 const COMPACT_CONTENT_WIDTH = 700;
-const PHONE_METRICS = { shorterSide: 393, margin: 8, topRowHeight: 26, maxTurnCueWidth: 110 };
-const TABLET_METRICS = { shorterSide: 621, margin: 10, topRowHeight: 46, maxTurnCueWidth: 118 };
+/** In canvas units. `minWidth` is the narrowest safe area that holds both tapes and the roll arc. */
+const PHONE_METRICS = {
+  shorterSide: 393,
+  minWidth: 640,
+  margin: 8,
+  topRowHeight: 26,
+  maxTurnCueWidth: 110,
+};
+const TABLET_METRICS = {
+  shorterSide: 621,
+  minWidth: 667,
+  margin: 10,
+  topRowHeight: 46,
+  maxTurnCueWidth: 118,
+};
 
 export const GLASS_GAP = 6;
 export const GLASS_RADIUS = 12;
@@ -32,9 +43,12 @@ export type FlightLayout = ReturnType<typeof calculateFlightLayout>;
 
 type Metrics = typeof PHONE_METRICS;
 
-function calculateScale({ width, height, insets }: Viewport, { shorterSide }: Metrics): number {
+function calculateScale(
+  { width, height, insets }: Viewport,
+  { shorterSide, minWidth }: Metrics
+): number {
   const preferredScale = Math.max(1, Math.min(width, height) / shorterSide);
-  return Math.min(preferredScale, (width - insets.left - insets.right) / MIN_CONTENT_WIDTH);
+  return Math.min(preferredScale, (width - insets.left - insets.right) / minWidth);
 }
 
 function calculateContentRect({ width, height, insets }: Viewport, scale: number, margin: number) {

@@ -138,6 +138,7 @@ describe("flight path marker", () => {
     "is on the horizon in level flight at %d° of bank",
     async (rollDeg) => {
       const y = findMarkerY(await captureFlight({ rollDeg, pitchDeg: 5, flightPathDeg: 0 }));
+      await screen.unmount();
       const canvas = await captureFlight({ rollDeg, pitchDeg: 5 });
 
       expect(classifyBackground(canvas, center.x, y - 3)).toBe("sky");

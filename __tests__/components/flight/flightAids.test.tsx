@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { pressControl } from "@/__tests__/components/settings/settingsActions";
 import {
   advanceTime,
   getSpokenValue,
@@ -7,6 +8,7 @@ import {
   swipeLeft,
   swipeRight,
 } from "@/__tests__/support/renderApp";
+import { DEMO_GUARD_TEXT } from "@/i18n/currentFlightText";
 
 describe("altitude bug", () => {
   async function captureThenFly(fields) {
@@ -36,9 +38,10 @@ describe("altitude bug", () => {
 
 describe("flight timer", () => {
   async function startDemo() {
-    await swipeLeft();
-    await pressButton(/demo/i);
-    await swipeRight();
+    await swipeLeft(2);
+    await pressControl("switch", "Demo mode");
+    await pressButton(DEMO_GUARD_TEXT.confirmLabel);
+    await swipeRight(2);
   }
 
   test("starts 5 s after take-off", async () => {

@@ -37,6 +37,7 @@ function listOverlaps(rectsByName) {
 }
 
 describe.each([
+  [640, 360, NO_INSETS],
   [667, 375, NO_INSETS],
   [800, 360, NO_INSETS],
   [852, 393, { top: 0, right: 59, bottom: 21, left: 59 }],

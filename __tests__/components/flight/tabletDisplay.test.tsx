@@ -16,12 +16,12 @@ import { FUEL_TEXT } from "@/i18n/fuelText";
 
 const PALETTE = PALETTES.dark;
 const { roseCenter, scale } = TABLET_FLIGHT_LAYOUT;
-/** The disc inside the rose's labels, above the track box. */
+/** Contains the pointers, but neither the labels nor the bug. */
 const POINTER_AREA = scaleTabletRect({
-  x: roseCenter.x - 82,
-  y: roseCenter.y - 82,
-  width: 164,
-  height: 82,
+  x: roseCenter.x - 62,
+  y: roseCenter.y - 74,
+  width: 124,
+  height: 74,
 });
 
 async function renderTabletInFlight(flight = {}, storedData = {}) {

@@ -48,7 +48,7 @@ const NEIGHBOUR_OPACITY = 0.5;
 /** Outside this range, a label beside the readout has five characters and reaches the drum. */
 const SHORT_LABEL_RANGE_FT = { minimum: -900, maximum: 9900 };
 
-export type AltitudeTape = ReturnType<typeof createAltitudeTape>;
+type AltitudeTape = ReturnType<typeof createAltitudeTape>;
 
 /** `drumCenter` is the centre of the current drum row. */
 function createReadoutBox(builder: ArtworkBuilder, left: number, drumCenter: Point) {

@@ -49,7 +49,7 @@ const TICK_WINDOW = {
   height: ROSE_RADIUS + 33,
 };
 
-export type CompassRose = NonNullable<ReturnType<typeof createCompassRose>>;
+type CompassRose = NonNullable<ReturnType<typeof createCompassRose>>;
 
 /** Returns the outline of `strip` and the rose, which meet in two fillets, as an SVG path. */
 function formatGlassOutline(strip: Rect, center: Point): string {

@@ -21,7 +21,7 @@ const LABELLED_LOAD_FACTORS_G = [0, 1, 2, 3];
 const CAPTION_STYLE = { size: 12, color: "overlaySecondaryText" } as const;
 const VALUE_STYLE = { size: 30, color: "overlayText", align: "left" } as const;
 
-export type GMeter = ReturnType<typeof createGMeter>;
+type GMeter = ReturnType<typeof createGMeter>;
 
 function getBarX(card: Rect, loadFactorG: number): number {
   const ratio = (loadFactorG - BAR.minimumG) / (BAR.maximumG - BAR.minimumG);

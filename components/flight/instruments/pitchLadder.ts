@@ -30,7 +30,7 @@ const SYMBOL_RECTS = [
   { x: 103, y: -4, width: 40, height: 8 },
 ];
 
-export type PitchLadder = ReturnType<typeof createPitchLadder>;
+type PitchLadder = ReturnType<typeof createPitchLadder>;
 
 interface Bank {
   sine: number;

@@ -38,7 +38,7 @@ const BAND_STYLES = {
   caution: { color: "overlayCautionBand", inset: 10, width: 6 },
 } as const;
 
-export type SpeedTape = ReturnType<typeof createSpeedTape>;
+type SpeedTape = ReturnType<typeof createSpeedTape>;
 
 export function getUnitsPerKnot({ speedTape, center }: FlightLayout): number {
   return Math.min(MAX_UNITS_PER_KT, (center.y - getTapeWindow(speedTape).y) / MIN_RANGE_KT);

@@ -14,8 +14,8 @@ import { insetRect } from "@/utils/geometry";
 import { roundToStep } from "@/utils/numbers";
 
 export const TAPE_LABEL_SIZE = 18;
-export const TAPE_LABEL_HALF_HEIGHT = 7;
-const MAJOR_TICK = { length: 11, thickness: 1.8, opacity: 1 };
+const TAPE_LABEL_HALF_HEIGHT = 7;
+const MAJOR_TICK = { length: 11, thickness: 2, opacity: 1 };
 const MINOR_TICK = { length: 6, thickness: 1.4, opacity: 0.55 };
 
 interface TapeGeometry {

@@ -19,9 +19,9 @@ const ARROW_PATH =
   "M1 84 C-1 40 6 13 48 13 H82 L78 0 L110 16.5 L78 33 L82 20 H48 C14 20 5 40 1 84 Z";
 const TAIL_FADE = { startY: 26, endY: 84, endOpacity: 0.25 };
 const MIN_LABEL_SIZE = 12;
-const ON_COURSE_WIDTH = 94;
+const MAX_ON_COURSE_WIDTH = 94;
 
-export type TurnCue = ReturnType<typeof createTurnCue>;
+type TurnCue = ReturnType<typeof createTurnCue>;
 
 /** Returns null while the turn cue is hidden. */
 export function getTurnCueDirection(frame: FlightFrame) {
@@ -72,15 +72,16 @@ function createCommand(builder: ArtworkBuilder, slot: Rect, direction: "left" | 
 }
 
 function drawOnCourseLabel(painter: Painter, slot: Rect) {
+  const width = Math.min(MAX_ON_COURSE_WIDTH, slot.width);
   const rect = {
-    x: slot.x + slot.width - ON_COURSE_WIDTH,
+    x: slot.x + slot.width - width,
     y: slot.y + slot.height - PILL_HEIGHT,
-    width: ON_COURSE_WIDTH,
+    width,
     height: PILL_HEIGHT,
   };
   drawGlass(painter, rect, PILL_HEIGHT / 2);
   drawText(painter, INSTRUMENT_TEXT.turnCues.onCourse, getRectCenter(rect), {
-    size: 13,
+    size: MIN_LABEL_SIZE,
     color: "overlayNormal",
   });
 }

@@ -31,7 +31,7 @@ const POINTER_TIP = [
 const NUMBER_SIZES = [16, 16, 16, 16, 16, 14];
 const MIN_NUMBER_SIZE = 12;
 
-export type Vsi = ReturnType<typeof createVsi>;
+type Vsi = ReturnType<typeof createVsi>;
 
 /** Returns the position on the scale from -1 to 1. */
 export function calculateVsiDeflection(verticalSpeedFpm: number): number {
