@@ -23,12 +23,6 @@ export const ENGINE_TEXT = {
   high: "HIGH",
 
   noAircraftDetail: "The gauges take their bands and tanks from your aircraft.",
-  noData: {
-    title: "No engine data",
-    noSource: "No sensor source is selected.",
-    silentModule: "Nothing is arriving from the module.",
-    noLimits: "Limits are not set either.",
-  },
   noLimits: {
     title: "Engine limits not set",
     detail: "Without them, only low fuel raises an alert.",
@@ -48,7 +42,6 @@ export const ENGINE_TEXT = {
   setCapacity: "set capacity",
   formatSetCapacityLabel: (tankName: string) => `${tankName}: set capacity`,
   setLimits: "Set limits",
-  sensorSource: "Sensor source",
 
   accessibility: {
     labels: {

@@ -126,6 +126,7 @@ export const FUEL_TEXT = {
         ? tankName
         : `${tankName.toUpperCase()} TANK`,
     check: "CHECK",
+    toReserve: "TO RES",
   },
 
   /** A newline marks where the alert slot can wrap a text. */

@@ -6,6 +6,7 @@ import { TapTarget } from "@/components/ui/TapTarget";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { TOUCH_TARGETS } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
+import { isLongTimeText } from "@/domain/fuel/fuelReadouts";
 import type { FuelSummary } from "@/domain/fuel/fuelSummary";
 import { useFuelSummary } from "@/hooks/useFuel";
 import { usePager } from "@/hooks/usePager";
@@ -46,6 +47,16 @@ function getTimeColor({ unconfirmedReason, isAwaitingFix, alerts }: FuelSummary)
   return unconfirmedReason !== null || isAwaitingFix ? "overlayStaleText" : "overlayText";
 }
 
+/** Says that the time is to the reserve, because beneath a tank's name it could be read as that tank's. */
+function getQualifier({ unconfirmedReason, timeToReserveText }: FuelSummary, isOneLine: boolean) {
+  if (unconfirmedReason !== null) {
+    return TEXT.check;
+  }
+  return isLongTimeText(timeToReserveText)
+    ? FUEL_TEXT.estimate
+    : [FUEL_TEXT.estimate, TEXT.toReserve].join(isOneLine ? " " : "\n");
+}
+
 /** The time to reserve and the feeding tank, over the flight display's glass. */
 export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
   const summary = useFuelSummary();
@@ -55,7 +66,8 @@ export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
   }
   const isConfirmed = summary.unconfirmedReason === null;
   const labelColor = getLabelColor(summary);
-  const valueSize = (rect.height < TOUCH_TARGETS.inFlight ? 19 : 24) * scale;
+  const isShallow = rect.height < TOUCH_TARGETS.inFlight;
+  const valueSize = (isShallow ? 19 : 24) * scale;
 
   return (
     <TapTarget
@@ -71,15 +83,17 @@ export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
           {getLabel(summary)}
         </InstrumentText>
       </View>
-      <View style={[styles.valueLine, { gap: 5 * scale }]}>
+      <View style={[styles.valueLine, { gap: 4 * scale }]}>
         <InstrumentText color={getTimeColor(summary)} size={valueSize}>
           {summary.timeToReserveText}
         </InstrumentText>
         <InstrumentText
           color={isConfirmed ? "overlaySecondaryText" : "overlayCaution"}
+          numberOfLines={2}
           size={12 * scale}
+          style={{ lineHeight: 12 * scale }}
         >
-          {isConfirmed ? FUEL_TEXT.estimate : TEXT.check}
+          {getQualifier(summary, isShallow)}
         </InstrumentText>
       </View>
     </TapTarget>
@@ -90,5 +104,5 @@ const styles = StyleSheet.create({
   field: { justifyContent: "center", paddingRight: 3 },
   labelLine: { flexDirection: "row", alignItems: "center" },
   label: { flexShrink: 1 },
-  valueLine: { flexDirection: "row", alignItems: "baseline" },
+  valueLine: { flexDirection: "row", alignItems: "center" },
 });

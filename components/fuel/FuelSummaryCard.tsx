@@ -15,12 +15,12 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { Panel } from "@/components/ui/Panel";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import type { UnconfirmedReason } from "@/domain/fuel/fuelEstimate";
+import { isLongTimeText } from "@/domain/fuel/fuelReadouts";
 import type { FuelSummary } from "@/domain/fuel/fuelSummary";
 import { useFuel } from "@/hooks/useFuel";
 import { usePalette } from "@/hooks/usePalette";
 import { FUEL_TEXT as TEXT } from "@/i18n/fuelText";
 
-const SHORT_TIME_LENGTH = "9:59".length;
 /** Keeps a time of ten hours or more clear of the Set fuel button. */
 const LONG_TIME_SIZE_RATIO = 0.76;
 const MAX_NARROW_CAPTIONS_LENGTH = 42;
@@ -76,7 +76,7 @@ function TimeToReserve({ summary, onSetFuel }: FuelSummaryCardProps) {
   const { scale, arrangement, isNarrow } = useFuelLayout();
   const { timeToReserveText, alerts } = summary;
   const fullSize = arrangement === "phone" && isNarrow ? 80 : 100;
-  const isLongTime = arrangement === "phone" && timeToReserveText.length > SHORT_TIME_LENGTH;
+  const isLongTime = arrangement === "phone" && isLongTimeText(timeToReserveText);
   return (
     <>
       <View style={[styles.row, { gap: 10 * scale }]}>

@@ -12,7 +12,7 @@ import { FUEL_TEXT } from "@/i18n/fuelText";
 const TEXT = FUEL_TEXT.tank;
 const MAX_SHORT_NAME_LENGTH = 6;
 /** Above this level the capacity label moves to the bottom, clear of the level's line. */
-const MAX_TOP_LABEL_PERCENT = 66;
+const MAX_TOP_LABEL_PERCENT = 60;
 
 interface TankPartProps {
   tank: TankCardContent;

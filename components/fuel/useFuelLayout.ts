@@ -9,7 +9,7 @@ type Arrangement = "phone" | "tablet" | "portrait";
 const DESIGN_SIZES: Record<Arrangement, Size> = {
   phone: { width: 651, height: 348 },
   tablet: { width: 700, height: 510 },
-  portrait: { width: 470, height: 620 },
+  portrait: { width: 470, height: 632 },
 };
 
 const PHONE_MIN_ASPECT_RATIO = 1.7;

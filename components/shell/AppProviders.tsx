@@ -32,6 +32,7 @@ function LoadedApp({ children }: PropsWithChildren) {
   useLayoutEffect(() => startAlertSound(stores, services), [services, stores]);
   // A layout effect connects the sources before the pages' effects first read them.
   useLayoutEffect(() => startSourceSelection(stores, services), [services, stores]);
+  // Subscribes after the sources, so that a return from the background reaches the current flight first.
   useEffect(() => stores.fuel.getState().startUpdates(), [stores]);
   useEffect(() => startBatteryPolling(stores.battery, services), [services, stores]);
 

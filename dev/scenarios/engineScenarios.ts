@@ -65,10 +65,6 @@ export const ENGINE_SCENARIOS: Record<string, Scenario> = {
   "engine-data-lost": createModuleScenario((elapsedMs) =>
     elapsedMs < 1000 ? { oilPress: 8 } : null
   ),
-  "engine-no-data": { storedData: {} },
-  "engine-new-aircraft": {
-    storedData: { aircraftList: [createSampleAircraft({ limits: null, tankCapacities: {} })] },
-  },
   "engine-no-aircraft": { storedData: { aircraftList: [] } },
   "engine-no-limits": createModuleScenario(
     () => ({ ...LYCOMING_READINGS, tankLevels: [58, 61, 2, 12] }),

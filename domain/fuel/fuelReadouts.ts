@@ -51,3 +51,8 @@ export function calculateTimeToReserveMin(
   const timeMin = roundDown((remainingL / burnLph) * 60) - reserveMin;
   return Math.min(Math.max(0, timeMin), MAX_DISPLAYED_TIME_MIN);
 }
+
+/** True from ten hours, which need one more digit. */
+export function isLongTimeText(timeText: string): boolean {
+  return timeText.length > "9:59".length;
+}

@@ -29,7 +29,7 @@ export interface TankSummary {
 }
 
 /** All false while the estimate is unconfirmed. */
-export interface FuelAlertConditions {
+interface FuelAlertConditions {
   isSwitchDue: boolean;
   isReserveReached: boolean;
   isFeedLow: boolean;

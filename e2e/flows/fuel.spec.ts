@@ -71,3 +71,13 @@ test("a failed Save shows the invalid field and its error above a keyboard", asy
   await expect(getInput(page, "Fuel in Right")).toBeInViewport({ ratio: 1 });
   await expect(page.getByText("Fuel in Right must be at most 40 L.")).toBeInViewport({ ratio: 1 });
 });
+
+test("a Save without a feeding tank scrolls to that choice", async ({ page }) => {
+  await page.setViewportSize({ width: 600, height: 300 });
+  await page.goto("/aircraft/kitfox/fuel?scenario=fuel-not-set");
+  await fillInputs(page, { "Cruise burn": "18", "Fuel in Right": "40", "Fuel in Left": "32" });
+
+  await tapButton(page, "Save");
+
+  await expect(page.getByText("Choose which tank feeds.")).toBeInViewport({ ratio: 1 });
+});

@@ -8,8 +8,6 @@ const PANEL_SCENARIOS = [
   "engine-low-fuel",
   "engine-all-warnings",
   "engine-missing-values",
-  "engine-no-data",
-  "engine-new-aircraft",
   "engine-no-aircraft",
   "engine-no-limits",
   "engine-no-tanks",

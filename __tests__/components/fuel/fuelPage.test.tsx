@@ -1,6 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { renderFuelPage, TIME_LABEL } from "@/__tests__/components/fuel/renderFuel";
-import { advanceTime, getSpokenValue, pressButton } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getSpokenValue,
+  pressButton,
+  swipeLeft,
+  swipeRight,
+} from "@/__tests__/support/renderApp";
 import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
 import { createFuelEntries } from "@/dev/sampleFuel";
@@ -137,6 +143,7 @@ describe("the banner", () => {
 
     expect(screen.getByText("No engine data")).toBeOnTheScreen();
     expect(screen.getAllByText("—")).toHaveLength(7);
+    expect(getSpokenValue("RPM")).toBe("no data");
   });
 
   test("opens Sensor source", async () => {
@@ -194,4 +201,20 @@ describe("the banner", () => {
 
     expect(screen.queryByText("when data was lost")).toBeNull();
   });
+});
+
+test("the page names the aircraft that took off after another has been selected", async () => {
+  const kitfox = createSampleAircraft();
+  const zenith = createSampleAircraft({ id: "zenith", name: "Zenith" });
+  const app = await renderFuelPage({
+    storedData: { aircraftList: [kitfox, zenith], rawEntries: createFuelEntries(kitfox) },
+  });
+  app.flightSource.script = () => ({});
+  await advanceTime(7000);
+  await swipeLeft();
+
+  await fireEvent.press(screen.getByRole("radio", { name: /^Zenith/ }));
+  await swipeRight();
+
+  expect(screen.getByText("Fuel of this flight's Kitfox S7")).toBeOnTheScreen();
 });

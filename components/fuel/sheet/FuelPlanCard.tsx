@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from "react";
 import { useController, useFormContext } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View, type ViewInstance } from "react-native";
+import { useEditorContext } from "@/components/forms/editorContext";
 import { FieldLabel } from "@/components/forms/FieldLabel";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { useFormLayout } from "@/components/forms/useFormLayout";
@@ -39,9 +40,28 @@ interface ChoiceSectionProps {
 
 function ChoiceSection({ path, label, hint, options }: ChoiceSectionProps) {
   const { setValue } = useFormContext<FuelFormValues>();
-  const { field, fieldState } = useController<FuelFormValues, typeof path>({ name: path });
+  const { field, fieldState, formState } = useController<FuelFormValues, typeof path>({
+    name: path,
+  });
+  const { onFieldFocus } = useEditorContext();
+  const rowRef = useRef<ViewInstance>(null);
+  const { errors, submitCount } = formState;
+
+  // A failed Save focuses an invalid input. A choice has no input, so it scrolls itself into view.
+  const scrollToError = useEffectEvent(() => {
+    if (Object.keys(errors).join() === path) {
+      Keyboard.dismiss();
+      onFieldFocus(path, rowRef);
+    }
+  });
+  useEffect(() => {
+    if (submitCount > 0) {
+      scrollToError();
+    }
+  }, [submitCount]);
+
   return (
-    <>
+    <View collapsable={false} ref={rowRef}>
       <Divider />
       <PlanSection>
         {fieldState.error ? (
@@ -58,7 +78,7 @@ function ChoiceSection({ path, label, hint, options }: ChoiceSectionProps) {
           selectedValue={field.value}
         />
       </PlanSection>
-    </>
+    </View>
   );
 }
 
