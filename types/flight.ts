@@ -14,13 +14,16 @@ export interface TapeValues {
   altitudeFt: number | null;
 }
 
+export interface GpsValues extends TapeValues {
+  verticalSpeedFpm: number | null;
+}
+
 /** The values of the latest fix that the estimator did not reject. */
-export interface FixValues extends TapeValues {
+export interface FixValues extends GpsValues {
   /** When the source accepted the fix; null before the first. */
   fixTimeMs: number | null;
   latitudeDeg: number | null;
   longitudeDeg: number | null;
-  verticalSpeedFpm: number | null;
   /** The altitude is frozen or converging, or has just jumped, whatever accuracy the fix states. */
   isAltitudeRejected: boolean;
   /** The sum of the altitude's jumps in the last 5 minutes, which the aircraft did not fly. */
@@ -35,7 +38,7 @@ export interface GpsSampleValues extends FixValues {
   /** Later fixes have arrived, and contradict the motion sensors. */
   isGpsRejected: boolean;
   /** The estimator's values, which are those of GPS without its delay; null unless it is aided. */
-  currentValues: TapeValues | null;
+  currentValues: GpsValues | null;
   /** Angle of the velocity over the ground above the horizon; null without an estimate. */
   flightPathDeg: number | null;
 }

@@ -2,6 +2,7 @@ import type { DisplayUnits, Unit } from "@/types/settings";
 
 export const STANDARD_GRAVITY_MPS2 = 9.806_65;
 export const METRES_PER_FOOT = 0.3048;
+export const MPS_PER_FPM = METRES_PER_FOOT / 60;
 export const MPS_PER_KNOT = 1852 / 3600;
 
 /** display value = stored value × `factor` + `offset`. Stored units are kt, °C, psi and litres. */

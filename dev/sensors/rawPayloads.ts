@@ -9,6 +9,8 @@ import { MPS_PER_KNOT } from "@/utils/units";
 
 const ORIGIN: Vector3 = [0, 0, 0];
 const INITIAL_UPTIME_S = 5000;
+/** No receiver repeats an altitude exactly, and the app treats one that does as frozen. */
+const ALTITUDE_NOISE_M = 0.005;
 const OSHKOSH_GEOID_HEIGHT_M = -36.4;
 
 /** How the simulated device is installed in the aircraft. */
@@ -73,12 +75,13 @@ export function createLocationPayload(
   platform: SensorPlatform,
   startEpochMs: number
 ): Position {
+  const altitudeM = state.altitudeM + ALTITUDE_NOISE_M * Math.sin(state.timeS);
   return {
     timestamp: Math.round(startEpochMs + state.timeS * 1000),
     coordinates: { latitude: state.latitudeDeg, longitude: state.longitudeDeg },
     horizontalAccuracy: 5,
-    altitude: state.altitudeM + OSHKOSH_GEOID_HEIGHT_M,
-    mslAltitude: platform === "ios" ? state.altitudeM : null,
+    altitude: altitudeM + OSHKOSH_GEOID_HEIGHT_M,
+    mslAltitude: platform === "ios" ? altitudeM : null,
     verticalAccuracy: 8,
     speed: state.speedKt * MPS_PER_KNOT * Math.cos(convertToRadians(state.pitchDeg)),
     speedAccuracy: 0.3,

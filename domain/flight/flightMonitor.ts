@@ -15,8 +15,11 @@ import { type TapeBlend, updateTapeBlend } from "@/domain/flight/tapeBlend";
 import type { AttitudeStatus } from "@/types/attitude";
 import type { FlightSample, LocationAccess, TapeValues } from "@/types/flight";
 import type { AppSettings } from "@/types/settings";
+import { clampToRange } from "@/utils/numbers";
 
 const SUSTAINED_BANK_DEG = 10;
+/** With the estimator's own error, this keeps the VSI within 1,000 fpm in an abrupt manoeuvre. */
+const MAX_VERTICAL_SPEED_LAG_FPM = 800;
 
 export interface FlightInput {
   /** The latest sanitized sample. */
@@ -59,6 +62,16 @@ export function createFlightMonitor(nowMs: number): FlightMonitor {
 
 type GpsValidity = Pick<FlightMonitor, "gpsQuality" | "isAltitudeReliable">;
 
+function limitVerticalSpeedLag(windowFpm: number | null, currentFpm: number | null): number | null {
+  return windowFpm === null || currentFpm === null
+    ? windowFpm
+    : clampToRange(
+        windowFpm,
+        currentFpm - MAX_VERTICAL_SPEED_LAG_FPM,
+        currentFpm + MAX_VERTICAL_SPEED_LAG_FPM
+      );
+}
+
 function updateGpsValues(
   monitor: FlightMonitor,
   { gpsQuality, isAltitudeReliable }: GpsValidity,
@@ -91,7 +104,10 @@ function updateGpsValues(
       trackDeg: updateTape("trackDeg", gpsQuality === "good", becomesGood),
       altitudeFt: updateTape("altitudeFt", isAltitudeReliable, becomesReliable),
     },
-    verticalSpeedFpm: interpolatedValues.verticalSpeedFpm,
+    verticalSpeedFpm: limitVerticalSpeedLag(
+      interpolatedValues.verticalSpeedFpm,
+      sample?.currentValues?.verticalSpeedFpm ?? null
+    ),
   };
 }
 

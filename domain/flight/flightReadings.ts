@@ -1,10 +1,9 @@
 import { exceedsGpsErrorLimit, type GpsQuality } from "@/domain/flight/dataQuality";
 import type { FlightInput, FlightMonitor } from "@/domain/flight/flightMonitor";
-import type { GpsValues } from "@/domain/flight/gpsInterpolation";
 import { calculateStandardRateBank, MIN_GUIDANCE_SPEED_KT } from "@/domain/flight/guidance";
 import { roundVerticalSpeed } from "@/domain/sensors/verticalSpeed";
 import type { AttitudeStatus } from "@/types/attitude";
-import type { MountFault } from "@/types/flight";
+import type { GpsValues, MountFault } from "@/types/flight";
 import { normalizeBearing } from "@/utils/angles";
 
 const MIN_RESOLVED_SPEED_KT = 3;

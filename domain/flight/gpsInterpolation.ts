@@ -1,5 +1,5 @@
 import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
-import type { FlightSample } from "@/types/flight";
+import type { FlightSample, GpsValues } from "@/types/flight";
 import { normalizeBearing, normalizeSignedAngle } from "@/utils/angles";
 import { clampToRange } from "@/utils/numbers";
 
@@ -7,11 +7,6 @@ const MAX_INTERPOLATION_DURATION_MS = 1000;
 /** After a longer gap between fixes the old values are not a meaningful start. */
 const MAX_FIX_INTERVAL_MS = 3000;
 const ACCELERATION_TIME_CONSTANT_S = 2.5;
-
-export type GpsValues = Pick<
-  FlightSample,
-  "groundSpeedKt" | "trackDeg" | "altitudeFt" | "verticalSpeedFpm"
->;
 
 /** Moves the displayed values from `start` to the latest fix, `target`, over one fix interval. */
 export interface GpsInterpolation {

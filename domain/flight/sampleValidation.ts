@@ -1,4 +1,4 @@
-import type { FlightSample, TapeValues } from "@/types/flight";
+import type { FlightSample, GpsValues } from "@/types/flight";
 import { filterToRange } from "@/utils/numbers";
 
 const MAX_GROUND_SPEED_KT = 800;
@@ -16,18 +16,23 @@ function hasValidMotion({ pitchDeg, rollDeg, slipG, loadFactorG }: FlightSample)
   );
 }
 
-function sanitizeTapeValues(values: TapeValues): TapeValues {
+function sanitizeGpsValues(values: GpsValues): GpsValues {
   return {
     groundSpeedKt: filterToRange(values.groundSpeedKt, 0, MAX_GROUND_SPEED_KT),
     trackDeg: filterToRange(values.trackDeg, 0, 360),
     altitudeFt: filterToRange(values.altitudeFt, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT),
+    verticalSpeedFpm: filterToRange(
+      values.verticalSpeedFpm,
+      -MAX_VERTICAL_SPEED_FPM,
+      MAX_VERTICAL_SPEED_FPM
+    ),
   };
 }
 
 /** Turns each non-finite or impossible value into a missing one, or into a failed attitude. */
 export function sanitizeFlightSample(sample: FlightSample): FlightSample {
   const variationDeg = filterToRange(sample.magneticVariationDeg, -180, 180);
-  const tapeValues = sanitizeTapeValues(sample);
+  const gpsValues = sanitizeGpsValues(sample);
   return {
     ...sample,
     attitudeStatus: hasValidMotion(sample) ? sample.attitudeStatus : "failed",
@@ -36,15 +41,10 @@ export function sanitizeFlightSample(sample: FlightSample): FlightSample {
     flightPathDeg: filterToRange(sample.flightPathDeg, -90, 90),
     latitudeDeg: filterToRange(sample.latitudeDeg, -90, 90),
     longitudeDeg: filterToRange(sample.longitudeDeg, -180, 180),
-    ...tapeValues,
-    trackDeg: variationDeg === null ? null : tapeValues.trackDeg,
-    currentValues: sample.currentValues && sanitizeTapeValues(sample.currentValues),
+    ...gpsValues,
+    trackDeg: variationDeg === null ? null : gpsValues.trackDeg,
+    currentValues: sample.currentValues && sanitizeGpsValues(sample.currentValues),
     altitudeJumpFt: Number.isFinite(sample.altitudeJumpFt) ? sample.altitudeJumpFt : 0,
-    verticalSpeedFpm: filterToRange(
-      sample.verticalSpeedFpm,
-      -MAX_VERTICAL_SPEED_FPM,
-      MAX_VERTICAL_SPEED_FPM
-    ),
     gpsAccuracyM: filterToRange(sample.gpsAccuracyM, 0, Number.POSITIVE_INFINITY),
     verticalAccuracyM: filterToRange(sample.verticalAccuracyM, 0, Number.POSITIVE_INFINITY),
     magneticVariationDeg: variationDeg ?? 0,

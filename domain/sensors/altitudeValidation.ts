@@ -3,13 +3,12 @@ import type { AltitudeChange, AltitudeFix } from "@/domain/sensors/altitudeFix";
 import { createAltitudeJumpMonitor } from "@/domain/sensors/altitudeJumpMonitor";
 import { createFrozenAltitudeMonitor } from "@/domain/sensors/frozenAltitudeMonitor";
 import { createVerticalSpeedFilter } from "@/domain/sensors/verticalSpeed";
-import { METRES_PER_FOOT } from "@/utils/units";
+import { METRES_PER_FOOT, MPS_PER_FPM } from "@/utils/units";
 
 /** After a longer gap, the vertical speed before it does not predict the next altitude. */
 const MAX_FIX_INTERVAL_S = 3.25;
 /** After this time the pilot has flown by the new altitude, and its jump no longer matters. */
 const JUMP_MEMORY_S = 300;
-const MPS_PER_FPM = METRES_PER_FOOT / 60;
 
 export interface AltitudeAssessment {
   /** The altitude is frozen or converging, or the fixes since its last jump span less than 2 s. */

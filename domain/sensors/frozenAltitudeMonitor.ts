@@ -20,10 +20,11 @@ export function createFrozenAltitudeMonitor(): (change: AltitudeChange) => boole
       unaidedRepetitionS = 0;
       isFrozen = false;
     } else if (speedMps > MAX_TAXI_SPEED_MPS) {
-      unreportedChangeM += (inertialRateMps ?? previousRateMps ?? 0) * intervalS;
+      // Climb and descent both count, because the repeats pull the estimator's net change to 0.
+      unreportedChangeM += Math.abs(inertialRateMps ?? previousRateMps ?? 0) * intervalS;
       unaidedRepetitionS += inertialRateMps === null ? intervalS : 0;
       isFrozen ||=
-        Math.abs(unreportedChangeM) > MAX_UNREPORTED_CHANGE_M ||
+        unreportedChangeM > MAX_UNREPORTED_CHANGE_M ||
         unaidedRepetitionS >= MAX_UNAIDED_REPETITION_S;
     }
     return isFrozen;

@@ -1,4 +1,6 @@
+import { MIN_NAVIGATION_SPEED_MPS } from "@/domain/attitude/sampleValidation";
 import { exceedsGpsErrorLimit, MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
+import { MAX_TAXI_SPEED_MPS } from "@/domain/sensors/altitudeFix";
 import { createAltitudeValidator } from "@/domain/sensors/altitudeValidation";
 import { createFixTimeline } from "@/domain/sensors/fixTimeline";
 import { calculateMagneticVariationDeg } from "@/domain/sensors/magneticVariation";
@@ -9,7 +11,7 @@ import type { AttitudeEstimate, GpsMeasurement, VelocityEstimate } from "@/types
 import type { FixValues, GpsSampleValues, TapeValues } from "@/types/flight";
 import type { LocationFix } from "@/types/sensors";
 import type { Clock } from "@/types/services";
-import { METRES_PER_FOOT, MPS_PER_KNOT } from "@/utils/units";
+import { METRES_PER_FOOT, MPS_PER_FPM, MPS_PER_KNOT } from "@/utils/units";
 
 /** The estimator's altitude may differ from the latest fix by noise, plus this much flight. */
 const MAX_ALTITUDE_NOISE_FT = 40;
@@ -62,13 +64,19 @@ function selectCurrentAltitudeFt(velocity: VelocityEstimate, fixAltitudeFt: numb
     : null;
 }
 
+/** Only the altitude of the fixes confirms it, and on the ground that may have been converging. */
+function isVerticalSpeedConfirmed({ altitudeM, speedMps }: VelocityEstimate): boolean {
+  return altitudeM !== null && speedMps > MAX_TAXI_SPEED_MPS;
+}
+
 function convertVelocity(
   velocity: VelocityEstimate | null,
   fixAltitudeFt: number | null
 ): TapeValues {
   return {
     groundSpeedKt: velocity && velocity.speedMps / MPS_PER_KNOT,
-    trackDeg: velocity?.trueTrackDeg ?? null,
+    trackDeg:
+      velocity && velocity.speedMps >= MIN_NAVIGATION_SPEED_MPS ? velocity.trueTrackDeg : null,
     altitudeFt: velocity && selectCurrentAltitudeFt(velocity, fixAltitudeFt),
   };
 }
@@ -79,7 +87,7 @@ export function createFixPipeline(clock: Clock): FixPipeline {
   const getMeasurementTimeS = createFixTimeline();
   const assessAltitude = createAltitudeValidator();
   const smoothTapes = createTapeSmoother();
-  let currentValues: TapeValues | null = null;
+  let smoothedValues = convertVelocity(null, null);
   let fixValues = NO_FIX_VALUES;
   let velocity: VelocityEstimate | null = null;
   let estimateTimeMs = Number.NEGATIVE_INFINITY;
@@ -138,7 +146,7 @@ export function createFixPipeline(clock: Clock): FixPipeline {
       ({ velocity } = estimate);
       estimateTimeMs = nowMs;
       applyFix(gate.addEstimate(estimate.isGpsRejected, nowMs));
-      currentValues = smoothTapes(convertVelocity(velocity, fixValues.altitudeFt), stepS);
+      smoothedValues = smoothTapes(convertVelocity(velocity, fixValues.altitudeFt), stepS);
     },
 
     discardFix() {
@@ -147,11 +155,16 @@ export function createFixPipeline(clock: Clock): FixPipeline {
 
     getValues() {
       const currentVelocity = getVelocity();
+      const confirmedVelocity =
+        currentVelocity && isVerticalSpeedConfirmed(currentVelocity) ? currentVelocity : null;
       return {
         ...fixValues,
         isGpsRejected: gate.isRejecting(),
-        flightPathDeg: currentVelocity?.flightPathDeg ?? null,
-        currentValues: currentVelocity && currentValues,
+        flightPathDeg: confirmedVelocity?.flightPathDeg ?? null,
+        currentValues: currentVelocity && {
+          ...smoothedValues,
+          verticalSpeedFpm: confirmedVelocity && confirmedVelocity.verticalSpeedMps / MPS_PER_FPM,
+        },
       };
     },
   };

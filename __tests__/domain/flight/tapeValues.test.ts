@@ -96,3 +96,19 @@ test("shows no speed for a fix without one, although the estimator still has a v
 
   expect(readings.at(-1).groundSpeedKt).toBeNull();
 });
+
+test.each([
+  [1000, 500],
+  [2000, 1200],
+  [-2000, -1200],
+])(
+  "with the estimator at %d fpm, a 3 s slope of 500 fpm reads %d fpm",
+  (currentFpm, expectedFpm) => {
+    const readings = deriveTurnReadings((timeMs) => ({
+      verticalSpeedFpm: 500,
+      currentValues: { ...getTrueValues(timeMs), verticalSpeedFpm: currentFpm },
+    }));
+
+    expect(readings.at(-1).verticalSpeedFpm).toBe(expectedFpm);
+  }
+);

@@ -97,6 +97,12 @@ describe("a constant altitude", () => {
     ).toEqual([]);
   });
 
+  test("is rejected once turbulence has moved the aircraft 10 m up and down", () => {
+    const getFields = (timeS) => ({ inertialRateMps: timeS % 2 === 0 ? 1 : -1 });
+
+    expect(listRejectedTimesS(assessFixes(12, getAltitudeM, getFields))).toEqual([11, 12]);
+  });
+
   test("is rejected after 10 s in flight without the estimator", () => {
     expect(listRejectedTimesS(assessFixes(11, getAltitudeM))).toEqual([10, 11]);
   });

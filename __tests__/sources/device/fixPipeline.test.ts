@@ -124,6 +124,22 @@ describe("the estimator's values", () => {
     expect(addFix(1000)).toMatchObject({ currentValues: null, flightPathDeg: null });
   });
 
+  test("lack a track at a standstill", () => {
+    const values = createTestPipeline().addEstimate(0, {
+      velocity: { ...VELOCITY, speedMps: 0.2 },
+    });
+
+    expect(values.currentValues.trackDeg).toBeNull();
+  });
+
+  test("lack a flight path angle while no altitude confirms it", () => {
+    const values = createTestPipeline().addEstimate(0, {
+      velocity: { ...VELOCITY, altitudeM: null },
+    });
+
+    expect(values.flightPathDeg).toBeNull();
+  });
+
   test("lack an altitude that is far from that of the fixes", () => {
     const { addFix, addEstimate } = createTestPipeline();
     addFix(0, { seaLevelAltitudeM: 563 });
