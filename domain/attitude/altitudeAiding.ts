@@ -66,7 +66,7 @@ export function createAltitudeAiding(filter: KalmanFilter): AltitudeAiding {
 
   return {
     correctFilter(altitudeM, motion, timeS) {
-      // A receiver may approach the true altitude gradually after a freeze, and that is no climb.
+      // The inertial altitude has drifted during a freeze, and that difference is no climb.
       if (previousAltitudeM === null || (isFrozen && altitudeM !== previousAltitudeM)) {
         resetAltitude(altitudeM, motion);
       }

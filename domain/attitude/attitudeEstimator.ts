@@ -39,9 +39,9 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
   const fixBuffer = createFixBuffer();
   const integrityMonitor = createIntegrityMonitor();
   const falseFixMonitor = createFalseFixMonitor();
-  const gyroSignMonitor = createGyroSignMonitor();
   const smoother = createCorrectionSmoother();
   const detectTurn = createTurnDetector();
+  let gyroSignMonitor = createGyroSignMonitor();
   let imuMonitor: ImuMonitor | null = null;
   let filter: AidedFilter | null = null;
   let lastAidedTimeS = Number.NEGATIVE_INFINITY;
@@ -114,7 +114,8 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
       return "failed";
     }
     const status = integrityMonitor.getStatus(timeS);
-    const isSuspect = falseFixMonitor.isRejecting() || !smoother.isSettled();
+    const isSuspect =
+      falseFixMonitor.isRejecting() || gyroSignMonitor.isAxisSuspect() || !smoother.isSettled();
     return status === "aided" && isSuspect ? "unaided" : status;
   }
 
@@ -167,6 +168,7 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     },
     rotateBodyAxes(rotation) {
       smoother.rotateBodyAxes(rotation);
+      gyroSignMonitor = createGyroSignMonitor();
       imuMonitor?.rotateBodyAxes(rotation);
       filter?.rotateBodyAxes(rotation);
     },

@@ -8,8 +8,14 @@ import {
 } from "@/domain/attitude/sampleValidation";
 import type { GpsMeasurement, Vector3 } from "@/types/attitude";
 
+/** Phones measure once a second. */
+const MIN_MEASUREMENT_INTERVAL_S = 1;
+/** A briefer motion may itself be the false one, as when a parked receiver reports a spike. */
+const MIN_MOVING_FIX_COUNT = 4;
 /** A fix this close to the inertial velocity is plausible, and the filter's gate judges it. */
 const MAX_AGREEING_ERROR_MPS = 6;
+/** A false velocity that the aircraft's own crosses in a turn agrees for fewer fixes. */
+const MIN_AGREEING_FIX_COUNT = 5;
 /** Longer than a spoofing zone takes to cross. An aircraft may have landed by then. */
 const STANDSTILL_REJECTION_TIMEOUT_S = 600;
 /** Shorter, because the fixes before the jump may have been the false ones. */
@@ -33,23 +39,35 @@ function isStandstill(fix: GpsMeasurement): boolean {
   return fix.speedMps < MIN_NAVIGATION_SPEED_MPS;
 }
 
+function isAgreeing(fix: GpsMeasurement, velocityMps: Vector3 | null): boolean {
+  return (
+    velocityMps !== null &&
+    vec3.distance(velocityMps, calculateGpsVelocity(fix)) < MAX_AGREEING_ERROR_MPS
+  );
+}
+
+function isAfterOutage(startFix: GpsMeasurement, fix: GpsMeasurement): boolean {
+  return Math.abs(fix.timeS - startFix.timeS) > GPS_TIMEOUT_S;
+}
+
 /**
  * Rejects the fixes that follow a change of velocity which the accelerometer rules out at any
  * attitude, as spoofing causes. It keeps its state when the filter is replaced.
  */
 export function createFalseFixMonitor(): FalseFixMonitor {
   let previousFix: GpsMeasurement | null = null;
-  /** The integral of the magnitude of the specific force since `previousFix`. */
-  let maxVelocityChangeMps = 0;
+  /** The integral of the magnitude of the specific force since `previousFix`, and its duration. */
+  let impulseMps = 0;
+  let impulseDurationS = 0;
+  let movingFixCount = 0;
   let rejectionStartS: number | null = null;
+  let agreeingFixCount = 0;
 
   function isImpossibleChange(startFix: GpsMeasurement, fix: GpsMeasurement): boolean {
     const changeMps = vec3.distance(calculateGpsVelocity(startFix), calculateGpsVelocity(fix));
-    return changeMps > maxVelocityChangeMps;
-  }
-
-  function isAfterOutage(startFix: GpsMeasurement, fix: GpsMeasurement): boolean {
-    return Math.abs(fix.timeS - startFix.timeS) > GPS_TIMEOUT_S;
+    // Motion samples can be missing, and a late delivery shortens the next interval.
+    const intervalS = Math.max(fix.timeS - startFix.timeS, MIN_MEASUREMENT_INTERVAL_S);
+    return changeMps > (impulseMps / impulseDurationS) * intervalS;
   }
 
   function shouldStartRejection(
@@ -57,45 +75,45 @@ export function createFalseFixMonitor(): FalseFixMonitor {
     fix: GpsMeasurement,
     { velocityMps, isConfirmed }: InertialReference
   ): boolean {
+    if (movingFixCount < MIN_MOVING_FIX_COUNT) {
+      return false;
+    }
     // Jamming often precedes spoofing, and any change is possible in a long outage.
     if (isAfterOutage(startFix, fix)) {
       return (
         isStandstill(fix) && velocityMps !== null && vec3.length(velocityMps) > MIN_FLIGHT_SPEED_MPS
       );
     }
-    // A jump away from a standstill is the end of a spoof, or a receiver's first true velocity.
-    return (
-      isImpossibleChange(startFix, fix) &&
-      !isStandstill(startFix) &&
-      (isStandstill(fix) || isConfirmed)
-    );
+    return isImpossibleChange(startFix, fix) && (isStandstill(fix) || isConfirmed);
   }
 
-  function shouldEndRejection(startFix: GpsMeasurement, fix: GpsMeasurement, elapsedS: number) {
+  function shouldEndRejection(
+    startFix: GpsMeasurement,
+    fix: GpsMeasurement,
+    elapsedS: number
+  ): boolean {
+    if (agreeingFixCount >= MIN_AGREEING_FIX_COUNT) {
+      return true;
+    }
     if (isStandstill(fix)) {
       return elapsedS > STANDSTILL_REJECTION_TIMEOUT_S;
     }
-    return (
-      isStandstill(startFix) ||
-      isImpossibleChange(startFix, fix) ||
-      isAfterOutage(startFix, fix) ||
-      elapsedS > MOTION_REJECTION_TIMEOUT_S
-    );
+    const hasJumpedAgain = isAfterOutage(startFix, fix)
+      ? !isAgreeing(fix, calculateGpsVelocity(startFix))
+      : isImpossibleChange(startFix, fix);
+    return isStandstill(startFix) || hasJumpedAgain || elapsedS > MOTION_REJECTION_TIMEOUT_S;
   }
 
   function updateRejection(
     startFix: GpsMeasurement,
     fix: GpsMeasurement,
     reference: InertialReference
-  ) {
-    const { velocityMps } = reference;
-    if (
-      velocityMps &&
-      vec3.distance(velocityMps, calculateGpsVelocity(fix)) < MAX_AGREEING_ERROR_MPS
-    ) {
-      rejectionStartS = null;
-    } else if (rejectionStartS === null) {
-      rejectionStartS = shouldStartRejection(startFix, fix, reference) ? fix.timeS : null;
+  ): void {
+    agreeingFixCount = isAgreeing(fix, reference.velocityMps) ? agreeingFixCount + 1 : 0;
+    if (rejectionStartS === null) {
+      if (agreeingFixCount === 0 && shouldStartRejection(startFix, fix, reference)) {
+        rejectionStartS = fix.timeS;
+      }
     } else if (shouldEndRejection(startFix, fix, Math.abs(fix.timeS - rejectionStartS))) {
       rejectionStartS = null;
     }
@@ -103,14 +121,19 @@ export function createFalseFixMonitor(): FalseFixMonitor {
 
   return {
     addStep({ accelerometer, durationS }) {
-      maxVelocityChangeMps += vec3.length(accelerometer.mean) * durationS;
+      impulseMps += vec3.length(accelerometer.mean) * durationS;
+      impulseDurationS += durationS;
     },
     checkFix(fix, reference) {
       if (previousFix) {
         updateRejection(previousFix, fix, reference);
       }
       previousFix = fix;
-      maxVelocityChangeMps = 0;
+      impulseMps = 0;
+      impulseDurationS = 0;
+      if (rejectionStartS === null) {
+        movingFixCount = isStandstill(fix) ? 0 : movingFixCount + 1;
+      }
       return rejectionStartS === null;
     },
     isRejecting: () => rejectionStartS !== null,

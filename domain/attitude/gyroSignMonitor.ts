@@ -23,7 +23,7 @@ const FORGETTING_FACTOR = 1 - 1 / 30;
  * The root of the summed squares of the expected angles, about the roll, pitch and yaw axes, that
  * stands out from GPS noise, turbulence and gyro bias. A turn at 20° of bank reaches all three.
  */
-const MIN_EVIDENCE_RAD: Vector3 = [convertToRadians(10), convertToRadians(4), convertToRadians(10)];
+const MIN_EVIDENCE_RAD: Vector3 = [convertToRadians(15), convertToRadians(4), convertToRadians(10)];
 /** Unrelated rotations, as of a hand or a sideways device, correlate less than this. */
 const MIN_CORRELATION = 0.7;
 /** A vehicle on wheels leans out of a turn, but by less than this share of the matching bank. */
@@ -54,6 +54,8 @@ export interface GyroSignMonitor {
   addStep: (step: ImuStep) => void;
   addFix: (fix: GpsMeasurement) => void;
   isAxisReversed: () => boolean;
+  /** The roll or the pitch has the wrong sign, and the other has yet to show whether that is a fault. */
+  isAxisSuspect: () => boolean;
 }
 
 function createRegression(): AxisRegression {
@@ -94,12 +96,13 @@ function calculateCabinRotation({ rotationRad, impulseMps }: FixInterval): Vecto
 export function createGyroSignMonitor(): GyroSignMonitor {
   const regressions = mapAxes(createRegression);
   let interval = EMPTY_FIX_INTERVAL;
-  let previousInterval = EMPTY_FIX_INTERVAL;
   let previousFix: GpsMeasurement | null = null;
-  let previousBankRad: number | null = null;
+  /** The two intervals before the current one, oldest first. Two halve the effect of GPS noise. */
+  let history: { bankRad: number; rollRad: number }[] = [];
+  /** A sign that was found right stays so, because false fixes could imitate a reversal. */
+  let signs = ZERO_VECTOR;
 
-  /** Returns the mean bank between the two fixes. */
-  function compareRotations(startFix: GpsMeasurement, endFix: GpsMeasurement): number {
+  function compareRotations(startFix: GpsMeasurement, endFix: GpsMeasurement): void {
     const turnRad = calculateAngleAboutZ(
       calculateGpsVelocity(startFix),
       calculateGpsVelocity(endFix)
@@ -107,15 +110,15 @@ export function createGyroSignMonitor(): GyroSignMonitor {
     const gravityMps = STANDARD_GRAVITY_MPS2 * interval.durationS;
     const bankRad = Math.atan2(endFix.speedMps * turnRad, gravityMps);
     const unbalancedLiftMps = vec3.length(interval.impulseMps) - gravityMps * Math.cos(bankRad);
-    const [, pitchRad, yawRad] = calculateCabinRotation(interval);
+    const [rollRad, pitchRad, yawRad] = calculateCabinRotation(interval);
     updateRegression(regressions[1], pitchRad, unbalancedLiftMps / endFix.speedMps);
     updateRegression(regressions[2], yawRad, turnRad * Math.cos(bankRad));
-    if (previousBankRad !== null) {
-      // A mean bank is half an interval old, and a fix about as much again.
-      const [rollRad] = calculateCabinRotation(previousInterval);
-      updateRegression(regressions[0], rollRad, bankRad - previousBankRad);
+    const [older, newer] = history;
+    if (older && newer) {
+      // The mean bank of an interval is about one interval old, so the latest roll is not yet in it.
+      updateRegression(regressions[0], older.rollRad + newer.rollRad, bankRad - older.bankRad);
     }
-    return bankRad;
+    history = [...history, { bankRad, rollRad }].slice(-2);
   }
 
   return {
@@ -128,22 +131,28 @@ export function createGyroSignMonitor(): GyroSignMonitor {
     },
     addFix(fix) {
       const flightFix = fix.speedMps >= MIN_FLIGHT_SPEED_MPS ? fix : null;
-      previousBankRad =
+      if (
         previousFix &&
         flightFix &&
         Math.abs(fix.timeS - previousFix.timeS) < MAX_CONSECUTIVE_FIX_INTERVAL_S
-          ? compareRotations(previousFix, flightFix)
-          : null;
+      ) {
+        compareRotations(previousFix, flightFix);
+      } else {
+        history = [];
+      }
       previousFix = flightFix;
-      previousInterval = interval;
       interval = EMPTY_FIX_INTERVAL;
+      signs = mapAxes((axisIndex) =>
+        signs[axisIndex] > 0
+          ? 1
+          : determineSign(regressions[axisIndex], MIN_EVIDENCE_RAD[axisIndex])
+      );
     },
     isAxisReversed() {
-      const [rollSign, pitchSign, yawSign] = mapAxes((axisIndex) =>
-        determineSign(regressions[axisIndex], MIN_EVIDENCE_RAD[axisIndex])
-      );
+      const [rollSign, pitchSign, yawSign] = signs;
       // Roll and pitch are both reversed on a sound device that faces backward.
       return rollSign * pitchSign < 0 || yawSign < 0;
     },
+    isAxisSuspect: () => signs[0] + signs[1] === -1,
   };
 }

@@ -2,10 +2,10 @@
 const SMOOTHING_WEIGHT = 0.1;
 /** One residual counts as no more than this, so that an isolated outlier stays below the limit. */
 const MAX_COUNTED_RESIDUAL_MPS = 3;
-/** The residual of a tilt error of 7°, and four times that of a healthy phone. */
-const MAX_RMS_MPS = 1.2;
+/** The residual of a tilt error of 8°, and four times that of a healthy phone. */
+const MAX_RMS_MPS = 1.3;
 /** Lower than `MAX_RMS_MPS`, so that a quiet moment of a lasting fault does not clear the flag. */
-const RECOVERED_RMS_MPS = 0.8;
+const RECOVERED_RMS_MPS = 1;
 
 export interface ResidualMonitor {
   /** `residualMps` is the distance between the velocity of a fix and its prediction. */

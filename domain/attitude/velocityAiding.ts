@@ -25,7 +25,8 @@ const VELOCITY_SIGMA_PER_ACCURACY_PER_S = 0.01;
 const LATENCY_JITTER_S = 0.05;
 /** A consistent filter exceeds this on 1 fix in 3,000. */
 const VELOCITY_GATE_SIGMAS = 4;
-
+/** Real receivers exceed the gate more often. A residual this small is harmless to apply. */
+const MIN_OUTLIER_MPS = 1;
 /** A receiver reports 0 and no track for any speed up to about twice this. */
 const STANDSTILL_SIGMA_MPS = 0.4;
 /** Below the gate, because a lag that passed the gate would be learned as latency and tilt. */
@@ -126,7 +127,7 @@ export function createVelocityAiding(filter: KalmanFilter): VelocityAiding {
     }
 
     noise.addResiduals(residualsMps);
-    if (correction.residualSigmas > VELOCITY_GATE_SIGMAS) {
+    if (correction.residualSigmas > VELOCITY_GATE_SIGMAS && residualMps > MIN_OUTLIER_MPS) {
       return { result: handleOutlier(fix, motion, residualMps), residualMps };
     }
     correction.apply();

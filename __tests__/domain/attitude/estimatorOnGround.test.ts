@@ -1,11 +1,11 @@
 import {
-  createRotationDeg,
   getPeakErrorDeg,
   getStatusSequence,
   IDEAL_SENSORS,
   isBetween,
   runFlight,
 } from "@/__tests__/domain/attitude/simulatedFlight";
+import { createRotationDeg } from "@/benchmarks/attitude/faultModels";
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
 import { addVectors, rotateVectorInversely } from "@/domain/attitude/vectorMath";
 

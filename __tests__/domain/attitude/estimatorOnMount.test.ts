@@ -1,7 +1,6 @@
 import { vec3 } from "gl-matrix";
 import {
   changeAxesAt,
-  createRotationDeg,
   getPeakErrorDeg,
   getStatusSequence,
   getTurningControls,
@@ -9,6 +8,7 @@ import {
   runFlight,
   TURNS,
 } from "@/__tests__/domain/attitude/simulatedFlight";
+import { createRotationDeg } from "@/benchmarks/attitude/faultModels";
 import { rotateVector, scaleVector } from "@/domain/attitude/vectorMath";
 import { calculateDownVector } from "@/domain/mount/mountRotation";
 

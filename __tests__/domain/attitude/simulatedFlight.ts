@@ -5,16 +5,10 @@ import {
   simulateFlight,
 } from "@/benchmarks/attitude/flightSimulator";
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
-import {
-  createRotation,
-  rotateVector,
-  rotateVectorInversely,
-  scaleVector,
-  Z_AXIS,
-} from "@/domain/attitude/vectorMath";
+import { rotateVector, rotateVectorInversely, Z_AXIS } from "@/domain/attitude/vectorMath";
 import { calculateDownVector } from "@/domain/mount/mountRotation";
-import type { AttitudeEstimate, AttitudeEstimator, Quaternion, Vector3 } from "@/types/attitude";
-import { convertToDegrees, convertToRadians } from "@/utils/angles";
+import type { AttitudeEstimate, AttitudeEstimator, Quaternion } from "@/types/attitude";
+import { convertToDegrees } from "@/utils/angles";
 
 interface TestFlight extends FlightPlan {
   /** Runs before a frame is delivered, and may change it. */
@@ -28,6 +22,7 @@ export interface Result extends AttitudeEstimate {
   timeS: number;
   /** Angle between the estimated and the true vertical, which has no singularity in a loop. */
   errorDeg: number;
+  frame: FlightFrame;
 }
 
 export const IDEAL_SENSORS = {
@@ -57,7 +52,7 @@ export function runFlight(flight: TestFlight): Result[] {
       const estimate = estimator.getEstimate();
       const trueDown = rotateVectorInversely(frame[reference], Z_AXIS);
       const errorDeg = convertToDegrees(vec3.angle(calculateDownVector(estimate), trueDown));
-      results.push({ ...estimate, timeS, errorDeg });
+      results.push({ ...estimate, timeS, errorDeg, frame });
     }
   }
   return results;
@@ -67,7 +62,7 @@ export function isBetween(timeS: number, startS: number, endS: number): boolean 
   return timeS >= startS && timeS < endS;
 }
 
-function selectResults(results: Result[], startS: number, endS: number): Result[] {
+export function selectResults(results: Result[], startS: number, endS: number): Result[] {
   const selected = results.filter(({ timeS }) => isBetween(timeS, startS, endS));
   if (selected.length === 0) {
     throw new Error(`no result has a timeS from ${startS} to ${endS}`);
@@ -94,10 +89,6 @@ export function getStatusSequence(results: Result[], startS = 0, endS = Number.P
   return selectResults(results, startS, endS)
     .map(({ status }) => status)
     .filter((status, index, statuses) => status !== statuses[index - 1]);
-}
-
-export function createRotationDeg(rotationVectorDeg: Vector3): Quaternion {
-  return createRotation(scaleVector(rotationVectorDeg, convertToRadians(1)));
 }
 
 /** Flies straight, turns right, flies straight and turns left, for 15 s each. */
