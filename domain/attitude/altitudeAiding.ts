@@ -66,8 +66,7 @@ export function createAltitudeAiding(filter: KalmanFilter): AltitudeAiding {
 
   return {
     correctFilter(altitudeM, motion, timeS) {
-      // The inertial altitude has drifted during a freeze, and that difference is no climb.
-      if (previousAltitudeM === null || (isFrozen && altitudeM !== previousAltitudeM)) {
+      if (previousAltitudeM === null) {
         resetAltitude(altitudeM, motion);
       }
       const isRepeated = altitudeM === previousAltitudeM;
