@@ -61,9 +61,9 @@ export function InstrumentBanner({
   return (
     <Panel
       border={border}
-      fill="raisedPanel"
       role="alert"
       style={[styles.banner, { borderRadius: CORNER_RADII.panel * scale }, style]}
+      topFill="raisedPanel"
     >
       <View style={[styles.message, { paddingLeft: GAPS.md * scale }]}>
         <InstrumentText size={16 * scale}>{title}</InstrumentText>
