@@ -1,13 +1,16 @@
 import { ExpoRoot } from "expo-router";
+import type { PropsWithChildren } from "react";
 import { AppProviders } from "@/components/shell/AppProviders";
 import type { AppServices } from "@/types/services";
 
 const routeContext = require.context("./app");
 
-export function AppRoot({ services }: { services: AppServices }) {
+/** An entry point may add `children`, which render inside the providers. */
+export function AppRoot({ services, children }: PropsWithChildren<{ services: AppServices }>) {
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routeContext} />
+      {children}
     </AppProviders>
   );
 }

@@ -4,6 +4,7 @@ import { THEME_NAMES } from "@/constants/palettes";
 import { createPreviewServices } from "@/dev/createPreviewServices";
 import { EmptyCanvas } from "@/dev/EmptyCanvas";
 import { SCENARIOS } from "@/dev/scenarios/allScenarios";
+import { ThemeShortcut } from "@/dev/ThemeShortcut";
 
 const query = new URLSearchParams(window.location.search);
 const scenarioName = query.get("scenario");
@@ -23,5 +24,9 @@ export function PreviewRoot() {
       <Text>{`scenario must be one of ${Object.keys(SCENARIOS).join(", ")}; received ${scenarioName}`}</Text>
     );
   }
-  return <AppRoot services={services} />;
+  return (
+    <AppRoot services={services}>
+      <ThemeShortcut />
+    </AppRoot>
+  );
 }

@@ -1,5 +1,6 @@
 import { ALERT_SCENARIOS } from "@/dev/scenarios/alertScenarios";
 import { BENCHMARK_SCENARIOS } from "@/dev/scenarios/benchmarkScenarios";
+import { COMBINED_SCENARIOS } from "@/dev/scenarios/combinedScenarios";
 import { CURRENT_FLIGHT_SCENARIOS } from "@/dev/scenarios/currentFlightScenarios";
 import { ENGINE_SCENARIOS } from "@/dev/scenarios/engineScenarios";
 import { FLIGHT_LOG_SCENARIOS } from "@/dev/scenarios/flightLogScenarios";
@@ -20,5 +21,6 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...MOUNT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...FORM_SCENARIOS,
+  ...COMBINED_SCENARIOS,
   ...BENCHMARK_SCENARIOS,
 };

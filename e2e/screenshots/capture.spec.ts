@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { THEME_NAMES } from "@/constants/palettes";
 import { test } from "@/e2e/previewTest";
 import { scaleText } from "@/e2e/scaleText";
 import { ALERT_STATES } from "@/e2e/screenshots/alertStates";
@@ -10,10 +9,12 @@ import { FORM_STATES } from "@/e2e/screenshots/formStates";
 import { FUEL_STATES } from "@/e2e/screenshots/fuelStates";
 import { MOUNT_STATES } from "@/e2e/screenshots/mountStates";
 import { openOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
+import { SELECTOR_STATES } from "@/e2e/screenshots/selectorStates";
 import { SETTINGS_STATES } from "@/e2e/screenshots/settingsStates";
 
 const STATES = [
   ...FLIGHT_STATES,
+  ...SELECTOR_STATES,
   ...ALERT_STATES,
   ...ENGINE_STATES,
   ...FUEL_STATES,
@@ -23,16 +24,19 @@ const STATES = [
   ...FLIGHT_LOG_STATES,
 ];
 
+/** In the order of the preview's theme shortcut, from the default theme. */
+const ALL_THEMES = ["dark", "night", "day"];
+
 const WINDOWS = [
-  { name: "small", width: 667, height: 375, themes: THEME_NAMES },
+  { name: "small", width: 667, height: 375, themes: ALL_THEMES },
   {
     name: "phone",
     width: 852,
     height: 393,
-    themes: THEME_NAMES,
+    themes: ALL_THEMES,
     insets: { left: 59, right: 59, bottom: 21 },
   },
-  { name: "tablet", width: 1180, height: 820, themes: THEME_NAMES, insets: { bottom: 20 } },
+  { name: "tablet", width: 1180, height: 820, themes: ALL_THEMES, insets: { bottom: 20 } },
   { name: "portrait", width: 820, height: 1180, themes: ["dark"] },
   { name: "square", width: 700, height: 700, themes: ["day"] },
   { name: "large-text", width: 667, height: 375, themes: ["dark"], textScale: 1.3 },
@@ -62,16 +66,20 @@ for (const { name: windowName, width, height, themes, insets = {}, textScale = 1
     });
 
     for (const state of STATES) {
-      for (const theme of themes) {
-        const fileName = `${state.name}.${windowName}.${theme}.png`;
-        test(fileName, async ({ page }) => {
-          const session = await page.context().newCDPSession(page);
-          await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-          await openState(page, state, { theme, textScale });
-          await page.screenshot({ path: `screenshots/${fileName}`, animations: "disabled" });
-          await expect(page.locator("#root")).not.toContainText(/NaN|undefined/);
-        });
-      }
+      test(`${state.name}.${windowName}`, async ({ page }) => {
+        const session = await page.context().newCDPSession(page);
+        await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+        await openState(page, state, { theme: themes[0], textScale });
+        await expect(page.locator("#root")).not.toContainText(/NaN|undefined/);
+        for (const theme of themes) {
+          const path = `screenshots/${state.name}.${windowName}.${theme}.png`;
+          await page.screenshot({ path, animations: "disabled" });
+          if (theme !== themes.at(-1)) {
+            await page.locator("body").dispatchEvent("keyup", { key: "F2" });
+            await page.clock.runFor(50);
+          }
+        }
+      });
     }
   });
 }

@@ -53,13 +53,5 @@ export const FLIGHT_STATES: ScreenState[] = [
   { name: "flight-demo", scenario: "demo", elapsedMs: 8000, prepare: tapButtons("Keep demo") },
   { name: "flight-level-progress", scenario: "taxi", prepare: holdAttitudeIndicator(700) },
   { name: "flight-level-toast", scenario: "taxi", prepare: holdAttitudeIndicator(1300) },
-  { name: "selector-course", scenario: "climbing-turn", prepare: tapButtons("Track") },
-  {
-    name: "selector-keypad-error",
-    scenario: "climbing-turn",
-    prepare: tapButtons("Track", "Type", "4", "2", "0"),
-  },
-  { name: "selector-altitude", scenario: "high-altitude", prepare: tapButtons("GPS altitude") },
-  { name: "selector-altitude-off", scenario: "stale-fix", prepare: tapButtons("GPS altitude") },
   { name: "crash", scenario: "startup-failure" },
 ];

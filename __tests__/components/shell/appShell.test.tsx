@@ -86,7 +86,7 @@ describe("crashes", () => {
 
   test("an error while drawing a frame shows the page's crash screen", async () => {
     await renderApp();
-    jest.spyOn(Skia.Path, "Polygon").mockImplementation(() => {
+    jest.spyOn(Skia, "PictureRecorder").mockImplementation(() => {
       throw new Error("Injected failure");
     });
 
