@@ -15,6 +15,8 @@ import type { Rect } from "@/types/geometry";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
 const TEXT = FUEL_TEXT.field;
+/** Points, at every scale, so that its two lines fit beside the time. */
+const QUALIFIER_SIZE = 12;
 
 function getLabel({ unconfirmedReason, isFeedUnknown, feedingTankName, alerts }: FuelSummary) {
   if (unconfirmedReason !== null) {
@@ -48,13 +50,13 @@ function getTimeColor({ unconfirmedReason, isAwaitingFix, alerts }: FuelSummary)
 }
 
 /** Says that the time is to the reserve, because beneath a tank's name it could be read as that tank's. */
-function getQualifier({ unconfirmedReason, timeToReserveText }: FuelSummary, isOneLine: boolean) {
+function getQualifier({ unconfirmedReason, timeToReserveText }: FuelSummary) {
   if (unconfirmedReason !== null) {
     return TEXT.check;
   }
   return isLongTimeText(timeToReserveText)
     ? FUEL_TEXT.estimate
-    : [FUEL_TEXT.estimate, TEXT.toReserve].join(isOneLine ? " " : "\n");
+    : `${FUEL_TEXT.estimate}\n${TEXT.toReserve}`;
 }
 
 /** The time to reserve and the feeding tank, over the flight display's glass. */
@@ -84,16 +86,16 @@ export function FuelField({ rect, scale }: { rect: Rect; scale: number }) {
         </InstrumentText>
       </View>
       <View style={[styles.valueLine, { gap: 4 * scale }]}>
-        <InstrumentText color={getTimeColor(summary)} size={valueSize}>
+        <InstrumentText color={getTimeColor(summary)} size={valueSize} style={styles.time}>
           {summary.timeToReserveText}
         </InstrumentText>
         <InstrumentText
           color={isConfirmed ? "overlaySecondaryText" : "overlayCaution"}
           numberOfLines={2}
-          size={12 * scale}
-          style={{ lineHeight: 12 * scale }}
+          size={QUALIFIER_SIZE}
+          style={styles.qualifier}
         >
-          {getQualifier(summary, isShallow)}
+          {getQualifier(summary)}
         </InstrumentText>
       </View>
     </TapTarget>
@@ -104,5 +106,7 @@ const styles = StyleSheet.create({
   field: { justifyContent: "center", paddingRight: 3 },
   labelLine: { flexDirection: "row", alignItems: "center" },
   label: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+  qualifier: { lineHeight: QUALIFIER_SIZE },
   valueLine: { flexDirection: "row", alignItems: "center" },
 });
