@@ -19,7 +19,7 @@ export const MOUNT_TEXT = {
     },
     checkLevel: {
       title: "CHECK LEVEL",
-      help: "The horizon does not match your flight path. Fly straight and level at cruise speed, then level it.",
+      help: "The horizon reads wrong. Level it in straight and level cruise.",
     },
     mountMoving: {
       title: "MOUNT MOVING",
@@ -27,7 +27,7 @@ export const MOUNT_TEXT = {
     },
     checkBank: {
       title: "CHECK BANK",
-      help: "On a yoke mount the bank is right only in balanced flight. Check it outside.",
+      help: "The bank may be wrong, from a slip or a turning mount. Check it outside.",
     },
   },
   levellingHint: "Press and hold the horizon to level it",

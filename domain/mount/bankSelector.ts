@@ -17,7 +17,7 @@ const MIN_EXPLAINING_RATE_DEG_PER_S = 4;
 
 interface DisplayedBank {
   rollDeg: number;
-  /** True only in yoke mode. */
+  /** Has meaning only in yoke mode. */
   isDoubtful: boolean;
 }
 
@@ -50,11 +50,17 @@ export function createBankSelector(): (
     liftWeight = clampToRange(liftWeight + weightStep, 0, 1);
     updateDisagreement(observation, lift);
 
-    const correctionDeg = liftWeight * normalizeSignedAngle(lift.bankDeg - estimate.rollDeg);
+    const differenceDeg = normalizeSignedAngle(lift.bankDeg - estimate.rollDeg);
+    const blendErrorDeg = (1 - liftWeight) * Math.abs(differenceDeg);
     return {
       rollDeg:
-        liftWeight > 0 ? normalizeSignedAngle(estimate.rollDeg + correctionDeg) : estimate.rollDeg,
-      isDoubtful: isYokeMode && (!hasLift || disagreementS >= SUSTAINED_DISAGREEMENT_S),
+        liftWeight > 0
+          ? normalizeSignedAngle(estimate.rollDeg + liftWeight * differenceDeg)
+          : estimate.rollDeg,
+      isDoubtful:
+        !hasLift ||
+        blendErrorDeg > MIN_RAISING_DISAGREEMENT_DEG ||
+        disagreementS >= SUSTAINED_DISAGREEMENT_S,
     };
   };
 }

@@ -1,3 +1,4 @@
+import { vec3 } from "gl-matrix";
 import { composeRotations, createRotation } from "@/domain/attitude/vectorMath";
 import { createBankSelector } from "@/domain/mount/bankSelector";
 import { createCabinYawMonitor } from "@/domain/mount/cabinYawMonitor";
@@ -12,6 +13,7 @@ import type { FlightSample, MountFault } from "@/types/flight";
 import type { ScreenRotationDeg } from "@/types/sensors";
 import type { MountType } from "@/types/settings";
 import { convertToRadians, normalizeSignedAngle } from "@/utils/angles";
+import { STANDARD_GRAVITY_MPS2 } from "@/utils/units";
 
 /** Beyond this the device is within 35° of flat, where gravity cannot confirm the screen rotation. */
 const MIN_FLAT_PITCH_DEG = 55;
@@ -25,8 +27,8 @@ const FAULTS_BY_PRIORITY: MountFault[] = [
 ];
 
 type MountValues = Pick<FlightSample, "rollDeg" | "isYokeMode" | "mountFault"> & {
-  /** Null on a fixed mount, where the device's vertical axis gives the load factor. */
-  liftG: number | null;
+  /** Null while the vertical axis of the device gives the load factor. */
+  loadFactorG: number | null;
 };
 
 export interface MountMonitor {
@@ -91,22 +93,26 @@ export function createMountMonitor(): MountMonitor {
     addObservation(observation) {
       const lift = measureLiftBank(observation);
       const bank = selectBank(observation, lift, isYokeMode);
+      const yokeFinding = detectYoke(observation, lift);
       const isLevelled = offset.pitchDeg !== 0 || offset.rollDeg !== 0;
       const faults: Record<MountFault, boolean> = {
         needsLevelling: !isLevelled && detectImplausibleRest(observation, isYokeMode),
-        mountMoving: detectYoke(observation, lift) && !isYokeMode,
+        mountMoving: yokeFinding === "detected" && !isYokeMode,
         checkLevel: detectLevelError(observation, isYokeMode),
-        checkBank: bank.isDoubtful,
+        checkBank: isYokeMode ? bank.isDoubtful : yokeFinding === "suspected",
       };
       const yawErrorDeg = isFlat() ? measureCabinYaw(observation) : 0;
       if (yawErrorDeg !== 0) {
         changeAxes(normalizeSignedAngle(cabinYawDeg + yawErrorDeg));
       }
+      const yokeLoadFactorG = isYokeMode ? lift.liftG : null;
       return {
         rollDeg: bank.rollDeg,
         isYokeMode,
         mountFault: FAULTS_BY_PRIORITY.find((fault) => faults[fault]) ?? null,
-        liftG: isYokeMode ? lift.liftG : null,
+        loadFactorG: faults.needsLevelling
+          ? vec3.length(observation.apparentDownMps2) / STANDARD_GRAVITY_MPS2
+          : yokeLoadFactorG,
       };
     },
   };

@@ -19,6 +19,12 @@ const MIN_BANK_CHANGE_DEG = 6;
 const MIN_DETECTING_GAIN_S = 0.75;
 const MIN_HOLDING_GAIN_S = 0.5;
 
+/** The filtered deflection lags, so the error of the horizon is already larger at this value. */
+const MIN_SUSPECT_DEFLECTION_DEG = 6;
+
+/** `suspected` lasts for one deflected roll, while the evidence covers only one direction. */
+type YokeFinding = "none" | "suspected" | "detected";
+
 /** Sums over the rolls in one direction, signed so that both are positive on a yoke. */
 interface RollEvidence {
   bankChangeDeg: number;
@@ -26,10 +32,13 @@ interface RollEvidence {
 }
 
 /**
- * Returns a function that is true while the device is known to turn with the controls. It needs a
+ * Returns a function that finds a device that turns with the controls. A detection needs a
  * deflection into the roll in both directions: a slip or a crooked mount deflects in only one.
  */
-export function createYokeDetector(): (observation: MountObservation, lift: LiftBank) => boolean {
+export function createYokeDetector(): (
+  observation: MountObservation,
+  lift: LiftBank
+) => YokeFinding {
   const left: RollEvidence = { bankChangeDeg: 0, deflectionDegS: 0 };
   const right: RollEvidence = { bankChangeDeg: 0, deflectionDegS: 0 };
   const filter = createVectorLowPassFilter(GUST_TIME_CONSTANT_S, [0, 0, 0]);
@@ -57,6 +66,13 @@ export function createYokeDetector(): (observation: MountObservation, lift: Lift
         retention * evidence.deflectionDegS + Math.sign(rateDegPerS) * deflectionDeg * stepS;
       isDetected = indicatesYoke(left) && indicatesYoke(right);
     }
-    return isDetected;
+    if (isDetected) {
+      return "detected";
+    }
+    const isSuspected =
+      Math.abs(ballAngleDeg) > MIN_SUSPECT_DEFLECTION_DEG &&
+      Math.sign(ballAngleDeg) * lift.rateDegPerS > MIN_ROLL_RATE_DEG_PER_S &&
+      (indicatesYoke(left) || indicatesYoke(right));
+    return isSuspected ? "suspected" : "none";
   };
 }

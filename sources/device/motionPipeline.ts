@@ -100,14 +100,14 @@ export function createMotionPipeline(
       groundSpeedMps: estimate.velocity?.speedMps ?? groundSpeed.getLastSpeedMps(),
     });
     levelling.addObservation(observation, mountRotation);
-    const { rollDeg, isYokeMode, mountFault, liftG } = mount.addObservation(observation);
+    const { rollDeg, isYokeMode, mountFault, loadFactorG } = mount.addObservation(observation);
     return {
       motionTimeMs: nowMs,
       attitudeStatus: estimate.status,
       pitchDeg: estimate.pitchDeg,
       rollDeg,
       slipG: filter.getSlipG(),
-      loadFactorG: liftG ?? filter.getLoadFactorG(),
+      loadFactorG: loadFactorG ?? filter.getLoadFactorG(),
       isYokeMode,
       mountFault,
       velocity: estimate.velocity,

@@ -63,3 +63,9 @@ test("keeps asking when the aircraft takes off unlevelled", () => {
 
   expect(rows.at(-1).mountFault).toBe("needsLevelling");
 });
+
+test("reads 1 g while a flat device awaits levelling", () => {
+  const rows = startFlight(createParkedPlan(FLAT_POSE_DEG)).flyUntil(4);
+
+  expect(rows.at(-1).loadFactorG).toBeCloseTo(1, 1);
+});
