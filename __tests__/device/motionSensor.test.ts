@@ -87,6 +87,19 @@ describe("on iOS", () => {
     expect(sensor.rotationsDeg).toEqual([90]);
   });
 
+  test("keeps a correction by gravity when a new subscription repeats the report", async () => {
+    const sensor = await subscribeToSensor("ios", "LANDSCAPE_LEFT");
+    sensor.motionModule.emitPayload(createUprightPayload(100));
+    sensor.motionModule.emitPayload(createUprightPayload(102));
+    sensor.unsubscribe();
+
+    sensor.startSubscription();
+    await Promise.resolve();
+    sensor.motionModule.emitPayload(createUprightPayload(200));
+
+    expect(sensor.rotationsDeg).toEqual([-90, 0, 0]);
+  });
+
   test("delivers nothing until the screen orientation is known", async () => {
     const { motionModule, rotationsDeg } = await subscribeToSensor("ios", "UNKNOWN");
 

@@ -44,10 +44,15 @@ export function createBankSelector(): (
   }
 
   return (observation, lift, isYokeMode) => {
-    const { stepS, estimate } = observation;
+    const { stepS, estimate, hasAttitude } = observation;
     const hasLift = Math.abs(lift.liftG) >= MIN_LIFT_G;
-    const weightStep = ((isYokeMode && hasLift ? 1 : -1) * stepS) / BLEND_DURATION_S;
-    liftWeight = clampToRange(liftWeight + weightStep, 0, 1);
+    // Without a horizon on display there is no step to hide.
+    const weightStep = hasAttitude ? stepS / BLEND_DURATION_S : 1;
+    liftWeight = clampToRange(
+      liftWeight + (isYokeMode && hasLift ? weightStep : -weightStep),
+      0,
+      1
+    );
     updateDisagreement(observation, lift);
 
     const differenceDeg = normalizeSignedAngle(lift.bankDeg - estimate.rollDeg);

@@ -22,7 +22,7 @@ const MIN_HOLDING_GAIN_S = 0.5;
 /** The filtered deflection lags, so the error of the horizon is already larger at this value. */
 const MIN_SUSPECT_DEFLECTION_DEG = 6;
 
-/** `suspected` lasts for one deflected roll, while the evidence covers only one direction. */
+/** `suspected` lasts for one deflected roll, unless earlier rolls that way have ruled a yoke out. */
 type YokeFinding = "none" | "suspected" | "detected";
 
 /** Sums over the rolls in one direction, signed so that both are positive on a yoke. */
@@ -52,12 +52,11 @@ export function createYokeDetector(): (
   return ({ stepS, estimate, groundSpeedMps, ballAngleDeg }, lift) => {
     filter.addInput([lift.rateDegPerS, ballAngleDeg, 0], stepS);
     const [rateDegPerS, deflectionDeg] = filter.output;
-    const isRollingInFlight =
+    const isInFlight =
       estimate.status === "aided" &&
       (groundSpeedMps ?? 0) > MAX_TAXI_SPEED_MPS &&
-      lift.liftG > MIN_COORDINATED_LIFT_G &&
-      Math.abs(rateDegPerS) > MIN_ROLL_RATE_DEG_PER_S;
-    if (isRollingInFlight) {
+      lift.liftG > MIN_COORDINATED_LIFT_G;
+    if (isInFlight && Math.abs(rateDegPerS) > MIN_ROLL_RATE_DEG_PER_S) {
       const evidence = rateDegPerS < 0 ? left : right;
       const bankStepDeg = Math.abs(rateDegPerS) * stepS;
       const retention = Math.exp(-bankStepDeg / MEMORY_DEG);
@@ -69,10 +68,12 @@ export function createYokeDetector(): (
     if (isDetected) {
       return "detected";
     }
+    const { bankChangeDeg, deflectionDegS } = ballAngleDeg < 0 ? left : right;
     const isSuspected =
+      isInFlight &&
       Math.abs(ballAngleDeg) > MIN_SUSPECT_DEFLECTION_DEG &&
       Math.sign(ballAngleDeg) * lift.rateDegPerS > MIN_ROLL_RATE_DEG_PER_S &&
-      (indicatesYoke(left) || indicatesYoke(right));
+      deflectionDegS >= MIN_DETECTING_GAIN_S * bankChangeDeg;
     return isSuspected ? "suspected" : "none";
   };
 }

@@ -1,4 +1,5 @@
 import { subscribeToSimulatedDevice } from "@/__tests__/support/subscribeToSimulatedDevice";
+import { ORIENTATIONS } from "@/dev/sensors/fakeOrientationModule";
 import { createTurnProfile } from "@/dev/sensors/flightProfiles";
 
 function findPeakError(samples, field, expected) {
@@ -109,4 +110,40 @@ test("refuses to level in a turn with no GPS", async () => {
   device.advanceFlight(20);
 
   expect(device.flightSource.measureMountOffset("parked")).toEqual({ status: "moving" });
+});
+
+describe("with a wrong report of the iOS screen orientation", () => {
+  test("a parked iPad in a portrait window reads level", async () => {
+    const profile = () => ({ speedKt: 0, rollDeg: 0, pitchDeg: 0 });
+    const device = await subscribeToSimulatedDevice({ screenRotationDeg: 0, profile });
+
+    device.orientationModule.setOrientation(ORIENTATIONS.LANDSCAPE_LEFT);
+    device.advanceFlight(3);
+
+    expect(getAttitudeErrorDeg(device, { rollDeg: 0, pitchDeg: 0 })).toBeLessThan(1);
+  });
+
+  test("a flat iPhone reads a right turn as a right bank", async () => {
+    const mountPose = { pitchDeg: -90, rollDeg: 0 };
+    const device = await subscribeToSimulatedDevice({ mountPose, profile: createTurnProfile(20) });
+    device.flightSource.setMountOffset(mountPose);
+
+    device.orientationModule.setOrientation(ORIENTATIONS.LANDSCAPE_LEFT);
+    device.advanceFlight(40);
+
+    expect(getAttitudeErrorDeg(device, { rollDeg: 20, pitchDeg: 0 })).toBeLessThan(3);
+  });
+});
+
+test("CHECK LEVEL stays after the sensors restart, as they do after the background", async () => {
+  const device = await subscribeToSimulatedDevice({ profile: createTurnProfile(0) });
+  device.flightSource.setMountOffset({ pitchDeg: 11, rollDeg: 0 });
+  device.advanceFlight(30);
+  device.unsubscribe();
+  const onSample = jest.fn();
+
+  device.flightSource.subscribe({ onSample, onLocationAccess: jest.fn() });
+  device.emitFrame();
+
+  expect(onSample.mock.lastCall[0].mountFault).toBe("checkLevel");
 });

@@ -82,6 +82,18 @@ test("withholds a fix from the estimator when motion has been silent for 1 s", (
   expect(estimator.addGpsMeasurement).not.toHaveBeenCalled();
 });
 
+test.each([
+  ["an accurate fix", 5, false, "fast"],
+  ["a fix with an accuracy of 80 m", 80, false, "unknown"],
+  ["a fix while the estimator rejects GPS", 5, true, "unknown"],
+])("derives the movement from %s", (_description, horizontalAccuracyM, isGpsRejected, expected) => {
+  const { pipeline } = createPipeline({ estimate: { isGpsRejected } });
+
+  pipeline.addGpsMeasurement({ ...MEASUREMENT, horizontalAccuracyM }, 0);
+
+  expect(pipeline.getMovement(0)).toBe(expected);
+});
+
 test("declares the axes change of a screen rotation on a tilted mount", () => {
   const { pipeline, estimator } = createPipeline({ offset: RECLINED_OFFSET });
   pipeline.addReading(createReading({ specificForceMps2: [1, 2, 3] }), 0);
