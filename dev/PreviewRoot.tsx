@@ -15,6 +15,13 @@ const services = scenario && createPreviewServices(scenario, theme);
 // A browser has no system text size. The large-text screenshots set the value that layouts read.
 Dimensions.get("window").fontScale = Number(query.get("fontScale") ?? 1);
 
+// The router drops the query at each navigation, and a reload would then leave the scenario.
+window.navigation?.addEventListener("currententrychange", () => {
+  if (scenarioName !== null && !new URLSearchParams(location.search).has("scenario")) {
+    history.replaceState(history.state, "", `${location.pathname}?${query}`);
+  }
+});
+
 export function PreviewRoot() {
   if (scenarioName === "empty-canvas") {
     return <EmptyCanvas />;

@@ -19,13 +19,23 @@ import type { Rect } from "@/types/geometry";
 const CORNER_RADIUS = 12;
 const TEXT_PADDING = 9;
 const BADGE = { width: 26, height: 26, margin: 5, radius: 8, textSize: 14 };
-const ACKNOWLEDGED_EDGE_WIDTH = 1.5;
+const EDGE_WIDTH = 2;
 const LINE_HEIGHT_RATIO = 1.08;
 const DIMMED_FILL_OPACITY = 0.55;
 
 const LEVEL_COLORS = {
-  warning: { fill: "warningFill", textOnFill: "textOnWarning", text: "overlayWarning" },
-  caution: { fill: "cautionFill", textOnFill: "textOnCaution", text: "overlayCaution" },
+  warning: {
+    fill: "warningFill",
+    edge: "overlayWarningBand",
+    textOnFill: "textOnWarning",
+    text: "overlayWarning",
+  },
+  caution: {
+    fill: "cautionFill",
+    edge: "cautionFill",
+    textOnFill: "textOnCaution",
+    text: "overlayCaution",
+  },
 } as const;
 
 interface AlertSlotProps {
@@ -39,7 +49,7 @@ interface AlertMessageProps extends AlertSlotProps {
   otherCount: number;
 }
 
-/** Filled until acknowledged, then outlined. The fill of a warning flashes behind steady text. */
+/** Filled until acknowledged. The fill of a warning flashes between a steady edge and text. */
 function AlertBackground({ alert, scale }: Pick<AlertMessageProps, "alert" | "scale">) {
   const palette = usePalette();
   const colors = LEVEL_COLORS[alert.level];
@@ -48,19 +58,18 @@ function AlertBackground({ alert, scale }: Pick<AlertMessageProps, "alert" | "sc
   const flashStyle = useAnimatedStyle(() => ({
     opacity: isFlashOn.get() ? 1 : DIMMED_FILL_OPACITY,
   }));
-  const shapeStyle = alert.isAcknowledged
-    ? { borderColor: palette[colors.text], borderWidth: ACKNOWLEDGED_EDGE_WIDTH * scale }
-    : { backgroundColor: palette[colors.fill] };
+  const shapeStyle = [StyleSheet.absoluteFill, { borderRadius: CORNER_RADIUS * scale }];
+  const edgeColor = palette[alert.isAcknowledged ? colors.text : colors.edge];
   return (
-    <Animated.View
-      style={[
-        StyleSheet.absoluteFill,
-        { borderRadius: CORNER_RADIUS * scale },
-        shapeStyle,
-        flashStyle,
-      ]}
-      testID="alert-background"
-    />
+    <>
+      {alert.isAcknowledged ? null : (
+        <Animated.View
+          style={[shapeStyle, { backgroundColor: palette[colors.fill] }, flashStyle]}
+          testID="alert-fill"
+        />
+      )}
+      <View style={[shapeStyle, { borderColor: edgeColor, borderWidth: EDGE_WIDTH * scale }]} />
+    </>
   );
 }
 

@@ -1,8 +1,11 @@
 import { tapButtons, tapOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
 import type { ScreenState } from "@/e2e/screenshots/screenState";
 
+/** A warning's fill is lit then. At the default time it is dimmed. */
+const LIT_FILL_MS = 1000;
+
 export const ALERT_STATES: ScreenState[] = [
-  { name: "alert-warning", scenario: "alert-oil-pressure" },
+  { name: "alert-warning", scenario: "alert-oil-pressure", elapsedMs: LIT_FILL_MS },
   { name: "alert-long-tank-name", scenario: "alert-fuel-low" },
   { name: "alert-caution", scenario: "alert-engine-lost", elapsedMs: 4500 },
   {
