@@ -29,7 +29,7 @@ import { getPointOnCircle, getRectCenter } from "@/utils/geometry";
 import { clampToRange } from "@/utils/numbers";
 import { UNITS } from "@/utils/units";
 
-export const DIAL_SWEEP_DEG = 210;
+const DIAL_SWEEP_DEG = 210;
 /** Width of the wash inside the active band, which also contains the ticks. */
 export const DIAL_WASH_WIDTH = 11;
 
