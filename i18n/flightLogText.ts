@@ -50,7 +50,8 @@ export const FLIGHT_LOG_TEXT = {
   rangeSeparator: "to",
   totalAfterFlight: "Total after this flight",
   altitudeSymbol: "ft",
-  correct: "Correct duration",
+  correct: "Correct",
+  correctLabel: "Correct duration",
   delete: "Delete",
   deleteLabel: "Delete flight",
   unseenNotes: {

@@ -34,16 +34,18 @@ function FlightActions({ profileId, row: { flight, flightNumber } }: FlightActio
   return (
     <>
       <ActionButton
+        accessibilityLabel={TEXT.correctLabel}
         icon="create-outline"
         label={TEXT.correct}
         onPress={() => openScreen(getDurationEditorHref(profileId, flight.id))}
-        style={styles.correctButton}
+        style={styles.button}
       />
       <ActionButton
         accessibilityLabel={TEXT.deleteLabel}
         icon="trash-outline"
         label={TEXT.delete}
         onPress={() => setIsConfirming(true)}
+        style={styles.button}
         variant="danger"
       />
       {isConfirming ? (
@@ -118,5 +120,5 @@ const styles = StyleSheet.create({
     paddingVertical: GAPS.sm,
   },
   largeActions: { gap: GAPS.md, paddingHorizontal: GAPS.xl, paddingVertical: GAPS.lg },
-  correctButton: { flex: 1 },
+  button: { flex: 1 },
 });

@@ -164,9 +164,10 @@ export function FlightFigures({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  figure: { flex: 1 },
-  loadFactorBar: { flex: 1, gap: GAPS.sm, paddingTop: GAPS.lg },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", alignContent: "center" },
+  // A figure that needs more than half of the row, as with large text, takes a line of its own.
+  figure: { minWidth: "50%", maxWidth: "100%" },
+  loadFactorBar: { flex: 1, minWidth: "40%", gap: GAPS.sm, paddingTop: GAPS.lg },
   track: { height: 8, borderRadius: CORNER_RADII.capsule },
   range: { position: "absolute", minWidth: 8 },
   // Half a label's width on each side centres the end labels under the ends of the track.

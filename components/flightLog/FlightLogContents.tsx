@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   noFlights: { alignItems: "center", justifyContent: "center", gap: GAPS.sm, padding: GAPS.lg },
-  noFlightsDetail: { maxWidth: 440, textAlign: "center" },
+  noFlightsDetail: { maxWidth: 500, textAlign: "center" },
 });

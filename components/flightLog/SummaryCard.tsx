@@ -12,6 +12,9 @@ import type { AircraftProfile } from "@/types/aircraft";
 import type { FlightLogSummary } from "@/types/flightLog";
 import { NO_BREAK_SPACE } from "@/utils/format";
 
+/** If the total leaves the name less than this, it moves to its own line. */
+const MIN_IDENTITY_WIDTH = 165;
+
 interface SummaryCardProps {
   profile: AircraftProfile;
   summary: FlightLogSummary;
@@ -63,7 +66,7 @@ export function SummaryCard({ profile, summary }: SummaryCardProps) {
   }
   return (
     <Panel style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <AircraftIdentity profile={profile} summary={summary} />
         <View accessible style={styles.trailing}>
           <AppText variant="largeNumeral">{formatHours(calculateTotalMin(summary))}</AppText>
@@ -82,11 +85,18 @@ const styles = StyleSheet.create({
   card: { gap: GAPS.sm, paddingHorizontal: GAPS.md, paddingVertical: GAPS.sm },
   wideCard: { gap: GAPS.xl, paddingHorizontal: GAPS.xl, paddingVertical: GAPS.lg },
   row: { flexDirection: "row", alignItems: "center", gap: GAPS.sm },
-  identity: { flex: 1, flexDirection: "row", alignItems: "center" },
+  wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  identity: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_IDENTITY_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+  },
   fill: { flex: 1 },
   trailing: { alignItems: "flex-end" },
   totalSuffix: { marginTop: -2 },
-  wideTotal: { flexGrow: 1.4, gap: GAPS.xs },
+  wideTotal: { flexGrow: 1.8, gap: GAPS.xs },
   wideTotalRow: {
     flexDirection: "row",
     flexWrap: "wrap",

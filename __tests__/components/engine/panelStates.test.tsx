@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { openEnginePanel, renderEnginePanel } from "@/__tests__/components/engine/renderEngine";
 import { getSpokenValue, pressButton, renderApp } from "@/__tests__/support/renderApp";
+import { createMemoryStorage } from "@/dev/memoryStorage";
+import { createStorageEntries } from "@/dev/storedData";
 
 describe("when the module falls silent for 3 s", () => {
   test("the values are removed and an active warning stays", async () => {
@@ -18,6 +20,19 @@ describe("when the module falls silent for 3 s", () => {
     expect(screen.queryByText("No engine data")).toBeNull();
     expect(getSpokenValue("RPM")).toBe("4800 RPM");
   });
+});
+
+test.each([
+  ["limits:kitfox", "Open limits", "Set limits"],
+  ["tanks:kitfox", "Open tanks", "Add tanks"],
+])("while %s is unread the panel offers %s, not %s", async (unreadKey, expectedName, otherName) => {
+  const storage = createMemoryStorage(
+    createStorageEntries({ settings: { sensorSource: "module" } })
+  );
+  storage.shouldReject = (_operation, key) => key === unreadKey;
+  await renderEnginePanel({ storage });
+  expect(screen.getByRole("button", { name: expectedName })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: otherName })).toBeNull();
 });
 
 test("without limits a banner opens the limits editor", async () => {
