@@ -16,6 +16,7 @@ import { convertToDisplayUnit, UNITS } from "@/utils/units";
 
 /** The scale of the G range, which extends to include the flight's own values. */
 const DEFAULT_SCALE_G = { minimum: -1, maximum: 4 };
+const MAX_SCALE_STEP_COUNT = 6;
 const ALTITUDE_STEP_FT = 10;
 
 interface FigureProps {
@@ -65,8 +66,11 @@ function LoadFactorFigure({ flight, isLarge }: { flight: LoggedFlight; isLarge: 
 
 function LoadFactorBar({ minG, maxG }: { minG: number; maxG: number }) {
   const palette = usePalette();
-  const startG = Math.min(DEFAULT_SCALE_G.minimum, Math.floor(minG));
-  const spanG = Math.max(DEFAULT_SCALE_G.maximum, Math.ceil(maxG)) - startG;
+  const lowestG = Math.min(DEFAULT_SCALE_G.minimum, minG);
+  const highestG = Math.max(DEFAULT_SCALE_G.maximum, maxG);
+  const stepG = Math.ceil((highestG - lowestG) / MAX_SCALE_STEP_COUNT);
+  const startG = Math.floor(lowestG / stepG) * stepG;
+  const spanG = Math.ceil(highestG / stepG) * stepG - startG;
   const getPercent = (offsetG: number) => `${(offsetG / spanG) * 100}%` as const;
   const range = { left: getPercent(minG - startG), width: getPercent(maxG - minG) };
   return (
@@ -75,11 +79,18 @@ function LoadFactorBar({ minG, maxG }: { minG: number; maxG: number }) {
         <View style={[styles.track, styles.range, range, { backgroundColor: palette.accent }]} />
       </View>
       <View style={styles.scale}>
-        {Array.from({ length: spanG + 1 }, (_, index) => startG + index).map((valueG) => (
-          <AppText color="secondaryText" key={valueG} style={styles.scaleLabel} variant="overline">
-            {formatNumber(valueG)}
-          </AppText>
-        ))}
+        {Array.from({ length: spanG / stepG + 1 }, (_, index) => startG + index * stepG).map(
+          (valueG) => (
+            <AppText
+              color="secondaryText"
+              key={valueG}
+              style={styles.scaleLabel}
+              variant="overline"
+            >
+              {formatNumber(valueG)}
+            </AppText>
+          )
+        )}
       </View>
     </View>
   );

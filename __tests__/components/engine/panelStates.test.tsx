@@ -66,7 +66,7 @@ describe("a tank without a capacity", () => {
 
 describe("without an aircraft", () => {
   beforeEach(async () => {
-    await renderApp({ storedData: { aircraftList: [] } });
+    await renderApp({ storedData: { aircraftList: [] }, flight: { groundSpeedKt: 0 } });
     await openEnginePanel();
   });
 
