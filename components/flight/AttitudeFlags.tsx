@@ -10,7 +10,7 @@ import { useMountFaultHelp } from "@/hooks/useMountFaultHelp";
 import { usePalette } from "@/hooks/usePalette";
 import { FLIGHT_ACCESSIBILITY_TEXT, FLIGHT_TEXT } from "@/i18n/flightText";
 import { MOUNT_TEXT } from "@/i18n/mountText";
-import { getAbsoluteStyle } from "@/utils/geometry";
+import { getAbsoluteStyle, getRectCenter } from "@/utils/geometry";
 
 const STATUS_COLORS = {
   aligning: { fill: "overlayBackground", border: "overlayCaution", title: "overlayCaution" },
@@ -27,12 +27,13 @@ function AttitudeStatus({
   layout: FlightLayout;
   status: "aligning" | "failed";
 }) {
-  const { center, rollArcRadius, scale } = layout;
+  const { scale } = layout;
+  const center = getRectCenter(layout.attitudeStatus);
   const colors = STATUS_COLORS[status];
   const { title, detail } = FLIGHT_TEXT.attitudeStatuses[status];
   const rect = {
     x: center.x - STATUS_SIZE.width / 2,
-    y: center.y - 0.3 * rollArcRadius - STATUS_SIZE.height / 2,
+    y: center.y - STATUS_SIZE.height / 2,
     ...STATUS_SIZE,
   };
   return (

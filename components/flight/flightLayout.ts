@@ -189,6 +189,13 @@ export function calculateFlightLayout(viewport: Viewport, hasFuelCard: boolean) 
       y: center.y - rollArcRadius + 21,
       ...SLIP_INDICATOR_SIZE,
     },
+    /** Holds the red X and the attitude status, above the turn cues. */
+    attitudeStatus: {
+      x: center.x - 0.9 * rollArcRadius,
+      y: center.y - 0.8 * rollArcRadius,
+      width: 1.8 * rollArcRadius,
+      height: rollArcRadius,
+    },
     gMeter: { x: attitude.x + 4, y: attitudeY + messageRowHeight + 26, width: 62, height: 42 },
     turnCues: layOutTurnCues(attitude, center, roseCenter, metrics.maxTurnCueWidth),
     /** Null on a phone, as is `sideCards`. */

@@ -8,6 +8,7 @@ import {
 } from "@/__tests__/support/flightCanvas";
 import { advanceTime, getSpokenValue, PHONE_SIZE, renderApp } from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
+import { getRectCenter } from "@/utils/geometry";
 
 const PALETTE = PALETTES.dark;
 const { center, attitude, headingStrip, slipIndicator, rollArcRadius } = FLIGHT_LAYOUT;
@@ -77,7 +78,7 @@ describe("horizon", () => {
   test("is replaced by a red X when the attitude has failed", async () => {
     const canvas = await captureFlight({ attitudeStatus: "failed" });
 
-    expect(canvas.getColor(center.x, center.y - 0.3 * rollArcRadius)).toBe(
+    expect(canvas.getColor(center.x, getRectCenter(FLIGHT_LAYOUT.attitudeStatus).y)).toBe(
       PALETTE.overlayWarningBand
     );
     expect(canvas.getColor(center.x, 5)).toBe(PALETTE.blankHorizon);

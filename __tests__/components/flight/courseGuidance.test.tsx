@@ -55,6 +55,13 @@ describe("heading strip", () => {
     expect(bug.left - headingStrip.x).toBeLessThan(14);
   });
 
+  test("draws no label under a clamped course bug", async () => {
+    const canvas = await captureFlight({ trackDeg: 11 }, { courseDeg: 250 });
+    const labelArea = { x: headingStrip.x + 12, y: headingStrip.y + 13, width: 24, height: 16 };
+
+    expect(canvas.findColorBounds(PALETTE.overlayText, labelArea)).toBeNull();
+  });
+
   test("moves 3°, not 357°, while the track goes from 358° to 1°", async () => {
     const flight = { trackDeg: 358, fixTimeMs: performance.now() };
     await renderApp({ flight, storedData: { courseDeg: 20 } });

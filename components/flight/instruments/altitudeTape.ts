@@ -175,7 +175,7 @@ function drawAltitudeBug(
   { scale, bugs }: Pick<AltitudeTape, "scale" | "bugs">,
   { altitudeBugFt, altitudeBugState }: FlightFrame,
   altitudeFt: number,
-  x: number
+  pointerTipX: number
 ): number | null {
   if (altitudeBugFt === null) {
     return null;
@@ -187,6 +187,8 @@ function drawAltitudeBug(
     window.y + BUG_HALF_WIDTH + 2,
     window.y + window.height - BUG_HALF_WIDTH
   );
+  // Beside a wide readout box, the bug moves out to the tip of its pointer.
+  const x = window.x + 1 + (1 - calculateReadoutFade(scale, y)) * (pointerTipX - window.x - 4);
   const isDeviating = altitudeBugState === "high" || altitudeBugState === "low";
   const steadyBug = altitudeBugState === "armed" ? bugs.armed : bugs.approaching;
   drawSpriteAt(painter, isDeviating ? bugs.deviating : steadyBug, { x, y });

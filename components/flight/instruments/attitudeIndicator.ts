@@ -10,6 +10,7 @@ import { drawPitchLadder, getLadderDrop } from "@/components/flight/instruments/
 import { isAttitudeUsable } from "@/domain/flight/dataQuality";
 import type { FlightFrame } from "@/domain/flight/flightFrame";
 import { calculateSlipDeflection } from "@/domain/flight/guidance";
+import type { Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
 import { clampToRange } from "@/utils/numbers";
 
@@ -106,23 +107,10 @@ function drawSlipBall(painter: Painter, { slipIndicator, center }: FlightLayout,
   drawCircle(painter, position, SLIP_BALL_RADIUS, { color: "overlayText" });
 }
 
-function drawFailureCross(painter: Painter, { center, rollArcRadius }: FlightLayout) {
+function drawFailureCross(painter: Painter, { x, y, width, height }: Rect) {
   const style = { color: "overlayWarningBand", strokeWidth: 6 } as const;
-  const halfWidth = 0.8 * rollArcRadius;
-  const top = center.y - 0.8 * rollArcRadius;
-  const bottom = center.y + 0.2 * rollArcRadius;
-  drawLine(
-    painter,
-    { x: center.x - halfWidth, y: top },
-    { x: center.x + halfWidth, y: bottom },
-    style
-  );
-  drawLine(
-    painter,
-    { x: center.x + halfWidth, y: top },
-    { x: center.x - halfWidth, y: bottom },
-    style
-  );
+  drawLine(painter, { x, y }, { x: x + width, y: y + height }, style);
+  drawLine(painter, { x: x + width, y }, { x, y: y + height }, style);
 }
 
 export function drawAttitudeIndicator(
@@ -134,7 +122,7 @@ export function drawAttitudeIndicator(
   if (!isAttitudeUsable(frame.attitudeStatus)) {
     painter.canvas.drawColor(painter.colors.blankHorizon);
     if (frame.attitudeStatus === "failed") {
-      drawFailureCross(painter, layout);
+      drawFailureCross(painter, layout.attitudeStatus);
     }
     return;
   }

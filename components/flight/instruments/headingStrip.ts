@@ -34,6 +34,7 @@ const LABEL_STEP_DEG = 10;
 const LABEL_HALF_WIDTH = 15;
 /** Distance below the strip's top edge, with and without the CDI under the labels. */
 const LABEL_OFFSETS = { courseOn: 21, courseOff: 29 };
+const CLAMPED_MARKER_CLEARANCE = 28;
 const HOME_DISC_OFFSET = 3;
 
 export type HeadingStrip = ReturnType<typeof createHeadingStrip>;
@@ -100,6 +101,7 @@ export function createHeadingStrip(builder: ArtworkBuilder, layout: FlightLayout
     /** A phone shows home only while it is the course. */
     isHomeAlwaysShown: isTablet,
     tickWindow: insetRect(rect, { left: GLASS_RADIUS, right: GLASS_RADIUS }),
+    maxMarkerOffset: rect.width / 2 - GLASS_RADIUS - BUG_HALF_WIDTH,
     trackAnchor: { x: center.x + 8, y: getRectCenter(trackBox).y },
     glass: builder.record((painter) => drawGlass(painter, rect, GLASS_RADIUS)),
     ticks: builder.record((painter) => drawTicks(painter, rect, unitsPerDeg)),
@@ -138,6 +140,18 @@ export function getBearingLabelColor(bearingDeg: number, frame: FlightFrame): Co
   return isSelected ? "overlayAccent" : "overlayText";
 }
 
+/** An off-scale bearing clamps to the nearer end. */
+function getMarkerX(strip: HeadingStrip, bearingDeg: number, trackDeg: number): number {
+  const offset = normalizeSignedAngle(bearingDeg - trackDeg) * strip.unitsPerDeg;
+  return strip.cdiCenter.x + clampToRange(offset, -strip.maxMarkerOffset, strip.maxMarkerOffset);
+}
+
+/** Returns the end, -1 or 1, to which the course marker is clamped; 0 if it is not. */
+function getClampedSide(strip: HeadingStrip, courseDeg: number | null, trackDeg: number): number {
+  const offset = normalizeSignedAngle((courseDeg ?? trackDeg) - trackDeg) * strip.unitsPerDeg;
+  return Math.abs(offset) > strip.maxMarkerOffset ? Math.sign(offset) : 0;
+}
+
 function drawScale(painter: Painter, strip: HeadingStrip, trackDeg: number, frame: FlightFrame) {
   const { rect, unitsPerDeg, cdiCenter } = strip;
   painter.canvas.save();
@@ -150,8 +164,12 @@ function drawScale(painter: Painter, strip: HeadingStrip, trackDeg: number, fram
   const rangeDeg = maxOffset / unitsPerDeg;
   const firstDeg = Math.ceil((trackDeg - rangeDeg) / LABEL_STEP_DEG) * LABEL_STEP_DEG;
   const y = rect.y + LABEL_OFFSETS[frame.courseMode === "off" ? "courseOff" : "courseOn"];
+  const clampedSide = getClampedSide(strip, frame.courseDeg, trackDeg);
   for (let labelDeg = firstDeg; labelDeg <= trackDeg + rangeDeg; labelDeg += LABEL_STEP_DEG) {
     const offset = (labelDeg - trackDeg) * unitsPerDeg;
+    // A label under a clamped marker would read as the course.
+    const endOffset =
+      maxOffset - (Math.sign(offset) === clampedSide ? CLAMPED_MARKER_CLEARANCE : 0);
     const bearingDeg = normalizeBearing(labelDeg);
     const letter = CARDINAL_LETTERS[bearingDeg];
     drawText(
@@ -162,17 +180,10 @@ function drawScale(painter: Painter, strip: HeadingStrip, trackDeg: number, fram
         size: letter === undefined ? 16 : 19,
         weight: letter === undefined ? "medium" : "bold",
         color: getBearingLabelColor(bearingDeg, frame),
-        opacity: calculateFadeOpacity(maxOffset - Math.abs(offset)),
+        opacity: calculateFadeOpacity(endOffset - Math.abs(offset)),
       }
     );
   }
-}
-
-/** An off-scale bearing clamps to the nearer end. */
-function getMarkerX(strip: HeadingStrip, bearingDeg: number, trackDeg: number): number {
-  const maxOffset = strip.tickWindow.width / 2 - BUG_HALF_WIDTH;
-  const offset = normalizeSignedAngle(bearingDeg - trackDeg) * strip.unitsPerDeg;
-  return strip.cdiCenter.x + clampToRange(offset, -maxOffset, maxOffset);
 }
 
 function drawMarkers(painter: Painter, strip: HeadingStrip, trackDeg: number, frame: FlightFrame) {
