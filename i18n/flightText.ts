@@ -6,6 +6,7 @@ export const INSTRUMENT_TEXT = {
   feet: "FT",
   verticalSpeed: "VS",
   track: "TRK",
+  stationaryHint: "Track appears when the aircraft moves",
   yoke: "YOKE",
   referenceLetters: { magnetic: "M", true: "T" },
   turnCues: { left: "TURN L", right: "TURN R", onCourse: "ON COURSE" },

@@ -18,7 +18,7 @@ const { fields } = FLIGHT_TEXT;
 const { labels } = FLIGHT_ACCESSIBILITY_TEXT;
 const VALUE_SIZE = 19;
 /** The least width of each cell, in canvas units. The cells share the remainder equally. */
-const CELL_WIDTHS = { time: 96, fuel: 112, home: 214, battery: 88 };
+const CELL_WIDTHS = { time: 96, fuel: 128, home: 214, battery: 88 };
 
 interface CellProps extends PropsWithChildren<ViewProps> {
   width: number;

@@ -207,7 +207,7 @@ export function calculateFlightLayout(viewport: Viewport, hasFuelCard: boolean) 
     selectorArea: {
       ...attitude,
       y: attitudeY + messageRowHeight,
-      height: headingStrip.y - GLASS_GAP - attitudeY - messageRowHeight,
+      height: headingStrip.y - GLASS_GAP / 2 - attitudeY - messageRowHeight,
     },
     toastArea: headingStrip,
     ...layOutMessageSlots(attitude, center, rollArcRadius),

@@ -106,7 +106,7 @@ export function createAltitudeTape(builder: ArtworkBuilder, layout: FlightLayout
       drawHeaderText(painter, column, INSTRUMENT_TEXT.feet, "right", "overlaySecondaryText");
     }),
     scale,
-    longLabelScale: { ...scale, readoutHalfHeight: DRUM.halfHeight },
+    longLabelScale: { ...scale, readoutHalfHeight: DRUM.halfHeight + 3 },
     narrowBox: createReadoutBox(builder, column.x + 4 + POINTER_LENGTH, drumCenter),
     wideBox: createReadoutBox(builder, wideBoxLeft, drumCenter),
     bugs: {
@@ -217,13 +217,7 @@ export function drawAltitudeTape(painter: Painter, tape: AltitudeTape, frame: Fl
     altitudeFt > SHORT_LABEL_RANGE_FT.minimum && altitudeFt < SHORT_LABEL_RANGE_FT.maximum;
   const scale = hasShortLabels ? tape.scale : tape.longLabelScale;
   drawTapeTicks(painter, scale, altitudeFt);
-  const bugY = drawAltitudeBug(
-    painter,
-    { scale, bugs: tape.bugs },
-    frame,
-    altitudeFt,
-    box.tipX - 3
-  );
+  const bugY = drawAltitudeBug(painter, { scale, bugs: tape.bugs }, frame, altitudeFt, box.tipX);
   drawTapeLabels(painter, scale, altitudeFt, isAltitudeReliable, bugY);
   drawSprite(painter, box.sprite);
   drawReadoutDigits(

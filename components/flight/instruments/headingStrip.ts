@@ -105,6 +105,13 @@ export function createHeadingStrip(builder: ArtworkBuilder, layout: FlightLayout
     trackAnchor: { x: center.x + 8, y: getRectCenter(trackBox).y },
     glass: builder.record((painter) => drawGlass(painter, rect, GLASS_RADIUS)),
     ticks: builder.record((painter) => drawTicks(painter, rect, unitsPerDeg)),
+    stationaryHint: builder.record((painter) =>
+      drawText(painter, INSTRUMENT_TEXT.stationaryHint, getRectCenter(rect), {
+        size: 14,
+        weight: "medium",
+        color: "overlayStaleText",
+      })
+    ),
     cdiScale: builder.record((painter) => drawCdiScale(painter, cdiCenter)),
     cdiNeedle: builder.rasterize(BUG_BOUNDS, (painter) =>
       drawSvgPath(painter, "M-10 0 L0 -7.5 L10 0 L0 7.5 Z", { color: "overlayGuidance" })
@@ -215,6 +222,9 @@ export function drawHeadingStrip(
     { size: 28, color: frame.isTrackReliable ? "overlayText" : "readoutStaleText" }
   );
   if (trackDeg === null) {
+    if (frame.groundSpeedKt === 0) {
+      painter.canvas.drawPicture(strip.stationaryHint);
+    }
     return;
   }
   drawScale(painter, strip, trackDeg, frame);
