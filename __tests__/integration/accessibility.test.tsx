@@ -27,6 +27,7 @@ test.each([
   ["/aircraft/new", []],
   ["/aircraft/kitfox/limits", []],
   ["/aircraft/kitfox/tanks", []],
+  ["/aircraft/kitfox/fuel", []],
   ["/sensor-source", []],
 ])("every control at %s after the taps %j has a role and a label", async (initialUrl, taps) => {
   await renderApp({ initialUrl });
