@@ -4,6 +4,7 @@ import {
   INITIAL_TILT_SIGMA_RAD,
   resetGyroScale,
 } from "@/domain/attitude/alignment";
+import type { BufferedFix } from "@/domain/attitude/fixBuffer";
 import { createGravityAiding } from "@/domain/attitude/gravityAiding";
 import { createHeadingCheck } from "@/domain/attitude/headingCheck";
 import type { ImuStep } from "@/domain/attitude/imuMonitor";
@@ -32,7 +33,7 @@ import {
   subtractVectors,
   ZERO_VECTOR,
 } from "@/domain/attitude/vectorMath";
-import type { GpsMeasurement, Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
+import type { Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
 /** The covariance is the expensive part, and changes little in this time. */
@@ -48,12 +49,12 @@ const MAX_HEADING_ERROR_RAD = convertToRadians(50);
 
 export interface AidedFilter {
   /** Returns the filter's health after a step that corrects it, and null after any other step. */
-  addStep: (step: ImuStep, fix: GpsMeasurement | null) => FilterHealth | null;
+  addStep: (step: ImuStep, fix: BufferedFix | null) => FilterHealth | null;
   /** Maps body axes, with the mount yaw removed, to earth axes. */
   getAttitude: () => Quaternion;
   /** Null unless the filter is navigating, as is the result of `predictFixVelocity`. */
   getVelocity: (timeS: number) => VelocityEstimate | null;
-  predictFixVelocity: (fix: GpsMeasurement, timeS: number) => Vector3 | null;
+  predictFixVelocity: (fix: BufferedFix, timeS: number) => Vector3 | null;
   getCovariance: () => number[][];
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
@@ -67,17 +68,17 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
   let gravityAiding = createGravityAiding(filter);
   let navigation: Navigation | null = null;
   let interval = EMPTY_INTERVAL;
-  let pendingFix: GpsMeasurement | null = null;
+  let pendingFix: BufferedFix | null = null;
   /** Once true, the filter holds the heading better than the check measures it. */
   let isHeadingConfirmed = false;
-  let lastSlowFix: GpsMeasurement | null = null;
+  let lastSlowFix: BufferedFix | null = null;
   let stoppedFixCount = 0;
 
   function getKnownSlowSpeedMps(timeS: number): number | null {
     return lastSlowFix && timeS - lastSlowFix.timeS < GPS_TIMEOUT_S ? lastSlowFix.speedMps : null;
   }
 
-  function restartNavigation(fix: GpsMeasurement, headingErrorRad: number): FixOutcome {
+  function restartNavigation(fix: BufferedFix, headingErrorRad: number): FixOutcome {
     const isGroundStart = !navigation && getKnownSlowSpeedMps(fix.timeS) !== null;
     // Otherwise the filter has been mistaking accelerations for tilt and gyro bias.
     addUncertainty(
@@ -92,7 +93,7 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
     return { result: isGroundStart ? "consistent" : "unconfirmed", residualMps: 0 };
   }
 
-  function applyFix(fix: GpsMeasurement, step: ImuStep): FixOutcome {
+  function applyFix(fix: BufferedFix, step: ImuStep): FixOutcome {
     const { attitude } = filter.state;
     const measuredErrorRad = headingCheck.measureHeadingError(fix, attitude);
     if (!navigation && fix.speedMps < MIN_NAVIGATION_SPEED_MPS) {

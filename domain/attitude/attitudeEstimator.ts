@@ -6,7 +6,7 @@ import {
 } from "@/domain/attitude/alignment";
 import { createCorrectionSmoother } from "@/domain/attitude/correctionSmoother";
 import { createFalseFixMonitor } from "@/domain/attitude/falseFixMonitor";
-import { createFixBuffer } from "@/domain/attitude/fixBuffer";
+import { type BufferedFix, createFixBuffer } from "@/domain/attitude/fixBuffer";
 import { createGyroSignMonitor } from "@/domain/attitude/gyroSignMonitor";
 import { createImuMonitor, type ImuMonitor, type ImuStep } from "@/domain/attitude/imuMonitor";
 import { createIntegrityMonitor } from "@/domain/attitude/integrityMonitor";
@@ -20,7 +20,7 @@ import {
   rotateVectorInversely,
   Z_AXIS,
 } from "@/domain/attitude/vectorMath";
-import type { AttitudeEstimator, AttitudeStatus, GpsMeasurement } from "@/types/attitude";
+import type { AttitudeEstimator, AttitudeStatus } from "@/types/attitude";
 
 /** An aircraft can reach any bank in a longer gap, so the estimator aligns again. */
 const MAX_IMU_GAP_S = 1;
@@ -63,7 +63,7 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     return gapS > MAX_IMU_GAP_S || outOfOrderCount >= MAX_OUT_OF_ORDER_COUNT;
   }
 
-  function alignFilter(step: ImuStep, fix: GpsMeasurement | null): AidedFilter | null {
+  function alignFilter(step: ImuStep, fix: BufferedFix | null): AidedFilter | null {
     const isTurning = detectTurn(calculateYawRateRadPerS(step), step.durationS);
     // Without a speed, the acceleration of a turn cannot be separated from gravity.
     if (isTurning && !fix) {
@@ -77,7 +77,7 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
   }
 
   /** Returns the fix that has arrived before `step`, unless it is false. */
-  function takeTrustedFix(step: ImuStep): GpsMeasurement | null {
+  function takeTrustedFix(step: ImuStep): BufferedFix | null {
     falseFixMonitor.addStep(step);
     gyroSignMonitor.addStep(step);
     const fix = fixBuffer.takeFix(step);

@@ -61,7 +61,11 @@ const ACCELEROMETER_MODEL: SensorModel = {
 /** Removes engine vibration, and lags a manoeuvre by little. */
 export const SMOOTHING_TIME_CONSTANT_S = 0.5;
 /** A step longer than this has lost samples, so its vibration no longer cancels. */
-const MIN_GAP_S = 0.05;
+const MIN_LOSSY_STEP_S = 0.05;
+/** A step longer than this is a stall at any sample rate. The change across it is motion. */
+export const MIN_GAP_S = 0.12;
+/** The error of interpolating a change that came at an unknown time in a gap, as a share of it. */
+const GAP_CHANGE_FRACTION = 0.25;
 
 function calculateIntegralVariance(
   model: SensorModel,
@@ -72,7 +76,7 @@ function calculateIntegralVariance(
   const isSaturated = channel.isAtPeak && channel.peakMagnitude > model.minFullScale;
   const noiseDensity =
     isSaturated || isChannelStuck(channel) ? model.faultNoiseDensity : model.noiseDensity;
-  const vibrationFraction = durationS > MIN_GAP_S ? 1 : model.vibrationFraction;
+  const vibrationFraction = durationS > MIN_LOSSY_STEP_S ? 1 : model.vibrationFraction;
 
   const whiteVariance = noiseDensity ** 2 * durationS;
   const vibrationVariance = channel.noiseVariance * (vibrationFraction * durationS) ** 2;
@@ -92,8 +96,14 @@ function createSensorMonitor(model: SensorModel, firstReading: Vector3) {
       const weight = calculateLowPassWeight(durationS, SMOOTHING_TIME_CONSTANT_S, elapsedS);
       smoothed = interpolateVectors(smoothed, mean, weight);
       const integralVariance = mapAxes((index) => {
-        updateSensorChannel(channels[index], previous[index], reading[index], timing);
-        return calculateIntegralVariance(model, channels[index], durationS);
+        const channel = channels[index];
+        if (durationS > MIN_GAP_S) {
+          const interpolationError =
+            GAP_CHANGE_FRACTION * (reading[index] - previous[index]) * durationS;
+          return calculateIntegralVariance(model, channel, durationS) + interpolationError ** 2;
+        }
+        updateSensorChannel(channel, previous[index], reading[index], timing);
+        return calculateIntegralVariance(model, channel, durationS);
       });
       previous = reading;
       return { mean, smoothed, integralVariance, isStuck: channels.some(isChannelStuck) };

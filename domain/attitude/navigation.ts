@@ -1,6 +1,7 @@
 import { createAccelerationHistory } from "@/domain/attitude/accelerationHistory";
 import { createAirflowAiding } from "@/domain/attitude/airflowAiding";
 import { createAltitudeAiding } from "@/domain/attitude/altitudeAiding";
+import type { BufferedFix } from "@/domain/attitude/fixBuffer";
 import type { FixOutcome } from "@/domain/attitude/integrityMonitor";
 import {
   type KalmanFilter,
@@ -19,7 +20,7 @@ import {
   ZERO_VECTOR,
 } from "@/domain/attitude/vectorMath";
 import { createVelocityAiding, resetHorizontalVelocity } from "@/domain/attitude/velocityAiding";
-import type { GpsMeasurement, Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
+import type { Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
 import { convertToDegrees, convertToRadians, normalizeBearing } from "@/utils/angles";
 
 /** The heading of the device differs from the track by the crab angle and the mount yaw. */
@@ -33,11 +34,11 @@ const UNCORRECTED_TIMEOUT_S = 20;
 /** The aiding of a device whose velocity is known and above walking speed. */
 export interface Navigation {
   addAcceleration: (endTimeS: number, durationS: number, accelerationMps2: Vector3) => void;
-  applyFix: (fix: GpsMeasurement, timeS: number) => FixOutcome;
+  applyFix: (fix: BufferedFix, timeS: number) => FixOutcome;
   applyConstraints: (interval: ImuInterval, timeS: number) => void;
   hasExpired: (timeS: number) => boolean;
   /** Returns the horizontal velocity at the time when `fix` was measured. */
-  predictFixVelocity: (fix: GpsMeasurement, timeS: number) => Vector3;
+  predictFixVelocity: (fix: BufferedFix, timeS: number) => Vector3;
   getVelocity: (timeS: number) => VelocityEstimate;
   isDeviceDisplaced: () => boolean;
   getYawRemoval: () => Quaternion;
@@ -47,7 +48,7 @@ export interface Navigation {
 /** Sets the velocity from `firstFix`, and adds `headingErrorRad` to the heading. */
 export function startNavigation(
   filter: KalmanFilter,
-  firstFix: GpsMeasurement,
+  firstFix: BufferedFix,
   { headingErrorRad, isGroundStart }: { headingErrorRad: number; isGroundStart: boolean }
 ): Navigation {
   const headingRotation = createRotation([0, 0, headingErrorRad]);
@@ -67,7 +68,7 @@ export function startNavigation(
   let lastFixTimeS = firstFix.timeS;
   let lastAirflowTimeS = firstFix.timeS;
 
-  function getMotionSinceFix(fix: GpsMeasurement, timeS: number) {
+  function getMotionSinceFix(fix: BufferedFix, timeS: number) {
     return history.getMotionBetween(fix.timeS - filter.state.gpsLatencyS, timeS);
   }
 

@@ -1,5 +1,6 @@
 import { vec3 } from "gl-matrix";
 import type { MotionSinceFix } from "@/domain/attitude/accelerationHistory";
+import type { BufferedFix } from "@/domain/attitude/fixBuffer";
 import type { FixOutcome, FixResult } from "@/domain/attitude/integrityMonitor";
 import {
   addUncertainty,
@@ -13,7 +14,7 @@ import { createResidualNoise } from "@/domain/attitude/residualNoise";
 import { GPS_TIMEOUT_S } from "@/domain/attitude/sampleValidation";
 import { createTrackLagMonitor } from "@/domain/attitude/trackLagMonitor";
 import { subtractVectors } from "@/domain/attitude/vectorMath";
-import type { GpsMeasurement, Vector3 } from "@/types/attitude";
+import type { Vector3 } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
 /** Doppler noise of a good receiver, and the value assumed until the noise has been measured. */
@@ -47,10 +48,10 @@ const RECOVERY_ACCELEROMETER_BIAS_SIGMA_MPS2 = 0.1;
 
 export interface VelocityAiding {
   addInterval: (interval: ImuInterval) => void;
-  correctFilter: (fix: GpsMeasurement, motion: MotionSinceFix) => FixOutcome;
+  correctFilter: (fix: BufferedFix, motion: MotionSinceFix) => FixOutcome;
 }
 
-export function resetHorizontalVelocity(filter: KalmanFilter, fix: GpsMeasurement): void {
+export function resetHorizontalVelocity(filter: KalmanFilter, fix: BufferedFix): void {
   const [northMps, eastMps] = calculateGpsVelocity(fix);
   filter.state.velocityMps = [northMps, eastMps, filter.state.velocityMps[2]];
   resetUncertainty(filter, { horizontalVelocity: RESET_VELOCITY_SIGMA_MPS });
@@ -69,15 +70,15 @@ export function createVelocityAiding(filter: KalmanFilter): VelocityAiding {
   let lagCount = 0;
   let previousFixTimeS = Number.NEGATIVE_INFINITY;
 
-  function calculateSigmaMps(fix: GpsMeasurement, motion: MotionSinceFix): number {
+  function calculateSigmaMps(fix: BufferedFix, motion: MotionSinceFix): number {
     return Math.hypot(
       Math.max(noise.getSigma(), VELOCITY_SIGMA_PER_ACCURACY_PER_S * fix.horizontalAccuracyM),
-      LATENCY_JITTER_S * vec3.length(motion.startAccelerationMps2),
+      Math.hypot(LATENCY_JITTER_S, fix.timeSigmaS) * vec3.length(motion.startAccelerationMps2),
       fix.trueTrackDeg === null ? Math.max(fix.speedMps, STANDSTILL_SIGMA_MPS) : 0
     );
   }
 
-  function startRecovery(fix: GpsMeasurement, motion: MotionSinceFix): void {
+  function startRecovery(fix: BufferedFix, motion: MotionSinceFix): void {
     addUncertainty(filter, {
       attitude: RECOVERY_ATTITUDE_SIGMA_RAD,
       gyroBias: RECOVERY_GYRO_BIAS_SIGMA_RAD_PER_S,
@@ -89,11 +90,7 @@ export function createVelocityAiding(filter: KalmanFilter): VelocityAiding {
     prepareCorrection(filter, measurements, calculateSigmaMps(fix, motion)).apply();
   }
 
-  function handleOutlier(
-    fix: GpsMeasurement,
-    motion: MotionSinceFix,
-    residualMps: number
-  ): FixResult {
+  function handleOutlier(fix: BufferedFix, motion: MotionSinceFix, residualMps: number): FixResult {
     // After an outage the prediction has drifted, so a large residual is no jump of the receiver.
     const isAfterOutage = fix.timeS - previousFixTimeS > GPS_TIMEOUT_S;
     if (outlierCount === 0 && residualMps > MIN_JUMP_MPS && !isAfterOutage) {
@@ -106,7 +103,7 @@ export function createVelocityAiding(filter: KalmanFilter): VelocityAiding {
     return "inconsistent";
   }
 
-  function applyFix(fix: GpsMeasurement, motion: MotionSinceFix): FixOutcome {
+  function applyFix(fix: BufferedFix, motion: MotionSinceFix): FixOutcome {
     const gpsVelocityMps = calculateGpsVelocity(fix);
     const measurements = measureGpsVelocity(filter.state, motion, gpsVelocityMps);
     const residualsMps = measurements.map(({ residual }) => residual);

@@ -7,6 +7,7 @@ import {
   runFlight,
   TURNS,
 } from "@/__tests__/domain/attitude/simulatedFlight";
+import { createCasePlan } from "@/benchmarks/attitude/faultCases";
 import { createAttitudeEstimator } from "@/domain/attitude/attitudeEstimator";
 
 describe("irregular samples", () => {
@@ -56,6 +57,12 @@ describe("irregular samples", () => {
 
     expect(getStatusSequence(results, 45)).toEqual(["aided"]);
     expect(getPeakErrorDeg(results, 45)).toBeLessThan(2);
+  });
+
+  test("raises no flag on a thread that stalls for up to 0.55 s every few seconds", () => {
+    const results = runFlight(createCasePlan("android-stalls", 1));
+
+    expect(getStatusSequence(results, 20)).toEqual(["aided"]);
   });
 
   test("aligns again after a gap of 20 s, and never shows the earlier attitude", () => {

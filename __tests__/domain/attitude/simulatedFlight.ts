@@ -47,7 +47,7 @@ export function runFlight(flight: TestFlight): Result[] {
     if (frame.fix) {
       estimator.addGpsMeasurement(frame.fix);
     }
-    if (hasImu(timeS)) {
+    if (hasImu(timeS) && !frame.isImuLost) {
       estimator.addImuSample(frame.imu);
       const estimate = estimator.getEstimate();
       const trueDown = rotateVectorInversely(frame[reference], Z_AXIS);
