@@ -14,7 +14,7 @@ import { convertToRadians } from "@/utils/angles";
 /** The roll rate of a brisk turn entry. A routine correction of 0.3° takes one sample. */
 const MAX_CORRECTION_RATE_RAD_PER_S = convertToRadians(20);
 /** Limits the correction of one sample at a low sample rate, and after a gap. */
-const MAX_CORRECTION_STEP_RAD = convertToRadians(1.5);
+const MAX_CORRECTION_STEP_RAD = convertToRadians(1);
 /** A horizon that is further than this from the filter's attitude is known to be wrong. */
 const MAX_SETTLED_ERROR_RAD = convertToRadians(5);
 
