@@ -3,7 +3,7 @@ import { createManualLifecycle } from "@/dev/manualLifecycle";
 import {
   CIRCUIT_DURATION_S,
   FIELD_ELEVATION_FT,
-  getTrafficCircuitCondition,
+  getCircuitCondition,
 } from "@/dev/sensors/flightProfiles";
 import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
 import { systemClock } from "@/utils/systemClock";
@@ -16,7 +16,7 @@ describe("a circuit on the simulated sensors", () => {
     jest.useFakeTimers();
     const flightSource = createSimulatedFlightSource(
       { clock: systemClock, lifecycle: createManualLifecycle() },
-      { profile: getTrafficCircuitCondition, initialAltitudeFt: FIELD_ELEVATION_FT }
+      { profile: getCircuitCondition, initialAltitudeFt: FIELD_ELEVATION_FT }
     );
     flown.app = await launchFlight({ flightSource });
     await jest.advanceTimersByTimeAsync(0);

@@ -3,8 +3,8 @@ import { createScriptedFlightSource } from "@/dev/scriptedFlightSource";
 import {
   CIRCUIT_DURATION_S,
   FIELD_ELEVATION_FT,
+  getCircuitCondition,
   getParkedCondition,
-  getTrafficCircuitCondition,
 } from "@/dev/sensors/flightProfiles";
 import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
 import { createStorageEntries } from "@/dev/storedData";
@@ -29,7 +29,7 @@ export const CURRENT_FLIGHT_SCENARIOS: Record<string, Scenario> = {
       return {
         storage,
         flightSource: createSimulatedFlightSource(environment, {
-          profile: getTrafficCircuitCondition,
+          profile: getCircuitCondition,
           initialAltitudeFt: FIELD_ELEVATION_FT,
           getStartTimeS: () => Math.min(getElapsedS(), CIRCUIT_DURATION_S),
         }),

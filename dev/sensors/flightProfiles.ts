@@ -18,20 +18,30 @@ function calculateRamp(timeS: number, startS: number, transitionS: number): numb
   return progress * progress * (3 - 2 * progress);
 }
 
-/** Repeats a right turn, a climb, a left turn and an equal descent, with straight legs between. */
-export function getCircuitCondition(timeS: number): FlightCondition {
-  const loopTimeS = timeS % CRUISE_LOOP_DURATION_S;
-  const calculatePulse = (startS: number, endS: number, transitionS = ATTITUDE_TRANSITION_S) =>
-    calculateRamp(loopTimeS, startS, transitionS) - calculateRamp(loopTimeS, endS, transitionS);
+/** Rises from 0 to 1 at `startS`, and returns to 0 at `endS`. */
+function calculatePulse(
+  timeS: number,
+  startS: number,
+  endS: number,
+  transitionS = ATTITUDE_TRANSITION_S
+): number {
+  return calculateRamp(timeS, startS, transitionS) - calculateRamp(timeS, endS, transitionS);
+}
 
+/** Repeats a right turn, a climb, a left turn and an equal descent, with straight legs between. */
+export function getCruiseLoopCondition(timeS: number): FlightCondition {
+  const loopTimeS = timeS % CRUISE_LOOP_DURATION_S;
   const speedKt =
     CRUISE_SPEED_KT -
-    18 * calculatePulse(50, 85, SPEED_TRANSITION_S) +
-    8 * calculatePulse(145, 180, SPEED_TRANSITION_S);
-  const climbRateMps = CLIMB_RATE_MPS * (calculatePulse(50, 85) - calculatePulse(145, 180));
+    18 * calculatePulse(loopTimeS, 50, 85, SPEED_TRANSITION_S) +
+    8 * calculatePulse(loopTimeS, 145, 180, SPEED_TRANSITION_S);
+  const climbRateMps =
+    CLIMB_RATE_MPS * (calculatePulse(loopTimeS, 50, 85) - calculatePulse(loopTimeS, 145, 180));
   return {
     speedKt,
-    rollDeg: 25 * calculatePulse(TURN_ENTRY_TIME_S, 40) - 15 * calculatePulse(110, 130),
+    rollDeg:
+      25 * calculatePulse(loopTimeS, TURN_ENTRY_TIME_S, 40) -
+      15 * calculatePulse(loopTimeS, 110, 130),
     pitchDeg: convertToDegrees(Math.asin(climbRateMps / (speedKt * MPS_PER_KNOT))),
   };
 }
@@ -53,17 +63,15 @@ export function getParkedCondition(): FlightCondition {
  * A whole flight: taxi from 30 s, the take-off roll from 55 s, a left-hand circuit 600 ft above the
  * field, touchdown at 245 s, and parking from 275 s.
  */
-export function getTrafficCircuitCondition(timeS: number): FlightCondition {
-  const calculatePulse = (startS: number, endS: number, transitionS = ATTITUDE_TRANSITION_S) =>
-    calculateRamp(timeS, startS, transitionS) - calculateRamp(timeS, endS, transitionS);
-
-  const speedKt = 8 * calculatePulse(30, 271) + 62 * calculatePulse(55, 243, SPEED_TRANSITION_S);
-  const climbRateFpm = 800 * calculatePulse(68, 113) - 600 * calculatePulse(181, 241);
+export function getCircuitCondition(timeS: number): FlightCondition {
+  const speedKt =
+    8 * calculatePulse(timeS, 30, 271) + 62 * calculatePulse(timeS, 55, 243, SPEED_TRANSITION_S);
+  const climbRateFpm = 800 * calculatePulse(timeS, 68, 113) - 600 * calculatePulse(timeS, 181, 241);
   const climbRateMps = (climbRateFpm * METRES_PER_FOOT) / 60;
   return {
     speedKt,
     // Each turn is 180° at 70 kt.
-    rollDeg: -25 * (calculatePulse(100, 124.85) + calculatePulse(190, 214.85)),
+    rollDeg: -25 * (calculatePulse(timeS, 100, 124.85) + calculatePulse(timeS, 190, 214.85)),
     pitchDeg:
       speedKt === 0 ? 0 : convertToDegrees(Math.asin(climbRateMps / (speedKt * MPS_PER_KNOT))),
   };

@@ -14,7 +14,7 @@ import {
   type FlightProfile,
   type SimulatedAircraftState,
 } from "@/dev/sensors/flightModel";
-import { getCircuitCondition } from "@/dev/sensors/flightProfiles";
+import { getCruiseLoopCondition } from "@/dev/sensors/flightProfiles";
 import {
   createLocationPayload,
   createMotionPayload,
@@ -64,7 +64,7 @@ export function createSimulatedDevice(
     locationAccess = "granted",
     hasGpsFix = true,
     hasMotionSensor = true,
-    profile = getCircuitCondition,
+    profile = getCruiseLoopCondition,
     initialAltitudeFt,
   }: SimulationOptions = {}
 ): SimulatedDevice {

@@ -1,13 +1,13 @@
 import { quat, vec3 } from "gl-matrix";
 import { GRAVITY } from "@/__tests__/support/sensorFixtures";
 import { advanceFlightState, createInitialFlightState } from "@/dev/sensors/flightModel";
-import { getCircuitCondition } from "@/dev/sensors/flightProfiles";
+import { getCruiseLoopCondition } from "@/dev/sensors/flightProfiles";
 import { MPS_PER_KNOT } from "@/utils/units";
 
 const STEP_S = 1 / 60;
-const states = [createInitialFlightState(getCircuitCondition)];
+const states = [createInitialFlightState(getCruiseLoopCondition)];
 while (states.at(-1).timeS < 205) {
-  states.push(advanceFlightState(states.at(-1), getCircuitCondition, STEP_S));
+  states.push(advanceFlightState(states.at(-1), getCruiseLoopCondition, STEP_S));
 }
 
 function getAttitude(state) {
@@ -43,14 +43,14 @@ test("the angular rate explains every change of attitude", () => {
   expect(peakErrorRadPerS).toBeLessThan(0.002);
 });
 
-test("the circuit stays between 60 and 100 kt", () => {
+test("the cruise loop stays between 60 and 100 kt", () => {
   const speedsKt = states.map((state) => state.speedKt);
 
   expect(Math.min(...speedsKt)).toBeGreaterThan(60);
   expect(Math.max(...speedsKt)).toBeLessThan(100);
 });
 
-test("the circuit climbs and returns to its initial altitude", () => {
+test("the cruise loop climbs and returns to its initial altitude", () => {
   const altitudesM = states.map((state) => state.altitudeM);
 
   expect(Math.max(...altitudesM)).toBeGreaterThan(altitudesM[0] + 100);

@@ -1,5 +1,5 @@
 import { createManualLifecycle } from "@/dev/manualLifecycle";
-import { getCircuitCondition } from "@/dev/sensors/flightProfiles";
+import { getCruiseLoopCondition } from "@/dev/sensors/flightProfiles";
 import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
 import type { FlightSample } from "@/types/flight";
 import { systemClock } from "@/utils/systemClock";
@@ -17,7 +17,7 @@ function subscribeToSource() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test("the estimated attitude follows a whole circuit within 2°, in real time", async () => {
+test("the estimated attitude follows a whole cruise loop within 2°, in real time", async () => {
   const startMs = systemClock.getMonotonicMs();
   const { samples } = subscribeToSource();
   await jest.advanceTimersByTimeAsync(0);
@@ -25,7 +25,7 @@ test("the estimated attitude follows a whole circuit within 2°, in real time", 
   jest.advanceTimersByTime(210_000);
 
   const errorsDeg = samples.map(({ time, rollDeg, pitchDeg }) => {
-    const expected = getCircuitCondition((time - startMs) / 1000);
+    const expected = getCruiseLoopCondition((time - startMs) / 1000);
     return Math.hypot(rollDeg - expected.rollDeg, pitchDeg - expected.pitchDeg);
   });
   expect(Math.max(...errorsDeg)).toBeLessThan(2);
