@@ -8,6 +8,7 @@ import {
 import {
   type GpsInterpolation,
   interpolateGpsValues,
+  restartAltitude,
   updateGpsInterpolation,
 } from "@/domain/flight/gpsInterpolation";
 import { type LoadFactorPeak, updateLoadFactorPeak } from "@/domain/flight/loadFactorPeak";
@@ -80,13 +81,14 @@ function updateGpsValues(
   // A value that becomes valid starts anew, so that nothing of a grey value blends into it.
   const becomesGood = gpsQuality === "good" && monitor.gpsQuality !== "good";
   const becomesReliable = isAltitudeReliable && !monitor.isAltitudeReliable;
-  const interpolation =
+  const fixInterpolation =
     gpsQuality === "none"
       ? null
       : updateGpsInterpolation(becomesGood ? null : monitor.interpolation, sample);
-  if (interpolation === null) {
-    return { interpolation, ...NO_GPS_VALUES };
+  if (fixInterpolation === null) {
+    return { interpolation: null, ...NO_GPS_VALUES };
   }
+  const interpolation = becomesReliable ? restartAltitude(fixInterpolation) : fixInterpolation;
 
   const interpolatedValues = interpolateGpsValues(interpolation, nowMs);
   const updateTape = (name: keyof TapeValues, isValid: boolean, becomesValid: boolean) =>

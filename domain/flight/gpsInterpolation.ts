@@ -42,6 +42,12 @@ export function interpolateGpsValues(interpolation: GpsInterpolation, nowMs: num
   };
 }
 
+/** Moves the altitude and the vertical speed to the latest fix at once. */
+export function restartAltitude(interpolation: GpsInterpolation): GpsInterpolation {
+  const start = { ...interpolation.start, altitudeFt: null, verticalSpeedFpm: null };
+  return { ...interpolation, start };
+}
+
 function filterAcceleration(
   previous: GpsInterpolation,
   speedKt: number | null,
