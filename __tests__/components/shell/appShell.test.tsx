@@ -86,7 +86,8 @@ describe("crashes", () => {
 
   test("an error while drawing a frame shows the page's crash screen", async () => {
     await renderApp();
-    jest.spyOn(Skia, "PictureRecorder").mockImplementation(() => {
+    const canvasPrototype = Object.getPrototypeOf(Skia.PictureRecorder().beginRecording());
+    jest.spyOn(canvasPrototype, "rotate").mockImplementation(() => {
       throw new Error("Injected failure");
     });
 
