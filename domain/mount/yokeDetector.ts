@@ -21,6 +21,8 @@ const MIN_HOLDING_GAIN_S = 0.5;
 
 /** The filtered deflection lags, so the error of the horizon is already larger at this value. */
 const MIN_SUSPECT_DEFLECTION_DEG = 6;
+/** A turn entry ends within this time. A longer deflection is a slip. */
+const MAX_SUSPECT_DURATION_S = 2.5;
 
 /** `suspected` lasts for one deflected roll, unless earlier rolls that way have ruled a yoke out. */
 type YokeFinding = "none" | "suspected" | "detected";
@@ -43,6 +45,7 @@ export function createYokeDetector(): (
   const right: RollEvidence = { bankChangeDeg: 0, deflectionDegS: 0 };
   const filter = createVectorLowPassFilter(GUST_TIME_CONSTANT_S, [0, 0, 0]);
   let isDetected = false;
+  let deflectedS = 0;
 
   function indicatesYoke({ bankChangeDeg, deflectionDegS }: RollEvidence): boolean {
     const minGainS = isDetected ? MIN_HOLDING_GAIN_S : MIN_DETECTING_GAIN_S;
@@ -65,13 +68,15 @@ export function createYokeDetector(): (
         retention * evidence.deflectionDegS + Math.sign(rateDegPerS) * deflectionDeg * stepS;
       isDetected = indicatesYoke(left) && indicatesYoke(right);
     }
+    deflectedS = Math.abs(ballAngleDeg) > MIN_SUSPECT_DEFLECTION_DEG ? deflectedS + stepS : 0;
     if (isDetected) {
       return "detected";
     }
     const { bankChangeDeg, deflectionDegS } = ballAngleDeg < 0 ? left : right;
     const isSuspected =
       isInFlight &&
-      Math.abs(ballAngleDeg) > MIN_SUSPECT_DEFLECTION_DEG &&
+      deflectedS > 0 &&
+      deflectedS < MAX_SUSPECT_DURATION_S &&
       Math.sign(ballAngleDeg) * lift.rateDegPerS > MIN_ROLL_RATE_DEG_PER_S &&
       deflectionDegS >= MIN_DETECTING_GAIN_S * bankChangeDeg;
     return isSuspected ? "suspected" : "none";

@@ -157,6 +157,17 @@ describe("with Fixed selected", () => {
     }
   );
 
+  test("does not flag a roll into a slip that is already established", () => {
+    const getControls = (timeS) => ({
+      bankDeg: 13 * calculateRamp(timeS, 10, 2) + 20 * calculateRamp(timeS, 25, 3),
+      sideslipDeg: 15 * calculateRamp(timeS, 10, 2),
+    });
+    const flight = startFlight({ airspeedMps: 30, getControls });
+    flight.flyUntil(20);
+
+    expect(listFaults(flight.flyUntil(35))).toEqual([]);
+  });
+
   test("detects no yoke when a turn is entered in a slip", () => {
     const getControls = (timeS) => ({
       bankDeg: 40 * calculatePulse(timeS, 20, 35, 3),
