@@ -4,10 +4,8 @@ import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { createScriptedFlightSource } from "@/dev/scriptedFlightSource";
 import { createStorageEntries } from "@/dev/storedData";
-import { startAlertSound } from "@/store/alertSound";
 import { loadAppStores } from "@/store/appStores";
-import { startBatteryPolling } from "@/store/batteryStore";
-import { startSourceSelection } from "@/store/sourceSelection";
+import { startAppStores } from "@/store/startAppStores";
 import { systemClock } from "@/utils/systemClock";
 
 export const FIELD_POSITION = { latitudeDeg: 43.98, longitudeDeg: -88.56 };
@@ -46,12 +44,7 @@ export async function launchFlight({
     ...serviceOverrides,
   };
   const stores = await loadAppStores(services);
-  const subscriptions = [
-    startAlertSound(stores, services),
-    startBatteryPolling(stores.battery, services),
-    startSourceSelection(stores, services),
-    stores.fuel.getState().startUpdates(),
-  ];
+  const stopStores = startAppStores(stores, services);
 
   const app = {
     ...services,
@@ -83,9 +76,7 @@ export async function launchFlight({
     async restart(gapMs, options = {}) {
       await jest.advanceTimersByTimeAsync(0);
       const storedEntries = Object.fromEntries(storage.entries);
-      for (const unsubscribe of subscriptions) {
-        unsubscribe();
-      }
+      stopStores();
       await jest.advanceTimersByTimeAsync(gapMs);
       return launchFlight({ storage: createMemoryStorage(storedEntries), ...options });
     },

@@ -14,10 +14,8 @@ import { PaletteContext } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
 import { createTapHistory, TapHistoryContext } from "@/hooks/useTapGuard";
 import { COMMON_TEXT } from "@/i18n/commonText";
-import { startAlertSound } from "@/store/alertSound";
 import { loadAppStores } from "@/store/appStores";
-import { startBatteryPolling } from "@/store/batteryStore";
-import { startSourceSelection } from "@/store/sourceSelection";
+import { startAppStores } from "@/store/startAppStores";
 import type { AppServices } from "@/types/services";
 
 type AppProvidersProps = PropsWithChildren<{ services: AppServices }>;
@@ -28,13 +26,8 @@ function LoadedApp({ children }: PropsWithChildren) {
 
   const [tapHistory] = useState(createTapHistory);
 
-  // Subscribes before the sources start, because their first sample can raise an alert.
-  useLayoutEffect(() => startAlertSound(stores, services), [services, stores]);
   // A layout effect connects the sources before the pages' effects first read them.
-  useLayoutEffect(() => startSourceSelection(stores, services), [services, stores]);
-  // Subscribes after the sources, so that a return from the background reaches the current flight first.
-  useEffect(() => stores.fuel.getState().startUpdates(), [stores]);
-  useEffect(() => startBatteryPolling(stores.battery, services), [services, stores]);
+  useLayoutEffect(() => startAppStores(stores, services), [services, stores]);
 
   useEffect(() => {
     services.enterFullScreen();
