@@ -14,10 +14,10 @@ export type ToastStore = StoreApi<ToastState>;
 
 function addMessage({ message, queue }: ToastState, newMessage: ToastMessage): Partial<ToastState> {
   const canWait = newMessage.canWait ?? newMessage.action === undefined;
-  if (message?.action === undefined || !canWait) {
-    return { message: newMessage };
-  }
-  return { queue: [...queue.filter(({ text }) => text !== newMessage.text), newMessage] };
+  const otherMessages = queue.filter(({ text }) => text !== newMessage.text);
+  return canWait && message?.action !== undefined
+    ? { queue: [...otherMessages, newMessage] }
+    : { message: newMessage, queue: otherMessages };
 }
 
 export function createToastStore(): ToastStore {

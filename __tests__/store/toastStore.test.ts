@@ -42,3 +42,13 @@ test("the Undo of a later action replaces the earlier one", () => {
 
   expect(store.getState().message.text).toBe("Right");
 });
+
+test("a message that is shown leaves the queue", () => {
+  const store = showMessages(createUndoMessage("Levelled"), { kind: "info", text: "Read" }, ERROR);
+  store.getState().dismissToast();
+  store.getState().showToast(ERROR);
+
+  store.getState().dismissToast();
+
+  expect(store.getState().message).toBeNull();
+});
