@@ -34,7 +34,8 @@ export function createGuidanceReadingsStore({
     const { gpsQuality, latitudeDeg, longitudeDeg, magneticVariationDeg } =
       flightTelemetry.getState().readings;
     const home = getTakeoffPoint();
-    if (home === null || isDemo()) {
+    // After the background there is no fix, and the retained one can be 30 minutes old.
+    if (home === null || isDemo() || gpsQuality === "none") {
       homeFix = null;
     } else if (gpsQuality === "good" && latitudeDeg !== null && longitudeDeg !== null) {
       const position = { latitudeDeg, longitudeDeg };

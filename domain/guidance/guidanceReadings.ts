@@ -8,7 +8,7 @@ import { normalizeBearing } from "@/utils/angles";
 /** Nearer to home, the bearing changes faster than a pilot can follow it. */
 const MIN_HOME_CUE_DISTANCE_NM = 0.5;
 
-/** Null without a take-off point. The bearing is in the selected track reference. */
+/** Null without a take-off point or a position. The bearing is in the selected track reference. */
 interface HomeReadings {
   homeBearingDeg: number | null;
   homeDistanceNm: number | null;
