@@ -9,16 +9,14 @@ export function useLevelAttitude() {
   const showToast = useShowToast();
 
   function saveMountOffset(offset: MountOffset, confirmation: string) {
-    const { settings, updateSettings } = stores.preferences.getState();
+    const { settings, isUnread, updateSettings } = stores.preferences.getState();
     const { attitudeOffsetPitch, attitudeOffsetRoll } = settings;
-    showToast({
-      kind: "info",
-      text: confirmation,
-      action: {
-        label: MOUNT_TEXT.undo,
-        onPress: () => updateSettings({ attitudeOffsetPitch, attitudeOffsetRoll }),
-      },
-    });
+    const undo = {
+      label: MOUNT_TEXT.undo,
+      onPress: () => updateSettings({ attitudeOffsetPitch, attitudeOffsetRoll }),
+    };
+    // Unread settings hold the default offset, which Undo would store as the previous one.
+    showToast({ kind: "info", text: confirmation, action: isUnread ? undefined : undo });
     updateSettings({ attitudeOffsetPitch: offset.pitchDeg, attitudeOffsetRoll: offset.rollDeg });
   }
 

@@ -34,6 +34,16 @@ describe("Settings", () => {
     expect(screen.getByText("Could not read your settings")).toBeOnTheScreen();
   });
 
+  test("offers no Undo to the default offset while the settings are unread", async () => {
+    const settings = { attitudeOffsetPitch: 20 };
+    await renderApp({ storage: createFailingStorage("settings", 2, { settings }) });
+    await pressButton("I understand");
+
+    await pressButton("Level now");
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
   test.each([
     ["limits:kitfox", "Engine limits could not be read"],
     ["tanks:kitfox", "Tanks could not be read"],
