@@ -93,6 +93,13 @@ export const FUEL_TEXT = {
     },
   },
 
+  screen: {
+    link: "Estimate",
+    openLabel: "Open the fuel estimate",
+    title: "Fuel estimate",
+    detail: "The engine module sends no tank levels.",
+  },
+
   banner: {
     title: "No engine data",
     sensorSource: "Sensor source",
@@ -132,6 +139,7 @@ export const FUEL_TEXT = {
   /** A newline marks where the alert slot can wrap a text. */
   alerts: {
     switchTank: "SWITCH\nTANK EST",
+    checkFuel: "CHECK\nFUEL EST",
     reserveReached: "FUEL EST\nAT RESERVE",
     feedLow: "FUEL LOW\nEST",
     formatTankLow: (tankName: string) => `${tankName.toUpperCase()}\nFUEL LOW EST`,

@@ -68,6 +68,7 @@ function collectInputs(sources: AlertSources, signals: Signals): AlertInputs {
     engineAlerts: engine.alerts,
     tanks: sources.displayedAircraft.getState().aircraft?.tanks ?? [],
     fuel: sources.fuel.getState().summary,
+    isFuelUnread: sources.fuel.getState().readError !== null,
     altitudeBugState,
     isAttitudeLost: signals.attitude === "lost",
     isGpsLost: signals.gps === "lost",

@@ -21,6 +21,8 @@ export interface EngineTelemetryState {
   source: EngineSample["source"] | null;
   /** False before the first sample and after the timeout, when every reading is missing. */
   hasData: boolean;
+  /** True from the first tank level until the timeout, so that a sender's dropout does not change it. */
+  hasTankLevels: boolean;
   readings: EngineReadings;
   /** From the latest known RPM, which outlasts the timeout. False while RPM has never been known. */
   isEngineStopped: boolean;
@@ -40,6 +42,7 @@ interface EngineTelemetryOptions {
 export const EMPTY_ENGINE_TELEMETRY = {
   source: null,
   hasData: false,
+  hasTankLevels: false,
   readings: MISSING_READINGS,
   isEngineStopped: false,
   alerts: NO_ALERTS,
@@ -71,7 +74,10 @@ export function createEngineTelemetryStore({
         : updateEngineAlerts(previousState.alerts, readings, aircraft, clock.getMonotonicMs());
     const isEngineStopped =
       readings.rpm === null ? previousState.isEngineStopped : readings.rpm < MIN_RUNNING_RPM;
-    store.setState({ source, hasData, readings, isEngineStopped, alerts });
+    const hasTankLevels =
+      hasData &&
+      (previousState.hasTankLevels || readings.tankLevels.some((levelL) => levelL !== null));
+    store.setState({ source, hasData, hasTankLevels, readings, isEngineStopped, alerts });
   }
 
   function connectSource(source: EngineSource): Unsubscribe {

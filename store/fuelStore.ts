@@ -22,8 +22,9 @@ const UPDATE_INTERVAL_MS = 1000;
 export interface FuelState {
   /** The aircraft that burns fuel: in flight the one that took off, otherwise the active one. */
   aircraft: Aircraft | null;
-  /** Null until fuel is set, in the demo, and while engine data arrives. */
+  /** Null until fuel is set, in the demo, and while measured tank levels arrive. */
   summary: FuelSummary | null;
+  /** Also null in the demo, and while measured tank levels arrive. */
   readError: ReadError | null;
   getEstimate: (profileId: string) => FuelEstimate | null;
   /** From the first taxi movement to the landing. Null unless all of that time was counted. */
@@ -51,7 +52,11 @@ interface FuelStoreOptions extends Pick<AppServices, "clock" | "lifecycle"> {
 }
 
 function selectMotion(state: CurrentFlightState): AircraftActivity["motion"] {
-  const { flightPhase, isKnownOnGround, isMoving } = state;
+  const { flightPhase, isKnownOnGround, isMoving, isLandingProbable } = state;
+  // A gap that starts now ends the flight at this time, so it must not burn as flight time.
+  if (isLandingProbable) {
+    return "unknown";
+  }
   if (flightPhase === "parked") {
     return isKnownOnGround ? "parked" : "unknown";
   }
@@ -103,9 +108,9 @@ export async function loadFuelStore(options: FuelStoreOptions): Promise<FuelStor
 
   function publishState() {
     const { demoMode, volumeUnit } = getSettings();
-    const tracker = findFuelTracker();
-    const isReplaced = demoMode || engineTelemetry.getState().hasData;
-    const estimate = isReplaced ? null : (tracker?.getEstimate() ?? null);
+    const isReplaced = demoMode || engineTelemetry.getState().hasTankLevels;
+    const tracker = isReplaced ? undefined : findFuelTracker();
+    const estimate = tracker?.getEstimate() ?? null;
     const summary = estimate && summarizeFuel(estimate, volumeUnit);
     const previous = store.getState();
     const isSummaryEqual = JSON.stringify(summary) === JSON.stringify(previous.summary);
@@ -196,8 +201,8 @@ export async function loadFuelStore(options: FuelStoreOptions): Promise<FuelStor
           updateEstimates();
         }
       }),
-      engineTelemetry.subscribe(({ hasData }, previous) => {
-        if (hasData !== previous.hasData) {
+      engineTelemetry.subscribe(({ hasTankLevels }, previous) => {
+        if (hasTankLevels !== previous.hasTankLevels) {
           publishState();
         }
       }),

@@ -1,11 +1,14 @@
 import {
+  createFuelStorage,
+  FUEL_KEY,
   getFuel,
   launchAirborne,
   launchWithFuel,
   MINUTE_MS,
   RIGHT_ID,
+  takeOff,
 } from "@/__tests__/fuel/launchFuel";
-import { CRUISE, PARKED } from "@/__tests__/support/launchFlight";
+import { CRUISE, launchFlight, PARKED } from "@/__tests__/support/launchFlight";
 
 const SWITCH_DUE = { reminderMin: 30, timeOnTankMs: 30 * MINUTE_MS };
 
@@ -29,7 +32,7 @@ test.each([
   [{ levelsL: [4, 40] }, ["warning: LEFT FUEL LOW EST"]],
   [{ levelsL: [4, 4] }, ["warning: FUEL LOW EST", "caution: FUEL EST AT RESERVE"]],
   [{ levelsL: [0, 6], feedingTankId: null, reserveMin: 0 }, ["warning: FUEL LOW EST"]],
-  [{ levelsL: [4, 4], unconfirmedReason: "longStop" }, []],
+  [{ levelsL: [4, 4], unconfirmedReason: "longStop" }, ["caution: CHECK FUEL EST"]],
 ])("in flight, %j raises %j", async (fuel, expectedAlerts) => {
   expect(listAlerts(await launchAirborne(fuel))).toEqual(expectedAlerts);
 });
@@ -75,6 +78,35 @@ test("acknowledging one low tank does not silence the next", async () => {
   getFuel(app).switchTank(RIGHT_ID);
 
   expect(getAlerts(app).rankedAlerts).toMatchObject([{ isAcknowledged: false }]);
+});
+
+test("an estimate that turns unconfirmed in flight sounds once", async () => {
+  const app = await launchAirborne();
+
+  await app.visitBackground(0, -MINUTE_MS);
+  await app.fly(CRUISE, 30_000);
+
+  expect(app.playAlertSound.mock.calls).toEqual([["caution"]]);
+});
+
+test.each([
+  ["parked", PARKED, []],
+  ["taxiing", { ...PARKED, groundSpeedKt: 10 }, ["caution: CHECK FUEL EST"]],
+])("an unconfirmed estimate while %s", async (_, fields, expectedAlerts) => {
+  const app = await launchWithFuel({ unconfirmedReason: "longStop" });
+
+  await app.fly(fields, 6000);
+
+  expect(listAlerts(app)).toEqual(expectedAlerts);
+});
+
+test("a rejected read of the estimate raises CHECK FUEL EST in flight", async () => {
+  const storage = createFuelStorage();
+  storage.shouldReject = (_, key) => key === FUEL_KEY;
+
+  const app = await takeOff(await launchFlight({ storage }));
+
+  expect(listAlerts(app)).toEqual(["caution: CHECK FUEL EST"]);
 });
 
 test("measured levels clear the estimate's alerts", async () => {

@@ -15,6 +15,7 @@ import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
 const TAXI = { ...PARKED, groundSpeedKt: 10 };
 const TEN_MINUTES_MS = 10 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -201,6 +202,61 @@ describe("the estimate turns unconfirmed", () => {
   });
 });
 
+describe("over 10 minutes without fixes after the taxi out leave the estimate unconfirmed", () => {
+  const interruptions = {
+    "in the background, from the holding point": async (app) => {
+      await app.fly(PARKED, MINUTE_MS);
+      await visitBackground(app, HOUR_MS);
+    },
+    "without GPS": (app) => app.fly(NO_FIX_FIELDS, 11 * MINUTE_MS),
+    "in the demo": async (app) => {
+      await app.setDemoMode(true);
+      await visitBackground(app, HOUR_MS);
+      await app.setDemoMode(false);
+    },
+  };
+
+  test.each(Object.keys(interruptions))("%s", async (name) => {
+    const app = await launchWithFuel();
+    await app.fly(TAXI, MINUTE_MS);
+
+    await interruptions[name](app);
+    await app.fly(PARKED, 5000);
+
+    expect(getFuel(app).summary.unconfirmedReason).toBe("lastSeenTaxiing");
+  });
+});
+
+describe("the background, entered before a probable landing is confirmed", () => {
+  async function leaveDuringRollout(durationMs) {
+    const app = await launchAirborne();
+    await app.fly(CRUISE, 10 * MINUTE_MS);
+    await app.fly(PARKED, 15_000);
+    return visitBackground(app, durationMs);
+  }
+
+  test.each([25, 600])("burns 10 of %d minutes", async (durationMin) => {
+    const app = await leaveDuringRollout(durationMin * MINUTE_MS);
+    await app.fly(PARKED, MINUTE_MS);
+
+    expect(getRemainingL(app)).toBeCloseTo(66, 0);
+  });
+
+  test("does not count towards the fuel used by the flight", async () => {
+    const app = await leaveDuringRollout(25 * MINUTE_MS);
+    await app.fly(PARKED, MINUTE_MS);
+
+    expect(getFuel(app).getFuelUsedL(app.getFlightState().lastLanding.id)).toBeCloseTo(3, 0);
+  });
+
+  test("burns in full if the aircraft is then still flying", async () => {
+    const app = await leaveDuringRollout(20 * MINUTE_MS);
+    await app.fly(CRUISE, 2000);
+
+    expect(getRemainingL(app)).toBeCloseTo(63, 0);
+  });
+});
+
 test("a confirmation after 45 minutes in the background gives the fuel that is left", async () => {
   const app = await visitBackground(await launchAirborne(), 45 * MINUTE_MS);
   await app.fly(CRUISE, 20_000);
@@ -215,6 +271,23 @@ describe("measured levels", () => {
     const app = await launchAirborne();
 
     await app.runEngine({}, 1000);
+
+    expect(getFuel(app).summary).toBeNull();
+  });
+
+  test("are not implied by engine data without tank levels", async () => {
+    const app = await launchAirborne();
+
+    await app.runEngine({ tankLevels: [] }, 1000);
+
+    expect(getFuel(app).summary).toMatchObject({ totalText: "71" });
+  });
+
+  test("keep replacing the summary through a dropout of the senders", async () => {
+    const app = await launchAirborne();
+    await app.runEngine({}, 1000);
+
+    await app.runEngine({ tankLevels: [null, null] }, 1000);
 
     expect(getFuel(app).summary).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { EnginePanel } from "@/components/engine/EnginePanel";
 import { useGaugeConfiguration } from "@/components/engine/useGaugeConfiguration";
 import { FuelEstimatePage } from "@/components/fuel/FuelEstimatePage";
+import { NoDataBanner } from "@/components/fuel/NoDataBanner";
 import { NoAircraftPrompt } from "@/components/ui/NoAircraftPrompt";
 import { useHasEngineData } from "@/hooks/useEngineTelemetry";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -16,6 +17,9 @@ export function EnginePage() {
   return hasData || isDemo ? (
     <EnginePanel configuration={configuration} />
   ) : (
-    <FuelEstimatePage activeAircraft={configuration.aircraft} />
+    <FuelEstimatePage
+      activeAircraft={configuration.aircraft}
+      header={<NoDataBanner aircraft={configuration.aircraft} />}
+    />
   );
 }

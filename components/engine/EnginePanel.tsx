@@ -8,8 +8,10 @@ import { layOutPanel } from "@/components/engine/layout/panelLayout";
 import { NoLimitsBanner } from "@/components/engine/NoLimitsBanner";
 import { NoTanksPrompt } from "@/components/engine/NoTanksPrompt";
 import { TankOverlay } from "@/components/engine/TankOverlay";
+import { FuelEstimateLink } from "@/components/fuel/FuelEstimateLink";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
+import { hasTankCapacities } from "@/domain/fuel/fuelEntry";
 import { useEngineTelemetry } from "@/hooks/useEngineTelemetry";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { useViewport } from "@/hooks/useViewport";
@@ -34,6 +36,7 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
   const viewport = useViewport();
   const isVisible = useIsPageVisible("engine");
   const hasCoolantDial = useHasCoolantDial(aircraft);
+  const lacksTankLevels = useEngineTelemetry((state) => state.hasData && !state.hasTankLevels);
   const { scale, group, tankCells, tankArea, headerRect, bannerRect, footerRect } = useMemo(
     () => layOutPanel(viewport, configuration, hasCoolantDial),
     [viewport, configuration, hasCoolantDial]
@@ -70,6 +73,9 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
           scale={scale}
         />
       )}
+      {lacksTankLevels && hasTankCapacities(aircraft.tanks) ? (
+        <FuelEstimateLink headerRect={headerRect} scale={scale} tankArea={tankArea} />
+      ) : null}
       <View style={[styles.watermarkFrame, getAbsoluteStyle(headerRect, scale)]}>
         <DemoWatermark size={WATERMARK_SIZE * scale} />
       </View>

@@ -20,20 +20,21 @@ export function SideCards({ rects: { left, right }, scale }: SideCardsProps) {
   if (isUnusualAttitude) {
     return null;
   }
-  if (hasEngineData) {
-    return (
-      <>
-        <GlassPanel rect={left} scale={scale} />
-        <MeasuredFuelCard rect={left} scale={scale} />
-        <GlassPanel rect={right} scale={scale} />
-        <EngineSideCard rect={right} scale={scale} />
-      </>
-    );
-  }
-  return hasFuelEstimate ? (
+  const FuelCard = hasFuelEstimate ? TankEstimateCard : MeasuredFuelCard;
+  return (
     <>
-      <GlassPanel rect={left} scale={scale} />
-      <TankEstimateCard rect={left} scale={scale} />
+      {hasEngineData || hasFuelEstimate ? (
+        <>
+          <GlassPanel rect={left} scale={scale} />
+          <FuelCard rect={left} scale={scale} />
+        </>
+      ) : null}
+      {hasEngineData ? (
+        <>
+          <GlassPanel rect={right} scale={scale} />
+          <EngineSideCard rect={right} scale={scale} />
+        </>
+      ) : null}
     </>
-  ) : null;
+  );
 }

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type FuelPrompt, FuelPromptCard } from "@/components/fuel/FuelPromptCard";
 import { FuelSummaryCard } from "@/components/fuel/FuelSummaryCard";
 import { FuelCaption } from "@/components/fuel/FuelText";
-import { NoDataBanner } from "@/components/fuel/NoDataBanner";
 import { TankCard, type TankCardShape } from "@/components/fuel/TankCard";
 import {
   describeEstimatedTank,
@@ -90,8 +90,14 @@ function TankCards({ tanks }: { tanks: readonly TankCardContent[] }) {
   );
 }
 
-/** The engine page while no engine data arrives. `activeAircraft` is the one selected in Settings. */
-export function FuelEstimatePage({ activeAircraft }: { activeAircraft: Aircraft }) {
+interface FuelEstimatePageProps {
+  /** The aircraft that is selected in Settings. */
+  activeAircraft: Aircraft;
+  header: ReactNode;
+}
+
+/** The estimate and its controls, beneath `header`. */
+export function FuelEstimatePage({ activeAircraft, header }: FuelEstimatePageProps) {
   const { safeRect, scale, arrangement, isNarrow } = useFuelLayout();
   const aircraft = useFuel((state) => state.aircraft) ?? activeAircraft;
   const unit = usePreferences((state) => state.settings.volumeUnit);
@@ -117,7 +123,7 @@ export function FuelEstimatePage({ activeAircraft }: { activeAircraft: Aircraft 
   const gap = GAPS.sm * scale;
   return (
     <View style={[getAbsoluteStyle(safeRect, 1), { gap }]}>
-      <NoDataBanner aircraft={activeAircraft} />
+      {header}
       <View style={[styles.grow, arrangement === "phone" && styles.columns, { gap }]}>
         <View style={[getMainCardSize(), { gap: gap / 2 }]}>
           {aircraft.profile.id === activeAircraft.profile.id ? null : (

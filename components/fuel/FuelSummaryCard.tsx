@@ -74,7 +74,8 @@ function ReserveBar({ summary }: { summary: FuelSummary }) {
 
 function TimeToReserve({ summary, onSetFuel }: FuelSummaryCardProps) {
   const { scale, arrangement, isNarrow } = useFuelLayout();
-  const { timeToReserveText, alerts } = summary;
+  const { timeToReserveText, isAwaitingFix, alerts } = summary;
+  const timeColor = isAwaitingFix ? "staleText" : "primaryText";
   const fullSize = arrangement === "phone" && isNarrow ? 80 : 100;
   const isLongTime = arrangement === "phone" && isLongTimeText(timeToReserveText);
   return (
@@ -92,7 +93,7 @@ function TimeToReserve({ summary, onSetFuel }: FuelSummaryCardProps) {
         role="img"
       >
         <FuelQuantity
-          color={alerts.isReserveReached ? "cautionText" : "primaryText"}
+          color={alerts.isReserveReached ? "cautionText" : timeColor}
           size={isLongTime ? fullSize * LONG_TIME_SIZE_RATIO : fullSize}
           unit={TEXT.timeUnit}
           value={timeToReserveText}

@@ -2,6 +2,7 @@ import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
 import { createFuelEntries, type SampleFuelOptions } from "@/dev/sampleFuel";
 import type { Scenario } from "@/dev/scenarios/scenario";
+import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { createScriptedFlightSource, type FlightScript } from "@/dev/scriptedFlightSource";
 import { createStorageEntries } from "@/dev/storedData";
 import { getFuelKey } from "@/storage/storageKeys";
@@ -95,6 +96,14 @@ export const FUEL_SCENARIOS: Record<string, Scenario> = {
     aircraft: { tankCapacities: FOUR_TANKS },
     settings: { volumeUnit: "usGallon" },
   }),
+  "fuel-no-senders": {
+    ...createFuelScenario({ fuel: { levelsL: [26.1, 31] }, settings: { sensorSource: "module" } }),
+    createServices: ({ clock }) => ({
+      flightSource: createScriptedFlightSource(clock, takeoffScript),
+      engineModuleSource: createScriptedEngineSource(clock, () => ({ tankLevels: [] })),
+    }),
+  },
+  "fuel-missed-takeoff": createFuelScenario({ fuel: {}, script: () => ({}) }),
   "fuel-unread": createUnreadScenario(),
   "fuel-failing-storage": {
     ...createFuelScenario({ fuel: {}, script: parkScript }),

@@ -14,6 +14,8 @@ export interface AlertInputs {
   tanks: readonly FuelTank[];
   /** Null without an estimate, and while measured levels replace it. */
   fuel: FuelSummary | null;
+  /** The stored estimate could not be read, so no fuel is counted. */
+  isFuelUnread: boolean;
   altitudeBugState: AltitudeBugState;
   isAttitudeLost: boolean;
   isGpsLost: boolean;

@@ -20,6 +20,8 @@ export interface AircraftStatus {
   flight: CurrentFlight | null;
   /** False from a gap until a fix shows that the aircraft is still flying. */
   isFlightConfirmed: boolean;
+  /** Still airborne, but the last fixes showed a landing whose delay has not elapsed. */
+  isLandingProbable: boolean;
   /** The latest flight that ended since launch, even if it never climbed. */
   lastLanding: LandedFlight | null;
   /** Flights that climbed and that the log has not confirmed. A continued flight appears again. */
@@ -45,6 +47,7 @@ export function deriveAircraftStatus(tracker: FlightTracker): AircraftStatus {
     isMoving,
     flight: airborne?.flight ?? null,
     isFlightConfirmed: airborne?.gapStartMs === null,
+    isLandingProbable: airborne?.isRolloutObserved ?? false,
     lastLanding,
     unloggedFlights,
   };

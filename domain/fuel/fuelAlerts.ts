@@ -1,5 +1,5 @@
 import { MAX_TANK_COUNT } from "@/domain/aircraft/sizeLimits";
-import type { AlertDefinition } from "@/domain/alerts/alertDefinition";
+import type { AlertDefinition, AlertInputs } from "@/domain/alerts/alertDefinition";
 import { FUEL_TEXT } from "@/i18n/fuelText";
 
 const TEXT = FUEL_TEXT.alerts;
@@ -25,6 +25,14 @@ function createLowFeedAlert(tankIndex: number): AlertDefinition {
   };
 }
 
+/** An unconfirmed or unread estimate raises none of the other alerts, which the pilot must know. */
+function needsFuelCheck({ fuel, isFuelUnread, isAirborne }: AlertInputs): boolean {
+  if (fuel === null) {
+    return isFuelUnread && isAirborne;
+  }
+  return fuel.unconfirmedReason !== null && fuel.isBurning;
+}
+
 export const FUEL_ESTIMATE_ALERTS: readonly AlertDefinition[] = [
   ...Array.from({ length: MAX_TANK_COUNT }, (_, tankIndex) => createLowFeedAlert(tankIndex)),
   {
@@ -43,6 +51,15 @@ export const FUEL_ESTIMATE_ALERTS: readonly AlertDefinition[] = [
     priority: 30,
     isActive: ({ fuel }) => fuel?.alerts.isSwitchDue === true,
     text: TEXT.switchTank,
+    repeat: "once",
+  },
+  {
+    ...FUEL_ALERT,
+    id: `${ID_PREFIX}check`,
+    level: "caution",
+    priority: 40,
+    isActive: needsFuelCheck,
+    text: TEXT.checkFuel,
     repeat: "once",
   },
 ];

@@ -22,8 +22,9 @@ function addToTimer(timerMs: number | null, elapsedMs: number): number | null {
   return timerMs === null ? null : timerMs + elapsedMs;
 }
 
-function isTaxiIn({ flight }: FuelEstimate): boolean {
-  return (flight?.sinceEndMs ?? Number.POSITIVE_INFINITY) < TAXI_IN_DURATION_MS;
+/** Whether the aircraft was on the taxi in `earlierMs` ago. */
+function isTaxiIn({ flight }: FuelEstimate, earlierMs = 0): boolean {
+  return (flight?.sinceEndMs ?? Number.POSITIVE_INFINITY) - earlierMs < TAXI_IN_DURATION_MS;
 }
 
 function burnFuel(estimate: FuelEstimate, durationMs: number): FuelEstimate {
@@ -43,11 +44,23 @@ function burnWhileStationary(estimate: FuelEstimate, elapsedMs: number): FuelEst
   if (overrunMs < 0) {
     return { ...burnFuel(estimate, elapsedMs), stationaryMs };
   }
-  return {
-    ...burnFuel(estimate, Math.max(0, elapsedMs - overrunMs)),
-    isBurning: false,
-    unobservedMs: estimate.motion === "unknown" ? overrunMs : null,
-  };
+  const stopped = { ...burnFuel(estimate, Math.max(0, elapsedMs - overrunMs)), isBurning: false };
+  if (estimate.motion === "parked") {
+    return { ...stopped, unobservedMs: null };
+  }
+  const unobserved = { ...stopped, unobservedMs: overrunMs };
+  // The time without a fix after the taxi out can contain a whole flight.
+  return isTaxiIn(estimate, stationaryMs)
+    ? unobserved
+    : markUnconfirmed(unobserved, "lastSeenTaxiing");
+}
+
+/** For an aircraft found in the air: if fuel was burning at its last fix, it has burnt ever since. */
+function burnUnobservedTime(estimate: FuelEstimate): FuelEstimate {
+  const { unobservedMs } = estimate;
+  return unobservedMs === null
+    ? estimate
+    : burnFuel({ ...estimate, unobservedMs: null }, unobservedMs);
 }
 
 function advanceBurn(estimate: FuelEstimate, elapsedMs: number): FuelEstimate {
@@ -94,13 +107,8 @@ export function advanceAcrossGap(
   const motion = estimate.motion === "airborne" ? "airborne" : "unknown";
   const gapMs = Math.max(wallGapMs, monotonicGapMs);
   const nextEstimate = advanceTime({ ...estimate, motion }, gapMs, epochMs);
-  if (wallGapMs < monotonicGapMs - CLOCK_TOLERANCE_MS) {
-    return markUnconfirmed(nextEstimate, "clockBackwards");
-  }
-  // A gap that starts during the taxi out can contain a whole flight.
-  const isTaxiOut = estimate.motion === "taxiing" && !isTaxiIn(estimate);
-  return isTaxiOut && gapMs >= STATIONARY_TIMEOUT_MS
-    ? markUnconfirmed(nextEstimate, "lastSeenTaxiing")
+  return wallGapMs < monotonicGapMs - CLOCK_TOLERANCE_MS
+    ? markUnconfirmed(nextEstimate, "clockBackwards")
     : nextEstimate;
 }
 
@@ -122,14 +130,15 @@ function applyFlightStart(estimate: FuelEstimate, { flight }: AircraftActivity):
   if (flight.id === estimate.flight?.id) {
     return { ...estimate, flight: { ...estimate.flight, sinceEndMs: null } };
   }
-  const startedEstimate = { ...estimate, unobservedMs: null };
   if (flight.isTakeoffObserved) {
-    return { ...startedEstimate, flight: { id: flight.id, usedL: 0, sinceEndMs: null } };
+    return {
+      ...estimate,
+      unobservedMs: null,
+      flight: { id: flight.id, usedL: 0, sinceEndMs: null },
+    };
   }
-  // If fuel was burning when the aircraft was last observed, the engine has run ever since.
-  const drainedEstimate = burnFuel(startedEstimate, estimate.unobservedMs ?? 0);
   return markUnconfirmed(
-    { ...drainedEstimate, flight: { id: flight.id, usedL: null, sinceEndMs: null } },
+    { ...estimate, flight: { id: flight.id, usedL: null, sinceEndMs: null } },
     "missedTakeoff"
   );
 }
@@ -148,7 +157,8 @@ function applyMotion(estimate: FuelEstimate, { motion }: AircraftActivity): Fuel
       };
     default: {
       const taxiUsedL = isBurning || isTaxiIn(estimate) ? estimate.taxiUsedL : 0;
-      return { ...estimate, motion, isBurning: true, stationaryMs: 0, taxiUsedL };
+      const moving = { ...estimate, motion, isBurning: true, stationaryMs: 0, taxiUsedL };
+      return motion === "airborne" ? burnUnobservedTime(moving) : moving;
     }
   }
 }

@@ -42,7 +42,7 @@ export const fuelEstimateSchema = fuelPlanSchema
         "lateRead",
       ])
       .nullable(),
-    /** `unknown`: not airborne when last observed, and no current fix. */
+    /** `unknown`: on the ground at the last fix, which is not current, or probably landed. */
     motion: z.enum(["parked", "taxiing", "airborne", "unknown"]),
     isBurning: z.boolean(),
     /** Since the aircraft was last observed in motion. */

@@ -16,6 +16,8 @@ const FLIGHT_DISPLAY_SCENARIOS = [
   "fuel-all-tanks",
   "fuel-long-names",
   "fuel-four-tanks",
+  "fuel-no-senders",
+  "fuel-missed-takeoff",
 ];
 const PAGE_SCENARIOS = [
   ...FLIGHT_DISPLAY_SCENARIOS,
@@ -53,6 +55,12 @@ export const FUEL_STATES: ScreenState[] = [
     scenario,
     elapsedMs: TAKEOFF_MS,
   })),
+  {
+    name: "fuel-estimate-screen",
+    scenario: "fuel-no-senders",
+    path: "/fuel-estimate",
+    elapsedMs: TAKEOFF_MS,
+  },
   { name: "set-fuel-empty", scenario: "fuel-not-set", path: SHEET_PATH },
   { name: "set-fuel-filled", scenario: "fuel-parked", path: SHEET_PATH },
   { name: "set-fuel-all-tanks", scenario: "fuel-all-tanks", path: SHEET_PATH },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { renderFuelPage, TIME_LABEL } from "@/__tests__/components/fuel/renderFuel";
 import {
   advanceTime,
@@ -7,10 +7,12 @@ import {
   swipeLeft,
   swipeRight,
 } from "@/__tests__/support/renderApp";
+import { PALETTES } from "@/constants/palettes";
 import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
 import { createFuelEntries } from "@/dev/sampleFuel";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
+import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 import { createStorageEntries } from "@/dev/storedData";
 import { systemClock } from "@/utils/systemClock";
 
@@ -200,6 +202,40 @@ describe("the banner", () => {
     await renderFuelPage({ fuel: { levelsL: [3, 40] } });
 
     expect(screen.queryByText("when data was lost")).toBeNull();
+  });
+});
+
+test("the time is grey while no fix could start the count", async () => {
+  await renderFuelPage({ flight: NO_FIX_FIELDS });
+
+  expect(within(screen.getByLabelText(TIME_LABEL)).getByText("3:30")).toHaveStyle({
+    color: PALETTES.dark.staleText,
+  });
+});
+
+describe("with engine data that has no tank levels", () => {
+  async function openEstimateScreen() {
+    const engineModuleSource = createScriptedEngineSource(systemClock, () => ({ tankLevels: [] }));
+    await renderFuelPage({ settings: { sensorSource: "module" }, engineModuleSource });
+    await pressButton("Open the fuel estimate");
+    return engineModuleSource;
+  }
+
+  test("the fuel card opens the estimate, where a tap switches the tank", async () => {
+    await openEstimateScreen();
+
+    await pressButton("Switch to Right");
+
+    expect(getSpokenValue("Right tank estimate")).toBe("40 L, 100%, feeding");
+  });
+
+  test("the estimate closes when measured levels arrive", async () => {
+    const engineModuleSource = await openEstimateScreen();
+
+    engineModuleSource.script = () => ({});
+    await advanceTime(1000);
+
+    expect(getSpokenValue("Page")).toBe("Engine panel");
   });
 });
 
