@@ -1,5 +1,5 @@
 import { tapTargets } from "@/__tests__/support/gestures";
-import { getSpokenValue, readStoredValue, renderApp } from "@/__tests__/support/renderApp";
+import { getAccessibilityValue, readStoredValue, renderApp } from "@/__tests__/support/renderApp";
 
 test("acceptance check 4: 100 kt reads 115 in MPH and the stored V-speeds do not change", async () => {
   const app = await renderApp({ flight: { groundSpeedKt: 100 } });
@@ -7,6 +7,6 @@ test("acceptance check 4: 100 kt reads 115 in MPH and the stored V-speeds do not
 
   await tapTargets("Groundspeed");
 
-  expect(getSpokenValue("Groundspeed")).toBe("115 MPH");
+  expect(getAccessibilityValue("Groundspeed")).toBe("115 MPH");
   expect(readStoredValue(app, "profiles")).toEqual(profilesBefore);
 });

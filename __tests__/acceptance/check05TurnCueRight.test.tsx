@@ -1,5 +1,5 @@
 import { captureFlightCanvas, FLIGHT_LAYOUT } from "@/__tests__/support/flightCanvas";
-import { getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
+import { getAccessibilityValue, renderApp } from "@/__tests__/support/renderApp";
 import { CDI_HALF_WIDTH } from "@/components/flight/instruments/headingStrip";
 import { PALETTES } from "@/constants/palettes";
 
@@ -10,7 +10,7 @@ beforeEach(() =>
 );
 
 test("acceptance check 5: course 090 and track 070 give TURN R 20°", () => {
-  expect(getSpokenValue("Turn cue")).toBe("TURN R 20°, needle 100% right");
+  expect(getAccessibilityValue("Turn cue")).toBe("TURN R 20°, needle 100% right");
 });
 
 test("acceptance check 5: the CDI needle is drawn at full right deflection", () => {

@@ -1,5 +1,5 @@
 import { tapTargets } from "@/__tests__/support/gestures";
-import { getSpokenValue, relaunchApp, renderApp } from "@/__tests__/support/renderApp";
+import { getAccessibilityValue, relaunchApp, renderApp } from "@/__tests__/support/renderApp";
 
 test("acceptance check 7: course 270 and MPH survive a relaunch", async () => {
   const app = await renderApp();
@@ -7,6 +7,6 @@ test("acceptance check 7: course 270 and MPH survive a relaunch", async () => {
 
   await relaunchApp(app, { flight: { groundSpeedKt: 100 } });
 
-  expect(getSpokenValue("Course")).toBe("270° magnetic");
-  expect(getSpokenValue("Groundspeed")).toBe("115 MPH");
+  expect(getAccessibilityValue("Course")).toBe("270° magnetic");
+  expect(getAccessibilityValue("Groundspeed")).toBe("115 MPH");
 });

@@ -2,7 +2,7 @@ import { getGaugeRect, openEnginePanel } from "@/__tests__/components/engine/ren
 import { captureCanvas } from "@/__tests__/support/captureCanvas";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   renderApp,
   swipeLeft,
   swipeRight,
@@ -18,7 +18,7 @@ test("acceptance check 8: a 40 L tank that the demo drains to 4 L turns red and 
   await openEnginePanel();
   const tankRect = getGaugeRect("Main tank");
   const greenBar = captureCanvas("engine-canvas").findColorBounds(normalBand, tankRect);
-  expect(getSpokenValue("Main tank")).toBe("10.8%, 4.3 L");
+  expect(getAccessibilityValue("Main tank")).toBe("10.8%, 4.3 L");
 
   await swipeLeft();
   await advanceTime(90_000);
@@ -26,7 +26,7 @@ test("acceptance check 8: a 40 L tank that the demo drains to 4 L turns red and 
   await advanceTime(50);
 
   const canvas = captureCanvas("engine-canvas");
-  expect(getSpokenValue("Main tank")).toBe("10.0%, 4.0 L, low warning");
+  expect(getAccessibilityValue("Main tank")).toBe("10.0%, 4.0 L, low warning");
   expect(
     canvas.getColor((greenBar.left + greenBar.right) / 2, (greenBar.top + greenBar.bottom) / 2)
   ).toBe(warningBand);

@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { advanceTime, getSpokenValue, pressButton, renderApp } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getAccessibilityValue,
+  pressButton,
+  renderApp,
+} from "@/__tests__/support/renderApp";
 import { createManualLifecycle } from "@/dev/manualLifecycle";
 import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
 import { systemClock } from "@/utils/systemClock";
@@ -14,7 +19,7 @@ test("acceptance check 9: denied permission shows NO GPS, dashes and a link to s
   await pressButton("Open settings");
 
   expect(screen.getByText("NO GPS")).toBeOnTheScreen();
-  expect(getSpokenValue("Groundspeed")).toBe("—");
-  expect(getSpokenValue("GPS altitude")).toBe("—");
+  expect(getAccessibilityValue("Groundspeed")).toBe("—");
+  expect(getAccessibilityValue("GPS altitude")).toBe("—");
   expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
+import { advanceTime, getAccessibilityValue, renderApp } from "@/__tests__/support/renderApp";
 import { createPosition, FIX_EPOCH_MS } from "@/__tests__/support/sensorFixtures";
 import { advanceSimulation } from "@/__tests__/support/subscribeToSimulatedDevice";
 import { createManualLifecycle } from "@/dev/manualLifecycle";
@@ -45,10 +45,10 @@ describe.each(["ios", "android"])("raw %s payloads", (platform) => {
 
     await app.advanceFlight(6);
 
-    expect(getSpokenValue("Attitude")).toBe("pitch 0°, bank 0°");
-    expect(getSpokenValue("Groundspeed")).toBe("90 knots");
-    expect(getSpokenValue("GPS altitude")).toBe("3000 feet");
-    expect(getSpokenValue("Track")).toBe("074° magnetic");
+    expect(getAccessibilityValue("Attitude")).toBe("pitch 0°, bank 0°");
+    expect(getAccessibilityValue("Groundspeed")).toBe("90 knots");
+    expect(getAccessibilityValue("GPS altitude")).toBe("3000 feet");
+    expect(getAccessibilityValue("Track")).toBe("074° magnetic");
     expect(screen.getByText("GPS OK")).toBeOnTheScreen();
   });
 
@@ -58,9 +58,9 @@ describe.each(["ios", "android"])("raw %s payloads", (platform) => {
 
     await app.advanceFlight(22);
 
-    expect(getSpokenValue("Attitude")).toBe("pitch 5° up, bank 20° left");
-    expect(getSpokenValue("Slip ball")).toBe("centred");
-    expect(getSpokenValue("Vertical speed")).toBe("+790 feet per minute");
+    expect(getAccessibilityValue("Attitude")).toBe("pitch 5° up, bank 20° left");
+    expect(getAccessibilityValue("Slip ball")).toBe("centred");
+    expect(getAccessibilityValue("Vertical speed")).toBe("+790 feet per minute");
   });
 });
 
@@ -69,7 +69,7 @@ test("a device levelled on a mount tilted 30° reads level after a relaunch", as
   const profile = () => ({ speedKt: 0, rollDeg: 0, pitchDeg: 0 });
   const app = await renderAppOnDevice({ mountPose, profile });
   await app.advanceFlight(4);
-  expect(getSpokenValue("Attitude")).toBe("pitch 30° down, bank 0°");
+  expect(getAccessibilityValue("Attitude")).toBe("pitch 30° down, bank 0°");
 
   await fireEvent(screen.getByLabelText("Attitude"), "accessibilityAction", {
     nativeEvent: { actionName: "level" },
@@ -79,7 +79,7 @@ test("a device levelled on a mount tilted 30° reads level after a relaunch", as
   const relaunchedApp = await renderAppOnDevice({ mountPose }, { storage: app.storage });
   await relaunchedApp.advanceFlight(4);
 
-  expect(getSpokenValue("Attitude")).toBe("pitch 0°, bank 0°");
+  expect(getAccessibilityValue("Attitude")).toBe("pitch 0°, bank 0°");
 });
 
 test("an ellipsoid altitude of 345 m over a 45 m geoid shows 984 ft", async () => {
@@ -88,7 +88,7 @@ test("an ellipsoid altitude of 345 m over a 45 m geoid shows 984 ft", async () =
 
   await app.emitPositions({ coordinates, altitude: 345, mslAltitude: null });
 
-  expect(getSpokenValue("GPS altitude")).toBe("984 feet");
+  expect(getAccessibilityValue("GPS altitude")).toBe("984 feet");
 });
 
 test("a sea-level altitude of 533 m shows 1749 ft", async () => {
@@ -96,7 +96,7 @@ test("a sea-level altitude of 533 m shows 1749 ft", async () => {
 
   await app.emitPositions({ mslAltitude: 533 });
 
-  expect(getSpokenValue("GPS altitude")).toBe("1749 feet");
+  expect(getAccessibilityValue("GPS altitude")).toBe("1749 feet");
 });
 
 test("a true track of 180.3° with 15.1° east variation shows 165° magnetic", async () => {
@@ -104,7 +104,7 @@ test("a true track of 180.3° with 15.1° east variation shows 165° magnetic", 
 
   await app.emitPositions({ coordinates: { latitude: 50, longitude: -121 }, heading: 180.3 });
 
-  expect(getSpokenValue("Track")).toBe("165° magnetic");
+  expect(getAccessibilityValue("Track")).toBe("165° magnetic");
 });
 
 test("a fix with unknown speed shows a dash and no turn cue", async () => {
@@ -114,7 +114,7 @@ test("a fix with unknown speed shows a dash and no turn cue", async () => {
 
   await app.emitPositions({ speed: null });
 
-  expect(getSpokenValue("Groundspeed")).toBe("—");
+  expect(getAccessibilityValue("Groundspeed")).toBe("—");
   expect(screen.queryByLabelText("Turn cue")).toBeNull();
 });
 
@@ -124,8 +124,8 @@ test("fixes that follow one with NaN display normally", async () => {
 
   await app.emitPositions({ mslAltitude: 533 });
 
-  expect(getSpokenValue("GPS altitude")).toBe("1749 feet");
-  expect(getSpokenValue("Vertical speed")).toBe("0 feet per minute");
+  expect(getAccessibilityValue("GPS altitude")).toBe("1749 feet");
+  expect(getAccessibilityValue("Vertical speed")).toBe("0 feet per minute");
 });
 
 describe("with the altitude bug captured at 1,700 ft", () => {
@@ -143,7 +143,7 @@ describe("with the altitude bug captured at 1,700 ft", () => {
   test("a 230 ft jump of the GPS altitude raises no alert", async () => {
     await flyAltitudes([448, 448, 448, 448, 448, 448]);
 
-    expect(getSpokenValue("GPS altitude")).toBe("1470 feet, bug 1700, armed");
+    expect(getAccessibilityValue("GPS altitude")).toBe("1470 feet, bug 1700, armed");
     expect(screen.queryByText("ALT LOW")).toBeNull();
   });
 
@@ -202,7 +202,7 @@ test("a device with no motion sensor shows ATT FAIL beside working tapes", async
   await app.advanceFlight(4);
 
   expect(screen.getByText("ATT FAIL")).toBeOnTheScreen();
-  expect(getSpokenValue("Groundspeed")).toBe("90 knots");
+  expect(getAccessibilityValue("Groundspeed")).toBe("90 knots");
 });
 
 test("every sensor stops in the background", async () => {

@@ -118,7 +118,9 @@ export function readStoredValue(app, key) {
 }
 
 /** Returns what a screen reader announces as the value of the instrument named `label`. */
-export function getSpokenValue(label) {
+export function getAccessibilityValue(label) {
   const { props } = screen.getByLabelText(label);
   return props["aria-valuetext"] ?? props.accessibilityValue.text;
 }
+
+export const getSpokenValue = getAccessibilityValue;

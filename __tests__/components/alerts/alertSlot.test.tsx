@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { tapTargets } from "@/__tests__/support/gestures";
-import { advanceTime, getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
+import { advanceTime, getAccessibilityValue, renderApp } from "@/__tests__/support/renderApp";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { systemClock } from "@/utils/systemClock";
 
@@ -37,7 +37,7 @@ test("shows only the most urgent alert, with the count of the others", async () 
 test("tells a screen reader the level and the count", async () => {
   await renderAlerts({ engine: { oilPress: 5 }, levelFraction: 0.18 });
 
-  expect(getSpokenValue("OIL PRESS LOW")).toBe("Warning, 1 more");
+  expect(getAccessibilityValue("OIL PRESS LOW")).toBe("Warning, 1 more");
 });
 
 test.each([
@@ -48,7 +48,7 @@ test.each([
 
   await tapTargets(label);
 
-  expect(getSpokenValue("Page")).toBe(expectedPage);
+  expect(getAccessibilityValue("Page")).toBe(expectedPage);
 });
 
 test("a tap silences a warning", async () => {

@@ -2,14 +2,19 @@ import { screen } from "@testing-library/react-native";
 import { getGaugeRect, renderWithEngine } from "@/__tests__/components/engine/renderEngine";
 import { captureCanvas, getCanvasPicture } from "@/__tests__/support/captureCanvas";
 import { tapTargets } from "@/__tests__/support/gestures";
-import { advanceTime, getSpokenValue, swipeLeft, TABLET_SIZE } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getAccessibilityValue,
+  swipeLeft,
+  TABLET_SIZE,
+} from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 
 describe("a red engine alert", () => {
   test("appears on the flight display and opens the engine panel", async () => {
     await renderWithEngine({ readings: { tankLevels: [3, 30] } });
     await tapTargets("LEFT FUEL LOW");
-    expect(getSpokenValue("Page")).toBe("Engine panel");
+    expect(getAccessibilityValue("Page")).toBe("Engine panel");
   });
 
   test("does not hide the drift warning", async () => {
@@ -45,7 +50,9 @@ describe("the side cards", () => {
       settings: { temperatureUnit: "fahrenheit" },
     });
     expect(
-      ["RPM", "Oil pressure", "Oil temperature", "Total fuel"].map((label) => getSpokenValue(label))
+      ["RPM", "Oil pressure", "Oil temperature", "Total fuel"].map((label) =>
+        getAccessibilityValue(label)
+      )
     ).toEqual(["5040 RPM", "52 psi", "208 °F", "56.8 L"]);
   });
 
@@ -59,7 +66,7 @@ describe("the side cards", () => {
   test("show each measured tank under its name", async () => {
     await renderWithEngine({ windowSize: TABLET_SIZE });
     expect(screen.getByText("Right")).toBeOnTheScreen();
-    expect(getSpokenValue("Right tank")).toBe("64%, 25.6 L");
+    expect(getAccessibilityValue("Right tank")).toBe("64%, 25.6 L");
   });
 
   test("disappear when the engine data stops", async () => {

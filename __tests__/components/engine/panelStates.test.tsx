@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { openEnginePanel, renderEnginePanel } from "@/__tests__/components/engine/renderEngine";
-import { getSpokenValue, pressButton, renderApp } from "@/__tests__/support/renderApp";
+import { getAccessibilityValue, pressButton, renderApp } from "@/__tests__/support/renderApp";
 import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createStorageEntries } from "@/dev/storedData";
 
@@ -9,8 +9,8 @@ describe("when the module falls silent for 3 s", () => {
     const app = await renderEnginePanel({ readings: { oilPress: 8 } });
     await app.emitReadings(null, 4000);
     expect(screen.getByText("No engine data")).toBeOnTheScreen();
-    expect(getSpokenValue("RPM")).toBe("no data");
-    expect(getSpokenValue("Oil pressure")).toBe("no data, low warning");
+    expect(getAccessibilityValue("RPM")).toBe("no data");
+    expect(getAccessibilityValue("Oil pressure")).toBe("no data, low warning");
   });
 
   test("the next frame restores the panel", async () => {
@@ -18,7 +18,7 @@ describe("when the module falls silent for 3 s", () => {
     await app.emitReadings(null, 4000);
     await app.emitReadings({ rpm: 4800 });
     expect(screen.queryByText("No engine data")).toBeNull();
-    expect(getSpokenValue("RPM")).toBe("4800 RPM");
+    expect(getAccessibilityValue("RPM")).toBe("4800 RPM");
   });
 });
 
@@ -54,7 +54,7 @@ describe("a tank without a capacity", () => {
   test("shows its quantity and a prompt instead of a percentage", async () => {
     await renderEnginePanel({ aircraft });
     expect(screen.getByText("set capacity")).toBeOnTheScreen();
-    expect(getSpokenValue("Right tank")).toBe("25.6 L");
+    expect(getAccessibilityValue("Right tank")).toBe("25.6 L");
   });
 
   test("opens the tanks editor", async () => {
@@ -77,11 +77,11 @@ describe("without an aircraft", () => {
 
   test("the prompt leads to Settings", async () => {
     await pressButton("Go to Settings");
-    expect(getSpokenValue("Page")).toBe("Settings");
+    expect(getAccessibilityValue("Page")).toBe("Settings");
   });
 
   test("the demo replaces the prompt with live gauges", async () => {
     await pressButton("Start demo");
-    expect(getSpokenValue("RPM")).toMatch(/^5\d{3} RPM$/);
+    expect(getAccessibilityValue("RPM")).toMatch(/^5\d{3} RPM$/);
   });
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { countGaugePixels, renderEnginePanel } from "@/__tests__/components/engine/renderEngine";
-import { advanceTime, getSpokenValue } from "@/__tests__/support/renderApp";
+import { advanceTime, getAccessibilityValue } from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 import { LYCOMING_LIMITS, ROTAX_LIMITS } from "@/dev/sampleAircraft";
 
@@ -57,14 +57,14 @@ test("a value outside its green band turns yellow", async () => {
   const app = await renderEnginePanel();
   const bandPixelCount = countGaugePixels("Oil temperature", cautionText);
   await app.emitReadings({ oilTemp: 116 });
-  expect(getSpokenValue("Oil temperature")).toBe("116 °C, high caution");
+  expect(getAccessibilityValue("Oil temperature")).toBe("116 °C, high caution");
   expect(countGaugePixels("Oil temperature", cautionText)).toBeGreaterThan(bandPixelCount + 300);
   expect(countGaugePixels("Oil temperature", warningFill)).toBe(0);
 });
 
 test("only the value beyond its limit gets the red fill", async () => {
   await renderEnginePanel({ readings: { oilPress: 8 } });
-  expect(getSpokenValue("Oil pressure")).toBe("8 psi, low warning");
+  expect(getAccessibilityValue("Oil pressure")).toBe("8 psi, low warning");
   expect(countGaugePixels("Oil pressure", warningFill)).toBeGreaterThan(500);
   expect(countGaugePixels("RPM", warningFill)).toBe(0);
 });
@@ -111,19 +111,19 @@ describe("the coolant dial of an engine without a coolant limit", () => {
     const app = await renderEnginePanel(airCooledEngine);
     await app.emitReadings({ coolant: 80 });
     await advanceTime(1000);
-    expect(getSpokenValue("Coolant temperature")).toBe("80 °C");
+    expect(getAccessibilityValue("Coolant temperature")).toBe("80 °C");
   });
 
   test("remains when the reading drops out", async () => {
     const app = await renderEnginePanel({ ...airCooledEngine, readings: { coolant: 80 } });
     await app.emitReadings({ coolant: null });
-    expect(getSpokenValue("Coolant temperature")).toBe("no data");
+    expect(getAccessibilityValue("Coolant temperature")).toBe("no data");
   });
 });
 
 test("the coolant dial of an engine with a coolant limit is shown without a reading", async () => {
   await renderEnginePanel({ readings: { coolant: null } });
-  expect(getSpokenValue("Coolant temperature")).toBe("no data");
+  expect(getAccessibilityValue("Coolant temperature")).toBe("no data");
 });
 
 describe("the demo", () => {

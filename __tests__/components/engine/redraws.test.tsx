@@ -1,7 +1,12 @@
 import { AccessibilityInfo } from "react-native";
 import { countGaugePixels, renderEnginePanel } from "@/__tests__/components/engine/renderEngine";
 import { getCanvasPicture } from "@/__tests__/support/captureCanvas";
-import { advanceTime, getSpokenValue, swipeLeft, swipeRight } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getAccessibilityValue,
+  swipeLeft,
+  swipeRight,
+} from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 
 /** Returns whether the RPM readout is filled red at each of `sampleCount` times, 400 ms apart. */
@@ -50,7 +55,7 @@ test("a panel that returns shows the current values without waiting for a sample
   await app.emitReadings({ rpm: 6000 });
   await swipeRight();
   await app.emitReadings(null, 50);
-  expect(getSpokenValue("RPM")).toBe("6000 RPM, high warning");
+  expect(getAccessibilityValue("RPM")).toBe("6000 RPM, high warning");
   expect(await sampleWarningFill(1)).toEqual([true]);
 });
 

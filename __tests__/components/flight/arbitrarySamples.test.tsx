@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import fc from "fast-check";
 import { collectDrawnTexts } from "@/__tests__/support/captureCanvas";
-import { advanceTime, getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
+import { advanceTime, getAccessibilityValue, renderApp } from "@/__tests__/support/renderApp";
 
 const NUMERIC_FIELDS = [
   "pitchDeg",
@@ -60,6 +60,6 @@ test("displays normally again after a sample of NaN values", async () => {
   app.flightSource.script = () => ({ rollDeg: 20, groundSpeedKt: 96 });
   await advanceTime(1000);
 
-  expect(getSpokenValue("Attitude")).toBe("pitch 0°, bank 20° right");
-  expect(getSpokenValue("Groundspeed")).toBe("96 knots");
+  expect(getAccessibilityValue("Attitude")).toBe("pitch 0°, bank 20° right");
+  expect(getAccessibilityValue("Groundspeed")).toBe("96 knots");
 });

@@ -6,7 +6,12 @@ import {
   FLIGHT_LAYOUT,
   getBoundsCenter,
 } from "@/__tests__/support/flightCanvas";
-import { advanceTime, getSpokenValue, PHONE_SIZE, renderApp } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getAccessibilityValue,
+  PHONE_SIZE,
+  renderApp,
+} from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 import { getRectCenter } from "@/utils/geometry";
 
@@ -125,7 +130,7 @@ describe("slip ball", () => {
     await renderApp({ storedData: { settings: { mountType: "yoke" } } });
 
     expect(screen.queryByLabelText("Slip ball")).toBeNull();
-    expect(getSpokenValue("Mount mode")).toBe("YOKE");
+    expect(getAccessibilityValue("Mount mode")).toBe("YOKE");
   });
 });
 

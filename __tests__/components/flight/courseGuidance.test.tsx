@@ -6,7 +6,7 @@ import {
   FLIGHT_LAYOUT,
   getBoundsCenter,
 } from "@/__tests__/support/flightCanvas";
-import { advanceTime, getSpokenValue, renderApp } from "@/__tests__/support/renderApp";
+import { advanceTime, getAccessibilityValue, renderApp } from "@/__tests__/support/renderApp";
 import { STRIP_UNITS_PER_DEG } from "@/components/flight/instruments/headingStrip";
 import { PALETTES } from "@/constants/palettes";
 import { createAirborneEntries, HOME_COURSE_ENTRIES } from "@/dev/sampleAirborneFlight";
@@ -23,7 +23,7 @@ describe("turn cue", () => {
   ])("with course 070 and track %d reads %s", async (trackDeg, expectedText) => {
     await renderApp({ flight: { trackDeg }, storedData: { courseDeg: 70 } });
 
-    expect(getSpokenValue("Turn cue")).toContain(expectedText);
+    expect(getAccessibilityValue("Turn cue")).toContain(expectedText);
   });
 
   test("draws the angle of the turn", async () => {
@@ -101,13 +101,13 @@ describe("with the course off", () => {
   test("the track stays reliable", async () => {
     await renderApp({ storedData });
 
-    expect(getSpokenValue("Track")).toBe("070° magnetic");
+    expect(getAccessibilityValue("Track")).toBe("070° magnetic");
   });
 
   test("the course field reads off", async () => {
     await renderApp({ storedData });
 
-    expect(getSpokenValue("Course")).toBe("off");
+    expect(getAccessibilityValue("Course")).toBe("off");
   });
 });
 
@@ -129,7 +129,7 @@ describe("home on a phone", () => {
   test("uses statute miles with MPH", async () => {
     await flyHome({ flight: { trackDeg: 34 }, settings: { speedUnit: "mph" } });
 
-    expect(getSpokenValue("Course")).toBe("Home, 034° magnetic, 16.4 statute miles, 9 min");
+    expect(getAccessibilityValue("Course")).toBe("Home, 034° magnetic, 16.4 statute miles, 9 min");
   });
 
   test("draws the home disc at its bearing", async () => {

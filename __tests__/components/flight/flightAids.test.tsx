@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { pressControl } from "@/__tests__/components/settings/settingsActions";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   renderApp,
   swipeLeft,
@@ -24,14 +24,14 @@ describe("altitude bug", () => {
   test("gives a cue and one pulse after leaving a captured altitude", async () => {
     const app = await captureThenFly({ altitudeFt: 3250 });
 
-    expect(getSpokenValue("GPS altitude")).toBe("3250 feet, bug 3000, ALT HIGH");
+    expect(getAccessibilityValue("GPS altitude")).toBe("3250 feet, bug 3000, ALT HIGH");
     expect(app.triggerHapticPulse).toHaveBeenCalledTimes(1);
   });
 
   test("gives no cue on a stale fix", async () => {
     const app = await captureThenFly({ altitudeFt: 3250, fixTimeMs: performance.now() - 5000 });
 
-    expect(getSpokenValue("GPS altitude")).toBe("3250 feet, unreliable, bug 3000");
+    expect(getAccessibilityValue("GPS altitude")).toBe("3250 feet, unreliable, bug 3000");
     expect(app.triggerHapticPulse).not.toHaveBeenCalled();
   });
 });
@@ -61,7 +61,7 @@ describe("flight timer", () => {
     await act(async () => app.lifecycle.setState("active"));
     await advanceTime(1000);
 
-    expect(getSpokenValue("Flight time")).toMatch(/^0:10:0[01]$/);
+    expect(getAccessibilityValue("Flight time")).toMatch(/^0:10:0[01]$/);
   });
 
   test("starts anew in the demo", async () => {
@@ -71,7 +71,7 @@ describe("flight timer", () => {
     await startDemo();
     await advanceTime(8000);
 
-    expect(getSpokenValue("Flight time")).toBe("0:00:02");
+    expect(getAccessibilityValue("Flight time")).toBe("0:00:02");
   });
 
   test("does not start the real timer during the demo", async () => {
@@ -95,7 +95,7 @@ describe("G-meter", () => {
   test("holds the peak after a pull-up", async () => {
     await pullUpThenWait(9000);
 
-    expect(getSpokenValue("G-meter")).toBe("1.0 G, peak 2.4");
+    expect(getAccessibilityValue("G-meter")).toBe("1.0 G, peak 2.4");
   });
 
   test("disappears after 10 s of normal flight", async () => {

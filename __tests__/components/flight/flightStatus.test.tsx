@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   readStoredValue,
   renderApp,
@@ -50,7 +50,7 @@ describe("GPS", () => {
 
     expect(screen.getByText("DEGRADED")).toBeOnTheScreen();
     expect(screen.getByText("7 s old")).toBeOnTheScreen();
-    expect(getSpokenValue("Groundspeed")).toBe("96 knots, unreliable");
+    expect(getAccessibilityValue("Groundspeed")).toBe("96 knots, unreliable");
     expect(screen.queryByLabelText("Turn cue")).toBeNull();
   });
 
@@ -58,20 +58,20 @@ describe("GPS", () => {
     await renderApp({ flight: { gpsAccuracyM: 80 } });
 
     expect(screen.getByText("DEGRADED")).toBeOnTheScreen();
-    expect(getSpokenValue("Groundspeed")).toBe("±0 knots, unreliable");
+    expect(getAccessibilityValue("Groundspeed")).toBe("±0 knots, unreliable");
   });
 
   test("shows a dash and no turn cue for a fix with unknown speed", async () => {
     await renderApp({ flight: { groundSpeedKt: null } });
 
-    expect(getSpokenValue("Groundspeed")).toBe("—");
+    expect(getAccessibilityValue("Groundspeed")).toBe("—");
     expect(screen.queryByLabelText("Turn cue")).toBeNull();
   });
 
   test("shows true track 180.3° as 165° magnetic with 15.1° of east variation", async () => {
     await renderApp({ flight: { trackDeg: 180.3, magneticVariationDeg: 15.1 } });
 
-    expect(getSpokenValue("Track")).toBe("165° magnetic");
+    expect(getAccessibilityValue("Track")).toBe("165° magnetic");
   });
 });
 
@@ -95,7 +95,7 @@ describe("attitude", () => {
     await advanceTime(1000);
 
     expect(screen.getByText("ATT FAIL")).toBeOnTheScreen();
-    expect(getSpokenValue("Groundspeed")).toBe("96 knots");
+    expect(getAccessibilityValue("Groundspeed")).toBe("96 knots");
   });
 
   test("flags both attitude and GPS when the source stops emitting", async () => {

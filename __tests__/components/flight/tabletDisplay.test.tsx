@@ -7,7 +7,12 @@ import {
   scaleTabletRect,
   TABLET_FLIGHT_LAYOUT,
 } from "@/__tests__/support/flightCanvas";
-import { advanceTime, getSpokenValue, renderApp, TABLET_SIZE } from "@/__tests__/support/renderApp";
+import {
+  advanceTime,
+  getAccessibilityValue,
+  renderApp,
+  TABLET_SIZE,
+} from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 import { createAirborneEntries } from "@/dev/sampleAirborneFlight";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
@@ -54,7 +59,7 @@ describe("data row", () => {
   ])("shows %s", async (label, expectedValue) => {
     await renderTabletInFlight();
 
-    expect(getSpokenValue(label)).toBe(expectedValue);
+    expect(getAccessibilityValue(label)).toBe(expectedValue);
   });
 
   test("shows the fuel estimate", async () => {

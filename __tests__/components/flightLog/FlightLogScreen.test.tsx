@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   renderApp,
   swipeLeft,
@@ -63,7 +63,7 @@ test("the dialog that deletes an aircraft says how many flights it has", async (
 test("the log opens on the newest flight", async () => {
   await renderLog();
   const labels = ["Duration", "Highest GPS alt", "Highest GS", "Fuel used est", "G range"];
-  expect(labels.map((label) => getSpokenValue(label))).toEqual([
+  expect(labels.map((label) => getAccessibilityValue(label))).toEqual([
     "1:24",
     "5520 ft",
     "112 kt",
@@ -74,7 +74,7 @@ test("the log opens on the newest flight", async () => {
 
 test("the values follow the selected units", async () => {
   await renderLog({ settings: { speedUnit: "mph", volumeUnit: "usGallon" } });
-  expect([getSpokenValue("Highest GS"), getSpokenValue("Fuel used est")]).toEqual([
+  expect([getAccessibilityValue("Highest GS"), getAccessibilityValue("Fuel used est")]).toEqual([
     "129 MPH",
     "6.7 US gal",
   ]);
@@ -83,10 +83,10 @@ test("the values follow the selected units", async () => {
 test("a tap on a row shows that flight, with the total after it on a tablet", async () => {
   await renderLog({ windowSize: TABLET_SIZE });
   await fireEvent.press(screen.getByRole("radio", { name: /^Flight 10,/ }));
-  expect([getSpokenValue("Duration"), getSpokenValue("Total after this flight")]).toEqual([
-    "1:06",
-    "11.0 h",
-  ]);
+  expect([
+    getAccessibilityValue("Duration"),
+    getAccessibilityValue("Total after this flight"),
+  ]).toEqual(["1:06", "11.0 h"]);
 });
 
 test("an empty log says how to fill it and offers no export", async () => {
@@ -106,7 +106,7 @@ test("prior hours count towards the goal", async () => {
   await renderLog();
   await pressButton("Goal");
   await saveInputs({ "Hours flown before KitGlass": "10,5" });
-  expect(getSpokenValue("Test phase")).toBe("17.1 h to go");
+  expect(getAccessibilityValue("Test phase")).toBe("17.1 h to go");
   expect(screen.getByRole("heading", { name: "Flights" })).toBeOnTheScreen();
 });
 
@@ -121,7 +121,7 @@ test("a corrected duration is shown with the recorded one", async () => {
   await renderLog();
   await pressButton("Correct duration");
   await saveInputs({ Minutes: "30" });
-  expect(getSpokenValue("Duration")).toBe("1:30");
+  expect(getAccessibilityValue("Duration")).toBe("1:30");
   expect(screen.getByText("Corrected from 1:24")).toBeOnTheScreen();
 });
 
@@ -140,7 +140,7 @@ test.each([
   await renderLog();
   await pressButton("Delete flight");
   await pressButton(buttonName);
-  expect(getSpokenValue("Test phase")).toBe(expectedText);
+  expect(getAccessibilityValue("Test phase")).toBe(expectedText);
 });
 
 test("Export shares one row per flight", async () => {
@@ -162,7 +162,7 @@ test("an unread log is shown as unread until Try again succeeds", async () => {
   expect(screen.getByText("Could not read the flights")).toBeOnTheScreen();
   storage.shouldReject = () => false;
   await pressButton("Try again");
-  expect(getSpokenValue("Duration")).toBe("1:24");
+  expect(getAccessibilityValue("Duration")).toBe("1:24");
 });
 
 test("a flight that could not be logged is shown as waiting", async () => {

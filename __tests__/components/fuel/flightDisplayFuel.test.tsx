@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { renderWithFuel } from "@/__tests__/components/fuel/renderFuel";
 import { tapTargets } from "@/__tests__/support/gestures";
-import { getSpokenValue, TABLET_SIZE } from "@/__tests__/support/renderApp";
+import { getAccessibilityValue, TABLET_SIZE } from "@/__tests__/support/renderApp";
 import { PALETTES } from "@/constants/palettes";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
@@ -15,7 +15,7 @@ test.each([
 ])("the field of %j reads %j", async (fuel, expectedValue, expectedText) => {
   await renderWithFuel({ fuel });
 
-  expect(getSpokenValue(FIELD_LABEL)).toBe(expectedValue);
+  expect(getAccessibilityValue(FIELD_LABEL)).toBe(expectedValue);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
@@ -36,13 +36,13 @@ test("a tap on the field opens the engine page", async () => {
 
   await tapTargets(FIELD_LABEL);
 
-  expect(getSpokenValue("Page")).toBe("Engine panel");
+  expect(getAccessibilityValue("Page")).toBe("Engine panel");
 });
 
 test("a tablet also shows each tank", async () => {
   await renderWithFuel({ windowSize: TABLET_SIZE });
 
-  expect(["Left tank estimate", "Right tank estimate"].map(getSpokenValue)).toEqual([
+  expect(["Left tank estimate", "Right tank estimate"].map(getAccessibilityValue)).toEqual([
     "32 L, 80%, feeding",
     "40 L, 100%",
   ]);

@@ -3,7 +3,7 @@ import { fillFields, isEditorOpen } from "@/__tests__/components/forms/editorAct
 import { renderFuelPage, TIME_LABEL } from "@/__tests__/components/fuel/renderFuel";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   readStoredValue,
   renderApp,
@@ -44,7 +44,7 @@ test("Save shows the entry on the engine page", async () => {
 
   await pressButton("Save");
 
-  expect([TIME_LABEL, "Right tank estimate"].map(getSpokenValue)).toEqual([
+  expect([TIME_LABEL, "Right tank estimate"].map(getAccessibilityValue)).toEqual([
     "3:30 to reserve",
     "40 L, 100%, feeding",
   ]);
@@ -143,7 +143,7 @@ test("Close asks before discarding a change", async () => {
   await pressButton("Close");
   await pressButton("Discard");
 
-  expect(getSpokenValue("Estimated total fuel")).toBe("72 L");
+  expect(getAccessibilityValue("Estimated total fuel")).toBe("72 L");
 });
 
 test("Close asks nothing when only the estimate has changed", async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { tapTargets } from "@/__tests__/support/gestures";
 import {
-  getSpokenValue,
+  getAccessibilityValue,
   readStoredValue,
   relaunchApp,
   renderApp,
@@ -48,7 +48,7 @@ test("keeps the bug across a relaunch", async () => {
 
   await relaunchApp(app, { flight: { altitudeFt: 1000 } });
 
-  expect(getSpokenValue("GPS altitude")).toBe("1000 feet, bug 4200");
+  expect(getAccessibilityValue("GPS altitude")).toBe("1000 feet, bug 4200");
 });
 
 test("steps from the displayed altitude while that is grey", async () => {

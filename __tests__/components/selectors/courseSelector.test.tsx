@@ -3,7 +3,7 @@ import { BackHandler } from "react-native";
 import { tapTargetAt, tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   readStoredValue,
   renderApp,
   swipeLeft,
@@ -104,7 +104,7 @@ test("disables paging while open", async () => {
   await swipeLeft();
   await tapTargets("Done");
 
-  expect(getSpokenValue("Page")).toBe("Flight display");
+  expect(getAccessibilityValue("Page")).toBe("Flight display");
 });
 
 test("applies the course and shows a toast when the write fails", async () => {
@@ -113,7 +113,7 @@ test("applies the course and shows a toast when the write fails", async () => {
 
   await tapTargets("+1", "Done");
 
-  expect(getSpokenValue("Course")).toBe("356° magnetic");
+  expect(getAccessibilityValue("Course")).toBe("356° magnetic");
   expect(screen.getByText(/not (be )?save/i)).toBeOnTheScreen();
 });
 
@@ -191,5 +191,5 @@ test("a tap on a red engine alert closes the dial and opens the engine panel", a
   await tapTargets(screen.getByRole("button", { name: /OIL/ }).props["aria-label"]);
 
   expect(screen.queryByLabelText("Course dial")).toBeNull();
-  expect(getSpokenValue("Page")).toBe("Engine panel");
+  expect(getAccessibilityValue("Page")).toBe("Engine panel");
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   readStoredValue,
   relaunchApp,
   renderApp,
@@ -29,7 +29,7 @@ async function selectHomeInFlight() {
 test("Home sets the course to the bearing of the take-off point", async () => {
   await selectHomeInFlight();
 
-  expect(getSpokenValue("Course")).toMatch(/180°/);
+  expect(getAccessibilityValue("Course")).toMatch(/180°/);
 });
 
 test("the course follows the bearing as the aircraft moves", async () => {
@@ -37,7 +37,7 @@ test("the course follows the bearing as the aircraft moves", async () => {
 
   await holdFlight(app, { ...NORTH_OF_HOME, latitudeDeg: 44, longitudeDeg: -88.2 }, 2000);
 
-  expect(getSpokenValue("Course")).toMatch(/090°/);
+  expect(getAccessibilityValue("Course")).toMatch(/090°/);
 });
 
 test("Home leaves the stored course unchanged", async () => {
@@ -50,7 +50,7 @@ test("Home continues after a restart in flight", async () => {
   await relaunchApp(await selectHomeInFlight(), { flight: NORTH_OF_HOME });
   await advanceTime(10_000);
 
-  expect(getSpokenValue("Course")).toMatch(/180°/);
+  expect(getAccessibilityValue("Course")).toMatch(/180°/);
 });
 
 test("the stored course returns at the landing", async () => {
@@ -58,7 +58,7 @@ test("the stored course returns at the landing", async () => {
 
   await holdFlight(app, PARKED, 60_000);
 
-  expect(getSpokenValue("Course")).toBe("270° magnetic");
+  expect(getAccessibilityValue("Course")).toBe("270° magnetic");
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import {
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   readStoredValue,
   relaunchApp,
@@ -51,5 +51,5 @@ test("the next launch opens the flight display", async () => {
   const app = await renderFreshInstall();
   await pressButton("I understand");
   await relaunchApp(app);
-  expect(getSpokenValue("Page")).toBe("Flight display");
+  expect(getAccessibilityValue("Page")).toBe("Flight display");
 });

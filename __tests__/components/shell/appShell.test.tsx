@@ -2,7 +2,7 @@ import { Skia } from "@shopify/react-native-skia";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   renderApp,
   swipeLeft,
@@ -47,7 +47,7 @@ describe("navigation", () => {
   test("an unknown route leads to the flight display", async () => {
     await renderApp({ initialUrl: "/no/such/route" });
 
-    expect(getSpokenValue("Page")).toBe("Flight display");
+    expect(getAccessibilityValue("Page")).toBe("Flight display");
   });
 
   test("a screen reader turns the page with the page dots", async () => {
@@ -57,7 +57,7 @@ describe("navigation", () => {
       nativeEvent: { actionName: "increment" },
     });
 
-    expect(getSpokenValue("Page")).toBe("Engine panel");
+    expect(getAccessibilityValue("Page")).toBe("Engine panel");
   });
 });
 
