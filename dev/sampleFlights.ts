@@ -3,13 +3,13 @@ import {
   calculateTotals,
   type FlightIndex,
   getPageYear,
-  MS_PER_MINUTE,
 } from "@/domain/flightLog/flightLogRecords";
 import { CURRENT_FLIGHT_KEY, getFlightIndexKey, getFlightPageKey } from "@/storage/storageKeys";
 import type { HourSettings, LoggedFlight } from "@/types/flightLog";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@/utils/units";
 
 const NEWEST_TAKEOFF_EPOCH_MS = Date.parse("2026-10-17T09:42:00Z");
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+const MS_PER_DAY = 24 * MS_PER_HOUR;
 const DURATIONS_MIN = [84, 66, 96, 78, 90, 54, 72, 75, 57, 45, 27];
 
 /** `index` 0 is the newest flight, and each further one is `intervalDays` older. */

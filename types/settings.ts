@@ -1,5 +1,5 @@
 export type SpeedUnit = "kt" | "mph";
-export type TemperatureUnit = "celsius" | "fahrenheit";
+type TemperatureUnit = "celsius" | "fahrenheit";
 type PressureUnit = "psi" | "bar";
 export type VolumeUnit = "litre" | "usGallon";
 export type Unit = SpeedUnit | TemperatureUnit | PressureUnit | VolumeUnit;

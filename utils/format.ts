@@ -3,6 +3,8 @@ import { roundBearing } from "@/utils/angles";
 export const MISSING_VALUE = "—";
 export const MINUS_SIGN = "−";
 export const NO_BREAK_SPACE = "\u00A0";
+/** 99:59, the longest fuel time that a readout has space for. */
+export const MAX_DISPLAYED_TIME_MIN = 100 * 60 - 1;
 
 /** Formats with a typographic minus sign, which a value that rounds to zero never gets. */
 export function formatNumber(value: number | null, decimalCount = 0): string {
@@ -27,15 +29,19 @@ export function formatBearing(bearingDeg: number): string {
   return String(roundBearing(bearingDeg)).padStart(3, "0");
 }
 
-/** Formats whole seconds as H:MM:SS. */
-export function formatElapsedTime(durationS: number): string {
+export function padTwoDigits(value: number): string {
   "worklet";
-  const minutes = String(Math.floor(durationS / 60) % 60).padStart(2, "0");
-  const seconds = String(durationS % 60).padStart(2, "0");
-  return `${Math.floor(durationS / 3600)}:${minutes}:${seconds}`;
+  return String(value).padStart(2, "0");
 }
 
 /** Formats whole minutes as H:MM. */
 export function formatHoursAndMinutes(durationMin: number): string {
-  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, "0")}`;
+  "worklet";
+  return `${Math.floor(durationMin / 60)}:${padTwoDigits(durationMin % 60)}`;
+}
+
+/** Formats whole seconds as H:MM:SS. */
+export function formatElapsedTime(durationS: number): string {
+  "worklet";
+  return `${formatHoursAndMinutes(Math.floor(durationS / 60))}:${padTwoDigits(durationS % 60)}`;
 }

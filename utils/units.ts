@@ -1,9 +1,13 @@
 import type { DisplayUnits, Unit } from "@/types/settings";
 
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const SECONDS_PER_HOUR = 3600;
 export const STANDARD_GRAVITY_MPS2 = 9.806_65;
 export const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_NAUTICAL_MILE = 1852;
 export const MPS_PER_FPM = METRES_PER_FOOT / 60;
-export const MPS_PER_KNOT = 1852 / 3600;
+export const MPS_PER_KNOT = METRES_PER_NAUTICAL_MILE / SECONDS_PER_HOUR;
 
 /** display value = stored value × `factor` + `offset`. Stored units are kt, °C, psi and litres. */
 interface UnitDefinition {

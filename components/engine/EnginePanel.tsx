@@ -9,6 +9,7 @@ import { NoLimitsBanner } from "@/components/engine/NoLimitsBanner";
 import { NoTanksPrompt } from "@/components/engine/NoTanksPrompt";
 import { TankOverlay } from "@/components/engine/TankOverlay";
 import { FuelEstimateLink } from "@/components/fuel/FuelEstimateLink";
+import { getTanksEditorHref } from "@/components/shell/routeHrefs";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
 import { hasTankCapacities } from "@/domain/fuel/fuelEntry";
@@ -43,10 +44,7 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
   );
 
   function openTanksEditor() {
-    router.navigate({
-      pathname: "/aircraft/[profileId]/tanks",
-      params: { profileId: aircraft.profile.id },
-    });
+    router.navigate(getTanksEditorHref(aircraft.profile.id));
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { getLimitsEditorHref } from "@/components/shell/routeHrefs";
 import { InstrumentBanner } from "@/components/ui/InstrumentBanner";
 import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { Aircraft } from "@/types/aircraft";
@@ -17,10 +18,7 @@ export function NoLimitsBanner({ aircraft, rect, scale }: NoLimitsBannerProps) {
   const label = isUnread ? ENGINE_TEXT.openLimits : ENGINE_TEXT.setLimits;
 
   function openLimitsEditor() {
-    router.navigate({
-      pathname: "/aircraft/[profileId]/limits",
-      params: { profileId: aircraft.profile.id },
-    });
+    router.navigate(getLimitsEditorHref(aircraft.profile.id));
   }
 
   return (

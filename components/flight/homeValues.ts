@@ -2,7 +2,7 @@ import { describeBearing } from "@/components/flight/accessibilityValues";
 import type { GuidanceReadings } from "@/domain/guidance/guidanceReadings";
 import { FLIGHT_ACCESSIBILITY_TEXT, FLIGHT_TEXT, INSTRUMENT_TEXT } from "@/i18n/flightText";
 import type { SpeedUnit, TrackReference } from "@/types/settings";
-import { formatBearing, formatNumber, MISSING_VALUE } from "@/utils/format";
+import { formatBearing, formatHoursAndMinutes, formatNumber, MISSING_VALUE } from "@/utils/format";
 import { convertToDisplayUnit } from "@/utils/units";
 
 const MIN_WHOLE_DISTANCE = 99.95;
@@ -18,11 +18,7 @@ function formatHomeTime(timeS: number | null) {
   if (minuteCount < 60) {
     return { time: String(minuteCount), timeUnit: FLIGHT_TEXT.timeUnits.minutes };
   }
-  const minutes = String(minuteCount % 60).padStart(2, "0");
-  return {
-    time: `${Math.floor(minuteCount / 60)}:${minutes}`,
-    timeUnit: FLIGHT_TEXT.timeUnits.hours,
-  };
+  return { time: formatHoursAndMinutes(minuteCount), timeUnit: FLIGHT_TEXT.timeUnits.hours };
 }
 
 /** Returns null without a take-off point. The distance is in statute miles when the speed is in MPH. */

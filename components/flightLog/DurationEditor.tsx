@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { getFlightLogHref } from "@/components/flightLog/flightLogLinks";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { FormSection } from "@/components/forms/FormSection";
 import { useEditorForm } from "@/components/forms/useEditorForm";
+import { getFlightLogHref } from "@/components/shell/routeHrefs";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { GAPS } from "@/constants/layout";

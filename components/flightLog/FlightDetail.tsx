@@ -2,8 +2,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { FlightFigures } from "@/components/flightLog/FlightFigures";
 import { FlightTimeline } from "@/components/flightLog/FlightTimeline";
-import { getDurationEditorHref } from "@/components/flightLog/flightLogLinks";
-import { useOpenScreen } from "@/components/settings/useOpenScreen";
+import { getDurationEditorHref } from "@/components/shell/routeHrefs";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -13,6 +12,7 @@ import { GAPS } from "@/constants/layout";
 import { formatFlightDates, formatFlightTimes } from "@/domain/flightLog/flightFormat";
 import type { FlightRow } from "@/domain/flightLog/flightRows";
 import { useFlightLog } from "@/hooks/useFlightLog";
+import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import { FLIGHT_LOG_TEXT as TEXT } from "@/i18n/flightLogText";
 

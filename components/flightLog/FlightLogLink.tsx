@@ -1,5 +1,5 @@
 import type { Href } from "expo-router";
-import { getFlightLogHref } from "@/components/flightLog/flightLogLinks";
+import { getFlightLogHref } from "@/components/shell/routeHrefs";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { calculateTotalMin, formatHours } from "@/domain/flightLog/flightFormat";
 import { useFlightLogSummary } from "@/hooks/useFlightLog";

@@ -1,9 +1,9 @@
-import { getFlightLogHref } from "@/components/flightLog/flightLogLinks";
 import { GoalProgress, TotalHours } from "@/components/flightLog/GoalProgress";
 import { EditorScreen } from "@/components/forms/EditorScreen";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { FormSection } from "@/components/forms/FormSection";
 import { useEditorForm, useFormValues } from "@/components/forms/useEditorForm";
+import { getFlightLogHref } from "@/components/shell/routeHrefs";
 import { AppText } from "@/components/ui/AppText";
 import { createHoursForm } from "@/domain/flightLog/flightLogForms";
 import { useFlightLog } from "@/hooks/useFlightLog";

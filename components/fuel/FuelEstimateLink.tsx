@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { PRESSED_STYLE } from "@/constants/controlStates";
+import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { FUEL_TEXT } from "@/i18n/fuelText";
 import type { Rect } from "@/types/geometry";
 import { getAbsoluteStyle } from "@/utils/geometry";

@@ -10,10 +10,11 @@ import {
   type TankCardContent,
 } from "@/components/fuel/tankCardContent";
 import { useFuelLayout } from "@/components/fuel/useFuelLayout";
-import { useOpenScreen } from "@/components/settings/useOpenScreen";
+import { getSetFuelHref, getTanksEditorHref } from "@/components/shell/routeHrefs";
 import { GAPS } from "@/constants/layout";
 import { hasTankCapacities } from "@/domain/fuel/fuelEntry";
 import { useFuel, useFuelSummary } from "@/hooks/useFuel";
+import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useShowToast } from "@/hooks/useShowToast";
 import { FUEL_TEXT } from "@/i18n/fuelText";
@@ -32,10 +33,9 @@ const PROMPT_HEIGHT = 228;
 
 function useFuelActions({ profile }: Aircraft) {
   const openScreen = useOpenScreen();
-  const params = { profileId: profile.id };
   return {
-    openSetFuel: () => openScreen({ pathname: "/aircraft/[profileId]/fuel", params }),
-    openTanks: () => openScreen({ pathname: "/aircraft/[profileId]/tanks", params }),
+    openSetFuel: () => openScreen(getSetFuelHref(profile.id)),
+    openTanks: () => openScreen(getTanksEditorHref(profile.id)),
   };
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { DashGauge, GAUGE_CHANNELS } from "@/components/fuel/DashGauge";
 import { FuelCaption, FuelText } from "@/components/fuel/FuelText";
 import { useFuelLayout } from "@/components/fuel/useFuelLayout";
-import { useOpenScreen } from "@/components/settings/useOpenScreen";
+import { getLimitsEditorHref } from "@/components/shell/routeHrefs";
 import { AppIcon, type IconName } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { Divider } from "@/components/ui/Divider";
@@ -14,6 +14,7 @@ import { isFuelEstimateAlert } from "@/domain/fuel/fuelAlerts";
 import { useAlerts } from "@/hooks/useAlerts";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDemoGuard } from "@/hooks/useDemoGuard";
+import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { useIsPageVisible } from "@/hooks/usePager";
 import { usePalette } from "@/hooks/usePalette";
 import { usePolledValue } from "@/hooks/usePolledValue";
@@ -121,10 +122,7 @@ export function NoDataBanner({ aircraft }: { aircraft: Aircraft }) {
   const rowFrame = { height: BANNER_HEIGHT * scale - 2 * OUTLINE_WIDTH };
 
   function openLimitsEditor() {
-    openScreen({
-      pathname: "/aircraft/[profileId]/limits",
-      params: { profileId: aircraft.profile.id },
-    });
+    openScreen(getLimitsEditorHref(aircraft.profile.id));
   }
 
   const isShort = isNarrow || needsLimits || warningText !== null;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { MessagePanel } from "@/components/settings/MessagePanel";
-import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import { MAX_PROFILE_COUNT } from "@/domain/aircraft/sizeLimits";
 import { useAircraft } from "@/hooks/useAircraft";
+import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { SETTINGS_TEXT } from "@/i18n/settingsText";
 import { STORAGE_TEXT } from "@/i18n/storageText";
 

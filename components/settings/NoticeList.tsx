@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import type { IconName } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
+import { DetailedLabel } from "@/components/ui/DetailedLabel";
 import { IconTile } from "@/components/ui/IconTile";
 import { GAPS } from "@/constants/layout";
 import { NOTICE_TEXT } from "@/i18n/settingsText";
@@ -15,12 +15,7 @@ function NoticeItem({ icon, title, detail }: NoticeItemProps) {
   return (
     <View accessible style={styles.item}>
       <IconTile icon={icon} />
-      <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        <AppText color="secondaryText" variant="caption">
-          {detail}
-        </AppText>
-      </View>
+      <DetailedLabel detail={detail} title={title} />
     </View>
   );
 }
@@ -38,5 +33,4 @@ export function NoticeList() {
 
 const styles = StyleSheet.create({
   item: { flexDirection: "row", gap: GAPS.md },
-  text: { flex: 1, justifyContent: "center", gap: 2 },
 });

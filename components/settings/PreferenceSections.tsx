@@ -1,13 +1,13 @@
 import { AttitudeLevelRow } from "@/components/settings/AttitudeLevelRow";
 import { ChoiceRow } from "@/components/settings/ChoiceRow";
 import { DemoModeRow } from "@/components/settings/DemoModeRow";
-import { MountRow } from "@/components/settings/MountRow";
 import { SoundSection } from "@/components/settings/SoundSection";
-import { useOpenScreen } from "@/components/settings/useOpenScreen";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { THEME_NAMES } from "@/constants/palettes";
+import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { usePreferences } from "@/hooks/usePreferences";
+import { MOUNT_TEXT } from "@/i18n/mountText";
 import { SENSOR_SOURCE_TEXT, SETTINGS_TEXT } from "@/i18n/settingsText";
 import { getUnitOptions } from "@/utils/units";
 
@@ -38,6 +38,23 @@ function DisplaySection() {
       />
       <DemoModeRow />
     </ListGroup>
+  );
+}
+
+function MountRow() {
+  const text = MOUNT_TEXT.row;
+  const mountType = usePreferences((state) => state.settings.mountType);
+  return (
+    <ChoiceRow
+      detail={text.details[mountType]}
+      icon="phone-landscape-outline"
+      options={[
+        { value: "fixed", label: text.types.fixed },
+        { value: "yoke", label: text.types.yoke },
+      ]}
+      settingKey="mountType"
+      title={text.title}
+    />
   );
 }
 

@@ -1,5 +1,10 @@
 import type { Href } from "expo-router";
 import { getLimitsProblem, getTanksProblem } from "@/components/settings/aircraftSummary";
+import {
+  getAircraftEditorHref,
+  getLimitsEditorHref,
+  getTanksEditorHref,
+} from "@/components/shell/routeHrefs";
 import type { IconName } from "@/components/ui/AppIcon";
 import { type RecordProblem, SETTINGS_TEXT } from "@/i18n/settingsText";
 import type { Aircraft } from "@/types/aircraft";
@@ -14,24 +19,24 @@ interface EditorLink {
 
 export function getEditorLinks(aircraft: Aircraft): EditorLink[] {
   const { editors } = SETTINGS_TEXT.aircraft;
-  const params = { profileId: aircraft.profile.id };
+  const profileId = aircraft.profile.id;
   return [
     {
       ...editors.profile,
       icon: "speedometer-outline",
-      href: { pathname: "/aircraft/[profileId]", params },
+      href: getAircraftEditorHref(profileId),
       problem: null,
     },
     {
       ...editors.limits,
       icon: "thermometer-outline",
-      href: { pathname: "/aircraft/[profileId]/limits", params },
+      href: getLimitsEditorHref(profileId),
       problem: getLimitsProblem(aircraft),
     },
     {
       ...editors.tanks,
       icon: "water-outline",
-      href: { pathname: "/aircraft/[profileId]/tanks", params },
+      href: getTanksEditorHref(profileId),
       problem: getTanksProblem(aircraft),
     },
   ];

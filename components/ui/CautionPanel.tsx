@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
+import { DetailedLabel } from "@/components/ui/DetailedLabel";
 import { Panel } from "@/components/ui/Panel";
 import { GAPS } from "@/constants/layout";
 
@@ -19,12 +19,7 @@ export function CautionPanel({ title, detail, style, children }: CautionPanelPro
     <Panel border="cautionBand" style={[styles.panel, style]}>
       <View accessible style={styles.message}>
         <AppIcon color="cautionText" name="alert-circle" size={24} />
-        <View style={styles.text}>
-          <AppText variant="label">{title}</AppText>
-          <AppText color="secondaryText" variant="caption">
-            {detail}
-          </AppText>
-        </View>
+        <DetailedLabel detail={detail} title={title} />
       </View>
       {children}
     </Panel>
@@ -34,5 +29,4 @@ export function CautionPanel({ title, detail, style, children }: CautionPanelPro
 const styles = StyleSheet.create({
   panel: { gap: GAPS.md, padding: GAPS.md },
   message: { flexDirection: "row", gap: GAPS.md },
-  text: { flex: 1, gap: 2 },
 });

@@ -7,8 +7,8 @@ import { createScriptedFlightSource, type FlightScript } from "@/dev/scriptedFli
 import { createStorageEntries } from "@/dev/storedData";
 import { getFuelKey } from "@/storage/storageKeys";
 import type { AppSettings } from "@/types/settings";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@/utils/units";
 
-const MINUTE_MS = 60_000;
 const FOUR_TANKS = {
   "Left inboard": 120,
   "Right centre": 120,
@@ -66,17 +66,17 @@ export const FUEL_SCENARIOS: Record<string, Scenario> = {
   }),
   "fuel-parked": createFuelScenario({ fuel: { reminderMin: 30 }, script: parkScript }),
   "fuel-running": createFuelScenario({
-    fuel: { levelsL: [26.1, 31], reminderMin: 30, timeOnTankMs: 20 * MINUTE_MS },
+    fuel: { levelsL: [26.1, 31], reminderMin: 30, timeOnTankMs: 20 * MS_PER_MINUTE },
   }),
   "fuel-switch-due": createFuelScenario({
-    fuel: { levelsL: [23, 31], reminderMin: 30, timeOnTankMs: 31 * MINUTE_MS },
+    fuel: { levelsL: [23, 31], reminderMin: 30, timeOnTankMs: 31 * MS_PER_MINUTE },
   }),
   "fuel-reserve": createFuelScenario({
-    fuel: { levelsL: [3.9, 4.8], timeOnTankMs: 105 * MINUTE_MS },
+    fuel: { levelsL: [3.9, 4.8], timeOnTankMs: 105 * MS_PER_MINUTE },
   }),
   "fuel-tank-empty": createFuelScenario({ fuel: { levelsL: [0, 31], excessL: 2 } }),
   "fuel-unconfirmed": createFuelScenario({
-    fuel: { levelsL: [26, 31], groundTimeMs: 13 * 60 * MINUTE_MS },
+    fuel: { levelsL: [26, 31], groundTimeMs: 13 * MS_PER_HOUR },
     script: parkScript,
   }),
   "fuel-all-tanks": createFuelScenario({

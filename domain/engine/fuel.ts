@@ -1,10 +1,10 @@
+import { MAX_DISPLAYED_TIME_MIN } from "@/utils/format";
 import { clampToRange } from "@/utils/numbers";
 
 export const LOW_FUEL_PERCENT = 10;
 
 /** Below this flow the engine is stopped, and the quotient would be meaningless. */
 const MIN_ENDURANCE_FLOW_LPH = 0.5;
-const MAX_ENDURANCE_MIN = 100 * 60 - 1;
 /** Removes floating-point error, which would put 1.1 L of 11 L above the 10% limit. */
 const PERCENT_DECIMAL_COUNT = 9;
 
@@ -43,5 +43,5 @@ export function calculateEnduranceMin(
     return null;
   }
   const enduranceMin = Math.floor((totalFuelL * 60) / fuelFlowLph);
-  return enduranceMin > MAX_ENDURANCE_MIN ? null : enduranceMin;
+  return enduranceMin > MAX_DISPLAYED_TIME_MIN ? null : enduranceMin;
 }

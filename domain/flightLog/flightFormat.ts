@@ -1,19 +1,12 @@
-import {
-  getDurationMin,
-  getRecordedDurationMin,
-  MS_PER_MINUTE,
-} from "@/domain/flightLog/flightLogRecords";
+import { getDurationMin, getRecordedDurationMin } from "@/domain/flightLog/flightLogRecords";
 import { CALENDAR_TEXT, FLIGHT_LOG_TEXT as TEXT } from "@/i18n/flightLogText";
 import type { FlightLogSummary, LoggedFlight } from "@/types/flightLog";
-import { formatHoursAndMinutes, formatNumber } from "@/utils/format";
+import { formatHoursAndMinutes, formatNumber, padTwoDigits } from "@/utils/format";
+import { MS_PER_MINUTE } from "@/utils/units";
 
 // Dates and times are in the device's current time zone.
 
 const MINUTES_PER_TENTH_HOUR = 6;
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, "0");
-}
 
 function formatClockTime(epochMs: number): string {
   const date = new Date(epochMs);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { LandedFlight } from "@/types/currentFlight";
 import type { FlightTotals, LoggedFlight } from "@/types/flightLog";
+import { MS_PER_MINUTE } from "@/utils/units";
 
 /**
  * The limit for all aircraft together. A flight takes under 330 bytes, so even a page with every
@@ -8,7 +9,6 @@ import type { FlightTotals, LoggedFlight } from "@/types/flightLog";
  */
 export const MAX_FLIGHT_COUNT = 5000;
 export const MAX_DURATION_MIN = 48 * 60;
-export const MS_PER_MINUTE = 60_000;
 
 /** Only a recent flight can be handed over again. */
 const MAX_DELETED_FLIGHT_COUNT = 20;

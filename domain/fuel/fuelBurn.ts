@@ -1,5 +1,6 @@
 import { type FuelEstimate, markUnconfirmed } from "@/domain/fuel/fuelEstimate";
-import { drainFuel, MS_PER_HOUR, MS_PER_MINUTE } from "@/domain/fuel/tankLevels";
+import { drainFuel } from "@/domain/fuel/tankLevels";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@/utils/units";
 
 const STATIONARY_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 /** For this long after a flight ends, movement is the taxi in, and parking stops the burn at once. */

@@ -1,10 +1,11 @@
 import type { FuelPlan } from "@/domain/fuel/fuelEstimate";
 import type { VolumeUnit } from "@/types/settings";
+import { MAX_DISPLAYED_TIME_MIN } from "@/utils/format";
+import { clampToRange } from "@/utils/numbers";
 import { convertToDisplayUnit } from "@/utils/units";
 
 /** Removes the error of a sum of many small burns, which would display 57 L as 56. */
 const EXACT_DECIMAL_COUNT = 6;
-const MAX_DISPLAYED_TIME_MIN = 100 * 60 - 1;
 const MIN_WHOLE_VOLUME: Record<VolumeUnit, number> = { litre: 10, usGallon: 100 };
 
 export function roundDown(value: number, decimalCount = 0): number {
@@ -49,7 +50,7 @@ export function calculateTimeToReserveMin(
   { burnLph, reserveMin }: BurnPlan
 ): number {
   const timeMin = roundDown((remainingL / burnLph) * 60) - reserveMin;
-  return Math.min(Math.max(0, timeMin), MAX_DISPLAYED_TIME_MIN);
+  return clampToRange(timeMin, 0, MAX_DISPLAYED_TIME_MIN);
 }
 
 /** True from ten hours, which need one more digit. */

@@ -8,14 +8,10 @@ import {
   formatReserveVolume,
   roundDown,
 } from "@/domain/fuel/fuelReadouts";
-import {
-  calculateRemainingL,
-  isTankFeeding,
-  MS_PER_MINUTE,
-  sumLevelsL,
-} from "@/domain/fuel/tankLevels";
+import { calculateRemainingL, isTankFeeding, sumLevelsL } from "@/domain/fuel/tankLevels";
 import type { VolumeUnit } from "@/types/settings";
 import { formatHoursAndMinutes, MISSING_VALUE } from "@/utils/format";
+import { MS_PER_MINUTE } from "@/utils/units";
 
 export interface TankSummary {
   id: string;

@@ -1,8 +1,7 @@
 import { type EstimatedTank, type FuelEstimate, markUnconfirmed } from "@/domain/fuel/fuelEstimate";
 import type { FuelTank } from "@/types/aircraft";
-
-export const MS_PER_MINUTE = 60_000;
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+import { clampToRange } from "@/utils/numbers";
+import { MS_PER_HOUR } from "@/utils/units";
 
 export function sumLevelsL(tanks: readonly EstimatedTank[]): number {
   return tanks.reduce((sumL, { levelL }) => sumL + levelL, 0);
@@ -27,7 +26,7 @@ export function drainFuel(estimate: FuelEstimate, volumeL: number): FuelEstimate
   const tanks = estimate.tanks.map((tank) =>
     isTankFeeding(estimate, tank.id) ? { ...tank, levelL: tank.levelL * remainingFraction } : tank
   );
-  const excessL = Math.min(Math.max(0, demandL - availableL), sumLevelsL(tanks));
+  const excessL = clampToRange(demandL - availableL, 0, sumLevelsL(tanks));
   return { ...estimate, tanks, excessL };
 }
 

@@ -1,9 +1,8 @@
 import { getDistance, getGreatCircleBearing } from "geolib";
 import type { GeoPoint } from "@/types/currentFlight";
 import { convertToRadians } from "@/utils/angles";
+import { METRES_PER_NAUTICAL_MILE, SECONDS_PER_HOUR } from "@/utils/units";
 
-const METRES_PER_NAUTICAL_MILE = 1852;
-const SECONDS_PER_HOUR = 3600;
 /** Flying abeam of home, the time to it grows without limit. */
 const MIN_CLOSING_SPEED_KT = 5;
 

@@ -1,6 +1,7 @@
 import { Redirect } from "expo-router";
 import { useRouteAircraft } from "@/components/forms/useRouteAircraft";
 import { SetFuelSheet } from "@/components/fuel/sheet/SetFuelSheet";
+import { getTanksEditorHref } from "@/components/shell/routeHrefs";
 import { InFlightFormContext } from "@/components/ui/useTouchTargetSize";
 import { hasTankCapacities } from "@/domain/fuel/fuelEntry";
 
@@ -12,7 +13,7 @@ export default function FuelRoute() {
   const { tanks } = aircraft;
   const profileId = aircraft.profile.id;
   if (!hasTankCapacities(tanks)) {
-    return <Redirect href={{ pathname: "/aircraft/[profileId]/tanks", params: { profileId } }} />;
+    return <Redirect href={getTanksEditorHref(profileId)} />;
   }
   return (
     <InFlightFormContext value>

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { DurationEditor } from "@/components/flightLog/DurationEditor";
-import { getFlightLogHref } from "@/components/flightLog/flightLogLinks";
+import { getFlightLogHref } from "@/components/shell/routeHrefs";
 import { useFlightLog } from "@/hooks/useFlightLog";
 
 export default function FlightDurationRoute() {

@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
-import { getFlightLogHref } from "@/components/flightLog/flightLogLinks";
 import { HoursEditor } from "@/components/flightLog/HoursEditor";
 import { useRouteAircraft } from "@/components/forms/useRouteAircraft";
+import { getFlightLogHref } from "@/components/shell/routeHrefs";
 import { useFlightLogSummary } from "@/hooks/useFlightLog";
 
 export default function HoursRoute() {
