@@ -27,7 +27,7 @@ export function createAirborneEntries(durationS: number): Record<string, string>
         maxLoadFactorG: 1.4,
       },
       lastObservedMs: durationMs,
-      isRolloutObserved: false,
+      landingMs: null,
       gapStartMs: null,
     },
     altitudeAlert: { bugFt: null, phase: "approaching" },

@@ -34,6 +34,8 @@ function selectRecordPhases({ airborne, taxiBack, altitudeAlert, unloggedFlights
   const isArmed = airborne !== null && altitudeAlert.phase !== "approaching";
   return [
     airborne?.flight.id,
+    // The system can end the app in the background without notice.
+    airborne?.gapStartMs,
     taxiBack?.flight.id,
     isArmed && altitudeAlert.bugFt,
     unloggedFlights,

@@ -8,6 +8,7 @@ import {
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
 const MINUTE_MS = 60_000;
+const HIGHER_FIELD = { ...PARKED, altitudeFt: 2000 };
 const LOW_CRUISE = { ...CRUISE, altitudeFt: CRUISE.altitudeFt - 300 };
 
 beforeEach(() => {
@@ -65,6 +66,10 @@ describe.each(Object.entries(INTERRUPTIONS))("after %s", (_cause, interrupt) => 
     });
   });
 
+  test("fixes on the ground at a higher field end the flight within 31 s", async () => {
+    expect((await resumeFlight(10 * MINUTE_MS, HIGHER_FIELD, 31_000)).flightPhase).toBe("parked");
+  });
+
   test("fixes on the ground raise no altitude alert while the landing is unconfirmed", async () => {
     expect((await resumeFlight(MINUTE_MS, PARKED, 10_000)).altitudeBugState).not.toBe("low");
   });
@@ -115,9 +120,37 @@ test("locking the device during the rollout counts as an observed landing", asyn
   await app.fly(PARKED, 10_000);
   await app.visitBackground(0, 120 * MINUTE_MS);
   expect(app.getFlightState()).toMatchObject({
-    flightTimeS: 70,
+    flightTimeS: 60,
     lastLanding: { isLandingObserved: true },
   });
+});
+
+test("a stop in the background, 40 s after parking at a higher field, keeps the landing", async () => {
+  const app = await launchAndTakeOff(60);
+  await app.fly(HIGHER_FIELD, 40_000);
+  app.lifecycle.setState("background");
+  const restartedApp = await app.restart(120 * MINUTE_MS);
+  expect(restartedApp.getFlightState()).toMatchObject({
+    flightTimeS: 60,
+    lastLanding: { isLandingObserved: true },
+  });
+});
+
+test("20 minutes in the background after the rollout are not added to the next flight", async () => {
+  const app = await launchAndTakeOff(60);
+  await app.fly(PARKED, 10_000);
+  await app.visitBackground(0, 20 * MINUTE_MS);
+  await app.fly(CRUISE, 15_500);
+  expect(app.getFlightState().flightTimeS).toBe(10);
+});
+
+test("a stop in the background loses no time to a backward clock step", async () => {
+  const app = await launchAndTakeOff(80);
+  app.lifecycle.setState("background");
+  await jest.advanceTimersByTimeAsync(0);
+  stepWallClock(-90_000);
+  const restartedApp = await app.restart(5000, { flight: CRUISE });
+  expect(restartedApp.getFlightState().flightTimeS).toBe(80);
 });
 
 test("a taxi-back continues its flight across a restart", async () => {

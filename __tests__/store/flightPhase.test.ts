@@ -9,6 +9,8 @@ import {
 } from "@/__tests__/support/launchFlight";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
+const HIGHER_FIELD = { ...PARKED, altitudeFt: 2000 };
+
 beforeEach(() => {
   jest.useFakeTimers();
 });
@@ -79,6 +81,13 @@ describe("a take-off", () => {
       isTakeoffObserved: false,
       takeoffPoint: null,
     });
+  });
+
+  test("is not observed when the climb starts below 30 kt in a headwind", async () => {
+    const app = await launchFlight();
+    await app.fly({ ...CRUISE, groundSpeedKt: 22, verticalSpeedFpm: 500 }, 120_000);
+    await app.fly(CRUISE, 6000);
+    expect(app.getFlightState().flight.takeoffPoint).toBeNull();
   });
 
   test("is not observed when it falls into a GPS outage", async () => {
@@ -156,33 +165,66 @@ describe("a landing", () => {
   const oscillate = (timeMs, periodS) => Math.sin((2 * Math.PI * timeMs) / 1000 / periodS);
 
   test.each([
-    ["a varying altitude", (timeMs) => ({ altitudeFt: 2000 + 20 * oscillate(timeMs, 40) })],
-    ["a slow descent", (timeMs) => ({ altitudeFt: 2000 - timeMs / 1000 })],
+    ["a varying altitude", (timeMs) => ({ altitudeFt: 800 + 20 * oscillate(timeMs, 40) })],
+    ["a slow descent", (timeMs) => ({ altitudeFt: 900 - timeMs / 1000 })],
     ["a varying bank", (timeMs) => ({ rollDeg: 3 * oscillate(timeMs, 7) })],
     ["a varying pitch", (timeMs) => ({ pitchDeg: 3 * oscillate(timeMs, 9) })],
     ["a varying load factor", (timeMs) => ({ loadFactorG: 1 + 0.25 * oscillate(timeMs, 3) })],
     ["an unreliable altitude", () => ({ verticalAccuracyM: 80 })],
     ["no motion data", () => ({ attitudeStatus: "failed" })],
-    ["no descent since the climb", () => ({ altitudeFt: CRUISE.altitudeFt })],
   ])("is not detected at 2 kt in a headwind with %s", async (_description, getFields) => {
     const app = await launchAndTakeOff(5);
-    await app.fly(
-      (timeMs) => ({ groundSpeedKt: 2, altitudeFt: 2000, ...getFields(timeMs) }),
-      120_000
-    );
+    await app.fly((timeMs) => ({ ...PARKED, groundSpeedKt: 2, ...getFields(timeMs) }), 120_000);
     expect(app.getFlightState().lastLanding).toBeNull();
   });
 
-  test("without motion data is confirmed after 5 minutes, which the flight does not count", async () => {
-    const app = await launchAndTakeOff(60);
-    await app.fly({ ...PARKED, attitudeStatus: "failed" }, 301_000);
-    expect(app.getFlightState()).toMatchObject({ flightPhase: "parked", flightTimeS: 90 });
+  test.each([
+    ["at the top of the climb", CRUISE.altitudeFt],
+    ["after a descent", 2000],
+  ])("is not detected in 4 minutes of steady hovering %s", async (_description, altitudeFt) => {
+    const app = await launchAndTakeOff(5);
+    await app.fly({ groundSpeedKt: 0, altitudeFt }, 240_000);
+    expect(app.getFlightState().lastLanding).toBeNull();
   });
 
-  test("holds the flight's time", async () => {
+  test("is not detected in 4 minutes of steady hovering after a launch in the air", async () => {
+    const app = await launchFlight({ flight: CRUISE });
+    await app.fly(CRUISE, 10_000);
+    await app.fly({ ...CRUISE, groundSpeedKt: 0 }, 240_000);
+    expect(app.getFlightState().lastLanding).toBeNull();
+  });
+
+  test.each([
+    ["at a higher field", HIGHER_FIELD],
+    ["without motion data", { ...PARKED, attitudeStatus: "failed" }],
+    ["without a reliable altitude", { ...PARKED, verticalAccuracyM: 80 }],
+  ])("%s is confirmed after 5 minutes, which are not flight time", async (_description, fields) => {
+    const app = await launchAndTakeOff(60);
+    await app.fly(fields, 301_000);
+    expect(app.getFlightState()).toMatchObject({ flightPhase: "parked", flightTimeS: 60 });
+  });
+
+  test.each([
+    ["the GPS altitude drifts by 40 ft", { altitudeFt: HIGHER_FIELD.altitudeFt + 40 }],
+    ["the device leaves its mount", { mountFault: "mountMoving" }],
+  ])("at a higher field keeps its time when %s after a minute", async (_description, fields) => {
+    const app = await launchAndTakeOff(60);
+    await app.fly(HIGHER_FIELD, 60_000);
+    await app.fly({ ...HIGHER_FIELD, ...fields }, 241_000);
+    expect(app.getFlightState()).toMatchObject({ flightPhase: "parked", flightTimeS: 60 });
+  });
+
+  test("holds the flight's time, without the 30 s of its detection", async () => {
     const app = await launchAndTakeOff(60);
     await app.fly(PARKED, 120_000);
-    expect(app.getFlightState()).toMatchObject({ flightTimeS: 90, isTimerRunning: false });
+    expect(app.getFlightState()).toMatchObject({ flightTimeS: 60, isTimerRunning: false });
+  });
+
+  test("ends the flight when GPS is lost for 3 minutes after the rollout", async () => {
+    const app = await launchAndTakeOff(60);
+    await app.fly(PARKED, 10_000);
+    await app.fly(NO_FIX_FIELDS, 181_000);
+    expect(app.getFlightState()).toMatchObject({ flightPhase: "parked", flightTimeS: 60 });
   });
 
   test("disarms the altitude alert", async () => {

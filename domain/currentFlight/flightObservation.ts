@@ -7,6 +7,7 @@ export interface FlightObservation {
   groundSpeedKt: number | null;
   altitudeFt: number | null;
   altitudeJumpFt: number;
+  verticalSpeedFpm: number | null;
   position: GeoPoint | null;
   motion: { pitchDeg: number; rollDeg: number; loadFactorG: number } | null;
 }
@@ -15,6 +16,7 @@ export const EMPTY_OBSERVATION: FlightObservation = {
   groundSpeedKt: null,
   altitudeFt: null,
   altitudeJumpFt: 0,
+  verticalSpeedFpm: null,
   position: null,
   motion: null,
 };
@@ -37,6 +39,7 @@ export function createObservation(readings: FlightReadings): FlightObservation {
     groundSpeedKt: hasGoodFix ? readings.groundSpeedKt : null,
     altitudeFt: readings.isAltitudeReliable ? readings.altitudeFt : null,
     altitudeJumpFt: readings.altitudeJumpFt,
+    verticalSpeedFpm: readings.isAltitudeReliable ? readings.verticalSpeedFpm : null,
     position: hasPosition ? { latitudeDeg, longitudeDeg } : null,
     motion: hasMotion ? { pitchDeg, rollDeg, loadFactorG } : null,
   };

@@ -35,7 +35,7 @@ export const flightRecordSchema = z.object({
     .object({
       flight: flightSummarySchema.extend({ takeoffPoint: geoPointSchema.nullable() }),
       lastObservedMs: durationSchema,
-      isRolloutObserved: z.boolean(),
+      landingMs: durationSchema.nullable(),
       gapStartMs: durationSchema.nullable(),
     })
     .nullable(),

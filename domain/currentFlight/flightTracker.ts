@@ -11,8 +11,8 @@ import {
 } from "@/domain/currentFlight/flightObservation";
 import {
   assessLanding,
-  calculateExtraDelayMs,
   hasClimbed,
+  LANDING_DELAY_MS,
   type SteadyInterval,
   updateSteadyInterval,
 } from "@/domain/currentFlight/landingDetector";
@@ -27,6 +27,8 @@ import type { CurrentFlight, GeoPoint, LandedFlight } from "@/types/currentFligh
 
 const MAX_GAP_MS = 30 * 60_000;
 const MAX_TAXI_BACK_MS = 3 * 60_000;
+/** The time for a taxi-back starts when the timer stops. */
+const MAX_GROUND_TIME_MS = LANDING_DELAY_MS + MAX_TAXI_BACK_MS;
 /** A longer GPS outage can contain a landing. */
 const MAX_GPS_OUTAGE_MS = 60_000;
 
@@ -34,8 +36,8 @@ const MAX_GPS_OUTAGE_MS = 60_000;
 export interface AirborneState {
   flight: CurrentFlight;
   lastObservedMs: number;
-  /** Whether the aircraft had probably landed at `lastObservedMs`. */
-  isRolloutObserved: boolean;
+  /** The time of a probable landing that is not yet confirmed. */
+  landingMs: number | null;
   /** When the sensors stopped. Null again once a fix shows that the aircraft is still flying. */
   gapStartMs: number | null;
 }
@@ -86,15 +88,16 @@ function isUnobserved({ flight, lastObservedMs, gapStartMs }: AirborneState): bo
   return gapStartMs !== null || flight.durationMs - lastObservedMs > MAX_GPS_OUTAGE_MS;
 }
 
-/** Ends the flight in progress at the last time that it was observed. */
+/** Ends the flight in progress at its probable landing, or else at the last time it was observed. */
 export function endFlight(tracker: FlightTracker): FlightTracker {
   if (tracker.airborne === null) {
     return tracker;
   }
-  const { lastObservedMs, isRolloutObserved } = tracker.airborne;
+  const { lastObservedMs, landingMs } = tracker.airborne;
   const { takeoffPoint, ...summary } = tracker.airborne.flight;
-  const flight = { ...summary, durationMs: lastObservedMs, isLandingObserved: isRolloutObserved };
-  const groundTimeMs = summary.durationMs - lastObservedMs;
+  const durationMs = landingMs ?? lastObservedMs;
+  const flight = { ...summary, durationMs, isLandingObserved: landingMs !== null };
+  const groundTimeMs = summary.durationMs - durationMs;
   const otherFlights = tracker.unloggedFlights.filter(({ id }) => id !== flight.id);
   return {
     ...tracker,
@@ -103,12 +106,19 @@ export function endFlight(tracker: FlightTracker): FlightTracker {
     altitudeAlert: INITIAL_ALTITUDE_ALERT,
     airborne: null,
     taxiBack:
-      isRolloutObserved && groundTimeMs <= MAX_TAXI_BACK_MS
+      flight.isLandingObserved && groundTimeMs <= MAX_GROUND_TIME_MS
         ? { flight, takeoffPoint, groundTimeMs }
         : null,
     lastLanding: flight,
     unloggedFlights: hasClimbed(flight) ? [...otherFlights, flight] : tracker.unloggedFlights,
   };
+}
+
+function hasTimedOut({ flight, lastObservedMs, landingMs, gapStartMs }: AirborneState): boolean {
+  if (landingMs !== null) {
+    return flight.durationMs - lastObservedMs > MAX_TAXI_BACK_MS;
+  }
+  return gapStartMs !== null && flight.durationMs - gapStartMs > MAX_GAP_MS;
 }
 
 function advanceTime(tracker: FlightTracker, elapsedMs: number): FlightTracker {
@@ -119,10 +129,11 @@ function advanceTime(tracker: FlightTracker, elapsedMs: number): FlightTracker {
     ...tracker,
     timeMs: tracker.timeMs + elapsedMs,
     airborne: airborne && { ...airborne, flight: { ...airborne.flight, durationMs } },
-    taxiBack: taxiBack && groundTimeMs <= MAX_TAXI_BACK_MS ? { ...taxiBack, groundTimeMs } : null,
+    taxiBack: taxiBack && groundTimeMs <= MAX_GROUND_TIME_MS ? { ...taxiBack, groundTimeMs } : null,
   };
-  const gapMs = durationMs - (airborne?.gapStartMs ?? durationMs);
-  return gapMs > MAX_GAP_MS ? endFlight(advancedTracker) : advancedTracker;
+  return advancedTracker.airborne !== null && hasTimedOut(advancedTracker.airborne)
+    ? endFlight(advancedTracker)
+    : advancedTracker;
 }
 
 /** Accounts for `elapsedMs` with the sensors off: a restart, the background or the demo. */
@@ -177,7 +188,7 @@ function updateOnGround(tracker: FlightTracker, input: TrackerInput): FlightTrac
     airborne: {
       flight: { ...flight, ...updateExtremes(flight, observation) },
       lastObservedMs: flight.durationMs,
-      isRolloutObserved: false,
+      landingMs: null,
       gapStartMs: null,
     },
   };
@@ -187,28 +198,27 @@ function updateInFlight(tracker: FlightTracker, airborne: AirborneState): Flight
   const { timeMs, observation } = tracker;
   const { groundSpeedKt } = observation;
   const steadyInterval = updateSteadyInterval(tracker.steadyInterval, observation, timeMs);
-  const landing = assessLanding(steadyInterval, airborne.flight, timeMs);
+  const isAfterGap = isUnobserved(airborne);
+  const landing = assessLanding(steadyInterval, airborne.flight, { timeMs, isAfterGap });
   // After a gap, only flying speed shows that the time in between was flight time.
-  const isObserved =
-    groundSpeedKt !== null && (groundSpeedKt > TAKEOFF_SPEED_KT || !isUnobserved(airborne));
-  const flight = isUnobserved(airborne)
+  const isObserved = groundSpeedKt !== null && (groundSpeedKt > TAKEOFF_SPEED_KT || !isAfterGap);
+  const flight = isAfterGap
     ? airborne.flight
     : { ...airborne.flight, ...updateExtremes(airborne.flight, observation) };
-  const isLanded = landing === "landed" && steadyInterval !== null;
-  const extraDelayMs = isLanded ? calculateExtraDelayMs(steadyInterval, timeMs) : 0;
+  const steadyMs = timeMs - (steadyInterval?.startMs ?? timeMs);
   const updatedTracker = {
     ...tracker,
     steadyInterval,
     airborne: isObserved
       ? {
           flight,
-          lastObservedMs: flight.durationMs - extraDelayMs,
-          isRolloutObserved: landing !== "flying",
+          lastObservedMs: flight.durationMs,
+          landingMs: landing === "flying" ? null : flight.durationMs - steadyMs,
           gapStartMs: null,
         }
       : { ...airborne, flight },
   };
-  return isLanded ? endFlight(updatedTracker) : updatedTracker;
+  return landing === "confirmed" ? endFlight(updatedTracker) : updatedTracker;
 }
 
 /** The altitude that the altitude alert may use. Null until a flight is confirmed after a gap. */

@@ -1,26 +1,34 @@
 import type { FlightObservation } from "@/domain/currentFlight/flightObservation";
-import type { FlightExtremes } from "@/types/currentFlight";
+import type { CurrentFlight, FlightExtremes } from "@/types/currentFlight";
 
 export const LANDING_SPEED_KT = 10;
-const LANDING_DELAY_MS = 30_000;
-const DOUBTFUL_LANDING_DELAY_MS = 300_000;
-const ROLLOUT_DELAY_MS = 5000;
+export const LANDING_DELAY_MS = 30_000;
 /** A smaller altitude change can be GPS error or the slope of a runway. */
 const MIN_CLIMB_FT = 150;
 
+/** The steady time after which a landing is probable, and after which it is confirmed. */
+const NORMAL_DELAYS = { probableMs: 5000, confirmedMs: LANDING_DELAY_MS };
+const DOUBTFUL_DELAYS = { probableMs: LANDING_DELAY_MS, confirmedMs: 300_000 };
+
 const MAX_ALTITUDE_CHANGE_FT = 15;
+const MAX_ALTITUDE_DRIFT_FT = 75;
 const MAX_ATTITUDE_CHANGE_DEG = 2.5;
 const MAX_LOAD_FACTOR_CHANGE_G = 0.2;
 
 /** An interval of low groundspeed in which altitude and motion stayed close to their first values. */
-export interface SteadyInterval {
+export interface SteadyInterval extends Pick<FlightObservation, "altitudeFt" | "motion"> {
   startMs: number;
-  altitudeFt: number;
-  motion: FlightObservation["motion"];
 }
 
 export function hasClimbed({ minAltitudeFt, maxAltitudeFt }: FlightExtremes): boolean {
   return (maxAltitudeFt ?? 0) - (minAltitudeFt ?? 0) >= MIN_CLIMB_FT;
+}
+
+function isAltitudeSteady(firstFt: number | null, latestFt: number | null, maxChangeFt: number) {
+  if (firstFt === null || latestFt === null) {
+    return firstFt === latestFt;
+  }
+  return Math.abs(latestFt - firstFt) <= maxChangeFt;
 }
 
 function isMotionSteady(first: FlightObservation["motion"], latest: FlightObservation["motion"]) {
@@ -34,52 +42,62 @@ function isMotionSteady(first: FlightObservation["motion"], latest: FlightObserv
   );
 }
 
-/** Returns null unless the groundspeed is low and the altitude is known. */
+/** Returns null unless the groundspeed is low. */
 export function updateSteadyInterval(
   interval: SteadyInterval | null,
   { groundSpeedKt, altitudeFt, motion }: FlightObservation,
   timeMs: number
 ): SteadyInterval | null {
-  if (groundSpeedKt === null || groundSpeedKt >= LANDING_SPEED_KT || altitudeFt === null) {
+  if (groundSpeedKt === null || groundSpeedKt >= LANDING_SPEED_KT) {
     return null;
   }
+  const newInterval = { startMs: timeMs, altitudeFt, motion };
+  if (interval === null) {
+    return newInterval;
+  }
+  // During the long wait of a doubtful landing, GPS altitude drifts and people move the device.
   const isSteady =
-    interval !== null &&
-    Math.abs(altitudeFt - interval.altitudeFt) <= MAX_ALTITUDE_CHANGE_FT &&
-    isMotionSteady(interval.motion, motion);
-  return isSteady ? interval : { startMs: timeMs, altitudeFt, motion };
+    timeMs - interval.startMs > LANDING_DELAY_MS
+      ? isAltitudeSteady(interval.altitudeFt, altitudeFt, MAX_ALTITUDE_DRIFT_FT)
+      : isAltitudeSteady(interval.altitudeFt, altitudeFt, MAX_ALTITUDE_CHANGE_FT) &&
+        isMotionSteady(interval.motion, motion);
+  return isSteady ? interval : newInterval;
 }
 
 /**
  * Slow flight into a strong, smooth wind can be as steady as the ground. A landing is therefore
- * doubtful without motion data, and at the top of a climb that no descent has followed.
+ * doubtful unless it is at the flight's lowest altitude. After a gap, any descent suffices,
+ * because a take-off during the long wait would count the whole gap as flight time.
  */
-function isDoubtful({ altitudeFt, motion }: SteadyInterval, extremes: FlightExtremes): boolean {
-  const climbFt = altitudeFt - (extremes.minAltitudeFt ?? altitudeFt);
-  const descentFt = (extremes.maxAltitudeFt ?? altitudeFt) - altitudeFt;
-  return motion === null || (climbFt >= MIN_CLIMB_FT && descentFt < MIN_CLIMB_FT);
+function isDoubtful(
+  { altitudeFt, motion }: SteadyInterval,
+  { minAltitudeFt, maxAltitudeFt, isTakeoffObserved }: CurrentFlight,
+  isAfterGap: boolean
+): boolean {
+  if (altitudeFt === null || motion === null) {
+    return true;
+  }
+  const isAtLowestAltitude = altitudeFt - (minAltitudeFt ?? altitudeFt) < MIN_CLIMB_FT;
+  const hasDescended = (maxAltitudeFt ?? altitudeFt) - altitudeFt >= MIN_CLIMB_FT;
+  if (hasDescended) {
+    return !(isAtLowestAltitude || isAfterGap);
+  }
+  // Only a fast taxi ends on the ground without a descent.
+  return !(isAtLowestAltitude && isTakeoffObserved);
 }
 
-/** Returns the time by which a doubtful landing was confirmed later than a certain one would be. */
-export function calculateExtraDelayMs({ startMs }: SteadyInterval, timeMs: number): number {
-  return timeMs - startMs - LANDING_DELAY_MS;
-}
-
-/** `rollout` is a probable landing whose delay has not elapsed. */
 export function assessLanding(
   interval: SteadyInterval | null,
-  extremes: FlightExtremes,
-  timeMs: number
-): "flying" | "rollout" | "landed" {
+  flight: CurrentFlight,
+  { timeMs, isAfterGap }: { timeMs: number; isAfterGap: boolean }
+): "flying" | "probable" | "confirmed" {
   if (interval === null) {
     return "flying";
   }
   const steadyMs = timeMs - interval.startMs;
-  if (isDoubtful(interval, extremes)) {
-    return steadyMs >= DOUBTFUL_LANDING_DELAY_MS ? "landed" : "flying";
+  const delays = isDoubtful(interval, flight, isAfterGap) ? DOUBTFUL_DELAYS : NORMAL_DELAYS;
+  if (steadyMs >= delays.confirmedMs) {
+    return "confirmed";
   }
-  if (steadyMs >= LANDING_DELAY_MS) {
-    return "landed";
-  }
-  return steadyMs >= ROLLOUT_DELAY_MS ? "rollout" : "flying";
+  return steadyMs >= delays.probableMs ? "probable" : "flying";
 }

@@ -7,6 +7,8 @@ const TAKEOFF_DELAY_MS = 5000;
 const TAXI_SPEED_KT = 3;
 const TAXI_DELAY_MS = 3000;
 const GROUND_FIX_TIMEOUT_MS = 30_000;
+/** In a strong headwind, an aircraft climbs at less than `TAKEOFF_SPEED_KT`. */
+const MIN_CLIMB_RATE_FPM = 200;
 
 /** Follows an aircraft on the ground. */
 export interface TakeoffDetector {
@@ -31,7 +33,7 @@ export const INITIAL_TAKEOFF_DETECTOR: TakeoffDetector = {
 /** Without a groundspeed, the phase stays and both delays restart. */
 export function updateTakeoffDetector(
   detector: TakeoffDetector,
-  { groundSpeedKt, position }: FlightObservation,
+  { groundSpeedKt, verticalSpeedFpm, position }: FlightObservation,
   timeMs: number
 ): TakeoffDetector {
   if (groundSpeedKt === null) {
@@ -45,8 +47,9 @@ export function updateTakeoffDetector(
     detector.groundFix !== null && timeMs - detector.groundFix.timeMs <= GROUND_FIX_TIMEOUT_MS
       ? detector.groundFix
       : null;
-  const isGroundFix =
+  const hasGroundRollSpeed =
     groundSpeedKt < LANDING_SPEED_KT || (recentGroundFix !== null && !hasTakeoffSpeed);
+  const isGroundFix = hasGroundRollSpeed && (verticalSpeedFpm ?? 0) < MIN_CLIMB_RATE_FPM;
   return {
     phase,
     phaseChangeSinceMs: phase === observedPhase ? null : phaseChangeSinceMs,
