@@ -228,10 +228,11 @@ describe("over 10 minutes without fixes after the taxi out leave the estimate un
 });
 
 describe("the background, entered before a probable landing is confirmed", () => {
-  async function leaveDuringRollout(durationMs) {
+  async function leaveDuringRollout(durationMs, fieldsOnReturn = PARKED) {
     const app = await launchAirborne();
     await app.fly(CRUISE, 10 * MINUTE_MS);
     await app.fly(PARKED, 15_000);
+    app.flightSource.script = () => fieldsOnReturn;
     return visitBackground(app, durationMs);
   }
 
@@ -249,9 +250,9 @@ describe("the background, entered before a probable landing is confirmed", () =>
     expect(getFuel(app).getFuelUsedL(app.getFlightState().lastLanding.id)).toBeCloseTo(3, 0);
   });
 
-  test("burns in full if the aircraft is then still flying", async () => {
-    const app = await leaveDuringRollout(20 * MINUTE_MS);
-    await app.fly(CRUISE, 2000);
+  test("burns in full if the aircraft is then found in the air", async () => {
+    const app = await leaveDuringRollout(20 * MINUTE_MS, CRUISE);
+    await app.fly(CRUISE, 6000);
 
     expect(getRemainingL(app)).toBeCloseTo(63, 0);
   });

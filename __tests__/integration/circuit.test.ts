@@ -32,11 +32,11 @@ describe("a circuit on the simulated sensors", () => {
     expect(phases).toEqual(["parked", "taxiing", "airborne", "parked"]);
   });
 
-  test("is one observed flight, from 5 s after 30 kt to 30 s after 10 kt", () => {
+  test("is one observed flight, from 5 s after 30 kt until 10 kt", () => {
     expect(flown.app.getFlightState().lastLanding).toMatchObject({
       isTakeoffObserved: true,
       isLandingObserved: true,
-      durationMs: expect.closeTo(220_000, -4),
+      durationMs: expect.closeTo(190_000, -4),
       maxAltitudeFt: expect.closeTo(FIELD_ELEVATION_FT + 600, -2),
     });
   });

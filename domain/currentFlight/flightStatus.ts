@@ -47,7 +47,7 @@ export function deriveAircraftStatus(tracker: FlightTracker): AircraftStatus {
     isMoving,
     flight: airborne?.flight ?? null,
     isFlightConfirmed: airborne?.gapStartMs === null,
-    isLandingProbable: airborne?.isRolloutObserved ?? false,
+    isLandingProbable: airborne !== null && airborne.landingMs !== null,
     lastLanding,
     unloggedFlights,
   };

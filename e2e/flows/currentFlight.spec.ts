@@ -76,9 +76,9 @@ test("a circuit with a reload in the air burns fuel and logs one flight", async 
   await flyUntil(page, startEpochMs, 300);
 
   await tapOnPausedClock(page.getByRole("button", { name: /^Flights/ }));
-  // 3 min 40 s from take-off to landing, and 4 min 15 s at 72 L/h from the first taxi.
+  // 3 min 10 s from take-off to landing, and 4 min 15 s at 72 L/h from the first taxi.
   await expect(page.getByTestId("flight-list").getByRole("radio")).toHaveAccessibleName(
-    /^Flight 1, .*, 0:04$/
+    /^Flight 1, .*, 0:03$/
   );
   await expect(page.getByLabel("Fuel used est")).toHaveAttribute("aria-valuetext", "5 L");
 });
