@@ -1,6 +1,6 @@
 /**
- * Colours of the flight display. Its glass is dark in every theme, so whatever lies on the glass
- * takes an `overlay` colour instead of a page colour.
+ * Colours of the flight display. Its glass is dark in every theme, so content on the glass uses an
+ * `overlay` colour instead of a page colour.
  */
 
 export const DARK_FLIGHT_COLORS = {

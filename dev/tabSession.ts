@@ -7,8 +7,8 @@ interface TabSession {
 }
 
 /**
- * Keeps a scenario's data and its start time in the browser's session storage. Both outlast a
- * reload, and a new tab starts again from `initialEntries`.
+ * Keeps a scenario's data and its start time in the browser's session storage. Both persist across
+ * a reload, and a new tab starts again from `initialEntries`.
  */
 export function openTabSession(
   name: string,

@@ -59,7 +59,7 @@ export function createClassicLocationSensor(
       }
 
       const watch = locationModule.watchPositionAsync(
-        // Android's dialog asks for network location, and would return with every new watch.
+        // Android's dialog requests network location, and would reopen with every new watch.
         { accuracy: locationModule.Accuracy.BestForNavigation, mayShowUserSettingsDialog: false },
         reportLocation,
         reportError

@@ -1,4 +1,4 @@
-/** For a request that the system is free to refuse and that the app works without. */
+/** For an optional request that the system may reject. */
 export function ignoreRejection(request: Promise<unknown>): void {
   request.catch(() => undefined);
 }

@@ -5,8 +5,8 @@ import type { SystemSettingsTarget } from "@/types/services";
 
 /** iOS lets an app open only its own page. */
 export function openSystemSettings(target: SystemSettingsTarget): void {
-  const hasOwnScreen = target === "locationServices" && Platform.OS === "android";
+  const hasDedicatedScreen = target === "locationServices" && Platform.OS === "android";
   ignoreRejection(
-    hasOwnScreen ? sendIntent("android.settings.LOCATION_SOURCE_SETTINGS") : openSettings()
+    hasDedicatedScreen ? sendIntent("android.settings.LOCATION_SOURCE_SETTINGS") : openSettings()
   );
 }

@@ -14,8 +14,8 @@ import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 const CYCLE_TIMING = { duration: 800, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 /**
- * Alternates on the UI thread while `shouldFlash`, unless the system asks for reduced motion.
- * Otherwise it is true.
+ * Alternates on the UI thread while `shouldFlash`, unless reduced motion is enabled. Otherwise it
+ * is true.
  */
 export function useFlashPhase(shouldFlash: boolean): DerivedValue<boolean> {
   const cycleFraction = useSharedValue(0);

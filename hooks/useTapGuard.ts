@@ -45,7 +45,9 @@ interface TapGuardOptions {
   isRepeatable?: boolean;
 }
 
-/** Rejects a swipe, and a second tap on a control that the first one brought under the finger. */
+/**
+ * Rejects a swipe, and a second tap on a control that the first one rendered at the same position.
+ */
 export function useTapGuard({ actionKey, groupId, isRepeatable = true }: TapGuardOptions) {
   const history = use(TapHistoryContext);
   const instanceId = useId();

@@ -6,9 +6,9 @@ import { useCurrentFlight } from "@/hooks/useCurrentFlight";
 export function useWakeLock(isInstrumentPageShown: boolean): void {
   const { acquireWakeLock } = useAppContext().services;
   const isAirborne = useCurrentFlight((state) => state.flightPhase === "airborne");
-  const needsWakeLock = isInstrumentPageShown || isAirborne;
+  const isWakeLockRequired = isInstrumentPageShown || isAirborne;
   useEffect(
-    () => (needsWakeLock ? acquireWakeLock() : undefined),
-    [needsWakeLock, acquireWakeLock]
+    () => (isWakeLockRequired ? acquireWakeLock() : undefined),
+    [isWakeLockRequired, acquireWakeLock]
   );
 }

@@ -12,7 +12,9 @@ import { startMountSupervisor } from "@/store/mountSupervisor";
 import { loadPersistentStores } from "@/store/persistentStores";
 import type { MountType } from "@/types/settings";
 
-/** What the pilot sees. A value is null while the display shows it grey, as a dash or not at all. */
+/**
+ * The displayed values. A value is null while the display shows it grey, as a dash or not at all.
+ */
 export interface DisplayRow
   extends Pick<TimedEstimate, "timeS" | "rollDeg" | "pitchDeg" | "status"> {
   speedKt: number | null;

@@ -40,13 +40,13 @@ export async function readDependentRecords(
   records: RecordStorage,
   profile: AircraftProfile
 ): Promise<Aircraft> {
-  const belongsToProfile = ({ profileId }: { profileId: string }) => profileId === profile.id;
+  const hasMatchingProfileId = ({ profileId }: { profileId: string }) => profileId === profile.id;
   const [limitsRead, tanksRead] = await Promise.all([
-    records.readRecord(getLimitsKey(profile.id), engineLimitsSchema.refine(belongsToProfile)),
+    records.readRecord(getLimitsKey(profile.id), engineLimitsSchema.refine(hasMatchingProfileId)),
     records.readRecord(
       getTanksKey(profile.id),
       fuelTanksSchema.refine((tanks) =>
-        tanks.every((tank) => belongsToProfile(tank) && tank.order < tanks.length)
+        tanks.every((tank) => hasMatchingProfileId(tank) && tank.order < tanks.length)
       )
     ),
   ]);

@@ -9,8 +9,8 @@ interface RecordWriterOptions<Value> {
   /** Returns the current value in memory. Null removes the key. */
   getValue: () => Value | null;
   /**
-   * Called before `getValue` when a key whose read was rejected has been read after all, so that the
-   * owner can merge `storedValue` into memory. It is null for an absent or corrupt record.
+   * Called before `getValue` when a key whose read was rejected has been read successfully, so that
+   * the owner can merge `storedValue` into memory. It is null for an absent or corrupt record.
    */
   onLateRead: (storedValue: Value | null) => void;
   /** Called when the write was rejected, or skipped because the key is still unread. */

@@ -24,9 +24,15 @@ export interface EngineTelemetryState {
   /** True from the first tank level until the timeout, so that a sender's dropout does not change it. */
   hasTankLevels: boolean;
   readings: EngineReadings;
-  /** From the latest known RPM, which outlasts the timeout. False while RPM has never been known. */
+  /**
+   * From the latest known RPM, which persists after the timeout. False while RPM has never been
+   * known.
+   */
   isEngineStopped: boolean;
-  /** An alert outlasts the timeout, because a silent sensor does not show that the fault has ended. */
+  /**
+   * An alert persists after the timeout, because missing data does not indicate that the fault has
+   * ended.
+   */
   alerts: EngineAlerts;
   /** Disconnecting clears the readings and the alerts. */
   connectSource: (source: EngineSource) => Unsubscribe;

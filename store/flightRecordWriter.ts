@@ -58,7 +58,7 @@ export function connectFlightRecordWriter({
   let writtenPhases = selectRecordPhases(restoreFlightTracker(initialRecord));
   let lastWriteMs = Number.NEGATIVE_INFINITY;
   let writtenClockOffsetMs = 0;
-  let needsRetry = false;
+  let shouldRetry = false;
   let hasReportedFailure = false;
 
   const writeRecord = createRecordWriter({
@@ -68,7 +68,7 @@ export function connectFlightRecordWriter({
     getValue: () => createFlightRecord(store.getState().realTracker, getTrackerEpochMs()),
     onLateRead,
     onFailure() {
-      needsRetry = true;
+      shouldRetry = true;
       // Each retry would otherwise cover the instruments with the same toast.
       if (!hasReportedFailure) {
         hasReportedFailure = true;
@@ -85,13 +85,13 @@ export function connectFlightRecordWriter({
     const isIntervalElapsed = nowMs - lastWriteMs >= WRITE_INTERVAL_MS;
     const isDue =
       realTracker.airborne === null
-        ? needsRetry && isIntervalElapsed
+        ? shouldRetry && isIntervalElapsed
         : isIntervalElapsed || isClockStepped;
     if (isDue || !shallow(phases, writtenPhases)) {
       writtenPhases = phases;
       writtenClockOffsetMs = clockOffsetMs;
       lastWriteMs = nowMs;
-      needsRetry = false;
+      shouldRetry = false;
       writeRecord();
     }
   });

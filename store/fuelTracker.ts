@@ -31,8 +31,8 @@ interface FuelTrackerOptions extends Pick<AppServices, "clock" | "lifecycle"> {
 }
 
 /**
- * Covers every displayed value and whatever the passing of time cannot reproduce. A write at each
- * change of this text ensures that a restart never displays more fuel than before it.
+ * Covers every displayed value and all state that cannot be derived from elapsed time. A write at
+ * each change of this text ensures that a restart never displays more fuel than before it.
  */
 function createWriteTrigger(estimate: FuelEstimate, unit: VolumeUnit): string {
   const { isBurning, motion, flight, unobservedMs } = estimate;
@@ -72,10 +72,10 @@ export function createFuelTracker({
 
   function storeEstimate(nextEstimate: FuelEstimate, isWriteForced: boolean) {
     const writeTrigger = createWriteTrigger(nextEstimate, getInputs().unit);
-    const needsWrite = isWriteForced || writeTrigger !== lastWriteTrigger;
+    const shouldWrite = isWriteForced || writeTrigger !== lastWriteTrigger;
     estimate = nextEstimate;
     lastWriteTrigger = writeTrigger;
-    if (needsWrite) {
+    if (shouldWrite) {
       writeEstimate();
     }
   }

@@ -5,7 +5,7 @@ interface ToastState {
   message: ToastMessage | null;
   /** Messages that arrived while `message` offered an action, oldest first. */
   queue: readonly ToastMessage[];
-  /** Replaces the current message, unless that offers an action and the new one can wait. */
+  /** Replaces the current message, unless that offers an action and the new one can be queued. */
   showToast: ShowToast;
   dismissToast: () => void;
 }

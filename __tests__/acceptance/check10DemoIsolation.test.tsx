@@ -51,7 +51,7 @@ describe.each([
     expect(await findPagesWithWatermark()).toEqual([]);
   });
 
-  test("the demo changes nothing in storage but its own switch", async () => {
+  test("the demo changes only demoMode in storage", async () => {
     const app = await renderParked();
     const initialEntries = new Map(app.storage.entries);
 

@@ -16,7 +16,7 @@ async function deleteActiveProfile() {
 }
 
 describe("acceptance check 12: deleting the active profile with two tanks", () => {
-  test("asks before it removes anything", async () => {
+  test("requires a confirmation before it removes any record", async () => {
     const app = await requestDeletion();
 
     expect(screen.getByText("Delete Kitfox S7?")).toBeOnTheScreen();

@@ -66,7 +66,7 @@ test("Expo Go on Android watches the position through the classic API", async ()
 });
 
 test.each(["ios", "android"])(
-  "an own %s build watches the position through expo-location/next",
+  "a standalone %s build watches the position through expo-location/next",
   async (platform) => {
     await startSensors({ platform, hasNextLocationModule: true });
 

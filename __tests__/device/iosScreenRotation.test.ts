@@ -4,7 +4,10 @@ import { convertToRadians } from "@/utils/angles";
 
 const FLAT = { raiseDeg: 0 };
 
-/** `holdPose` returns the last rotation. At `angleDeg` the picture of that rotation is upright. */
+/**
+ * `holdPose` returns the last rotation. At `angleDeg` the screen content of that rotation is
+ * upright.
+ */
 function createDevice(reportedDeg) {
   const tracker = createScreenRotationTracker();
   tracker.setReportedRotation(reportedDeg);
@@ -103,7 +106,7 @@ test.each([0, 90])("after a launch in flight, the first sustained pose selects %
   expect(createDevice(-90).holdPose({ angleDeg }, 2, "fast")).toBe(angleDeg);
 });
 
-test("a bank of 45° does not turn the picture of a flat device", () => {
+test("a bank of 45° does not change the screen rotation of a flat device", () => {
   const { holdPose } = createDevice(90);
   holdPose(FLAT, 10);
 

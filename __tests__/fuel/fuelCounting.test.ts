@@ -29,7 +29,7 @@ async function visitBackground(app, durationMs) {
   return app;
 }
 
-async function land(app) {
+async function landAircraft(app) {
   await app.fly(TAXI, 5000);
   await app.fly(PARKED, 2 * MINUTE_MS);
 }
@@ -103,7 +103,7 @@ test("a clock step just before a restart does not count as flight time", async (
 
 test("stops burning after the landing", async () => {
   const app = await launchAirborne();
-  await land(app);
+  await landAircraft(app);
   const landedL = getRemainingL(app);
 
   await app.fly(PARKED, TEN_MINUTES_MS);
@@ -115,7 +115,7 @@ test("reports the fuel used by a landed flight, also after a restart", async () 
   const app = await launchAirborne();
   const flightId = app.getFlightState().flight.id;
   await app.fly(CRUISE, 20 * MINUTE_MS);
-  await land(app);
+  await landAircraft(app);
 
   const nextApp = await app.restart(MINUTE_MS);
 
@@ -258,7 +258,7 @@ describe("the background, entered before a probable landing is confirmed", () =>
   });
 });
 
-test("a confirmation after 45 minutes in the background gives the fuel that is left", async () => {
+test("a confirmation after 45 minutes in the background gives the remaining fuel", async () => {
   const app = await visitBackground(await launchAirborne(), 45 * MINUTE_MS);
   await app.fly(CRUISE, 20_000);
 

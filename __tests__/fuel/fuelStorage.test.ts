@@ -30,7 +30,7 @@ function countFuelWrites({ storage }) {
   return storage.writtenKeys.filter((key) => key.startsWith("fuel:")).length;
 }
 
-test("the frozen record of format 1 loads whole", async () => {
+test("the format 1 fixture loads with every field", async () => {
   const app = await launchWithEntry(FORMAT_1_ENTRIES[FUEL_KEY]);
 
   expect(getFuel(app).summary).toMatchObject({
@@ -69,7 +69,7 @@ describe("writes", () => {
 });
 
 describe("a rejected write", () => {
-  test("of an entry changes nothing, and says so", async () => {
+  test("of an entry keeps the estimate and shows a toast", async () => {
     const app = await launchWithFuel();
     const storedText = app.storage.entries.get(FUEL_KEY);
     rejectOperation(app.storage, "set");
@@ -80,7 +80,7 @@ describe("a rejected write", () => {
     expect(getToastText(app)).toMatch(/^Could not save the fuel\./);
   });
 
-  test("of a tank switch leaves the switch in effect, and says so", async () => {
+  test("of a tank switch keeps the switch in effect and shows a toast", async () => {
     const app = await launchAirborne();
     rejectOperation(app.storage, "set");
 

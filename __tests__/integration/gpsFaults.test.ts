@@ -39,7 +39,7 @@ describe("with fixes that report a standstill near sea level from 30 s to 100 s"
     rows = await replayDisplay(simulateCruise({ durationS: 120, modifyFix }));
   });
 
-  test("every tape is grey from 3 s after their start until their end", () => {
+  test("every tape is marked unreliable from 3 s after their start until their end", () => {
     const validRows = selectRows(rows, 33, 100).filter(
       (row) => (row.speedKt ?? row.trueTrackDeg ?? row.altitudeFt ?? row.verticalSpeedFpm) !== null
     );
@@ -47,7 +47,7 @@ describe("with fixes that report a standstill near sea level from 30 s to 100 s"
     expect(validRows).toHaveLength(0);
   });
 
-  test("no false speed reaches the readings, not even a grey one", () => {
+  test("no false speed reaches the readings, even as an unreliable value", () => {
     const speedsKt = selectRows(rows, 20, 120).map(({ readings }) => readings.groundSpeedKt);
 
     expect(Math.min(...speedsKt)).toBeGreaterThan(90);
@@ -58,7 +58,7 @@ describe("with fixes that report a standstill near sea level from 30 s to 100 s"
   });
 });
 
-test("an altitude that freezes before a gentle climb is grey before it is 200 ft wrong", async () => {
+test("an altitude that freezes before a gentle climb is marked unreliable before its error reaches 200 ft", async () => {
   const trace = simulateCruise({
     durationS: 250,
     getControls: (timeS) => ({ pitchDeg: Math.min(Math.max((timeS - 40) / 60, 0), 1) }),
@@ -77,7 +77,7 @@ test("an altitude that converges at 9 m/s while taxiing gives no valid climb", a
   expect(Math.max(...rows.map((row) => row.verticalSpeedFpm ?? 0))).toBeLessThan(200);
 });
 
-test("an altitude that repeats for 120 s of an 800 fpm climb is grey before it is 200 ft wrong", async () => {
+test("an altitude that repeats for 120 s of an 800 fpm climb is marked unreliable before its error reaches 200 ft", async () => {
   const trace = freezeAltitude(
     simulateCruise({ durationS: 170, getControls: () => ({ pitchDeg: 4.7 }) }),
     30,

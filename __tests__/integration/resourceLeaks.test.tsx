@@ -4,8 +4,8 @@ import { advanceTime, renderApp, swipeLeft, swipeRight } from "@/__tests__/suppo
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { systemClock } from "@/utils/systemClock";
 
-/** Runs the one-off work that renders have queued, so that only lasting timers are counted. */
-async function countLastingTimers() {
+/** Runs the one-off work that renders have queued, so that only persistent timers are counted. */
+async function countPersistentTimers() {
   await advanceTime(2000);
   await advanceTime(50);
   return jest.getTimerCount();
@@ -18,7 +18,7 @@ test("100 cycles of demo, background and page changes leak no subscription or ti
     flight: { groundSpeedKt: 0 },
     storedData: { settings: { sensorSource: "module" } },
   });
-  const initialTimerCount = await countLastingTimers();
+  const initialTimerCount = await countPersistentTimers();
   const initialListenerCount = app.lifecycle.listeners.size;
 
   for (let cycleIndex = 0; cycleIndex < 100; cycleIndex += 1) {
@@ -32,7 +32,7 @@ test("100 cycles of demo, background and page changes leak no subscription or ti
   }
 
   expect({
-    timers: await countLastingTimers(),
+    timers: await countPersistentTimers(),
     flight: app.flightSource.listeners.size,
     engine: engineModuleSource.listeners.size,
     lifecycle: app.lifecycle.listeners.size,

@@ -43,7 +43,7 @@ async function flyAndLand(storage = createStorage()) {
   return app;
 }
 
-test("format 1 loads whole", async () => {
+test("format 1 loads with every field", async () => {
   const storage = createStorage(JSON.stringify(storedRecord));
   const app = await launchFlight({ storage, flight: { altitudeFt: 3500 } });
   expect(createFlightRecord(app.getFlightState().realTracker, Date.now())).toEqual(storedRecord);
@@ -104,7 +104,7 @@ describe("writes", () => {
   });
 });
 
-describe("the hand-over to the log", () => {
+describe("unloggedFlights", () => {
   test("is stored with the landing", async () => {
     const app = await flyAndLand();
     expect(flightRecordSchema.parse(JSON.parse(app.storage.entries.get(KEY)))).toMatchObject({
@@ -153,7 +153,7 @@ describe("a record whose read was rejected", () => {
     expect(app.getFlightState().flightTimeS).toBe(1210);
   });
 
-  test("hands its flights over once it is read at a new take-off", async () => {
+  test("adds its flights to unloggedFlights once it is read at a new take-off", async () => {
     const { app, rejections } = await launchUnread(PARKED);
     rejections.isReadRejected = false;
     await app.fly(TAKEOFF_ROLL, 6000);

@@ -60,8 +60,8 @@ function summarizeAircraft({ profile, limits, tanks }) {
 }
 
 /**
- * Returns the app and the model of its confirmed saves. `snapshots` holds the storage content before
- * each write, which is what an app terminated at that step leaves.
+ * Returns the app and the model of its confirmed saves. `snapshots` holds the storage content
+ * before each write, which is the stored state after a termination at that step.
  */
 async function runCommands(commands, rejectedWriteIndexes) {
   const app = await launchStores();

@@ -62,7 +62,7 @@ describe("any operations with any reads and writes rejected", () => {
     });
   });
 
-  test("keep every stored aircraft whole", async () => {
+  test("keep every record of every stored aircraft", async () => {
     const original = await launchStores(createMemoryStorage(FORMAT_1_ENTRIES));
     await checkProperty(({ relaunched }) => {
       expect(relaunched.getAircraftList()).toEqual(

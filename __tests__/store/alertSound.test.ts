@@ -64,7 +64,7 @@ describe("a warning", () => {
     expect(listSounds(app)).toEqual(["warning", "warning"]);
   });
 
-  test("that is unacknowledged and intermittent keeps its 10 s rhythm", async () => {
+  test("that is unacknowledged and intermittent keeps its 10 s interval", async () => {
     const app = await launchInFlight();
     for (let cycleIndex = 0; cycleIndex < 7; cycleIndex += 1) {
       await app.runEngine(LOW_OIL_PRESSURE, 1000);
@@ -73,7 +73,7 @@ describe("a warning", () => {
     expect(listSounds(app)).toHaveLength(4);
   });
 
-  test("shares one rhythm with a later warning", async () => {
+  test("shares one repeat interval with a later warning", async () => {
     const app = await launchInFlight();
     await app.runEngine(LOW_OIL_PRESSURE, 4000);
     await app.runEngine({ ...LOW_OIL_PRESSURE, oilTemp: 140 }, 15_000);
@@ -140,7 +140,7 @@ describe("a caution", () => {
   test.each([
     [1000, ["warning"]],
     [2500, ["warning", "caution"]],
-  ])("waits for a warning tone: after %d ms, %j", async (durationMs, expectedSounds) => {
+  ])("is deferred during a warning tone: after %d ms, %j", async (durationMs, expectedSounds) => {
     const app = await launchInFlight();
     await app.runEngine(LOW_OIL_PRESSURE, 100);
     await app.fly(LOW_CRUISE, durationMs);

@@ -47,7 +47,7 @@ describe("a sample", () => {
   });
 });
 
-describe("a silent source", () => {
+describe("a source that stops emitting", () => {
   test("loses its readings after 3 s", () => {
     const { store, emitReadings } = connectEngine();
     emitReadings(null, 2999);
@@ -62,7 +62,7 @@ describe("a silent source", () => {
     expect(store.getState().alerts.oilPress.level).toBe("warning");
   });
 
-  test("does not count its silence towards the clear delay", () => {
+  test("does not count the time without frames towards the clear delay", () => {
     const { store, emitReadings } = connectEngine({ oilPress: 5 });
     emitReadings({}, 500);
     emitReadings(null, 5000);

@@ -59,7 +59,7 @@ describe.each(Object.entries(INTERRUPTIONS))("after %s", (_cause, interrupt) => 
     });
   });
 
-  test("fixes on the ground end the flight at the last time seen", async () => {
+  test("fixes on the ground end the flight at its last observation", async () => {
     expect((await resumeFlight(10 * MINUTE_MS, PARKED, 31_000)).lastLanding).toMatchObject({
       durationMs: expect.closeTo(60_500, -3),
       isLandingObserved: false,
@@ -74,14 +74,14 @@ describe.each(Object.entries(INTERRUPTIONS))("after %s", (_cause, interrupt) => 
     expect((await resumeFlight(MINUTE_MS, PARKED, 10_000)).altitudeBugState).not.toBe("low");
   });
 
-  test("a gap of over 30 minutes ends the flight at the last time seen", async () => {
+  test("a gap of over 30 minutes ends the flight at its last observation", async () => {
     expect((await resumeFlight(31 * MINUTE_MS, CRUISE)).lastLanding).toMatchObject({
       durationMs: expect.closeTo(60_500, -3),
       isLandingObserved: false,
     });
   });
 
-  test("a gap of a day leaves no time and no armed bug on the ramp", async () => {
+  test("a gap of a day clears the flight time and disarms the bug", async () => {
     expect(await resumeFlight(24 * 60 * MINUTE_MS, PARKED, 0)).toMatchObject({
       flightPhase: "parked",
       flightTimeS: null,

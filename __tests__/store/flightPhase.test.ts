@@ -90,7 +90,7 @@ describe("a take-off", () => {
     expect(app.getFlightState().flight.takeoffPoint).toBeNull();
   });
 
-  test("is not observed when it falls into a GPS outage", async () => {
+  test("is not observed when it occurs during a GPS outage", async () => {
     const app = await launchFlight();
     await app.fly(NO_FIX_FIELDS, 60_000);
     await app.fly(CRUISE, 6000);
@@ -106,7 +106,7 @@ describe("a take-off", () => {
 });
 
 describe("in flight", () => {
-  test("the time counts on without GPS", async () => {
+  test("the time advances without GPS", async () => {
     const app = await launchAndTakeOff(60);
     await app.fly(NO_FIX_FIELDS, 120_000);
     expect(app.getFlightState()).toMatchObject({ flightTimeS: 180, isTimerRunning: true });
@@ -162,14 +162,14 @@ describe("a landing", () => {
     expect(app.getFlightState().flightPhase).toBe(expectedPhase);
   });
 
-  const oscillate = (timeMs, periodS) => Math.sin((2 * Math.PI * timeMs) / 1000 / periodS);
+  const sampleSine = (timeMs, periodS) => Math.sin((2 * Math.PI * timeMs) / 1000 / periodS);
 
   test.each([
-    ["a varying altitude", (timeMs) => ({ altitudeFt: 800 + 20 * oscillate(timeMs, 40) })],
+    ["a varying altitude", (timeMs) => ({ altitudeFt: 800 + 20 * sampleSine(timeMs, 40) })],
     ["a slow descent", (timeMs) => ({ altitudeFt: 900 - timeMs / 1000 })],
-    ["a varying bank", (timeMs) => ({ rollDeg: 3 * oscillate(timeMs, 7) })],
-    ["a varying pitch", (timeMs) => ({ pitchDeg: 3 * oscillate(timeMs, 9) })],
-    ["a varying load factor", (timeMs) => ({ loadFactorG: 1 + 0.25 * oscillate(timeMs, 3) })],
+    ["a varying bank", (timeMs) => ({ rollDeg: 3 * sampleSine(timeMs, 7) })],
+    ["a varying pitch", (timeMs) => ({ pitchDeg: 3 * sampleSine(timeMs, 9) })],
+    ["a varying load factor", (timeMs) => ({ loadFactorG: 1 + 0.25 * sampleSine(timeMs, 3) })],
     ["an unreliable altitude", () => ({ verticalAccuracyM: 80 })],
     ["no motion data", () => ({ attitudeStatus: "failed" })],
   ])("is not detected at 2 kt in a headwind with %s", async (_description, getFields) => {
@@ -245,7 +245,7 @@ describe("a landing", () => {
 });
 
 describe("a take-off after a landing", () => {
-  async function takeOffAgain(groundTimeMs, position = FIELD_POSITION) {
+  async function flySecondTakeoff(groundTimeMs, position = FIELD_POSITION) {
     const app = await launchAndTakeOff(60);
     const firstId = app.getFlightState().flight.id;
     await app.fly({ ...PARKED, ...position }, 30_000 + groundTimeMs);
@@ -255,17 +255,17 @@ describe("a take-off after a landing", () => {
   }
 
   test("within 3 minutes continues the flight", async () => {
-    const { app, firstId } = await takeOffAgain(174_000);
+    const { app, firstId } = await flySecondTakeoff(174_000);
     expect(app.getFlightState()).toMatchObject({ flight: { id: firstId }, flightTimeS: 269 });
   });
 
   test("within 3 minutes at another field keeps the first take-off point", async () => {
-    const { app } = await takeOffAgain(10_000, { latitudeDeg: 45, longitudeDeg: -89 });
+    const { app } = await flySecondTakeoff(10_000, { latitudeDeg: 45, longitudeDeg: -89 });
     expect(app.getFlightState().flight.takeoffPoint).toEqual(FIELD_POSITION);
   });
 
   test("after 3 minutes starts a new flight from zero", async () => {
-    const { app, firstId } = await takeOffAgain(176_000);
+    const { app, firstId } = await flySecondTakeoff(176_000);
     expect(app.getFlightState().flight.id).not.toBe(firstId);
     expect(app.getFlightState().flightTimeS).toBe(0);
   });

@@ -104,7 +104,7 @@ async function runSteps(steps, { observeApp, onStep = () => undefined }) {
   }
 }
 
-test("no sequence lowers the time of a running flight", async () => {
+test("no sequence decreases the time of a running flight", async () => {
   let resumedFlightCount = 0;
   await fc.assert(
     fc.asyncProperty(stepSequence, async (steps) => {
@@ -149,7 +149,7 @@ function listConditions({ stores }) {
   ];
 }
 
-/** Checks each sound of `app` against a model that knows nothing of the alert monitor's state. */
+/** Checks each sound of `app` against a model that is independent of the alert monitor's state. */
 function observeSounds(app, violations) {
   const episodesById = new Map();
   const isDemo = () => app.stores.preferences.getState().settings.demoMode;

@@ -2,7 +2,7 @@ import { Children, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { clampToRange } from "@/utils/numbers";
 
-/** A pager that turns by `indexStep` pages on `fireEvent(pager, "swipe", indexStep)`. */
+/** A pager whose index changes by `indexStep` on `fireEvent(pager, "swipe", indexStep)`. */
 export function TestPager({
   ref,
   initialPageIndex,

@@ -33,7 +33,7 @@ export function createFix(overrides = {}) {
   };
 }
 
-/** A still, upright device in its natural orientation, which both platforms report alike. */
+/** A stationary, upright device in its natural orientation, which both platforms report alike. */
 export function createUprightPayload(timestamp = 100) {
   return {
     acceleration: { x: 0, y: 0, z: 0, timestamp },

@@ -8,7 +8,7 @@ import {
 import { type DrawingTools, type Painter, recordPicture } from "@/components/drawing/drawingTools";
 import type { Point, Rect } from "@/types/geometry";
 
-/** Canvas units added around a sprite for the strokes that straddle its bounds. */
+/** Canvas units added around a sprite for the strokes that extend beyond its bounds. */
 const SPRITE_MARGIN = 2;
 /** Keeps a sprite sharp when it is resampled at an angle. */
 const ROTATION_OVERSAMPLING = 1.5;

@@ -37,7 +37,7 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
   const viewport = useViewport();
   const isVisible = useIsPageVisible("engine");
   const hasCoolantDial = useHasCoolantDial(aircraft);
-  const lacksTankLevels = useEngineTelemetry((state) => state.hasData && !state.hasTankLevels);
+  const isMissingTankLevels = useEngineTelemetry((state) => state.hasData && !state.hasTankLevels);
   const { scale, group, tankCells, tankArea, headerRect, bannerRect, footerRect } = useMemo(
     () => layOutPanel(viewport, configuration, hasCoolantDial),
     [viewport, configuration, hasCoolantDial]
@@ -71,7 +71,7 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
           scale={scale}
         />
       )}
-      {lacksTankLevels && hasTankCapacities(aircraft.tanks) ? (
+      {isMissingTankLevels && hasTankCapacities(aircraft.tanks) ? (
         <FuelEstimateLink headerRect={headerRect} scale={scale} tankArea={tankArea} />
       ) : null}
       <View style={[styles.watermarkFrame, getAbsoluteStyle(headerRect, scale)]}>

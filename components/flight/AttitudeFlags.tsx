@@ -115,7 +115,7 @@ function WatermarkSlot({ layout: { attitudeFlag, scale } }: { layout: FlightLayo
   );
 }
 
-/** Everything that qualifies the horizon. None of it waits behind an alert. */
+/** The flags that qualify the horizon. They are displayed independently of the alert ranking. */
 export function AttitudeFlags({ layout }: { layout: FlightLayout }) {
   const status = useFlightTelemetry((state) => state.readings.attitudeStatus);
   const flag = useFlightTelemetry((state) => state.readings.attitudeFlag);

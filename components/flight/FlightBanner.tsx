@@ -7,7 +7,7 @@ import type { LocationAccess } from "@/types/flight";
 import type { SystemSettingsTarget } from "@/types/services";
 import { getAbsoluteStyle } from "@/utils/geometry";
 
-/** Why GPS is not in use. With access `granted`, the receiver is still searching. */
+/** The reason that GPS is not in use. With access `granted`, the receiver is still searching. */
 type BannerReason = LocationAccess | "demo";
 
 interface FlightBannerProps {

@@ -18,7 +18,10 @@ import { getAbsoluteStyle } from "@/utils/geometry";
 
 const HOLD_DURATION_MS = 1200;
 const MAX_HOLD_DISTANCE = 24;
-/** The indicator stays hidden for this share of the hold, so that a tap or a swipe never shows it. */
+/**
+ * The indicator stays hidden for this fraction of the long press, so that a tap or a swipe never
+ * shows it.
+ */
 const HIDDEN_PROGRESS = 0.2;
 const LEVEL_ACTIONS = [{ name: "level", label: FLIGHT_TEXT.level.action }];
 

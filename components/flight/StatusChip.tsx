@@ -91,7 +91,7 @@ export function StatusChip({ layout, onPressDemo }: StatusChipProps) {
 
 const styles = StyleSheet.create({
   chip: { flexDirection: "row" },
-  // The data row is already glass.
+  // The data row has its own glass background.
   bareChip: { backgroundColor: "transparent", borderWidth: 0 },
   dot: { borderRadius: CORNER_RADII.capsule },
   text: { letterSpacing: 0.5 },

@@ -125,6 +125,6 @@ export function ThemePicker({ layout }: { layout: FlightLayout }) {
 
 const styles = StyleSheet.create({
   option: { gap: 2 },
-  // The data row is already glass.
+  // The data row has its own glass background.
   bareButton: { backgroundColor: "transparent", borderWidth: 0 },
 });

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { CORNER_RADII, GAPS } from "@/constants/layout";
 import {
   formatFlightTimes,
-  formatUnseenNote,
+  formatUnobservedNote,
   listFlightNotes,
 } from "@/domain/flightLog/flightFormat";
 import { usePalette } from "@/hooks/usePalette";
@@ -56,13 +56,13 @@ function Connector({ isObserved, flexDirection, height }: ConnectorProps) {
   );
 }
 
-/** Says why the duration may be too short or, after a correction, what was recorded. */
+/** Shows why the duration may be too short or, after a correction, the recorded duration. */
 function DurationNote({ flight }: { flight: LoggedFlight }) {
   const isCorrected = flight.correctedDurationMin !== null;
-  const unseenNote = formatUnseenNote(flight);
+  const unobservedNote = formatUnobservedNote(flight);
   const text = isCorrected
     ? listFlightNotes(flight).join(" · ")
-    : unseenNote && TEXT.formatUnseenAdvice(unseenNote);
+    : unobservedNote && TEXT.formatUnseenAdvice(unobservedNote);
   if (text === null) {
     return null;
   }

@@ -20,7 +20,7 @@ interface TotalHoursProps {
   variant?: TextVariant;
 }
 
-/** Returns the words after the total: its goal, if there is one. */
+/** Returns the text after the total: its goal, if there is one. */
 export function formatTotalSuffix({ goalHours }: FlightLogSummary): string {
   return goalHours === null ? TEXT.totalHours : TEXT.formatGoal(formatDecimalInput(goalHours));
 }

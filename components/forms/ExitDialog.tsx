@@ -7,7 +7,10 @@ interface ExitDialogProps {
   onConfirm: () => void;
 }
 
-/** Asks before leaving an edited form. A pending save cannot be discarded, so its text differs. */
+/**
+ * Requests confirmation before an edited form closes. A pending save cannot be discarded, so its
+ * text differs.
+ */
 export function ExitDialog({ isSaving, ...handlers }: ExitDialogProps) {
   return (
     <ConfirmDialog

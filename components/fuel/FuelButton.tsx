@@ -15,7 +15,7 @@ interface ButtonFaceProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The look of a button, for a card that is one target as a whole. */
+/** The appearance of a button, for a card that is one target as a whole. */
 export function ButtonFace({ label, icon, variant = "secondary", style }: ButtonFaceProps) {
   const { scale } = useFuelLayout();
   const colors = BUTTON_VARIANT_COLORS[variant];

@@ -39,7 +39,7 @@ function useFuelActions({ profile }: Aircraft) {
   };
 }
 
-/** Returns the first obstacle to an estimate. */
+/** Returns the first unmet precondition of an estimate. */
 function useFuelPrompt(aircraft: Aircraft): FuelPrompt {
   const { openSetFuel, openTanks } = useFuelActions(aircraft);
   const readError = useFuel((state) => state.readError);
@@ -104,8 +104,8 @@ export function FuelEstimatePage({ activeAircraft, header }: FuelEstimatePagePro
   const { openSetFuel } = useFuelActions(aircraft);
   const prompt = useFuelPrompt(aircraft);
   const estimateSummary = useFuelSummary();
-  const lacksCapacity = aircraft.tanks.some(({ capacity }) => capacity === null);
-  const summary = lacksCapacity ? null : estimateSummary;
+  const isMissingCapacity = aircraft.tanks.some(({ capacity }) => capacity === null);
+  const summary = isMissingCapacity ? null : estimateSummary;
   const tanks =
     summary?.tanks.map((tank) => describeEstimatedTank(summary, tank)) ??
     aircraft.tanks.map((tank) => describeUnsetTank(tank, unit, prompt.isFault));

@@ -49,7 +49,10 @@ function getTimeColor({ unconfirmedReason, isAwaitingFix, alerts }: FuelSummary)
   return unconfirmedReason !== null || isAwaitingFix ? "overlayStaleText" : "overlayText";
 }
 
-/** Says that the time is to the reserve, because beneath a tank's name it could be read as that tank's. */
+/**
+ * Labels the time as the time to reserve, because beneath a tank's name it could be read as that
+ * tank's.
+ */
 function getQualifier({ unconfirmedReason, timeToReserveText }: FuelSummary) {
   if (unconfirmedReason !== null) {
     return TEXT.check;

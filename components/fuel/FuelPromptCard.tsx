@@ -16,7 +16,7 @@ export interface FuelPrompt {
   actions: readonly FuelButtonProps[];
 }
 
-/** Takes the summary card's position while there is no estimate, and says what to do. */
+/** Takes the summary card's position while there is no estimate, and offers the next action. */
 export function FuelPromptCard({ title, detail, isFault, actions }: FuelPrompt) {
   const { scale } = useFuelLayout();
   const iconFrame = { padding: 10 * scale, borderRadius: CORNER_RADII.panel * scale };

@@ -9,7 +9,7 @@ import { MISSING_VALUE } from "@/utils/format";
 
 /** On a phone, the values shrink when the total and the burn rate have more characters than this. */
 const MAX_LARGE_VALUES_LENGTH = 5;
-const BESIDE_WIDTH = 205;
+const SIDE_COLUMN_WIDTH = 205;
 
 function listStatistics({ unit, totalText, burnRateText, ...summary }: FuelSummary) {
   const { statistics } = TEXT;
@@ -27,18 +27,18 @@ function listStatistics({ unit, totalText, burnRateText, ...summary }: FuelSumma
 /** The total, the burn rate and the time on the tank: beside the time on a tablet, else beneath. */
 export function FuelStatistics({ summary }: { summary: FuelSummary }) {
   const { scale, arrangement, isNarrow } = useFuelLayout();
-  const isBeside = arrangement === "tablet";
-  const isCrowded =
+  const isSideColumn = arrangement === "tablet";
+  const isCompact =
     arrangement === "phone" &&
     summary.totalText.length + summary.burnRateText.length > MAX_LARGE_VALUES_LENGTH;
-  const crowdedSize = isNarrow ? 23 : 28;
+  const compactSize = isNarrow ? 23 : 28;
   const frame = {
-    paddingHorizontal: (isBeside ? GAPS.xl : GAPS.lg) * scale,
+    paddingHorizontal: (isSideColumn ? GAPS.xl : GAPS.lg) * scale,
     paddingVertical: GAPS.md * scale,
     borderColor: usePalette().divider,
   };
   return (
-    <View style={[isBeside ? styles.beside : styles.beneath, frame]}>
+    <View style={[isSideColumn ? styles.beside : styles.beneath, frame]}>
       {listStatistics(summary).map(({ name, title, value, unit }) => (
         <View
           accessible
@@ -46,12 +46,14 @@ export function FuelStatistics({ summary }: { summary: FuelSummary }) {
           aria-valuetext={`${value} ${unit}`}
           key={name}
           role="img"
-          style={isBeside ? [styles.line, { width: BESIDE_WIDTH * scale }] : { gap: 5 * scale }}
+          style={
+            isSideColumn ? [styles.line, { width: SIDE_COLUMN_WIDTH * scale }] : { gap: 5 * scale }
+          }
         >
           <FuelTitle>{title}</FuelTitle>
           <FuelQuantity
             color={summary.unconfirmedReason === null ? "primaryText" : "staleText"}
-            size={isCrowded ? crowdedSize : 32}
+            size={isCompact ? compactSize : 32}
             unit={unit}
             value={value}
           />

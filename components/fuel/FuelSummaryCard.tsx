@@ -40,7 +40,7 @@ function ReserveBar({ summary }: { summary: FuelSummary }) {
   const beforeReserve = TEXT.formatBeforeReserve(`${summary.beforeReserveText} ${symbol}`);
   const shortReserve = TEXT.formatReserve(summary.reserveMin);
   const fullReserve = `${shortReserve} · ${summary.reserveText} ${symbol}`;
-  const isCrowded =
+  const isCompact =
     arrangement === "phone" &&
     isNarrow &&
     beforeReserve.length + fullReserve.length > MAX_NARROW_CAPTIONS_LENGTH;
@@ -66,7 +66,7 @@ function ReserveBar({ summary }: { summary: FuelSummary }) {
       </View>
       <View style={styles.spreadRow}>
         <FuelCaption size={13}>{beforeReserve}</FuelCaption>
-        <FuelCaption size={13}>{isCrowded ? shortReserve : fullReserve}</FuelCaption>
+        <FuelCaption size={13}>{isCompact ? shortReserve : fullReserve}</FuelCaption>
       </View>
     </View>
   );

@@ -90,7 +90,10 @@ function BannerAction({ label, icon, onPress }: BannerActionProps) {
   );
 }
 
-/** A warning stays active without data, because a silent sensor does not show that it has ended. */
+/**
+ * A warning stays active without data, because missing data does not indicate that the fault has
+ * ended.
+ */
 function LatchedWarning({ text }: { text: string }) {
   const { scale } = useFuelLayout();
   const frame = { paddingHorizontal: GAPS.md * scale, backgroundColor: usePalette().warningFill };
@@ -117,7 +120,7 @@ export function NoDataBanner({ aircraft }: { aircraft: Aircraft }) {
         .find(({ id, level }) => level === "warning" && !isFuelEstimateAlert(id))
         ?.text.replace("\n", " ") ?? null
   );
-  const needsLimits = aircraft.limits === null;
+  const isMissingLimits = aircraft.limits === null;
   const hasTwoRows = arrangement === "portrait";
   const rowFrame = { height: BANNER_HEIGHT * scale - 2 * OUTLINE_WIDTH };
 
@@ -125,7 +128,7 @@ export function NoDataBanner({ aircraft }: { aircraft: Aircraft }) {
     openScreen(getLimitsEditorHref(aircraft.profile.id));
   }
 
-  const isShort = isNarrow || needsLimits || warningText !== null;
+  const isShort = isNarrow || isMissingLimits || warningText !== null;
   const gauges = (
     <View style={[styles.gauges, rowFrame]}>
       {GAUGE_CHANNELS.map((channel) => (
@@ -142,7 +145,7 @@ export function NoDataBanner({ aircraft }: { aircraft: Aircraft }) {
       <View style={[styles.cells, rowFrame]}>
         <SourceLink />
         {hasTwoRows ? <View style={styles.gauges} /> : gauges}
-        {needsLimits ? (
+        {isMissingLimits ? (
           <BannerAction
             icon={aircraft.limitsError ? "alert-circle-outline" : "thermometer-outline"}
             label={aircraft.limitsError ? TEXT.limitsUnread : TEXT.setLimits}

@@ -16,7 +16,7 @@ interface TankStatus {
   hasMarker: boolean;
 }
 
-/** Everything that a tank's card shows, in either of its layouts. */
+/** The content of a tank's card, in either of its layouts. */
 export interface TankCardContent {
   id: string;
   name: string;

@@ -18,7 +18,7 @@ import { convertToDegrees } from "@/utils/angles";
 import { formatBearing } from "@/utils/format";
 
 const TEXT = SELECTOR_TEXT.course;
-/** Share of the radius around the centre in which a small slip would swing the course widely. */
+/** Fraction of the radius within which a small touch offset would cause a large course change. */
 const DEAD_ZONE_RATIO = 0.4;
 
 function selectFrame(readings: GuidanceReadings): GuidanceReadings {

@@ -29,7 +29,7 @@ interface SelectorKeyProps {
   /** A `hidden` label serves screen readers only. */
   labelStyle?: "word" | "numeral" | "hidden";
   isDisabled?: boolean;
-  /** Share of the row or column, relative to the default of 1. */
+  /** Flex weight in the row or column, relative to the default of 1. */
   flex?: number;
   /** See `useTapGuard`. */
   groupId?: string;

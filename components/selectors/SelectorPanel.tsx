@@ -13,7 +13,8 @@ interface SelectorPanelProps {
 
 /**
  * Covers the horizon, so it closes after the input timeout unless the aircraft is known to be on
- * the ground. A touch outside the panel does not close it, because a finger misses in turbulence.
+ * the ground. A touch outside the panel does not close it, because taps are inaccurate in
+ * turbulence.
  */
 export function SelectorPanel({ title, onClose, children }: SelectorPanelProps) {
   const { panelStyle } = useSelectorLayout();

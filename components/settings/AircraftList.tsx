@@ -27,7 +27,7 @@ export function AircraftList({ contentStyle, sectionGap, children }: AircraftLis
   const unreadableProfiles = useAircraft((state) => state.unreadableProfiles);
   const activeProfileId = usePreferences((state) => state.settings.activeProfileId);
   const [menuAircraft, setMenuAircraft] = useState<Aircraft | null>(null);
-  const needsSelection =
+  const isSelectionRequired =
     aircraftList.length > 0 && !aircraftList.some(({ profile }) => profile.id === activeProfileId);
 
   return (
@@ -52,7 +52,7 @@ export function AircraftList({ contentStyle, sectionGap, children }: AircraftLis
           <View>
             <SectionHeading title={SETTINGS_TEXT.aircraft.heading} />
             <UnreadRecordPanels />
-            {needsSelection ? (
+            {isSelectionRequired ? (
               <AppText color="cautionText" style={styles.selectionHint} variant="caption">
                 {SETTINGS_TEXT.aircraft.noneActive}
               </AppText>

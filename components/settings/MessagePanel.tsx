@@ -9,7 +9,7 @@ interface MessagePanelProps {
   icon: IconName;
   title: string;
   detail: string;
-  /** Places the icon beside the text instead of above it. */
+  /** Positions the icon beside the text instead of above it. */
   isHorizontal?: boolean;
   /** A button after the text. */
   children?: ReactNode;

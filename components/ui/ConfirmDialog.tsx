@@ -13,7 +13,7 @@ interface ConfirmDialogProps {
   onConfirm: () => void;
 }
 
-/** Asks before an action that discards data. */
+/** Requests confirmation of an action that discards data. */
 export function ConfirmDialog({
   title,
   detail,

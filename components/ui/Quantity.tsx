@@ -10,7 +10,7 @@ interface QuantityProps {
   color?: ColorName;
 }
 
-/** A heavy numeral with a small unit on its baseline. */
+/** A bold numeral with a small unit on its baseline. */
 export function Quantity({ value, unit, variant = "numeral", color }: QuantityProps) {
   return (
     <AppText color={color} variant={variant}>

@@ -5,7 +5,7 @@ import type { AlertLevel, RankedAlert } from "@/types/alerts";
 import type { BatteryStatus } from "@/types/battery";
 import type { AltitudeBugState } from "@/types/currentFlight";
 
-/** Everything that an alert can depend on. In the demo, flight and engine values are the demo's. */
+/** The inputs of all alert conditions. In the demo, flight and engine values are the demo's. */
 export interface AlertInputs {
   isAirborne: boolean;
   isEngineStopped: boolean;

@@ -49,7 +49,7 @@ export const flightRecordSchema = z.object({
 
 export type FlightRecord = z.infer<typeof flightRecordSchema>;
 
-/** Returns null when nothing needs to outlast a restart. A landed flight has no position. */
+/** Returns null when no state must persist across a restart. A landed flight has no position. */
 export function createFlightRecord(tracker: FlightTracker, epochMs: number): FlightRecord | null {
   const { airborne, altitudeAlert, taxiBack, unloggedFlights } = tracker;
   if (airborne === null && taxiBack === null && unloggedFlights.length === 0) {

@@ -66,7 +66,7 @@ export function updateSteadyInterval(
 
 /**
  * Slow flight into a strong, smooth wind can be as steady as the ground. A landing is therefore
- * doubtful unless it is at the flight's lowest altitude. After a gap, any descent suffices,
+ * uncertain unless it is at the flight's lowest altitude. After a gap, any descent suffices,
  * because a take-off during the long wait would count the whole gap as flight time.
  */
 function isDoubtful(

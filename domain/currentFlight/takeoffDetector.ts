@@ -10,7 +10,7 @@ const GROUND_FIX_TIMEOUT_MS = 30_000;
 /** In a strong headwind, an aircraft climbs at less than `TAKEOFF_SPEED_KT`. */
 const MIN_CLIMB_RATE_FPM = 200;
 
-/** Follows an aircraft on the ground. */
+/** Tracks the phase of an aircraft on the ground. */
 export interface TakeoffDetector {
   phase: "parked" | "taxiing";
   /** Since when the groundspeed has contradicted `phase`. */

@@ -34,7 +34,7 @@ function describeChannel(readings: GaugeReading[], unitSymbol: string): string {
     .join("; ");
 }
 
-/** Returns what a screen reader announces for each gauge. */
+/** Returns the accessibility value of each gauge. */
 export function createAccessibilityValues(
   readings: GaugeReadings,
   units: DisplayUnits

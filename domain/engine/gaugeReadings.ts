@@ -51,7 +51,7 @@ export interface GaugeReading {
   level: AlertLevel;
   /** Index into the scale's `bands`; -1 for a missing value or a scale without bands. */
   bandIndex: number;
-  /** Outlasts `level` by the clear delay, and persists while the value is missing. */
+  /** Clears later than `level` by the clear delay, and persists while the value is missing. */
   alert: ValueState;
   /** True for the highest known temperature among the cylinders. */
   isHighest: boolean;

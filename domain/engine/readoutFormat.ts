@@ -26,18 +26,18 @@ function convertToStepCount(storedValue: number, { factor, offset, step }: Reado
 }
 
 /** Whether the value of `threshold` has the same level as the values just above it. */
-function belongsToUpperSide({ isLow, isInclusive = false }: Threshold): boolean {
+function isBoundaryOnUpperSide({ isLow, isInclusive = false }: Threshold): boolean {
   return isLow !== isInclusive;
 }
 
 /** Returns the lowest step count that has the level of the values above `threshold`. */
 function findFirstUpperStep(threshold: Threshold, format: ReadoutFormat): number {
   const stepCount = convertToStepCount(threshold.value, format);
-  return belongsToUpperSide(threshold) ? Math.ceil(stepCount) : Math.floor(stepCount) + 1;
+  return isBoundaryOnUpperSide(threshold) ? Math.ceil(stepCount) : Math.floor(stepCount) + 1;
 }
 
 /** Whether the band between each two different `thresholds` contains a multiple of the step. */
-function resolvesEveryBand(thresholds: readonly Threshold[], format: ReadoutFormat): boolean {
+function canResolveEveryBand(thresholds: readonly Threshold[], format: ReadoutFormat): boolean {
   const firstUpperSteps = thresholds.map((threshold) => findFirstUpperStep(threshold, format));
   return new Set(firstUpperSteps).size === new Set(thresholds.map(({ value }) => value)).size;
 }
@@ -47,7 +47,7 @@ export function createUnitFormat(unit: Unit, thresholds: readonly Threshold[] = 
   const { factor, offset } = UNITS[unit];
   for (let { decimalCount } = UNITS[unit]; ; decimalCount += 1) {
     const format = { factor, offset, step: 10 ** -decimalCount, decimalCount };
-    if (decimalCount === MAX_DECIMAL_COUNT || resolvesEveryBand(thresholds, format)) {
+    if (decimalCount === MAX_DECIMAL_COUNT || canResolveEveryBand(thresholds, format)) {
       return format;
     }
   }

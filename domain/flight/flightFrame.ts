@@ -9,7 +9,10 @@ const UNUSUAL_NOSE_DOWN_DEG = -20;
 /** Prevents flicker while the attitude stays near a limit. */
 const RECOVERY_HYSTERESIS_DEG = 5;
 
-/** All that the flight display draws from one sample. It is flat because it is copied to the UI thread. */
+/**
+ * The values that the flight display draws from one sample. It is flat because it is copied to the
+ * UI thread.
+ */
 export interface FlightFrame extends FlightReadings, GuidanceReadings {
   altitudeBugState: AltitudeBugState;
   /** True while the display shows only what a recovery needs. */

@@ -78,21 +78,21 @@ function updateGpsValues(
   { gpsQuality, isAltitudeReliable }: GpsValidity,
   { sample, nowMs }: FlightInput
 ): Pick<FlightMonitor, "interpolation" | "tapes" | "verticalSpeedFpm"> {
-  // A value that becomes valid starts anew, so that nothing of a grey value blends into it.
-  const becomesGood = gpsQuality === "good" && monitor.gpsQuality !== "good";
-  const becomesReliable = isAltitudeReliable && !monitor.isAltitudeReliable;
+  // A value that becomes valid resets its filters, so that no unreliable value blends into it.
+  const hasBecomeGood = gpsQuality === "good" && monitor.gpsQuality !== "good";
+  const hasBecomeReliable = isAltitudeReliable && !monitor.isAltitudeReliable;
   const fixInterpolation =
     gpsQuality === "none"
       ? null
-      : updateGpsInterpolation(becomesGood ? null : monitor.interpolation, sample);
+      : updateGpsInterpolation(hasBecomeGood ? null : monitor.interpolation, sample);
   if (fixInterpolation === null) {
     return { interpolation: null, ...NO_GPS_VALUES };
   }
-  const interpolation = becomesReliable ? restartAltitude(fixInterpolation) : fixInterpolation;
+  const interpolation = hasBecomeReliable ? restartAltitude(fixInterpolation) : fixInterpolation;
 
   const interpolatedValues = interpolateGpsValues(interpolation, nowMs);
-  const updateTape = (name: keyof TapeValues, isValid: boolean, becomesValid: boolean) =>
-    updateTapeBlend(becomesValid ? null : monitor.tapes[name], {
+  const updateTape = (name: keyof TapeValues, isValid: boolean, hasBecomeValid: boolean) =>
+    updateTapeBlend(hasBecomeValid ? null : monitor.tapes[name], {
       estimatedValue: isValid ? (sample?.currentValues?.[name] ?? null) : null,
       interpolatedValue: interpolatedValues[name],
       isBearing: name === "trackDeg",
@@ -102,9 +102,9 @@ function updateGpsValues(
   return {
     interpolation,
     tapes: {
-      groundSpeedKt: updateTape("groundSpeedKt", gpsQuality === "good", becomesGood),
-      trackDeg: updateTape("trackDeg", gpsQuality === "good", becomesGood),
-      altitudeFt: updateTape("altitudeFt", isAltitudeReliable, becomesReliable),
+      groundSpeedKt: updateTape("groundSpeedKt", gpsQuality === "good", hasBecomeGood),
+      trackDeg: updateTape("trackDeg", gpsQuality === "good", hasBecomeGood),
+      altitudeFt: updateTape("altitudeFt", isAltitudeReliable, hasBecomeReliable),
     },
     verticalSpeedFpm: limitVerticalSpeedLag(
       interpolatedValues.verticalSpeedFpm,

@@ -31,7 +31,7 @@ interface MotionReadings {
 }
 
 interface SpeedReadings {
-  /** 0 stands for any speed that GPS cannot resolve, and is shown as ±0. */
+  /** 0 represents any speed that GPS cannot resolve, and is shown as ±0. */
   groundSpeedKt: number | null;
   /** Expected change over the next 6 s. */
   speedTrendKt: number;

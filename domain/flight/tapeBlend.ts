@@ -1,6 +1,6 @@
 import { normalizeSignedAngle } from "@/utils/angles";
 
-/** Longer than the lag of interpolated fixes, so that a tape slows and never runs backwards. */
+/** Longer than the lag of interpolated fixes, so that a tape decelerates and never reverses. */
 const BLEND_DURATION_MS = 2000;
 
 /** Moves one tape between the estimator's current value and the interpolated fixes without a step. */
@@ -26,8 +26,8 @@ function selectOrigin(blend: TapeBlend | null, input: TapeInput): TapeBlend["ori
   if (input.estimatedValue !== null) {
     return "estimate";
   }
-  const awaitsFix = blend?.origin === "held" && input.fixTimeMs <= blend.originSinceMs;
-  return blend?.origin === "estimate" || awaitsFix ? "held" : "fixes";
+  const isAwaitingFix = blend?.origin === "held" && input.fixTimeMs <= blend.originSinceMs;
+  return blend?.origin === "estimate" || isAwaitingFix ? "held" : "fixes";
 }
 
 /** Returns null while the fixes lack the value. A null `blend` starts with no offset. */

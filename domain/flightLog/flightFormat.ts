@@ -37,7 +37,7 @@ export function formatFlightDates({ takeoffEpochMs }: LoggedFlight) {
 }
 
 /** Returns null if both the take-off and the landing were observed. */
-export function formatUnseenNote({ isTakeoffObserved, isLandingObserved }: LoggedFlight) {
+export function formatUnobservedNote({ isTakeoffObserved, isLandingObserved }: LoggedFlight) {
   if (isTakeoffObserved) {
     return isLandingObserved ? null : TEXT.unseenNotes.landing;
   }
@@ -50,7 +50,7 @@ export function listFlightNotes(flight: LoggedFlight): string[] {
     flight.correctedDurationMin === null
       ? null
       : TEXT.formatCorrection(formatFlightTimes(flight).recordedDuration);
-  return [formatUnseenNote(flight), correction].filter((note) => note !== null);
+  return [formatUnobservedNote(flight), correction].filter((note) => note !== null);
 }
 
 /** Rounds down to tenths, so that a total never reaches a goal early. */

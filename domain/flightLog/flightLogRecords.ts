@@ -10,7 +10,7 @@ import { MS_PER_MINUTE } from "@/utils/units";
 export const MAX_FLIGHT_COUNT = 5000;
 export const MAX_DURATION_MIN = 48 * 60;
 
-/** Only a recent flight can be handed over again. */
+/** Only a recent flight can be submitted to the log again. */
 const MAX_DELETED_FLIGHT_COUNT = 20;
 
 const loggedFlightSchema = z.object({
@@ -30,7 +30,7 @@ const loggedFlightSchema = z.object({
 /** The flights of one aircraft that took off in one UTC year, oldest first. */
 export const flightPageSchema = z.object({
   flights: z.array(loggedFlightSchema),
-  /** Prevents a repeated hand-over from restoring a deleted flight. */
+  /** Prevents a repeated submission from restoring a deleted flight. */
   deletedFlights: z.array(loggedFlightSchema.pick({ id: true, durationMs: true })),
 });
 

@@ -25,8 +25,10 @@ function createLowFeedAlert(tankIndex: number): AlertDefinition {
   };
 }
 
-/** An unconfirmed or unread estimate raises none of the other alerts, which the pilot must know. */
-function needsFuelCheck({ fuel, isFuelUnread, isAirborne }: AlertInputs): boolean {
+/**
+ * Reports that the other fuel alerts are disabled, because the estimate is unconfirmed or unread.
+ */
+function isFuelCheckRequired({ fuel, isFuelUnread, isAirborne }: AlertInputs): boolean {
   if (fuel === null) {
     return isFuelUnread && isAirborne;
   }
@@ -58,7 +60,7 @@ export const FUEL_ESTIMATE_ALERTS: readonly AlertDefinition[] = [
     id: `${ID_PREFIX}check`,
     level: "caution",
     priority: 40,
-    isActive: needsFuelCheck,
+    isActive: isFuelCheckRequired,
     text: TEXT.checkFuel,
     repeat: "once",
   },

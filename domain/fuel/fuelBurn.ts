@@ -10,7 +10,7 @@ const MAX_GROUND_TIME_MS = 12 * MS_PER_HOUR;
 /** The wall clock may differ from the monotonic clock by this much without counting as a step. */
 export const CLOCK_TOLERANCE_MS = 2000;
 
-/** What is currently known about one aircraft. */
+/** The current observations of one aircraft. */
 export interface AircraftActivity {
   motion: FuelEstimate["motion"];
   /** Null unless this aircraft is airborne. */

@@ -60,17 +60,18 @@ export function applyFuelEntry(
     ...tank,
     levelL: tank.levelL ?? getPreviousLevelL(tank.id),
   }));
-  // The excess came from a tank that still held fuel, so it lapses only if all of those were entered.
-  const keepsExcess = enteredTanks.some(
+  // The excess came from a tank that still held fuel, so it resets only if all of those were
+  // entered.
+  const shouldKeepExcess = enteredTanks.some(
     ({ id, levelL }) => levelL === null && getPreviousLevelL(id) > 0
   );
-  const staysOnTank = previous.isBurning && plan.feedingTankId === previous.feedingTankId;
+  const isFeedUnchanged = previous.isBurning && plan.feedingTankId === previous.feedingTankId;
   const enteredEstimate = {
     ...previous,
     ...plan,
     tanks,
-    excessL: keepsExcess ? previous.excessL : 0,
-    timeOnTankMs: staysOnTank ? previous.timeOnTankMs : 0,
+    excessL: shouldKeepExcess ? previous.excessL : 0,
+    timeOnTankMs: isFeedUnchanged ? previous.timeOnTankMs : 0,
   };
   return confirmEstimate(drainFuel(enteredEstimate, 0));
 }

@@ -171,7 +171,10 @@ export function createFuelForm(
     };
   }
 
-  /** Returns what the values amount to. A figure that depends on an invalid field is missing. */
+  /**
+   * Returns the totals derived from the values. A total that depends on an invalid field is
+   * missing.
+   */
   function previewValues({ levels, burn, reserve }: FuelFormValues) {
     const totalL = calculateTotalFuelL(
       levelControls.map(({ parseLevel }, index) => parseLevel(levels[index] ?? "").value ?? null)

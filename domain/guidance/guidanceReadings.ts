@@ -5,7 +5,7 @@ import type { CourseMode } from "@/types/guidance";
 import type { TrackReference } from "@/types/settings";
 import { normalizeBearing } from "@/utils/angles";
 
-/** Nearer to home, the bearing changes faster than a pilot can follow it. */
+/** At a shorter distance to home, the bearing changes too fast for guidance. */
 const MIN_HOME_CUE_DISTANCE_NM = 0.5;
 
 /** Null without a take-off point or a position. The bearing is in the selected track reference. */

@@ -3,7 +3,7 @@ import type { GeoPoint } from "@/types/currentFlight";
 import { convertToRadians } from "@/utils/angles";
 import { METRES_PER_NAUTICAL_MILE, SECONDS_PER_HOUR } from "@/utils/units";
 
-/** Flying abeam of home, the time to it grows without limit. */
+/** The time to home is unbounded as the closing speed approaches zero. */
 const MIN_CLOSING_SPEED_KT = 5;
 
 export interface HomeVector {

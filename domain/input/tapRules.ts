@@ -4,7 +4,7 @@ import type { Point } from "@/types/geometry";
 export const REPEAT_TAP_WINDOW_MS = 500;
 /** One in-flight touch target, in points. */
 const REPEAT_TAP_RADIUS = 52;
-/** A finger slides up to this many points during a tap in turbulence; further is a swipe. */
+/** Maximum touch displacement of a tap, in points. A larger displacement is a swipe. */
 export const MAX_TAP_DISTANCE = 20;
 
 export interface Tap {

@@ -10,8 +10,8 @@ const INTERVAL_NOISE_RATIO = 3;
 const SETTLED_FRACTION = 1 / 3;
 
 /**
- * Returns a function that tells whether the altitude changes faster than is possible on the ground,
- * as it does while a receiver converges after a cold start. `rateMps` is that of the VSI.
+ * Returns a function that reports whether the altitude changes faster than is possible on the
+ * ground, as it does while a receiver converges after a cold start. `rateMps` is that of the VSI.
  */
 export function createAltitudeConvergenceMonitor(): (
   change: AltitudeChange,

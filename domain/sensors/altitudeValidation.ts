@@ -7,7 +7,7 @@ import { METRES_PER_FOOT, MPS_PER_FPM } from "@/utils/units";
 
 /** After a longer gap, the vertical speed before it does not predict the next altitude. */
 const MAX_FIX_INTERVAL_S = 3.25;
-/** After this time the pilot has flown by the new altitude, and its jump no longer matters. */
+/** A jump expires after this time, because the pilot has since corrected to the new altitude. */
 const JUMP_MEMORY_S = 300;
 
 export interface AltitudeAssessment {
@@ -46,12 +46,12 @@ export function createAltitudeValidator(): (fix: AltitudeFix) => AltitudeAssessm
     const wasFrozen = isFrozen;
     isFrozen = detectFreeze(change);
     const jumpM = change.intervalS > MAX_FIX_INTERVAL_S ? null : measureJump(change);
-    const involvesFreeze = isFrozen || wasFrozen;
+    const isOrWasFrozen = isFrozen || wasFrozen;
     // The change at the end of a freeze is one that the aircraft did fly.
-    if (jumpM !== null && !involvesFreeze) {
+    if (jumpM !== null && !isOrWasFrozen) {
       jumps.push({ timeS, sizeM: jumpM });
     }
-    return jumpM !== null || involvesFreeze;
+    return jumpM !== null || isOrWasFrozen;
   }
 
   return (fix) => {

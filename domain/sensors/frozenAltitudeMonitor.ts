@@ -6,7 +6,7 @@ const MAX_UNREPORTED_CHANGE_M = 10;
 const MAX_UNAIDED_REPETITION_S = 10;
 
 /**
- * Returns a function that tells whether the fixes repeat an altitude that the aircraft has left.
+ * Returns a function that reports whether the fixes repeat an altitude that the aircraft has left.
  * A repetition at taxi speed is normal, and changes nothing.
  */
 export function createFrozenAltitudeMonitor(): (change: AltitudeChange) => boolean {

@@ -4,7 +4,7 @@ import { clampToRange } from "@/utils/numbers";
 
 /** Charts and runway numbers use the variation at the surface. */
 const SURFACE_ALTITUDE_KM = 0;
-/** WMM2025 is valid until 2030. A date outside this range is taken to be a wrong clock. */
+/** WMM2025 is valid until 2030. A date outside this range indicates an invalid clock. */
 const MIN_EPOCH_MS = Date.UTC(2025, 0, 1);
 const MAX_EPOCH_MS = Date.UTC(2035, 0, 1);
 

@@ -33,7 +33,7 @@ test("acceptance check 11: two left swipes show the engine panel, then Settings"
   await expect(getButton(page, "Create aircraft")).toBeInViewport();
 });
 
-test("a horizontal drag on the course dial sets the course instead of turning the page", async ({
+test("a horizontal drag on the course dial sets the course and keeps the page", async ({
   page,
 }) => {
   await page.goto("/?scenario=taxi");

@@ -40,7 +40,7 @@ test("a tap on the slider sets the level", async ({ page }) => {
   await expect(getInput(page, "Fuel in Left")).toHaveValue("20");
 });
 
-test("a vertical drag from the slider leaves the level", async ({ page }) => {
+test("a vertical drag from the slider does not change the level", async ({ page }) => {
   await page.goto(SHEET_URL);
   const start = await getSliderPoint(page, 0.3);
 
@@ -49,7 +49,7 @@ test("a vertical drag from the slider leaves the level", async ({ page }) => {
   await expect(getInput(page, "Fuel in Left")).toHaveValue("32");
 });
 
-test("a swipe that starts on a tank turns the page without switching", async ({ page }) => {
+test("a swipe that starts on a tank changes the page without a tank switch", async ({ page }) => {
   await page.goto("/?scenario=fuel-parked");
   await swipeToPage(page, "left", "Engine panel");
 

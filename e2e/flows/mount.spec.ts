@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { test } from "@/e2e/previewTest";
 import { tapButton } from "@/e2e/setupSteps";
 
-test("a new pilot levels a flat device from its flag", async ({ page }) => {
+test("a tap on the flag of a flat, unlevelled device levels it", async ({ page }) => {
   await page.goto("/?scenario=mount-flat");
   await expect(page.getByText("Press and hold the horizon to level it")).toBeVisible({
     timeout: 15_000,

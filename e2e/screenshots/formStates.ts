@@ -7,7 +7,7 @@ const AIRCRAFT_PATH = "/aircraft/kitfox";
 const LIMITS_PATH = "/aircraft/kitfox/limits";
 const TANKS_PATH = "/aircraft/kitfox/tanks";
 
-/** The share of a landscape phone's height that its keyboard leaves free. */
+/** The fraction of a landscape phone's height above its keyboard. */
 const KEYBOARD_FREE_FRACTION = 0.46;
 
 /** Returns a `prepare` step that types `textsByName`, then presses the button `buttonName`. */

@@ -4,7 +4,7 @@ import { fillInputs } from "@/e2e/setupSteps";
 
 const ENGINE_PAGE_INDEX = 1;
 const SHEET_PATH = "/aircraft/kitfox/fuel";
-/** The scenarios are airborne by then. */
+/** The scenarios are airborne after this time. */
 const TAKEOFF_MS = 8000;
 
 const FLIGHT_DISPLAY_SCENARIOS = [

@@ -5,7 +5,10 @@ import type { ScreenState } from "@/e2e/screenshots/screenState";
 const RENDER_DELAY_MS = 200;
 const AFTER_TOAST_MS = 8000;
 
-/** Repeats until nothing moves, because the aircraft list mounts more cards as it scrolls. */
+/**
+ * Repeats until the scroll offset is constant, because the aircraft list mounts more cards as it
+ * scrolls.
+ */
 async function scrollToEnd(page: Page) {
   const hasScrolled = await page.getByTestId("settings-page").evaluate((settingsPage) =>
     [...settingsPage.querySelectorAll("div")]

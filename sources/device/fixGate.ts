@@ -2,7 +2,10 @@ import { MIN_FIX_INTERVAL_S } from "@/domain/attitude/fixBuffer";
 import type { LocationFix } from "@/types/sensors";
 import { convertToRadians } from "@/utils/angles";
 
-/** 1 g for the second between two fixes. A smaller false change misleads too little to delay. */
+/**
+ * 1 g for the second between two fixes. A fix with a smaller velocity change is displayed without a
+ * delay.
+ */
 const MAX_IMMEDIATE_VELOCITY_CHANGE_MPS = 10;
 /** The estimator checks a fix at its next correction, within 250 ms and two motion readings. */
 const CHECK_DELAY_MS = 400;
@@ -30,7 +33,10 @@ function calculateVelocityChangeMps(fix: LocationFix, earlierFix: LocationFix): 
   return Math.hypot(speedMps * Math.cos(turnRad) - earlierSpeedMps, speedMps * Math.sin(turnRad));
 }
 
-/** Withholds a doubtful fix until the estimator has checked it, so a false one is never displayed. */
+/**
+ * Withholds an implausible fix until the estimator has checked it, so a false one is never
+ * displayed.
+ */
 export function createFixGate(): FixGate {
   let passedFix: LocationFix | null = null;
   let pendingFix: ArrivedFix | null = null;

@@ -39,7 +39,7 @@ const NO_FIX_VALUES: FixValues = {
 interface FixPipeline {
   addFix: (fix: LocationFix) => void;
   addEstimate: (estimate: Pick<AttitudeEstimate, "velocity" | "isGpsRejected">) => void;
-  /** Forgets the latest fix, when location access is lost. */
+  /** Discards the latest fix, when location access is lost. */
   discardFix: () => void;
   getValues: () => GpsSampleValues;
 }

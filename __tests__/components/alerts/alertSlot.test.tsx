@@ -34,7 +34,7 @@ test("shows only the most urgent alert, with the count of the others", async () 
   expect(screen.queryByText("OIL TEMP HIGH")).toBeNull();
 });
 
-test("tells a screen reader the level and the count", async () => {
+test("has the level and the count in its accessibility value", async () => {
   await renderAlerts({ engine: { oilPress: 5 }, levelFraction: 0.18 });
 
   expect(getAccessibilityValue("OIL PRESS LOW")).toBe("Warning, 1 more");
@@ -43,7 +43,7 @@ test("tells a screen reader the level and the count", async () => {
 test.each([
   ["OIL PRESS LOW", { engine: { oilPress: 5 } }, "Engine panel"],
   [BATTERY_LABEL, { levelFraction: 0.18 }, "Flight display"],
-])("a tap on %s leads to its page, if it has one", async (label, options, expectedPage) => {
+])("a tap on %s opens its page, if it has one", async (label, options, expectedPage) => {
   await renderAlerts(options);
 
   await tapTargets(label);

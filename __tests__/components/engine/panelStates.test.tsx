@@ -4,7 +4,7 @@ import { getAccessibilityValue, pressButton, renderApp } from "@/__tests__/suppo
 import { createMemoryStorage } from "@/dev/memoryStorage";
 import { createStorageEntries } from "@/dev/storedData";
 
-describe("when the module falls silent for 3 s", () => {
+describe("when the module sends no frame for 3 s", () => {
   test("the values are removed and an active warning stays", async () => {
     const app = await renderEnginePanel({ readings: { oilPress: 8 } });
     await app.emitReadings(null, 4000);
@@ -75,7 +75,7 @@ describe("without an aircraft", () => {
     expect(screen.queryByLabelText("RPM")).toBeNull();
   });
 
-  test("the prompt leads to Settings", async () => {
+  test("the prompt opens Settings", async () => {
     await pressButton("Go to Settings");
     expect(getAccessibilityValue("Page")).toBe("Settings");
   });

@@ -87,7 +87,7 @@ test("a blank maximum gives a gauge without green or red", async () => {
   expect(countGaugePixels("Cylinder head temperature", normalBand)).toBeGreaterThan(0);
 });
 
-test("a healthy engine shows no bright yellow", async () => {
+test("an engine inside its green bands shows no caution colour", async () => {
   await renderEnginePanel();
   expect(countGaugePixels("Oil pressure", cautionBand)).toBe(0);
   expect(countGaugePixels("Oil temperature", cautionBand)).toBe(0);
@@ -127,12 +127,12 @@ test("the coolant dial of an engine with a coolant limit is shown without a read
 });
 
 describe("the demo", () => {
-  test("says that it uses default limits", async () => {
+  test("shows a note that it uses default limits", async () => {
     await renderEnginePanel({ aircraft: { limits: null }, settings: { demoMode: true } });
     expect(screen.getByText("Demo limits, not your aircraft’s")).toBeOnTheScreen();
   });
 
-  test("has no such note for a complete aircraft", async () => {
+  test("shows no defaults note for a complete aircraft", async () => {
     await renderEnginePanel({ settings: { demoMode: true } });
     expect(screen.queryByText(/not your aircraft’s/)).toBeNull();
   });

@@ -49,7 +49,7 @@ test("a hidden panel neither redraws nor flashes", async () => {
   expect(getCanvasPicture("engine-canvas") === lastPicture).toBe(true);
 });
 
-test("a panel that returns shows the current values without waiting for a sample", async () => {
+test("a panel that becomes visible shows the current values before the next sample", async () => {
   const app = await renderEnginePanel();
   await swipeLeft();
   await app.emitReadings({ rpm: 6000 });

@@ -45,7 +45,7 @@ export async function renderEnginePanel(options) {
   return app;
 }
 
-/** Returns the area in points of the gauge that a screen reader names `label`. */
+/** Returns the area in points of the gauge with the accessibility label `label`. */
 export function getGaugeRect(label) {
   const { left, top, width, height } = screen.getByLabelText(label).props.style;
   return { x: left, y: top, width, height };

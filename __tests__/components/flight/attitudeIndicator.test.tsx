@@ -43,7 +43,7 @@ describe("horizon", () => {
     expect(classifyBackground(canvas, center.x - 200, center.y + 60)).toBe("sky");
   });
 
-  test("puts the ground on top when inverted", async () => {
+  test("draws the ground above the sky when inverted", async () => {
     const canvas = await captureFlight({ rollDeg: 180 });
 
     expect(classifyBackground(canvas, center.x - 200, center.y - 60)).toBe("ground");

@@ -64,7 +64,7 @@ describe("flight timer", () => {
     expect(getAccessibilityValue("Flight time")).toMatch(/^0:10:0[01]$/);
   });
 
-  test("starts anew in the demo", async () => {
+  test("starts from zero in the demo", async () => {
     await renderApp();
     await advanceTime(15_000);
 

@@ -35,7 +35,7 @@ describe("GPS", () => {
     expect(app.openSystemSettings).toHaveBeenCalledWith("locationServices");
   });
 
-  test("asks for a permission that is still undetermined", async () => {
+  test("requests a permission that is still undetermined", async () => {
     await renderApp({ locationAccess: "undetermined" });
 
     await pressButton("Allow location");
@@ -123,7 +123,7 @@ describe("attitude", () => {
 describe("a demo that was left on", () => {
   const storedData = { settings: { demoMode: true } };
 
-  test("says at launch that GPS is ignored", async () => {
+  test("shows at launch that GPS is ignored", async () => {
     await renderApp({ storedData });
 
     expect(screen.getByText("GPS is ignored.")).toBeOnTheScreen();

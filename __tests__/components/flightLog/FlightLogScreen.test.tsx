@@ -53,7 +53,7 @@ test("the aircraft's card shows the number of flights and the total", async () =
   expect(screen.getByText("11 flights · 12.4 h")).toBeOnTheScreen();
 });
 
-test("the dialog that deletes an aircraft says how many flights it has", async () => {
+test("the dialog that deletes an aircraft shows its flight count", async () => {
   await renderSettings();
   await pressButton("Options for Kitfox S7");
   await pressButton("Delete");
@@ -89,13 +89,13 @@ test("a tap on a row shows that flight, with the total after it on a tablet", as
   ]).toEqual(["1:06", "11.0 h"]);
 });
 
-test("an empty log says how to fill it and offers no export", async () => {
+test("an empty log shows its empty state and no export button", async () => {
   await renderLog({ rawEntries: {} });
   expect(screen.getByText("No flights yet")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Export" })).toBeNull();
 });
 
-test("a flight whose landing was not seen says so", async () => {
+test("a flight with an unobserved landing has a note", async () => {
   const flight = createSampleFlight(0, { isLandingObserved: false });
   await renderLog({ rawEntries: createFlightLogEntries([flight]) });
   expect(screen.getByText(/^Landing not seen/)).toBeOnTheScreen();

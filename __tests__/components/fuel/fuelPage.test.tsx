@@ -90,7 +90,7 @@ describe("with an estimate", () => {
     expect(queryButton(/^Switch to/)).toBeNull();
   });
 
-  test("an empty feeding tank asks which tank feeds, and the answer takes the excess", async () => {
+  test("an empty feeding tank prompts for a tank, from which the excess is subtracted", async () => {
     await renderFuelPage({ fuel: { levelsL: [0, 31], excessL: 2 } });
     expect(screen.getByText("Which tank feeds?")).toBeOnTheScreen();
     expect(getSpokenValue("Switch to Right")).toBe("unknown");
@@ -140,7 +140,7 @@ test("Try again shows an unread estimate, unconfirmed", async () => {
 });
 
 describe("the banner", () => {
-  test("says No engine data, with a dash on each gauge", async () => {
+  test("shows No engine data, with a dash on each gauge", async () => {
     await renderFuelPage();
 
     expect(screen.getByText("No engine data")).toBeOnTheScreen();
@@ -156,7 +156,7 @@ describe("the banner", () => {
     expect(screen.getByRole("heading", { name: "Sensor source" })).toBeOnTheScreen();
   });
 
-  test("says Coming soon with the external module selected", async () => {
+  test("shows Coming soon with the external module selected", async () => {
     await renderFuelPage({ settings: { sensorSource: "module" } });
 
     expect(screen.getByText("Coming soon")).toBeOnTheScreen();

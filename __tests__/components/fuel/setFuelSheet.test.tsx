@@ -62,7 +62,7 @@ test.each([
   expect(readStoredValue(app, "fuel:kitfox")).toMatchObject(expectedFields);
 });
 
-test("Save asks which tank feeds until one is chosen", async () => {
+test("Save requires a feeding tank", async () => {
   await openSheet({ fuel: null });
   await fillFields(WORKED_CASE_TEXTS);
 
@@ -136,7 +136,7 @@ test("the inputs are locked during a slow write", async () => {
   expect(screen.getByLabelText("Fuel in Left")).toBeDisabled();
 });
 
-test("Close asks before discarding a change", async () => {
+test("Close requires a confirmation to discard a change", async () => {
   await openSheet();
   await pressButton("Fill Left");
 
@@ -146,7 +146,7 @@ test("Close asks before discarding a change", async () => {
   expect(getAccessibilityValue("Estimated total fuel")).toBe("72 L");
 });
 
-test("Close asks nothing when only the estimate has changed", async () => {
+test("Close requires no confirmation when only the estimate has changed", async () => {
   await openSheet({ fuel: { burnLph: 500 }, flight: { groundSpeedKt: 10 } });
   await advanceTime(10_000);
 
@@ -155,7 +155,7 @@ test("Close asks nothing when only the estimate has changed", async () => {
   expect(isEditorOpen()).toBe(false);
 });
 
-test("a link to the sheet leads to the tanks editor while a capacity is missing", async () => {
+test("a link to the sheet redirects to the tanks editor while a capacity is missing", async () => {
   await renderApp({
     storedData: { aircraftList: [createSampleAircraft({ tankCapacities: { Main: null } })] },
     initialUrl: "/aircraft/kitfox/fuel",

@@ -36,7 +36,7 @@ test("a stored Yoke reaches the flight source at launch", async () => {
   expect(app.flightSource.mountType).toBe("yoke");
 });
 
-test("a detected yoke changes the setting and says so", async () => {
+test("a detected yoke changes the setting and shows a toast", async () => {
   const app = await flyWithDetectedYoke();
 
   expect(readStoredValue(app, "settings").mountType).toBe("yoke");
@@ -44,7 +44,7 @@ test("a detected yoke changes the setting and says so", async () => {
 });
 
 describe("after Undo", () => {
-  test("the flight gets the flag instead of another change", async () => {
+  test("a detection in the same flight raises the flag and keeps the setting", async () => {
     const app = await flyWithDetectedYoke();
 
     await pressButton("Undo");

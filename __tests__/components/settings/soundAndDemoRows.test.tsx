@@ -34,7 +34,7 @@ describe("Sound", () => {
     expect(screen.getByRole("button", { name: "Test warning sound" })).toBeDisabled();
   });
 
-  test("says when a test could not play", async () => {
+  test("shows a toast when playback fails", async () => {
     await renderSettings({ playAlertSound: () => Promise.reject(new Error("Injected failure")) });
 
     await pressButton("Test warning sound");
@@ -48,15 +48,18 @@ describe("the Demo mode switch", () => {
   test.each([
     [20, true],
     [21, false],
-  ])("at %d kt starts the demo without a question: %s", async (groundSpeedKt, expectedDemoMode) => {
-    const app = await renderSettings({ flight: { groundSpeedKt } });
+  ])(
+    "at %d kt starts the demo without a confirmation: %s",
+    async (groundSpeedKt, expectedDemoMode) => {
+      const app = await renderSettings({ flight: { groundSpeedKt } });
 
-    await pressControl("switch", "Demo mode");
+      await pressControl("switch", "Demo mode");
 
-    expect(readStoredValue(app, "settings").demoMode).toBe(expectedDemoMode);
-  });
+      expect(readStoredValue(app, "settings").demoMode).toBe(expectedDemoMode);
+    }
+  );
 
-  test("asks first in flight without GPS", async () => {
+  test("requires a confirmation in flight without GPS", async () => {
     const app = await renderSettings();
     await advanceTime(6000);
     app.flightSource.script = () => NO_FIX_FIELDS;
@@ -79,7 +82,7 @@ describe("the Demo mode switch", () => {
     expect(readStoredValue(app, "settings").demoMode).toBe(expectedDemoMode);
   });
 
-  test("ends the demo in flight without a question", async () => {
+  test("ends the demo in flight without a confirmation", async () => {
     const app = await renderSettings();
     await advanceTime(6000);
     await pressControl("switch", "Demo mode");

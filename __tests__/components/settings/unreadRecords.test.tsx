@@ -104,7 +104,7 @@ describe.each([
 });
 
 describe("the flight page", () => {
-  test("does not ask to create an aircraft while the list is unread", async () => {
+  test("does not prompt to create an aircraft while the list is unread", async () => {
     await renderApp({ storage: createFailingStorage("profiles") });
 
     expect(screen.queryByText("Create an aircraft in Settings")).toBeNull();
@@ -118,7 +118,7 @@ describe("the flight page", () => {
     expect(screen.getByText("GPS OK")).toBeOnTheScreen();
   });
 
-  test("asks to select an aircraft when none of the listed ones is active", async () => {
+  test("prompts to select an aircraft when none of the listed ones is active", async () => {
     await renderApp({ storedData: { settings: { activeProfileId: null } } });
 
     expect(screen.getByText(/select one of your aircraft/)).toBeOnTheScreen();

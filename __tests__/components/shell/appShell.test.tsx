@@ -44,13 +44,13 @@ describe("sensors", () => {
 });
 
 describe("navigation", () => {
-  test("an unknown route leads to the flight display", async () => {
+  test("an unknown route redirects to the flight display", async () => {
     await renderApp({ initialUrl: "/no/such/route" });
 
     expect(getAccessibilityValue("Page")).toBe("Flight display");
   });
 
-  test("a screen reader turns the page with the page dots", async () => {
+  test("a screen reader changes the page with the page dots", async () => {
     await renderApp();
 
     await fireEvent(screen.getByLabelText("Page"), "accessibilityAction", {

@@ -22,7 +22,7 @@ function findPeakStepError(calculateError) {
   return Math.max(...states.slice(1).map((next, index) => calculateError(states[index], next)));
 }
 
-test("the specific force explains every change of velocity", () => {
+test("the specific force matches the derivative of the velocity", () => {
   const peakErrorMps2 = findPeakStepError((state, next) => {
     const velocityChange = vec3.subtract([], getEarthVelocity(next), getEarthVelocity(state));
     const expected = vec3.scaleAndAdd([], [0, 0, -GRAVITY], velocityChange, 1 / STEP_S);
@@ -33,7 +33,7 @@ test("the specific force explains every change of velocity", () => {
   expect(peakErrorMps2).toBeLessThan(0.03);
 });
 
-test("the angular rate explains every change of attitude", () => {
+test("the angular rate matches the derivative of the attitude", () => {
   const peakErrorRadPerS = findPeakStepError((state, next) => {
     const [x, y, z, w] = quat.multiply([], quat.invert([], getAttitude(state)), getAttitude(next));
     const expected = vec3.scale([], [x, y, z], 2 / (w * STEP_S));

@@ -54,7 +54,10 @@ function createCapacityCase(unit) {
   };
 }
 
-/** An oracle independent of the parser's patterns. It returns NaN for text with no right number. */
+/**
+ * An oracle independent of the parser's patterns. It returns NaN for text that is not a valid
+ * number.
+ */
 function calculateExpectedNumber(text, allowsGrouping) {
   const unsignedText = text.trim().replace(/^[-−]/, "");
   const [integerDigits, ...laterGroups] = unsignedText.split(/(?=\D)/);

@@ -38,7 +38,7 @@ describe.each([
     expect(getStatusSequence(results, 54.5)).toEqual(["aided"]);
   });
 
-  test("is right as soon as it is back", () => {
+  test("is accurate immediately after its return", () => {
     expect(getPeakErrorDeg(results, 53.5)).toBeLessThan(2);
   });
 });

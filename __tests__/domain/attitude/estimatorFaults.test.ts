@@ -94,7 +94,7 @@ describe("motion sensor faults", () => {
     }
   );
 
-  test("fails within 10 s of a false 60° roll, and realigns by itself", () => {
+  test("fails within 10 s of a false 60° roll, and realigns automatically", () => {
     const results = runFault({ startS: 35, endS: 38, durationS: 80 }, ({ imu }) => {
       imu.angularRateRadPerS = addScaledVector(
         imu.angularRateRadPerS,

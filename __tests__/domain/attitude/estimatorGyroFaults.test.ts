@@ -47,7 +47,7 @@ describe("a gyro axis with the wrong sign", () => {
     expect(results.at(-1).status).toBe("aided");
   });
 
-  test("is not concluded from fixes that mirror a turn after the gyro has proved right", () => {
+  test("is not concluded from fixes that mirror a turn after the gyro's sign has been confirmed", () => {
     let mirrorTrackDeg = 0;
     const results = runFlight({
       ...TURNS,

@@ -34,7 +34,7 @@ describe("with GPS", () => {
     expect(getPeakErrorDeg(results, 20)).toBeLessThan(2);
   });
 
-  test.each([0, 0.9])("learns a GPS latency of %d s", (gpsLatencyS) => {
+  test.each([0, 0.9])("estimates a GPS latency of %d s", (gpsLatencyS) => {
     const results = runFlight({ ...TURNS_IN_WIND, durationS: 80, sensorErrors: { gpsLatencyS } });
 
     expect(getPeakErrorDeg(results, 40)).toBeLessThan(1.5);
@@ -54,7 +54,7 @@ describe("with GPS", () => {
     expect(getPeakErrorDeg(results, 1)).toBeLessThan(2);
   });
 
-  test("does not take a 20° sideslip for a yawed mount", () => {
+  test("does not classify a 20° sideslip as a yawed mount", () => {
     const results = runFlight({
       ...TURNS_IN_WIND,
       durationS: 80,

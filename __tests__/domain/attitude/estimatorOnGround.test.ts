@@ -43,14 +43,14 @@ describe("at rest", () => {
     expect(getPeakErrorDeg(results, 1)).toBeLessThan(1.5);
   });
 
-  test("learns a gyro bias of 2°/s", () => {
+  test("estimates a gyro bias of 2°/s", () => {
     const sensorErrors = { gyroBiasRadPerS: [0.035, -0.035, 0] };
     const results = runFlight({ ...INDOORS, durationS: 40, sensorErrors });
 
     expect(getPeakErrorDeg(results, 20)).toBeLessThan(1);
   });
 
-  test("does not take a gyro that reports exactly 0 for a stuck one", () => {
+  test("does not classify a gyro that reports exactly 0 as stuck", () => {
     const results = runFlight({
       ...INDOORS,
       durationS: 10,
@@ -78,8 +78,8 @@ describe("at rest", () => {
   });
 });
 
-describe("in the hand", () => {
-  /** Trembles throughout, and is waved and shaken from 10 s to 20 s. */
+describe("hand-held", () => {
+  /** Has hand tremor throughout, and large oscillations from 10 s to 20 s. */
   function holdInHand() {
     return runFlight({
       ...INDOORS,
@@ -105,12 +105,12 @@ describe("in the hand", () => {
     expect(getPeakErrorDeg(holdInHand(), 10, 20)).toBeLessThan(200 * 0.02);
   });
 
-  test("settles after being waved", () => {
+  test("converges after large oscillations", () => {
     expect(getPeakErrorDeg(holdInHand(), 30)).toBeLessThan(1.5);
   });
 });
 
-describe("on wheels", () => {
+describe("during ground motion", () => {
   /** Accelerates, turns a corner and brakes to a stop, every 40 s. */
   function driveAroundBlock(accelerationMps2, devicePoseDeg) {
     return runFlight({

@@ -60,7 +60,7 @@ describe("the velocity", () => {
     expect(results.at(-1).velocity).toBeNull();
   });
 
-  test("has no altitude after the fixes have lost theirs", () => {
+  test("has no altitude once the fixes have none", () => {
     const results = runFlight({
       ...TURNS,
       durationS: 30,

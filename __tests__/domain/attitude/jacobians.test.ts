@@ -79,7 +79,7 @@ function integrateReadings(startState, rateRadPerS, durationS) {
   return { state, interval };
 }
 
-/** The motion that the sensors would have recorded during the latency, had `state` been right. */
+/** The motion that the sensors would have recorded during the latency, if `state` were exact. */
 function calculateMotionSinceFix(state) {
   const past = integrateReadings(state, STATE.gyroBiasRadPerS, -state.gpsLatencyS);
   const bodyForce = subtractVectors(BODY_FORCE_MPS2, state.accelerometerBiasMps2);

@@ -23,7 +23,7 @@ test.each([
       limits: { ...ROTAX_LIMITS, rpmRedline: 5500, oilPressGreenHi: 30, oilTempGreenHi: 91 },
     }),
   ],
-])("with %s nothing but the first tank alerts", (_name, aircraft) => {
+])("with %s only the first tank alerts", (_name, aircraft) => {
   const levels = sampleLoop(aircraft).flatMap((readings) => {
     const { tanks, ...otherAlerts } = updateEngineAlerts(NO_ALERTS, readings, aircraft, 0);
     return [...Object.values(otherAlerts).flat(), ...tanks.slice(1)].map(({ level }) => level);

@@ -45,7 +45,7 @@ function convertLimit(storedValue, unit) {
   return Number(convertToDisplayUnit(storedValue, unit).toFixed(6));
 }
 
-/** The specification's rule, as a pilot applies it to the digits. */
+/** The alert rule, evaluated on the displayed digits. */
 function classifyOil(value, [minimum, greenLow, greenHigh, maximum], hasLowWarning) {
   if (value > maximum || (hasLowWarning && value < minimum)) {
     return "warning";

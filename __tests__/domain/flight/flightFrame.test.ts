@@ -1,6 +1,6 @@
 import { detectUnusualAttitude } from "@/domain/flight/flightFrame";
 
-function detect(fields, wasUnusual) {
+function isUnusualAfterUpdate(fields, wasUnusual) {
   const readings = { attitudeStatus: "aided", pitchDeg: 0, rollDeg: 0, ...fields };
   return detectUnusualAttitude(readings, wasUnusual);
 }
@@ -13,7 +13,7 @@ test.each([
   [{ pitchDeg: -20 }, false],
   [{ pitchDeg: -21 }, true],
 ])("from normal flight, %j is unusual: %s", (fields, expected) => {
-  expect(detect(fields, false)).toBe(expected);
+  expect(isUnusualAfterUpdate(fields, false)).toBe(expected);
 });
 
 test.each([
@@ -22,9 +22,9 @@ test.each([
   [{ pitchDeg: 27 }, true],
   [{ pitchDeg: -17 }, true],
 ])("during a recovery, %j is unusual: %s", (fields, expected) => {
-  expect(detect(fields, true)).toBe(expected);
+  expect(isUnusualAfterUpdate(fields, true)).toBe(expected);
 });
 
 test("the angles of a failed attitude are ignored", () => {
-  expect(detect({ attitudeStatus: "failed", rollDeg: 120 }, true)).toBe(false);
+  expect(isUnusualAfterUpdate({ attitudeStatus: "failed", rollDeg: 120 }, true)).toBe(false);
 });

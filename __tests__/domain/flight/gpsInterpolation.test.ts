@@ -25,7 +25,7 @@ test.each([
   expect(interpolateGpsValues(interpolation, nowMs).altitudeFt).toBe(expectedFt);
 });
 
-test("moves the track through north the short way", () => {
+test("interpolates the track through north along the shorter arc", () => {
   const interpolation = applyFixes([0, { trackDeg: 359 }], [1000, { trackDeg: 1 }]);
 
   expect(interpolateGpsValues(interpolation, 1250).trackDeg).toBe(359.5);

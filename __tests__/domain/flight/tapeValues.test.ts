@@ -75,7 +75,7 @@ test("keeps the last estimate when the fixes stop, and not the older fix", () =>
   expect(readings.at(-1)).toMatchObject({ gpsQuality: "stale", ...getTrueValues(5000) });
 });
 
-test("blends nothing of a stale value into the first good one", () => {
+test("does not blend a stale value into the first valid one", () => {
   const readings = deriveTurnReadings((timeMs) =>
     timeMs < 10_000 ? { fixTimeMs: 0, currentValues: null } : {}
   );
@@ -83,7 +83,7 @@ test("blends nothing of a stale value into the first good one", () => {
   expect(readings.at(-1)).toMatchObject({ gpsQuality: "good", ...getTrueValues(10_000) });
 });
 
-test("blends nothing of a rejected altitude into the first reliable one", () => {
+test("does not blend a rejected altitude into the first reliable one", () => {
   const readings = deriveTurnReadings((timeMs) =>
     timeMs < 10_000 ? { altitudeFt: 1400, isAltitudeRejected: true } : {}
   );

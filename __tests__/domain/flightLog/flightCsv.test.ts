@@ -68,7 +68,7 @@ test("a negative G remains a number", () => {
   expect(row["Lowest G"]).toBe("-1.2");
 });
 
-test("a corrected flight has its corrected duration and says so", () => {
+test("a corrected flight has its corrected duration and a note", () => {
   const flight = createSampleFlight(0, { isLandingObserved: false, correctedDurationMin: 95 });
   expect(parseRows({ flights: [flight] })[0]).toMatchObject({
     "Duration (min)": "95",

@@ -8,7 +8,7 @@ import {
   NO_FIX,
   PARKED,
   runSteps,
-  summarize,
+  summarizeEstimate,
   TAXIING,
   TAXIING_IN,
 } from "@/__tests__/domain/fuel/fuelFixtures";
@@ -31,13 +31,13 @@ function addGap(estimate, wallGapMs, monotonicGapMs = 0) {
 
 describe("worked case: 72 L at 18 L/h with a 30-minute reserve", () => {
   test("reads 3:30 before the taxi", () => {
-    expect(summarize(createEstimate()).timeToReserveText).toBe("3:30");
+    expect(summarizeEstimate(createEstimate()).timeToReserveText).toBe("3:30");
   });
 
   test("reads 2:40 and 57 L after 50 minutes in steps of one second", () => {
     const steps = Array.from({ length: 3000 }, () => [AIRBORNE, 1 / 60]);
 
-    expect(summarize(runFromStart(...steps))).toMatchObject({
+    expect(summarizeEstimate(runFromStart(...steps))).toMatchObject({
       timeToReserveText: "2:40",
       totalText: "57",
     });
@@ -143,7 +143,7 @@ describe("a gap", () => {
     expect(getBurnMin(addGap(runFromStart([AIRBORNE, 10]), -HOUR_MS, 5 * MINUTE_MS))).toBe(15);
   });
 
-  test("burns the time between a flight that was given up and the next fix in the air", () => {
+  test("burns the time between a flight that timed out and the next fix in the air", () => {
     expect(getBurnMin(runFromStart([AIRBORNE, 40], [NO_FIX, 20], [FOUND_AIRBORNE, 0]))).toBe(60);
   });
 });

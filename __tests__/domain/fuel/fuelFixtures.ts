@@ -34,10 +34,10 @@ export function runSteps(initialEstimate, ...steps) {
   }, initialEstimate);
 }
 
-export function summarize(estimate, unit = "litre") {
+export function summarizeEstimate(estimate, unit = "litre") {
   return summarizeFuel(estimate, unit);
 }
 
 export function getLevelTexts(estimate) {
-  return summarize(estimate).tanks.map(({ levelText }) => levelText);
+  return summarizeEstimate(estimate).tanks.map(({ levelText }) => levelText);
 }

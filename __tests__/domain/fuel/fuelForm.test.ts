@@ -7,7 +7,7 @@ import {
   PARKED,
   RIGHT_ID,
   runSteps,
-  summarize,
+  summarizeEstimate,
 } from "@/__tests__/domain/fuel/fuelFixtures";
 import { applyFuelEntry } from "@/domain/fuel/fuelEntry";
 import { createFuelForm } from "@/domain/fuel/fuelForm";
@@ -45,7 +45,7 @@ describe("initial values", () => {
     expect(form.defaultValues.levels).toEqual(["26.4", "40"]);
   });
 
-  test("ask for the other tanks and the feed after the feeding tank reached zero", () => {
+  test("leave the other tanks and the feed blank after the feeding tank reached zero", () => {
     const form = createForm(createEstimate({ levelsL: [0, 40], excessL: 3 }));
 
     expect(form.defaultValues).toMatchObject({ levels: ["0", ""], feed: "" });
@@ -123,7 +123,7 @@ describe("saving a sheet that was open for 10 minutes in flight", () => {
     return applyFuelEntry(runSteps(initialEstimate, [AIRBORNE, 10]), entry, AIRBORNE, 0);
   }
 
-  test("keeps the fuel burnt meanwhile out of an untouched tank", () => {
+  test("does not restore the fuel burnt meanwhile to an unedited tank", () => {
     expect(getLevelTexts(saveAfterFlying({}, { reserve: "45" }))).toEqual(["23", "40"]);
   });
 
@@ -144,7 +144,7 @@ describe("saving a sheet that was open for 10 minutes in flight", () => {
   });
 
   test("keeps the time on an unchanged feeding tank", () => {
-    expect(summarize(saveAfterFlying({}, { burn: "20" })).timeOnTankMin).toBe(30);
+    expect(summarizeEstimate(saveAfterFlying({}, { burn: "20" })).timeOnTankMin).toBe(30);
   });
 });
 

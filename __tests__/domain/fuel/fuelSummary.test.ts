@@ -1,10 +1,10 @@
-import { createEstimate, MINUTE_MS, summarize } from "@/__tests__/domain/fuel/fuelFixtures";
+import { createEstimate, MINUTE_MS, summarizeEstimate } from "@/__tests__/domain/fuel/fuelFixtures";
 
 const NO_ALERTS = { isSwitchDue: false, isReserveReached: false, isFeedLow: false };
 const SWITCH_DUE = { isBurning: true, reminderMin: 30, timeOnTankMs: 30 * MINUTE_MS };
 
 function summarizeSample(fields, unit?) {
-  return summarize(createEstimate(fields), unit);
+  return summarizeEstimate(createEstimate(fields), unit);
 }
 
 describe("rounding", () => {

@@ -6,36 +6,39 @@ import {
   LEFT_ID,
   RIGHT_ID,
   runSteps,
-  summarize,
+  summarizeEstimate,
 } from "@/__tests__/domain/fuel/fuelFixtures";
 import { fuelEstimateSchema } from "@/domain/fuel/fuelEstimate";
 import { reconcileTanks, switchFeedingTank, undoTankSwitch } from "@/domain/fuel/tankLevels";
 
 const [LEFT_TANK, RIGHT_TANK] = AIRCRAFT.tanks;
 
-function fly(estimate, durationMin) {
+function burnForMinutes(estimate, durationMin) {
   return runSteps(estimate, [AIRBORNE, durationMin]);
 }
 
 describe("burning", () => {
   test("drains only the feeding tank", () => {
-    expect(getLevelTexts(fly(createEstimate(), 60))).toEqual(["14", "40"]);
+    expect(getLevelTexts(burnForMinutes(createEstimate(), 60))).toEqual(["14", "40"]);
   });
 
   test("drains tanks that feed together in proportion to their levels", () => {
-    expect(getLevelTexts(fly(createEstimate({ feedingTankId: null }), 120))).toEqual(["16", "20"]);
+    expect(getLevelTexts(burnForMinutes(createEstimate({ feedingTankId: null }), 120))).toEqual([
+      "16",
+      "20",
+    ]);
   });
 
   test("stops at a total of zero", () => {
-    expect(summarize(fly(createEstimate(), 600)).totalText).toBe("0.0");
+    expect(summarizeEstimate(burnForMinutes(createEstimate(), 600)).totalText).toBe("0.0");
   });
 });
 
 describe("after the feeding tank reaches zero", () => {
-  const estimate = fly(createEstimate({ levelsL: [6, 40] }), 40);
+  const estimate = burnForMinutes(createEstimate({ levelsL: [6, 40] }), 40);
 
   test("the total keeps falling", () => {
-    expect(summarize(estimate).totalText).toBe("34");
+    expect(summarizeEstimate(estimate).totalText).toBe("34");
   });
 
   test("the other tank shows a dash", () => {
@@ -47,31 +50,31 @@ describe("after the feeding tank reaches zero", () => {
   });
 
   test("the time on the selected tank includes the time of the excess", () => {
-    expect(summarize(switchFeedingTank(estimate, RIGHT_ID)).timeOnTankMin).toBe(20);
+    expect(summarizeEstimate(switchFeedingTank(estimate, RIGHT_ID)).timeOnTankMin).toBe(20);
   });
 
   test("Undo returns the excess to an unknown tank", () => {
     const undone = undoTankSwitch(switchFeedingTank(estimate, RIGHT_ID), estimate);
 
-    expect(summarize(undone)).toEqual(summarize(estimate));
+    expect(summarizeEstimate(undone)).toEqual(summarizeEstimate(estimate));
   });
 });
 
 describe("a tank switch", () => {
-  const beforeSwitch = fly(createEstimate(), 20);
-  const afterSwitch = fly(switchFeedingTank(beforeSwitch, RIGHT_ID), 10);
+  const beforeSwitch = burnForMinutes(createEstimate(), 20);
+  const afterSwitch = burnForMinutes(switchFeedingTank(beforeSwitch, RIGHT_ID), 10);
 
   test("moves the burn to the new tank", () => {
     expect(getLevelTexts(afterSwitch)).toEqual(["26", "37"]);
   });
 
   test("restarts the time on the tank", () => {
-    expect(summarize(afterSwitch).timeOnTankMin).toBe(10);
+    expect(summarizeEstimate(afterSwitch).timeOnTankMin).toBe(10);
   });
 
   test("once undone, gives the same estimate as no switch", () => {
-    expect(summarize(undoTankSwitch(afterSwitch, beforeSwitch))).toEqual(
-      summarize(fly(beforeSwitch, 10))
+    expect(summarizeEstimate(undoTankSwitch(afterSwitch, beforeSwitch))).toEqual(
+      summarizeEstimate(burnForMinutes(beforeSwitch, 10))
     );
   });
 });

@@ -32,7 +32,7 @@ test("the route from Los Angeles to New York starts on the great circle, not the
   expect(distanceNm / 2144).toBeCloseTo(1, 2);
 });
 
-test("home across the antimeridian lies the short way", () => {
+test("home across the antimeridian is on the shorter great-circle arc", () => {
   const vector = calculateHomeVector(
     { latitudeDeg: 0, longitudeDeg: 179.9 },
     { latitudeDeg: 0, longitudeDeg: -179.9 }

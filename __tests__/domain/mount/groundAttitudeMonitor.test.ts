@@ -12,13 +12,13 @@ test.each([
   ["flat", FLAT_POSE_DEG],
   ["reclined 15°", [0, -15, 0]],
   ["leaning 20°", [20, 0, 0]],
-])("asks for levelling when a parked device is %s", (_description, poseDeg) => {
+])("reports needsLevelling when a parked device is %s", (_description, poseDeg) => {
   const rows = startFlight(createParkedPlan(poseDeg)).flyUntil(4);
 
   expect(rows.at(-1).mountFault).toBe("needsLevelling");
 });
 
-test("asks for levelling with no GPS", () => {
+test("reports needsLevelling with no GPS", () => {
   const rows = startFlight({ ...createParkedPlan(FLAT_POSE_DEG), hasGps: () => false }).flyUntil(4);
 
   expect(rows.at(-1).mountFault).toBe("needsLevelling");
@@ -34,13 +34,13 @@ test("accepts a parked yoke that rests deflected", () => {
   expect(listFaults(flight.flyUntil(10))).toEqual([]);
 });
 
-test("does not ask while the device is being moved", () => {
+test("reports no fault while the device is being moved", () => {
   const getDevicePose = (timeS) => createRotationDeg([0, -50 + 20 * Math.sin(2 * timeS), 0]);
 
   expect(listFaults(startFlight({ airspeedMps: 0, getDevicePose }).flyUntil(10))).toEqual([]);
 });
 
-test("does not ask after the first levelling", () => {
+test("reports no fault after the first levelling", () => {
   const offset = { pitchDeg: -20, rollDeg: 1 };
 
   const rows = startFlight(createParkedPlan(FLAT_POSE_DEG), { offset }).flyUntil(10);
@@ -48,7 +48,7 @@ test("does not ask after the first levelling", () => {
   expect(listFaults(rows)).toEqual([]);
 });
 
-test("stops asking when the device is placed upright", () => {
+test("clears the fault when the device is upright", () => {
   const getDevicePose = (timeS) => createRotationDeg([0, 87 * (calculateRamp(timeS, 5, 2) - 1), 0]);
 
   const rows = startFlight({ airspeedMps: 0, getDevicePose }).flyUntil(12);
@@ -56,7 +56,7 @@ test("stops asking when the device is placed upright", () => {
   expect(rows.at(-1).mountFault).toBeNull();
 });
 
-test("keeps asking when the aircraft takes off unlevelled", () => {
+test("keeps the fault when the aircraft takes off unlevelled", () => {
   const getControls = (timeS) => ({ accelerationMps2: 2 * calculateRamp(timeS, 5, 1) });
 
   const rows = startFlight({ ...createParkedPlan(FLAT_POSE_DEG), getControls }).flyUntil(20);

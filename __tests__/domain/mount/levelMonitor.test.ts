@@ -23,7 +23,7 @@ describe("a tailwheel aircraft", () => {
   });
 });
 
-describe("an offset that is 11° wrong", () => {
+describe("an offset with an error of 11°", () => {
   test("is flagged within 25 s of a launch in cruise", () => {
     const rows = startFlight(CRUISE, THREE_POINT_OFFSET).flyUntil(25);
 

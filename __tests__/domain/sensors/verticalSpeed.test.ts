@@ -39,13 +39,13 @@ test("continues across one missed fix", () => {
   expect(results.slice(2)).toEqual([600, 600, 600]);
 });
 
-test("starts again after a gap, with no memory of the earlier climb", () => {
+test("resets its window after a gap", () => {
   const results = runFilter({ altitudesFt: [0, 10, 20, 90, 90, 90], timesS: [0, 1, 2, 8, 9, 10] });
 
   expect(results.slice(3)).toEqual([null, null, 0]);
 });
 
-test("starts again after the clock steps backwards", () => {
+test("resets its window after the clock steps backwards", () => {
   const results = runFilter({
     altitudesFt: [0, 10, 20, 30, 40, 50],
     timesS: [60, 61, 62, 3, 4, 5],

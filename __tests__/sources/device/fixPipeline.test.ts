@@ -77,7 +77,7 @@ test("does not carry earlier values into a fix that lacks them", () => {
 });
 
 test.each(["speedMps", "horizontalAccuracyM"])(
-  "gives the estimator nothing without %s",
+  "passes no fix to the estimator without %s",
   (field) => {
     expect(createGpsMeasurement(createFix({ [field]: null }))).toBeNull();
   }

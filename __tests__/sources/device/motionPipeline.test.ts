@@ -164,7 +164,7 @@ describe("measureMountOffset", () => {
   test.each([
     ["upside down", [0, 0, GRAVITY]],
     ["sideways", [0, GRAVITY, 0]],
-  ])("refuses a picture that is %s", (_description, specificForceMps2) => {
+  ])("refuses a screen that is %s", (_description, specificForceMps2) => {
     const { pipeline } = createPipeline({ estimate: { status: "aligning" } });
     addReadingsUntil(pipeline, 3000, { specificForceMps2 });
 

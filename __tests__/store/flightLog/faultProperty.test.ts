@@ -66,7 +66,7 @@ async function applyActions(app, actions, expectedFlights) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test("no sequence of stops and rejected operations loses, doubles or restores a flight", async () => {
+test("no sequence of terminations and rejected operations loses, duplicates or restores a flight", async () => {
   await assert(
     asyncProperty(array(runs, { minLength: 1, maxLength: 4 }), async (appRuns) => {
       const expectedFlights = new Map(FLIGHTS.map(({ id }) => [id, null]));

@@ -155,7 +155,7 @@ describe("at the limit, counted over all aircraft", () => {
     return launchFlightLog(createLogStorage(entries, { aircraftList }));
   }
 
-  test("a toast says that the log is full", async () => {
+  test("a toast reports that the log is full", async () => {
     expect((await launchFullLog()).getToastText()).toMatch(/^The flight log is full/);
   });
 

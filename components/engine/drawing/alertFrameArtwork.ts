@@ -11,7 +11,7 @@ import type { Point } from "@/types/geometry";
 
 const MAX_CORNER_RADIUS = 10;
 const OUTLINE_WIDTH = 1.4;
-const WASH_OPACITY = 0.1;
+const TINT_OPACITY = 0.1;
 const TAG_SIZE = { width: 52, height: 18 };
 const TAG_COLORS = {
   caution: { fill: "cautionFill", text: "textOnCaution" },
@@ -46,7 +46,7 @@ function drawAlertFrame(
     painter,
     [
       { point: { x: 0, y: rect.y }, color, opacity: 0 },
-      { point: { x: 0, y: rect.y + rect.height }, color, opacity: WASH_OPACITY },
+      { point: { x: 0, y: rect.y + rect.height }, color, opacity: TINT_OPACITY },
     ],
     (paint) => painter.canvas.drawRRect({ rect, rx: cornerRadius, ry: cornerRadius }, paint)
   );

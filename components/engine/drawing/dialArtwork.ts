@@ -6,7 +6,7 @@ import {
   recordLevelPictures,
 } from "@/components/engine/drawing/artworkParts";
 import type { GaugeColors } from "@/components/engine/drawing/gaugeColors";
-import { DIAL_WASH_WIDTH, getDialAngleDeg } from "@/components/engine/layout/dialLayout";
+import { DIAL_TINT_WIDTH, getDialAngleDeg } from "@/components/engine/layout/dialLayout";
 import type { DialIndicator } from "@/components/engine/layout/gaugeLayout";
 import type { ColorName } from "@/constants/palettes";
 import { calculateScaleFraction } from "@/domain/engine/gaugeScales";
@@ -16,7 +16,7 @@ const INACTIVE_BAND_WIDTH = 2;
 const ACTIVE_BAND_WIDTH = 3.5;
 /** Half of the gap between two bands, along the arc. */
 const BAND_END_INSET = 0.7;
-const WASH_OPACITIES = { normal: 0.13, caution: 0.24, warning: 0.26 };
+const TINT_OPACITIES = { normal: 0.13, caution: 0.24, warning: 0.26 };
 
 function getValueAngleDeg({ scale }: DialIndicator, value: number): number {
   return getDialAngleDeg(calculateScaleFraction(scale, value));
@@ -124,8 +124,8 @@ export function recordDialArtwork(
     activeBands: dial.scale.bands.map((band) =>
       recordPicture(tools, (painter) => {
         const color = colors.bands[band.level];
-        const opacity = WASH_OPACITIES[band.level];
-        drawBandArc(painter, dial, band, { color, opacity, width: DIAL_WASH_WIDTH, inset: 2 });
+        const opacity = TINT_OPACITIES[band.level];
+        drawBandArc(painter, dial, band, { color, opacity, width: DIAL_TINT_WIDTH, inset: 2 });
         // The inactive band remains as an outer edge, which gives yellow its contrast in the Day theme.
         drawBandArc(painter, dial, band, { color, width: ACTIVE_BAND_WIDTH, inset: 0.7 });
       })

@@ -30,8 +30,8 @@ import { clampToRange } from "@/utils/numbers";
 import { UNITS } from "@/utils/units";
 
 const DIAL_SWEEP_DEG = 210;
-/** Width of the wash inside the active band, which also contains the ticks. */
-export const DIAL_WASH_WIDTH = 11;
+/** Width of the translucent tint inside the active band, which also contains the ticks. */
+export const DIAL_TINT_WIDTH = 11;
 
 /** Height of the arc per unit of radius. */
 const ARC_HEIGHT_RATIO = 1 - Math.cos(convertToRadians(DIAL_SWEEP_DEG / 2));
@@ -93,7 +93,7 @@ function getHalfExtent({ text, size }: Pick<LabelLayout, "text" | "size">): Poin
   return { x: (text.length * DIGIT_WIDTH_RATIO * size) / 2, y: (size * CAP_HEIGHT_RATIO) / 2 };
 }
 
-function areLabelsApart(first: LabelLayout, second: LabelLayout): boolean {
+function areLabelsDisjoint(first: LabelLayout, second: LabelLayout): boolean {
   return (["x", "y"] as const).some(
     (axis) =>
       Math.abs(first.anchor[axis] - second.anchor[axis]) >=
@@ -110,7 +110,7 @@ function createScaleLabels(
   const labels = [...fixedLabels];
   const { scale, center, radius, strokeRatio } = dial;
   const size = channel === "rpm" ? clampToRange(radius * 0.15, MIN_TEXT_SIZE, 19) : MIN_TEXT_SIZE;
-  const innerRadius = radius - DIAL_WASH_WIDTH * strokeRatio - 4;
+  const innerRadius = radius - DIAL_TINT_WIDTH * strokeRatio - 4;
   for (const { value, label: text } of listLabelledValues(channel, dial)) {
     const angleDeg = getDialAngleDeg(calculateScaleFraction(scale, value));
     const angleRad = convertToRadians(angleDeg);
@@ -118,7 +118,7 @@ function createScaleLabels(
     const inset = Math.abs(Math.sin(angleRad)) * extent.x + Math.abs(Math.cos(angleRad)) * extent.y;
     const anchor = getPointOnCircle(center, innerRadius - inset, angleDeg);
     const label = { ...createCaption(text, anchor), size };
-    if (labels.every((other) => areLabelsApart(label, other))) {
+    if (labels.every((other) => areLabelsDisjoint(label, other))) {
       labels.push(label);
     }
   }

@@ -62,7 +62,7 @@ export interface GaugeLayout {
   cylinderLabel?: LabelLayout;
 }
 
-/** An outline and a wash that appear while a reading of `channel` has an alert. */
+/** An outline and a translucent tint that appear while a reading of `channel` has an alert. */
 export interface AlertFrameLayout {
   channel: GaugeChannel;
   /** Null for any reading of the channel. */

@@ -1,5 +1,5 @@
 import { TANK_AREA_INSET } from "@/components/engine/layout/fuelLayout";
-import { fitsTankColumns } from "@/components/engine/layout/tankCells";
+import { canFitTankColumns } from "@/components/engine/layout/tankCells";
 import { GAPS, PAGE_DOTS_HEIGHT, TOUCH_TARGETS } from "@/constants/layout";
 import type { FuelTank } from "@/types/aircraft";
 import type { Rect, Size, Viewport } from "@/types/geometry";
@@ -50,7 +50,7 @@ function splitVertically(rect: Rect, topRatio: number): [Rect, Rect] {
 /** The dials lie above the cylinders, and fuel has a column on the right. */
 function arrangeWide(rect: Rect, { dialCount, tanks }: GridContents): CardRects {
   const columnsWidth = clampToRange(rect.width * 0.23, 152, 200);
-  const fuelWidth = fitsTankColumns(columnsWidth - 2 * TANK_AREA_INSET, tanks)
+  const fuelWidth = canFitTankColumns(columnsWidth - 2 * TANK_AREA_INSET, tanks)
     ? columnsWidth
     : Math.max(columnsWidth, TANK_ROWS_CARD_WIDTH);
   const [engine, fuel] = splitHorizontally(rect, rect.width - fuelWidth - CARD_GAP);

@@ -163,7 +163,7 @@ function layOutLowRow(tank: FuelTank, rect: Rect): TankCell {
 }
 
 /** Whether `width` has a column for each of `tanks`, with its whole name. */
-export function fitsTankColumns(width: number, tanks: readonly FuelTank[]): boolean {
+export function canFitTankColumns(width: number, tanks: readonly FuelTank[]): boolean {
   const nameWidth = estimateNameWidthRatio(tanks) * MIN_TEXT_SIZE + 4;
   return width >= tanks.length * Math.max(MIN_COLUMN_WIDTH, nameWidth);
 }
@@ -171,7 +171,7 @@ export function fitsTankColumns(width: number, tanks: readonly FuelTank[]): bool
 /** Gives each tank a vertical bar or, if columns do not fit, a horizontal one. */
 export function layOutTankCells(rect: Rect, tanks: readonly FuelTank[]): TankCell[] {
   const tankCount = tanks.length;
-  if (fitsTankColumns(rect.width, tanks)) {
+  if (canFitTankColumns(rect.width, tanks)) {
     const inset = Math.max(rect.width - tankCount * MAX_COLUMN_WIDTH, 0) / 2;
     const columns = insetRect(rect, { left: inset, right: inset });
     return tanks.map((tank, index) =>

@@ -15,7 +15,7 @@ import { insetRect } from "@/utils/geometry";
 
 const FULL_SCALE_FPM = 2000;
 const EXPANDED_RANGE_FPM = 1000;
-/** Share of the scale's length that the expanded range takes. */
+/** The expanded range as a fraction of the scale's length. */
 const EXPANDED_FRACTION = 0.66;
 const TICK_STEP_FPM = 500;
 const LABELLED_RATES_FPM = [-2000, -1000, 1000, 2000];

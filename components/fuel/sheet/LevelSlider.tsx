@@ -17,7 +17,7 @@ import { clampToRange } from "@/utils/numbers";
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 10;
 const LABEL_WIDTH = 48;
-/** A drag counts once it is this far sideways, so that a vertical one scrolls the sheet instead. */
+/** A drag activates at this horizontal offset, so that a vertical one scrolls the sheet instead. */
 const DRAG_START_DISTANCE = 8;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 

@@ -15,7 +15,7 @@ import { usePreferences } from "@/hooks/usePreferences";
 import { FUEL_TEXT } from "@/i18n/fuelText";
 import { SET_FUEL_TEXT as TEXT } from "@/i18n/setFuelText";
 
-/** Below this width, divided by the system font scale, the plan goes beneath the tanks. */
+/** Below this width, divided by the system font scale, the plan is laid out beneath the tanks. */
 const TWO_COLUMN_MIN_WIDTH = { phone: 640, tablet: 860 };
 const PLAN_WIDTH_FRACTION = "44%";
 
@@ -29,7 +29,7 @@ export function SetFuelSheet({ profileId, tanks }: SetFuelSheetProps) {
   const getEstimate = useFuel((state) => state.getEstimate);
   const setFuel = useFuel((state) => state.setFuel);
   const { isTablet, scaledWidth, sectionGap } = useFormLayout();
-  // The estimate keeps falling while the sheet is open, and must not change what the inputs show.
+  // The estimate decreases while the sheet is open, and must not change what the inputs show.
   const [initialEstimate] = useState(() => getEstimate(profileId));
 
   const definition = createFuelForm(tanks, initialEstimate, unit);
