@@ -26,17 +26,17 @@ export interface LocationSupervisor {
   dispose: () => void;
 }
 
-interface AcceptedFix {
+interface FixTimes {
   epochMs: number;
   arrivalMs: number;
 }
 
 /** Compares intervals only, so the date of the receiver can be wrong. */
-function isSuccessorFix(accepted: AcceptedFix | null, epochMs: number, nowMs: number): boolean {
+function isSuccessorFix(earlier: FixTimes | null, epochMs: number, nowMs: number): boolean {
   return (
-    accepted !== null &&
-    epochMs > accepted.epochMs &&
-    Math.abs(nowMs - accepted.arrivalMs - (epochMs - accepted.epochMs)) <= MAX_ADDED_LATENCY_MS
+    earlier !== null &&
+    epochMs > earlier.epochMs &&
+    Math.abs(nowMs - earlier.arrivalMs - (epochMs - earlier.epochMs)) <= MAX_ADDED_LATENCY_MS
   );
 }
 
@@ -50,7 +50,8 @@ export function startLocationSupervisor(
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   /** An access check applies only if no refresh or disposal has followed its start. */
   let generation = 0;
-  let acceptedFix: AcceptedFix | null = null;
+  let acceptedFix: FixTimes | null = null;
+  let ignoredFix: FixTimes | null = null;
 
   function cancelRefresh() {
     generation += 1;
@@ -69,6 +70,12 @@ export function startLocationSupervisor(
     listener.onFix(fix);
   }
 
+  /** A device that is stationary from the start may never deliver two fixes to one watch. */
+  function getReferenceFix(nowMs: number): FixTimes | null {
+    const ignoredAgeMs = nowMs - (ignoredFix?.arrivalMs ?? nowMs);
+    return acceptedFix ?? (ignoredAgeMs >= STATIONARY_SILENCE_TIMEOUT_MS ? ignoredFix : null);
+  }
+
   function startWatch(): Unsubscribe {
     let previousEpochMs = Number.POSITIVE_INFINITY;
     scheduleRefresh(WATCH_SILENCE_TIMEOUT_MS);
@@ -80,8 +87,10 @@ export function startLocationSupervisor(
         // becomes the reference for the next fix, because the date can also have changed.
         const hasAdvanced = epochMs > previousEpochMs && epochMs !== acceptedFix?.epochMs;
         previousEpochMs = epochMs;
-        if (hasAdvanced || isSuccessorFix(acceptedFix, epochMs, nowMs)) {
+        if (hasAdvanced || isSuccessorFix(getReferenceFix(nowMs), epochMs, nowMs)) {
           acceptFix(fix, nowMs);
+        } else {
+          ignoredFix = { epochMs, arrivalMs: nowMs };
         }
       },
       onError: () => scheduleRefresh(RETRY_DELAY_MS),

@@ -82,6 +82,22 @@ test("obtains a fix every 2.5 s from a stationary device that suspends each watc
   expect(fixTimesMs.map((timeMs) => timeMs - fixTimesMs[0])).toEqual([0, 2500, 5000, 7500, 10_000]);
 });
 
+test.each([
+  ["accepts the second current fix", () => Date.now(), 1],
+  ["ignores a cached fix", () => 1000, 0],
+])(
+  "%s of a device that has suspended each watch after one fix since launch",
+  async (_description, getTimestamp, expectedCount) => {
+    const { locationModule, fixTimesMs } = await startSupervisor();
+    locationModule.emitPosition(createPosition({ timestamp: getTimestamp(), speed: 0 }));
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    locationModule.emitPosition(createPosition({ timestamp: getTimestamp(), speed: 0 }));
+
+    expect(fixTimesMs).toHaveLength(expectedCount);
+  }
+);
+
 test.each(["undetermined", "denied", "approximate", "servicesOff"])(
   "reports %s and starts no watch",
   async (access) => {
