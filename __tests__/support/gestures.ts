@@ -28,3 +28,15 @@ export async function tapTargets(...labels) {
     await tapTargetAt(label, { x: tapCount * TAP_SPACING, y: 0 });
   }
 }
+
+/** As `tapTargets`, for taps that a blocked JavaScript thread has queued. */
+export async function tapTargetsWithoutRender(...labels) {
+  await act(() => {
+    for (const label of labels) {
+      tapCount += 1;
+      const point = { absoluteX: tapCount * TAP_SPACING, absoluteY: 0 };
+      fireGestureHandler(getByGestureTestId(label), [point, point]);
+    }
+  });
+  await advanceTime(0);
+}

@@ -54,7 +54,7 @@ function BugDisplay({ bugFt }: { bugFt: number | null }) {
 }
 
 export function AltitudeBugSelector({ onClose }: { onClose: () => void }) {
-  const { flightTelemetry } = useAppContext().stores;
+  const { flightTelemetry, guidance } = useAppContext().stores;
   const bugFt = useGuidance((state) => state.altitudeBugFt);
   const setAltitudeBug = useGuidance((state) => state.setAltitudeBug);
   const isAltitudeReliable = useFlightTelemetry((state) => state.readings.isAltitudeReliable);
@@ -62,6 +62,11 @@ export function AltitudeBugSelector({ onClose }: { onClose: () => void }) {
 
   function applyValue(valueFt: number) {
     setAltitudeBug(clampAltitudeBug(valueFt));
+  }
+
+  /** Reads the store, because two taps can arrive before one render. */
+  function applyStep(stepFt: number) {
+    setAltitudeBug(stepAltitudeBug(guidance.getState().altitudeBugFt, getAltitudeFt(), stepFt));
   }
 
   function applyCurrentAltitude() {
@@ -85,7 +90,7 @@ export function AltitudeBugSelector({ onClose }: { onClose: () => void }) {
       }
       onClose={onClose}
       onEnterValue={applyValue}
-      onStep={(stepFt) => setAltitudeBug(stepAltitudeBug(bugFt, getAltitudeFt(), stepFt))}
+      onStep={applyStep}
       stepSizes={STEP_SIZES_FT}
       syncKey={
         <SelectorKey

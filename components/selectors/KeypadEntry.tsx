@@ -31,9 +31,10 @@ export function KeypadEntry({ rules, onEnter, onCancel }: KeypadEntryProps) {
   const [digits, setDigits] = useState("");
   const isOutOfRange = Number(digits) > rules.maximumValue;
 
-  function changeDigits(nextDigits: string) {
+  function appendDigit(digit: string) {
     // One surplus digit is kept, so that a doubled key shows the range error instead of a wrong value.
-    setDigits(nextDigits.slice(0, String(rules.maximumValue).length + 1));
+    const maxLength = String(rules.maximumValue).length + 1;
+    setDigits((previousDigits) => (previousDigits + digit).slice(0, maxLength));
   }
 
   function renderDigitKey(digit: string) {
@@ -43,7 +44,7 @@ export function KeypadEntry({ rules, onEnter, onCancel }: KeypadEntryProps) {
         key={digit}
         label={digit}
         labelStyle="numeral"
-        onTap={() => changeDigits(digits + digit)}
+        onTap={() => appendDigit(digit)}
       />
     );
   }
@@ -61,7 +62,7 @@ export function KeypadEntry({ rules, onEnter, onCancel }: KeypadEntryProps) {
             icon="backspace-outline"
             label={SELECTOR_TEXT.deleteDigit}
             labelStyle="hidden"
-            onTap={() => changeDigits(digits.slice(0, -1))}
+            onTap={() => setDigits((previousDigits) => previousDigits.slice(0, -1))}
           />
         </SelectorKeyRow>
       </View>

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { tapTargets } from "@/__tests__/support/gestures";
+import { tapTargets, tapTargetsWithoutRender } from "@/__tests__/support/gestures";
 import {
   getAccessibilityValue,
   readStoredValue,
@@ -34,6 +34,25 @@ test.each([
   await tapTargets(...keys);
 
   expect(readStoredValue(app, "settings").altitudeBugFt).toBe(expectedBugFt);
+});
+
+describe("taps that arrive together after a stall", () => {
+  test("each step the bug", async () => {
+    const app = await openAltitudeSelector();
+
+    await tapTargetsWithoutRender("+100", "+100");
+
+    expect(readStoredValue(app, "settings").altitudeBugFt).toBe(3400);
+  });
+
+  test("each add a digit", async () => {
+    await openAltitudeSelector();
+    await tapTargets("Type");
+
+    await tapTargetsWithoutRender("4", "5", "0");
+
+    expect(screen.getByTestId("keypad-digits")).toHaveTextContent("450");
+  });
 });
 
 test("disables Use current while the altitude is unreliable", async () => {
