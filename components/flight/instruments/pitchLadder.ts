@@ -12,7 +12,12 @@ import type { Point, Rect } from "@/types/geometry";
 import { convertToRadians } from "@/utils/angles";
 import { measureDistanceToRect, ORIGIN } from "@/utils/geometry";
 
-const RUNG_STEP_DEG = 2.5;
+/** The fine, minor and major rungs. Skia batches consecutive draws of one sprite. */
+const RUNG_SERIES = [
+  { offsetDeg: 2.5, stepDeg: 5 },
+  { offsetDeg: 5, stepDeg: 10 },
+  { offsetDeg: 0, stepDeg: 10 },
+];
 const FINE_RUNG_LIMIT_DEG = 20;
 const NOSE_HIGH_CHEVRON_DEG = 50;
 const NOSE_LOW_CHEVRON_DEG = -30;
@@ -159,7 +164,6 @@ export function drawPitchLadder(
   const bank = { sine: Math.sin(rollRad), cosine: Math.cos(rollRad) };
   const drop = getLadderDrop(ladder, frame);
   const rangeDeg = radius / unitsPerDeg;
-  const firstDeg = Math.ceil((frame.pitchDeg - rangeDeg) / RUNG_STEP_DEG) * RUNG_STEP_DEG;
 
   function drawLabel(label: Sprite, x: number, y: number, rungOpacity: number) {
     const screenPoint = { x: x * bank.cosine + y * bank.sine, y: y * bank.cosine - x * bank.sine };
@@ -167,15 +171,11 @@ export function drawPitchLadder(
     drawSpriteAt(painter, label, { x, y }, Math.min(opacity, rungOpacity));
   }
 
-  for (
-    let ladderDeg = firstDeg;
-    ladderDeg < frame.pitchDeg + rangeDeg;
-    ladderDeg += RUNG_STEP_DEG
-  ) {
+  function drawRung(ladderDeg: number) {
     const magnitudeDeg = 90 - Math.abs(90 - Math.abs(ladderDeg));
     const rung = getRung(ladder, ladderDeg, magnitudeDeg);
     if (rung === null) {
-      continue;
+      return;
     }
     const y = (frame.pitchDeg - ladderDeg) * unitsPerDeg;
     const { width, height } = rung.rect;
@@ -191,6 +191,14 @@ export function drawPitchLadder(
     if (label !== undefined) {
       drawLabel(label, -LABEL_OFFSET, y, opacity);
       drawLabel(label, LABEL_OFFSET, y, opacity);
+    }
+  }
+
+  for (const { offsetDeg, stepDeg } of RUNG_SERIES) {
+    const firstDeg =
+      Math.ceil((frame.pitchDeg - rangeDeg - offsetDeg) / stepDeg) * stepDeg + offsetDeg;
+    for (let ladderDeg = firstDeg; ladderDeg < frame.pitchDeg + rangeDeg; ladderDeg += stepDeg) {
+      drawRung(ladderDeg);
     }
   }
 }
