@@ -15,6 +15,7 @@ export const DEFAULT_SETTINGS: AppSettings = {
   trackReference: "magnetic",
   mountType: "fixed",
   yokeDeclinedFlightId: null,
+  levelErrorFlightId: null,
   isSoundEnabled: true,
   altitudeBugFt: null,
 };

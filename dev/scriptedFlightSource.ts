@@ -120,6 +120,8 @@ export function createScriptedFlightSource(
     setMountType(mountType) {
       source.mountType = mountType;
     },
+    hasTakeoffLevelError: () => false,
+    restoreTakeoffLevelError: () => undefined,
     measureMountOffset: () => source.mountMeasurement,
     requestLocationPermission() {
       if (locationAccess === "undetermined") {

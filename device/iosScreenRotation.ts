@@ -87,5 +87,6 @@ export function createScreenRotationTracker() {
       hasRested ||= isSustained;
       return rotationDeg;
     },
+    isRotationConfirmed: () => isConfirmed,
   };
 }

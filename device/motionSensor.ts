@@ -80,9 +80,11 @@ function createIosMotionSensor(
     IOS_UPDATE_INTERVAL_MS,
     (payload, movement) => {
       const screenRotationDeg = rotationTracker.resolveRotation(payload, movement);
-      return screenRotationDeg === null
-        ? null
-        : convertMotionPayload(payload, "ios", screenRotationDeg);
+      if (screenRotationDeg === null) {
+        return null;
+      }
+      const reading = convertMotionPayload(payload, "ios", screenRotationDeg);
+      return reading && { ...reading, isRotationGuessed: !rotationTracker.isRotationConfirmed() };
     }
   );
 

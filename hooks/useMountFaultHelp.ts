@@ -19,6 +19,7 @@ export function useMountFaultHelp(): (fault: MountFault) => void {
       label: MOUNT_TEXT.useYoke,
       onPress: () => stores.preferences.getState().updateSettings({ mountType: "yoke" }),
     },
+    mayBeReversed: undefined,
     checkBank: undefined,
   };
 

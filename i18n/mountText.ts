@@ -17,9 +17,13 @@ export const MOUNT_TEXT = {
       title: "NOT LEVELLED",
       help: "Put the device in its mount with the aircraft level, then level the horizon.",
     },
+    mayBeReversed: {
+      title: "MAY BE REVERSED",
+      help: "A flat device learns which edge points forward in a take-off run or a turn. Look outside.",
+    },
     checkLevel: {
       title: "CHECK LEVEL",
-      help: "The horizon reads wrong. Level it in straight and level cruise.",
+      help: "The horizon reads wrong. Check the mount, then level it in straight and level cruise.",
     },
     mountMoving: {
       title: "MOUNT MOVING",
@@ -41,6 +45,8 @@ export const MOUNT_TEXT = {
     climbing: "Not levelled: you are climbing or descending. Hold your altitude.",
     accelerating: "Not levelled: your speed is changing. Let it settle at cruise.",
     unconfirmed: "Not levelled: GPS has not confirmed level flight. Fly straight and level.",
+    slipping: "Not levelled: the ball is off centre. Centre it, or wait 30 s if the device moved.",
+    vibrating: "Not levelled: without GPS, level only when parked with the engine off.",
     rolling: "Not levelled: you are taxiing. Stop first.",
   },
 } as const;

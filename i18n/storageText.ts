@@ -35,6 +35,7 @@ export const STORAGE_TEXT = {
     trackReference: "your track reference",
     mountType: "your mount type",
     yokeDeclinedFlightId: "your last choice of mount",
+    levelErrorFlightId: "the last check of the horizon",
     isSoundEnabled: "the sound setting",
     altitudeBugFt: "your altitude bug",
   } satisfies Record<keyof AppSettings, string>,

@@ -21,6 +21,7 @@ const SETTING_SCHEMAS: { [Name in SettingName]: z.ZodType<AppSettings[Name]> } =
   trackReference: z.enum(["magnetic", "true"]),
   mountType: z.enum(["fixed", "yoke"]),
   yokeDeclinedFlightId: z.string().nullable(),
+  levelErrorFlightId: z.string().nullable(),
   isSoundEnabled: z.boolean(),
   altitudeBugFt: z.number().nullable(),
 };

@@ -18,6 +18,7 @@ interface MountSupervisorDependencies {
 /**
  * Applies the mount settings to `flightSource`, and selects Yoke when the source detects one.
  * A pilot who returns to Fixed in flight keeps it for that flight, and gets the flag instead.
+ * A level error that the takeoff run proved is stored, so that it outlasts a restart in flight.
  */
 export function startMountSupervisor({
   flightSource,
@@ -48,14 +49,33 @@ export function startMountSupervisor({
     updateSettings({ mountType: "yoke" });
   }
 
+  function synchronizeLevelError() {
+    const flightId = getFlightId();
+    if (flightId === null) {
+      return;
+    }
+    if (flightId === preferences.getState().settings.levelErrorFlightId) {
+      flightSource.restoreTakeoffLevelError();
+    } else if (flightSource.hasTakeoffLevelError()) {
+      updateSettings({ levelErrorFlightId: flightId });
+    }
+  }
+
   applySettings(preferences.getState().settings);
   const unsubscribePreferences = preferences.subscribe(({ settings }, previous) => {
     applySettings(settings);
+    const hasOffsetChanged =
+      settings.attitudeOffsetPitch !== previous.settings.attitudeOffsetPitch ||
+      settings.attitudeOffsetRoll !== previous.settings.attitudeOffsetRoll;
+    if (hasOffsetChanged && previous.settings.levelErrorFlightId !== null) {
+      updateSettings({ levelErrorFlightId: null });
+    }
     if (previous.settings.mountType === "yoke" && settings.mountType === "fixed") {
       updateSettings({ yokeDeclinedFlightId: getFlightId() });
     }
   });
   const unsubscribeTelemetry = flightTelemetry.subscribe(({ sample }) => {
+    synchronizeLevelError();
     if (sample?.mountFault === "mountMoving") {
       selectDetectedYoke();
     }

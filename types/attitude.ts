@@ -41,6 +41,8 @@ export interface AttitudeEstimate {
   status: AttitudeStatus;
   /** Null unless the status is `aided` and the filter is navigating, which starts at 3 m/s. */
   velocity: VelocityEstimate | null;
+  /** Like `velocity`, but also present while the device is displaced, so that it can be levelled. */
+  deviceVelocity: VelocityEstimate | null;
   /** The fixes contradict the motion sensors, so their speed, track and altitude are unreliable. */
   isGpsRejected: boolean;
 }

@@ -4,7 +4,12 @@ import type { MountType } from "@/types/settings";
 import type { Unsubscribe } from "@/types/subscription";
 
 /** A reason to distrust the horizon that lies in the mount or its levelling; see docs/mount.md. */
-export type MountFault = "needsLevelling" | "checkLevel" | "mountMoving" | "checkBank";
+export type MountFault =
+  | "needsLevelling"
+  | "mayBeReversed"
+  | "checkLevel"
+  | "mountMoving"
+  | "checkBank";
 
 export interface TapeValues {
   groundSpeedKt: number | null;
@@ -84,6 +89,8 @@ export type LevellingRefusal =
   | "notUpright"
   | "rolling"
   | "unconfirmed"
+  | "vibrating"
+  | "slipping"
   | "turning"
   | "climbing"
   | "accelerating";
@@ -95,6 +102,10 @@ export type MountMeasurement =
 export interface DeviceFlightSource extends FlightSource {
   setMountOffset: (offset: MountOffset) => void;
   setMountType: (mountType: MountType) => void;
+  /** A takeoff run has proved the mount offset wrong. False again after the offset changes. */
+  hasTakeoffLevelError: () => boolean;
+  /** Reinstates that finding after a restart. */
+  restoreTakeoffLevelError: () => void;
   /** Returns the offset at which the current device pose reads level, without applying it. */
   measureMountOffset: (flightPhase: FlightPhase) => MountMeasurement;
   /** Shows the system prompt and applies the answer to a running subscription. Never rejects. */

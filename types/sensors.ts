@@ -14,6 +14,8 @@ export interface MotionReading {
   angularRateRadPerS: Vector3;
   specificForceMps2: Vector3;
   screenRotationDeg: ScreenRotationDeg;
+  /** iOS only: gravity has not confirmed `screenRotationDeg`. */
+  isRotationGuessed?: boolean;
 }
 
 /** `slow` is at most taxi speed. `unknown` is without a fix, and not last seen `fast`. */

@@ -31,6 +31,8 @@ export interface AppSettings extends DisplayUnits {
   mountType: MountType;
   /** The flight in which the pilot changed from Yoke to Fixed. It gets no automatic change. */
   yokeDeclinedFlightId: string | null;
+  /** The flight whose takeoff run proved the current attitude offset wrong. */
+  levelErrorFlightId: string | null;
   isSoundEnabled: boolean;
   /** Null while the altitude bug is off. */
   altitudeBugFt: number | null;

@@ -42,6 +42,16 @@ export const MOUNT_SCENARIOS: Record<string, Scenario> = {
       }),
     }),
   },
+  /** A flat iPhone that is launched in straight flight. */
+  "mount-may-be-reversed": {
+    storedData: { settings: { attitudeOffsetPitch: -87 } },
+    createServices: (environment) => ({
+      flightSource: createSimulatedFlightSource(environment, {
+        mountPose: { pitchDeg: -87, rollDeg: 0 },
+        profile: () => ({ speedKt: 90, rollDeg: 0, pitchDeg: 0 }),
+      }),
+    }),
+  },
   "mount-yoke-detected": createScriptedScenario({ rollDeg: 18, mountFault: "mountMoving" }),
   "mount-check-bank": createScriptedScenario({ mountFault: "checkBank" }, { mountType: "yoke" }),
 };

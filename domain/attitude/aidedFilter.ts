@@ -55,6 +55,7 @@ export interface AidedFilter {
   /** Null unless the filter is navigating, as is the result of `predictFixVelocity`. */
   getVelocity: (timeS: number) => VelocityEstimate | null;
   predictFixVelocity: (fix: BufferedFix, timeS: number) => Vector3 | null;
+  isDeviceDisplaced: () => boolean;
   getCovariance: () => number[][];
   rotateBodyAxes: (rotation: Quaternion) => void;
 }
@@ -164,7 +165,6 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
         tiltSigmaRad: calculateSigma(filter, "tilt"),
         gravityDisagreementS: gravityAiding.getDisagreementS(),
         isTurnUnexplained: gravityAiding.isTurnUnexplained(),
-        isDeviceDisplaced: navigation?.isDeviceDisplaced() ?? false,
         // Some devices report a constant rate at rest, so a constant gyro is a fault only in motion.
         isGyroStuck: isMoving && step.gyro.isStuck,
         isAccelerometerStuck: isMoving && step.accelerometer.isStuck,
@@ -176,6 +176,7 @@ export function createAidedFilter(filter: KalmanFilter): AidedFilter {
         : filter.state.attitude,
     getVelocity: (timeS) => navigation?.getVelocity(timeS) ?? null,
     predictFixVelocity: (fix, timeS) => navigation?.predictFixVelocity(fix, timeS) ?? null,
+    isDeviceDisplaced: () => navigation?.isDeviceDisplaced() ?? false,
     getCovariance: () => filter.covariance.to2DArray(),
     rotateBodyAxes(rotation) {
       const { state } = filter;

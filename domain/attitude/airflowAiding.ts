@@ -21,7 +21,7 @@ import {
 } from "@/domain/attitude/kalmanFilter";
 import { measureAirflowAngle, measureAirspeed } from "@/domain/attitude/measurements";
 import type { ImuInterval } from "@/domain/attitude/propagation";
-import { MIN_FLIGHT_SPEED_MPS } from "@/domain/attitude/sampleValidation";
+import { MIN_FLIGHT_SPEED_MPS, TAKEOFF_RUN_S } from "@/domain/attitude/sampleValidation";
 import {
   addVectors,
   composeRotations,
@@ -41,8 +41,6 @@ import {
 import type { Quaternion } from "@/types/attitude";
 import { convertToRadians } from "@/utils/angles";
 
-/** On the runway the wheels, and not the wind, set the heading. A takeoff run ends in this time. */
-const TAKEOFF_RUN_S = 20;
 // These three are wide, because one gust or change of speed is in many consecutive measurements.
 const SIDESLIP_SIGMA_RAD = convertToRadians(12);
 const ANGLE_OF_ATTACK_SIGMA_RAD = convertToRadians(5);
@@ -195,6 +193,7 @@ export function createAirflowAiding(filter: KalmanFilter, isGroundStart: boolean
         resetUncertainty(filter, { airspeed: calculateSigma(filter, "wind") });
       }
       const isSlow = vec3.length(filter.state.velocityMps) < MIN_FLIGHT_SPEED_MPS;
+      // On the runway the wheels, and not the wind, set the heading.
       remainingTakeoffS = isSlow ? TAKEOFF_RUN_S : remainingTakeoffS - interval.durationS;
       if (!(isSlow || hasCabinAxes)) {
         initializeCabinAxes(airflow, interval.meanRateRadPerS[2]);

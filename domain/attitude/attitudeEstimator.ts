@@ -34,8 +34,18 @@ export interface InspectableAttitudeEstimator extends AttitudeEstimator {
   getCovariance: () => number[][] | null;
 }
 
-/** Creates the GPS-aided attitude estimator that docs/attitude.md describes. */
-export function createAttitudeEstimator(): InspectableAttitudeEstimator {
+/** Never cleared: a reversed axis is a fault of the adapter, which a new estimator would repeat. */
+interface GyroDiagnosis {
+  isAxisReversed: boolean;
+}
+
+/**
+ * Creates the GPS-aided attitude estimator that docs/attitude.md describes. It updates
+ * `gyroDiagnosis` in place; pass the same object to every estimator of one sensor.
+ */
+export function createAttitudeEstimator(
+  gyroDiagnosis: GyroDiagnosis = { isAxisReversed: false }
+): InspectableAttitudeEstimator {
   const fixBuffer = createFixBuffer();
   const integrityMonitor = createIntegrityMonitor();
   const falseFixMonitor = createFalseFixMonitor();
@@ -45,8 +55,6 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
   let imuMonitor: ImuMonitor | null = null;
   let filter: AidedFilter | null = null;
   let lastAidedTimeS = Number.NEGATIVE_INFINITY;
-  /** Never cleared: the fault is in the adapter, so a new alignment would repeat it. */
-  let isGyroReversed = false;
   let outOfOrderCount = 0;
   let alignmentTimeS = 0;
   let hasAlignmentFailed = false;
@@ -92,7 +100,8 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
       return null;
     }
     gyroSignMonitor.addFix(fix);
-    isGyroReversed ||= getStatus(step.timeS) !== "aided" && gyroSignMonitor.isAxisReversed();
+    gyroDiagnosis.isAxisReversed ||=
+      getStatus(step.timeS) !== "aided" && gyroSignMonitor.isAxisReversed();
     return fix;
   }
 
@@ -109,14 +118,20 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
     }
   }
 
-  function getStatus(timeS: number): AttitudeStatus {
-    if (isGyroReversed) {
+  /** Returns the status of the device's own attitude, on or off its mount. */
+  function getDeviceStatus(timeS: number): AttitudeStatus {
+    if (gyroDiagnosis.isAxisReversed) {
       return "failed";
     }
     const status = integrityMonitor.getStatus(timeS);
     const isSuspect =
       falseFixMonitor.isRejecting() || gyroSignMonitor.isAxisSuspect() || !smoother.isSettled();
     return status === "aided" && isSuspect ? "unaided" : status;
+  }
+
+  function getStatus(timeS: number): AttitudeStatus {
+    const status = getDeviceStatus(timeS);
+    return status === "aided" && filter?.isDeviceDisplaced() ? "unaided" : status;
   }
 
   function processStep(step: ImuStep): void {
@@ -158,11 +173,14 @@ export function createAttitudeEstimator(): InspectableAttitudeEstimator {
       const timeS = imuMonitor?.getTimeS() ?? 0;
       const { rollDeg, pitchDeg } = convertDownToRollAndPitch(smoother.getDown());
       const status = getStatus(timeS);
+      const deviceVelocity =
+        getDeviceStatus(timeS) === "aided" ? (filter?.getVelocity(timeS) ?? null) : null;
       return {
         rollDeg,
         pitchDeg,
         status,
-        velocity: status === "aided" ? (filter?.getVelocity(timeS) ?? null) : null,
+        velocity: status === "aided" ? deviceVelocity : null,
+        deviceVelocity,
         isGpsRejected: falseFixMonitor.isRejecting() || integrityMonitor.hasFixJumped(),
       };
     },

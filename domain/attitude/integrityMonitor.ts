@@ -44,7 +44,6 @@ export interface FilterHealth {
   tiltSigmaRad: number;
   gravityDisagreementS: number;
   isTurnUnexplained: boolean;
-  isDeviceDisplaced: boolean;
   isGyroStuck: boolean;
   isAccelerometerStuck: boolean;
 }
@@ -103,7 +102,7 @@ export function createIntegrityMonitor(): IntegrityMonitor {
       !health.isTurnUnexplained &&
       !health.isAccelerometerStuck;
     if (isConfirmed) {
-      return health.isDeviceDisplaced ? "unaided" : "aided";
+      return "aided";
     }
     // While GPS can still correct it, hide an attitude that is coarse or that follows a failure.
     const isCoarse = status === "aligning" && faultScore > MAX_ALIGNED_FAULT_SCORE;

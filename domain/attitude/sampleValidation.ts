@@ -9,6 +9,8 @@ export const GPS_TIMEOUT_S = 3.5;
 export const MIN_NAVIGATION_SPEED_MPS = 3;
 /** About 30 kt. A slower aircraft is on the ground, or in a strong headwind. */
 export const MIN_FLIGHT_SPEED_MPS = 15;
+/** A takeoff run ends within this time of passing a taxi speed. */
+export const TAKEOFF_RUN_S = 20;
 /** A longer interval between two fixes means that one was missed. */
 export const MAX_CONSECUTIVE_FIX_INTERVAL_S = 1.6;
 

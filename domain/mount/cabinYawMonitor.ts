@@ -19,16 +19,17 @@ const PERSISTENCE_S = 2;
 /**
  * Returns a function that finds a flat device whose assumed top edge does not point forward, which
  * gravity cannot reveal. It compares the horizontal force with that of an aircraft that moves
- * forward, and returns the rotation about the vertical that corrects the axes: 0, ±90 or 180°.
+ * forward, and returns the rotation about the vertical that corrects the axes: 0, ±90 or 180°,
+ * or null while the aircraft does not accelerate enough to tell.
  */
-export function createCabinYawMonitor(): (observation: MountObservation) => number {
+export function createCabinYawMonitor(): (observation: MountObservation) => number | null {
   const measured = createVectorLowPassFilter(TIME_CONSTANT_S, [0, 0, 0]);
   const expected = createVectorLowPassFilter(TIME_CONSTANT_S, [0, 0, 0]);
   let previousSpeedMps: number | null = null;
-  let candidateDeg = 0;
+  let candidateDeg: number | null = null;
   let candidateS = 0;
 
-  function measureYawDeg(speedMps: number): number {
+  function measureYawDeg(speedMps: number): number | null {
     const [forwardMps2, rightMps2] = measured.output;
     const [speedRateMps2, centripetalMps2, turnRateRadPerS] = expected.output;
     const alongMps2 = Math.abs(turnRateRadPerS) < MAX_STRAIGHT_RATE_RAD_PER_S ? speedRateMps2 : 0;
@@ -37,7 +38,7 @@ export function createCabinYawMonitor(): (observation: MountObservation) => numb
       Math.hypot(forwardMps2, rightMps2) < MIN_ACCELERATION_MPS2 ||
       Math.hypot(alongMps2, centripetalMps2) < MIN_ACCELERATION_MPS2
     ) {
-      return 0;
+      return null;
     }
     const yawDeg = convertToDegrees(
       Math.atan2(centripetalMps2, alongMps2) - Math.atan2(rightMps2, forwardMps2)
@@ -45,7 +46,7 @@ export function createCabinYawMonitor(): (observation: MountObservation) => numb
     const quarterTurnDeg = roundToStep(yawDeg, 90);
     return Math.abs(yawDeg - quarterTurnDeg) < MAX_YAW_RESIDUAL_DEG
       ? normalizeSignedAngle(quarterTurnDeg)
-      : 0;
+      : null;
   }
 
   return ({
@@ -59,7 +60,7 @@ export function createCabinYawMonitor(): (observation: MountObservation) => numb
     if (!hasAttitude || groundSpeedMps === null || stepS === 0) {
       previousSpeedMps = null;
       candidateS = 0;
-      return 0;
+      return null;
     }
     const [forceX, forceY, forceZ] = wingsLevelForceMps2;
     const pitchRad = convertToRadians(estimate.pitchDeg);
@@ -75,6 +76,6 @@ export function createCabinYawMonitor(): (observation: MountObservation) => numb
     candidateS = yawDeg === candidateDeg ? candidateS + stepS : 0;
     candidateDeg = yawDeg;
     // An unaided tilt error imitates a horizontal force, and carries its own flag meanwhile.
-    return candidateS >= PERSISTENCE_S && estimate.status === "aided" ? candidateDeg : 0;
+    return candidateS >= PERSISTENCE_S && estimate.status === "aided" ? candidateDeg : null;
   };
 }

@@ -1,21 +1,9 @@
-import {
-  MAX_TAXI_SPEED_MPS,
-  MIN_FLIGHT_SPEED_MPS,
-  type MountObservation,
-} from "@/domain/mount/mountObservation";
+import { MIN_FLIGHT_SPEED_MPS, TAKEOFF_RUN_S } from "@/domain/attitude/sampleValidation";
+import type { MountObservation } from "@/domain/mount/mountObservation";
 import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
 import type { VelocityEstimate } from "@/types/attitude";
 import { convertToDegrees } from "@/utils/angles";
 import { clampToRange } from "@/utils/numbers";
-
-/** No aircraft rolls this far nose down, but a raised tail reads so after a three-point levelling. */
-const MIN_RUNWAY_PITCH_DEG = -5.5;
-/** A 3% runway slope at lift-off speed. */
-const MAX_RUNWAY_VERTICAL_SPEED_MPS = 0.8;
-/** A takeoff run ends within this time of leaving taxi speed. */
-const TAKEOFF_RUN_S = 20;
-/** Longer than a bump or an overshoot of the rising tail. */
-const RUNWAY_PERSISTENCE_S = 1.5;
 
 /**
  * Ranges of the angle of attack, relative to cruise. Full flap at its limit speed lowers it by
@@ -38,6 +26,8 @@ const MAX_BANK_DEG = 30;
 const MIN_CROOKED_BALL_ANGLE_DEG = 7;
 /** Longer than a slip on final approach. */
 const CROOKED_PERSISTENCE_S = 75;
+/** 0.36 g sideways: beyond a full slip, and beyond a taxi turn. */
+const MIN_GROSS_BALL_ANGLE_DEG = 20;
 
 /** Returns true for an error in the offset. */
 type LevelCheck = (observation: MountObservation) => boolean;
@@ -55,42 +45,20 @@ function isInRange(angleDeg: number, { minimum, maximum }: typeof PLAUSIBLE_RANG
   return angleDeg >= minimum && angleDeg <= maximum;
 }
 
-/** The result is latched: it proves an error in the offset, which a climb would hide again. */
-function createTakeoffCheck(): LevelCheck {
-  let remainingTakeoffS = 0;
-  let noseDownS = 0;
-  let hasFailed = false;
-
-  return ({ stepS, estimate: { pitchDeg, velocity } }) => {
-    if (velocity) {
-      const isTaxiing = velocity.speedMps < MAX_TAXI_SPEED_MPS;
-      remainingTakeoffS = isTaxiing ? TAKEOFF_RUN_S : remainingTakeoffS - stepS;
-      const isNoseDownOnRunway =
-        !isTaxiing &&
-        remainingTakeoffS > 0 &&
-        Math.abs(velocity.verticalSpeedMps) < MAX_RUNWAY_VERTICAL_SPEED_MPS &&
-        pitchDeg < MIN_RUNWAY_PITCH_DEG;
-      noseDownS = isNoseDownOnRunway ? noseDownS + stepS : 0;
-      hasFailed ||= noseDownS >= RUNWAY_PERSISTENCE_S;
-    }
-    return hasFailed;
-  };
-}
-
 function createAngleOfAttackCheck(): LevelCheck {
   let meanDeg = 0;
   let recentDeg = 0;
   let isMeanImplausible = false;
 
   return ({ stepS, estimate: { rollDeg, pitchDeg, velocity }, ballAngleDeg }) => {
-    const isMeasurable =
-      velocity !== null &&
-      velocity.speedMps > MIN_FLIGHT_SPEED_MPS &&
-      Math.abs(rollDeg - ballAngleDeg) < MAX_BANK_DEG;
+    const isMeasurable = velocity !== null && Math.abs(rollDeg - ballAngleDeg) < MAX_BANK_DEG;
     const angleDeg = isMeasurable ? calculateAngleOfAttackDeg(pitchDeg, velocity) : meanDeg;
-    // The limit keeps a few seconds in the pilot's hand from filling the mean.
-    const limitedDeg = clampToRange(angleDeg, GROSS_RANGE_DEG.minimum, GROSS_RANGE_DEG.maximum);
-    meanDeg += calculateLowPassWeight(stepS, MEAN_TIME_CONSTANT_S) * (limitedDeg - meanDeg);
+    // At a lower speed the angle is a ground attitude, which only the gross range allows for.
+    if (isMeasurable && velocity.speedMps > MIN_FLIGHT_SPEED_MPS) {
+      // The limit keeps a few seconds in the pilot's hand from dominating the mean.
+      const limitedDeg = clampToRange(angleDeg, GROSS_RANGE_DEG.minimum, GROSS_RANGE_DEG.maximum);
+      meanDeg += calculateLowPassWeight(stepS, MEAN_TIME_CONSTANT_S) * (limitedDeg - meanDeg);
+    }
     recentDeg += calculateLowPassWeight(stepS, RECENT_TIME_CONSTANT_S) * (angleDeg - recentDeg);
     isMeanImplausible = !isInRange(
       meanDeg,
@@ -113,6 +81,20 @@ function createBallCheck(): LevelCheck {
   };
 }
 
+/** Covers the low speeds and the takeoff run, where the estimator detects no displacement. */
+function createSlowRollCheck(): LevelCheck {
+  let remainingTakeoffS = 0;
+
+  return ({ stepS, estimate: { velocity }, ballAngleDeg }) => {
+    if (!velocity) {
+      return false;
+    }
+    const isSlow = velocity.speedMps < MIN_FLIGHT_SPEED_MPS;
+    remainingTakeoffS = isSlow ? TAKEOFF_RUN_S : remainingTakeoffS - stepS;
+    return remainingTakeoffS > 0 && Math.abs(ballAngleDeg) > MIN_GROSS_BALL_ANGLE_DEG;
+  };
+}
+
 /**
  * Returns a function that is true while the mount offset contradicts the motion of the aircraft.
  * Create a new one for each offset.
@@ -121,15 +103,15 @@ export function createLevelMonitor(): (
   observation: MountObservation,
   isYokeMode: boolean
 ) => boolean {
-  const checkTakeoff = createTakeoffCheck();
   const checkAngleOfAttack = createAngleOfAttackCheck();
   const checkBall = createBallCheck();
+  const checkSlowRoll = createSlowRollCheck();
 
   return (observation, isYokeMode) => {
-    const hasTakeoffError = checkTakeoff(observation);
     const hasPitchError = checkAngleOfAttack(observation);
+    const isCrooked = checkBall(observation);
+    const isRolled = checkSlowRoll(observation);
     // In yoke mode the roll of the device does not reach the display.
-    const hasRollError = checkBall(observation) && !isYokeMode;
-    return hasTakeoffError || hasPitchError || hasRollError;
+    return hasPitchError || (!isYokeMode && (isCrooked || isRolled));
   };
 }

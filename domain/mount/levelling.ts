@@ -1,11 +1,9 @@
 import { vec3 } from "gl-matrix";
+import { MIN_FLIGHT_SPEED_MPS } from "@/domain/attitude/sampleValidation";
 import { addVectors, rotateVectorInversely, ZERO_VECTOR } from "@/domain/attitude/vectorMath";
-import {
-  MAX_PARKED_SPEED_MPS,
-  MIN_FLIGHT_SPEED_MPS,
-  type MountObservation,
-} from "@/domain/mount/mountObservation";
+import { MAX_PARKED_SPEED_MPS, type MountObservation } from "@/domain/mount/mountObservation";
 import { calculateDownVector, calculateMountOffset } from "@/domain/mount/mountRotation";
+import { createSlipDetector } from "@/domain/mount/slipDetector";
 import type { Quaternion, Vector3, VelocityEstimate } from "@/types/attitude";
 import type { LevellingRefusal, MountMeasurement } from "@/types/flight";
 import { convertToDegrees, convertToRadians, normalizeSignedAngle } from "@/utils/angles";
@@ -16,6 +14,11 @@ const MAX_PARKED_RATE_DEG_PER_S = 2;
 const MAX_GRAVITY_ERROR_MPS2 = 1;
 /** A plumb line that is further from the estimated vertical shows an acceleration. */
 const MAX_PLUMB_LINE_ERROR_DEG = 5;
+/**
+ * Without GPS, only vibration separates a steady climb or a gentle turn from rest. This is several
+ * times the noise of a phone's accelerometer, and below the vibration of a running engine.
+ */
+const MAX_RESTING_VIBRATION_MPS2 = 0.35;
 
 /** Flight is judged and averaged over this window, which evens out light turbulence. */
 const FLIGHT_WINDOW_S = 4;
@@ -56,10 +59,17 @@ function measureUprightOffset(screenDown: Vector3): MountMeasurement {
   return isUpright ? { status: "measured", offset } : { status: "notUpright" };
 }
 
-function measureParked(observation: MountObservation, mount: Quaternion): MountMeasurement {
+function measureParked(
+  observation: MountObservation,
+  mount: Quaternion,
+  hasFix: boolean
+): MountMeasurement {
   const { estimate, hasAttitude, apparentDownMps2, angularSpeedDegPerS } = observation;
   if (angularSpeedDegPerS > MAX_PARKED_RATE_DEG_PER_S) {
     return { status: "moving" };
+  }
+  if (!hasFix && observation.vibrationMps2 > MAX_RESTING_VIBRATION_MPS2) {
+    return { status: "vibrating" };
   }
   // A wrong offset can be the reason that there is no estimate, so levelling works without one.
   const down = hasAttitude ? calculateDownVector(estimate) : apparentDownMps2;
@@ -92,7 +102,7 @@ function findManoeuvre(
   return speedChangeMps2 > MAX_SPEED_CHANGE_MPS2 ? "accelerating" : null;
 }
 
-function measureInFlight(records: FlightRecord[]): MountMeasurement {
+function measureInFlight(records: FlightRecord[], isSlipping: boolean): MountMeasurement {
   const [first] = records;
   const last = records.at(-1);
   if (!(first && last) || last.timeS - first.timeS < MIN_FLIGHT_WINDOW_S) {
@@ -105,9 +115,10 @@ function measureInFlight(records: FlightRecord[]): MountMeasurement {
     return { status: manoeuvre };
   }
   const meanDown = records.reduce((sum, { down }) => addVectors(sum, down), ZERO_VECTOR);
-  return records.some(({ down }) => calculateAngleDeg(down, meanDown) > MAX_ATTITUDE_SCATTER_DEG)
-    ? { status: "moving" }
-    : measureUprightOffset(meanDown);
+  if (records.some(({ down }) => calculateAngleDeg(down, meanDown) > MAX_ATTITUDE_SCATTER_DEG)) {
+    return { status: "moving" };
+  }
+  return isSlipping ? { status: "slipping" } : measureUprightOffset(meanDown);
 }
 
 /** `mount` is the rotation from screen axes to the aircraft axes of the observation. */
@@ -118,6 +129,8 @@ export interface Levelling {
 
 /** Measures the mount offset, when parked or in straight and level flight. */
 export function createLevelling(): Levelling {
+  const detectSlip = createSlipDetector();
+  let isSlipping = false;
   let latest: { observation: MountObservation; mount: Quaternion } | null = null;
   let records: FlightRecord[] = [];
   let timeS = 0;
@@ -127,12 +140,13 @@ export function createLevelling(): Levelling {
       const { stepS, estimate } = observation;
       latest = { observation, mount };
       timeS += stepS;
-      if (!estimate.velocity) {
+      isSlipping = detectSlip(observation);
+      if (!estimate.deviceVelocity) {
         records = [];
       } else if (timeS - (records.at(-1)?.timeS ?? 0) >= RECORD_INTERVAL_S) {
         const down = rotateVectorInversely(mount, calculateDownVector(estimate));
         records = records.filter((record) => timeS - record.timeS <= FLIGHT_WINDOW_S);
-        records.push({ timeS, down, velocity: estimate.velocity });
+        records.push({ timeS, down, velocity: estimate.deviceVelocity });
       }
     },
     measureOffset({ isAirborne, speedMps }) {
@@ -141,11 +155,11 @@ export function createLevelling(): Levelling {
       }
       // The flight phase changes some seconds after the speed does.
       if (isAirborne || (speedMps ?? 0) >= MIN_FLIGHT_SPEED_MPS) {
-        return measureInFlight(records);
+        return measureInFlight(records, isSlipping);
       }
       return (speedMps ?? 0) > MAX_PARKED_SPEED_MPS
         ? { status: "rolling" }
-        : measureParked(latest.observation, latest.mount);
+        : measureParked(latest.observation, latest.mount, speedMps !== null);
     },
   };
 }

@@ -1,4 +1,5 @@
-import { MIN_FLIGHT_SPEED_MPS, type MountObservation } from "@/domain/mount/mountObservation";
+import { MIN_FLIGHT_SPEED_MPS } from "@/domain/attitude/sampleValidation";
+import type { MountObservation } from "@/domain/mount/mountObservation";
 import { calculateLowPassWeight, createVectorLowPassFilter } from "@/domain/sensors/lowPassFilter";
 import type { Vector3 } from "@/types/attitude";
 import { convertToDegrees, normalizeSignedAngle } from "@/utils/angles";

@@ -5,8 +5,9 @@ import { createCabinYawMonitor } from "@/domain/mount/cabinYawMonitor";
 import { createGroundAttitudeMonitor } from "@/domain/mount/groundAttitudeMonitor";
 import { createLevelMonitor } from "@/domain/mount/levelMonitor";
 import { createLiftBankFilter } from "@/domain/mount/liftBank";
-import type { MountObservation } from "@/domain/mount/mountObservation";
+import { MAX_PARKED_SPEED_MPS, type MountObservation } from "@/domain/mount/mountObservation";
 import { createMountRotation } from "@/domain/mount/mountRotation";
+import { createTakeoffMonitor } from "@/domain/mount/takeoffMonitor";
 import { createYokeDetector } from "@/domain/mount/yokeDetector";
 import type { MountOffset, Quaternion } from "@/types/attitude";
 import type { FlightSample, MountFault } from "@/types/flight";
@@ -21,6 +22,7 @@ const MIN_FLAT_PITCH_DEG = 55;
 /** The first fault that is present goes on display. */
 const FAULTS_BY_PRIORITY: MountFault[] = [
   "needsLevelling",
+  "mayBeReversed",
   "mountMoving",
   "checkLevel",
   "checkBank",
@@ -34,7 +36,9 @@ type MountValues = Pick<FlightSample, "rollDeg" | "isYokeMode" | "mountFault"> &
 export interface MountMonitor {
   setOffset: (offset: MountOffset) => void;
   setType: (type: MountType) => void;
-  setScreenRotation: (rotationDeg: ScreenRotationDeg) => void;
+  setScreenRotation: (rotationDeg: ScreenRotationDeg, isGuessed: boolean) => void;
+  hasTakeoffLevelError: () => boolean;
+  restoreTakeoffLevelError: () => void;
   /** Returns the rotation from screen axes to aircraft axes: the same object until it changes. */
   getRotation: () => Quaternion;
   addObservation: (observation: MountObservation) => MountValues;
@@ -47,12 +51,18 @@ export function createMountMonitor(): MountMonitor {
   const detectYoke = createYokeDetector();
   let detectImplausibleRest = createGroundAttitudeMonitor();
   let detectLevelError = createLevelMonitor();
+  let detectNoseDownTakeoff = createTakeoffMonitor();
   let measureCabinYaw = createCabinYawMonitor();
 
   let offset: MountOffset = { pitchDeg: 0, rollDeg: 0 };
   let isYokeMode = false;
   let screenRotationDeg: ScreenRotationDeg | null = null;
+  let isRotationGuessed = false;
   let cabinYawDeg = 0;
+  /** An acceleration has shown that the forward axis points forward. */
+  let isCabinYawConfirmed = false;
+  /** Latched, because a climb would hide the error again. */
+  let hasTakeoffLevelError = false;
   let rotation = createMountRotation(offset);
 
   function isFlat(): boolean {
@@ -68,7 +78,25 @@ export function createMountMonitor(): MountMonitor {
     );
     detectImplausibleRest = createGroundAttitudeMonitor();
     detectLevelError = createLevelMonitor();
+    detectNoseDownTakeoff = createTakeoffMonitor();
     measureCabinYaw = createCabinYawMonitor();
+    hasTakeoffLevelError = false;
+  }
+
+  function updateCabinYaw(observation: MountObservation): void {
+    const yawErrorDeg = isFlat() ? measureCabinYaw(observation) : null;
+    if (yawErrorDeg === null) {
+      return;
+    }
+    isCabinYawConfirmed = yawErrorDeg === 0;
+    if (!isCabinYawConfirmed) {
+      changeAxes(normalizeSignedAngle(cabinYawDeg + yawErrorDeg));
+    }
+  }
+
+  function isMovingOnGuessedAxes({ groundSpeedMps }: MountObservation): boolean {
+    const isGuessed = isFlat() && isRotationGuessed && !isCabinYawConfirmed;
+    return isGuessed && (groundSpeedMps ?? 0) > MAX_PARKED_SPEED_MPS;
   }
 
   return {
@@ -81,12 +109,21 @@ export function createMountMonitor(): MountMonitor {
     setType(type) {
       isYokeMode = type === "yoke";
     },
-    setScreenRotation(rotationDeg) {
-      // The offset describes the upright picture in the mount, so a screen rotation leaves it valid.
-      if (rotationDeg !== screenRotationDeg && cabinYawDeg !== 0) {
-        changeAxes(0);
+    setScreenRotation(rotationDeg, isGuessed) {
+      isRotationGuessed = isGuessed;
+      if (rotationDeg === screenRotationDeg) {
+        return;
       }
       screenRotationDeg = rotationDeg;
+      isCabinYawConfirmed = false;
+      // The offset describes the upright picture in the mount, so a screen rotation leaves it valid.
+      if (cabinYawDeg !== 0) {
+        changeAxes(0);
+      }
+    },
+    hasTakeoffLevelError: () => hasTakeoffLevelError,
+    restoreTakeoffLevelError() {
+      hasTakeoffLevelError = true;
     },
     getRotation: () => rotation,
 
@@ -95,16 +132,15 @@ export function createMountMonitor(): MountMonitor {
       const bank = selectBank(observation, lift, isYokeMode);
       const yokeFinding = detectYoke(observation, lift);
       const isLevelled = offset.pitchDeg !== 0 || offset.rollDeg !== 0;
+      hasTakeoffLevelError ||= detectNoseDownTakeoff(observation);
       const faults: Record<MountFault, boolean> = {
         needsLevelling: !isLevelled && detectImplausibleRest(observation, isYokeMode),
+        mayBeReversed: isMovingOnGuessedAxes(observation),
         mountMoving: yokeFinding === "detected" && !isYokeMode,
-        checkLevel: detectLevelError(observation, isYokeMode),
+        checkLevel: detectLevelError(observation, isYokeMode) || hasTakeoffLevelError,
         checkBank: isYokeMode ? bank.isDoubtful : yokeFinding === "suspected",
       };
-      const yawErrorDeg = isFlat() ? measureCabinYaw(observation) : 0;
-      if (yawErrorDeg !== 0) {
-        changeAxes(normalizeSignedAngle(cabinYawDeg + yawErrorDeg));
-      }
+      updateCabinYaw(observation);
       const yokeLoadFactorG = isYokeMode ? lift.liftG : null;
       return {
         rollDeg: bank.rollDeg,

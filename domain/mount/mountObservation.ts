@@ -5,8 +5,6 @@ import type { MotionFilter } from "@/domain/sensors/motionFilter";
 import type { AttitudeEstimate, ImuSample, Vector3 } from "@/types/attitude";
 import { convertToDegrees, convertToRadians } from "@/utils/angles";
 
-/** About 30 kt, below the stall speed of a light aircraft. */
-export const MIN_FLIGHT_SPEED_MPS = 15;
 /** About 20 kt, a fast taxi. */
 export const MAX_TAXI_SPEED_MPS = 10;
 /** About 3 kt, the lowest speed that GPS resolves. */
@@ -32,6 +30,7 @@ export interface MountObservation {
   ballAngleDeg: number;
   /** Filtered, about any axis. */
   angularSpeedDegPerS: number;
+  vibrationMps2: number;
 }
 
 export function createMountObservation(
@@ -59,5 +58,6 @@ export function createMountObservation(
     apparentDownMps2,
     ballAngleDeg: convertToDegrees(Math.atan2(apparentDownMps2[1], apparentDownMps2[2])),
     angularSpeedDegPerS: filter.getAngularSpeedDegPerS(),
+    vibrationMps2: filter.getVibrationMps2(),
   };
 }

@@ -17,6 +17,12 @@ export const MOUNT_STATES: ScreenState[] = [
     elapsedMs: 16_000,
     prepare: tapButtons("Level now"),
   },
+  {
+    name: "mount-may-be-reversed-help",
+    scenario: "mount-may-be-reversed",
+    elapsedMs: 8000,
+    prepare: tapButtons("MAY BE REVERSED"),
+  },
   { name: "mount-yoke-detected", ...YOKE_DETECTED },
   { name: "mount-moving-help", ...YOKE_DETECTED, prepare: tapButtons("Undo", "MOUNT MOVING") },
   {

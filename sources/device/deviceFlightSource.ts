@@ -10,7 +10,6 @@ import {
   type MotionPipeline,
   NO_MOTION_VALUES,
 } from "@/sources/device/motionPipeline";
-import type { AttitudeEstimator } from "@/types/attitude";
 import type { DeviceFlightSource, FlightSourceListener } from "@/types/flight";
 import type { LocationSensor, MotionReading, MotionSensor } from "@/types/sensors";
 import type { AppLifecycle, Clock } from "@/types/services";
@@ -20,7 +19,6 @@ interface DeviceFlightSourceDependencies {
   lifecycle: AppLifecycle;
   locationSensor: LocationSensor;
   motionSensor: MotionSensor;
-  createEstimator?: () => AttitudeEstimator;
 }
 
 interface SensorSubscription {
@@ -95,17 +93,18 @@ function subscribeToSensors(
   };
 }
 
-/** Each subscription has its own estimator and filters, so only the mount's state spans a pause. */
+/** Each subscription has its own estimator and filters, and shares `mount` and `gyroDiagnosis`. */
 export function createDeviceFlightSource(
   dependencies: DeviceFlightSourceDependencies
 ): DeviceFlightSource {
-  const { clock, locationSensor, createEstimator = createAttitudeEstimator } = dependencies;
+  const { clock, locationSensor } = dependencies;
   const subscriptions = new Set<SensorSubscription>();
   const mount = createMountMonitor();
+  const gyroDiagnosis = { isAxisReversed: false };
 
   return {
     subscribe(listener) {
-      const motionPipeline = createMotionPipeline(createEstimator(), mount);
+      const motionPipeline = createMotionPipeline(createAttitudeEstimator(gyroDiagnosis), mount);
       const subscription = subscribeToSensors(dependencies, motionPipeline, listener);
       subscriptions.add(subscription);
       return () => {
@@ -116,6 +115,8 @@ export function createDeviceFlightSource(
 
     setMountOffset: mount.setOffset,
     setMountType: mount.setType,
+    hasTakeoffLevelError: mount.hasTakeoffLevelError,
+    restoreTakeoffLevelError: mount.restoreTakeoffLevelError,
 
     measureMountOffset(flightPhase) {
       const [subscription] = subscriptions;

@@ -72,8 +72,8 @@ export function createMotionPipeline(
   }
 
   /** Carries the estimator and the filter over a change of the mount or of the screen rotation. */
-  function updateAxes({ screenRotationDeg }: MotionReading): void {
-    mount.setScreenRotation(screenRotationDeg);
+  function updateAxes({ screenRotationDeg, isRotationGuessed = false }: MotionReading): void {
+    mount.setScreenRotation(screenRotationDeg, isRotationGuessed);
     const nextRotation = mount.getRotation();
     const screenChangeDeg =
       screenRotationDeg - (previousReading?.screenRotationDeg ?? screenRotationDeg);

@@ -1,4 +1,9 @@
-import { findPeak, startFlight } from "@/__tests__/domain/mount/flyOnMount";
+import {
+  findPeak,
+  listFaults,
+  listMisleadingRows,
+  startFlight,
+} from "@/__tests__/domain/mount/flyOnMount";
 import { createCasePlan } from "@/benchmarks/attitude/faultCases";
 import { createRotationDeg } from "@/benchmarks/attitude/faultModels";
 import { calculatePulse, calculateRamp } from "@/benchmarks/attitude/randomFlights";
@@ -17,12 +22,12 @@ const DEPARTURE = {
 };
 
 /** The screen axes of the flat device are turned by `yawDeg` about the vertical. */
-function startFlatFlight(plan, yawDeg) {
+function startFlatFlight(plan, yawDeg, isRotationGuessed = false) {
   const devicePose = composeRotations(
     createRotationDeg([0, 0, yawDeg]),
     createRotationDeg([0, FLAT_OFFSET.pitchDeg, 0])
   );
-  return startFlight({ ...plan, devicePose }, { offset: FLAT_OFFSET });
+  return startFlight({ ...plan, devicePose }, { offset: FLAT_OFFSET, isRotationGuessed });
 }
 
 function findPeakErrorDeg(rows) {
@@ -60,7 +65,33 @@ test("a screen rotation replaces the correction", () => {
   const uncorrectedRotation = flight.mount.getRotation();
   flight.flyUntil(20);
 
-  flight.mount.setScreenRotation(-90);
+  flight.mount.setScreenRotation(-90, false);
 
   expect(flight.mount.getRotation()).toEqual(uncorrectedRotation);
+});
+
+describe("with a guessed screen rotation", () => {
+  test.each([180, 90, -90])("a device turned by %d° never misleads in flight", (yawDeg) => {
+    const rows = startFlatFlight(createCasePlan("baseline", 5), yawDeg, true).flyUntil(60);
+
+    expect(listMisleadingRows(rows)).toHaveLength(0);
+  });
+
+  test("a parked device has no flag", () => {
+    expect(listFaults(startFlatFlight(DEPARTURE, 0, true).flyUntil(5))).toEqual([]);
+  });
+
+  test.each([0, 180])("the takeoff run clears the flag of a device turned by %d°", (yawDeg) => {
+    const flight = startFlatFlight(DEPARTURE, yawDeg, true);
+    flight.flyUntil(20);
+
+    expect(listFaults(flight.flyUntil(30))).toEqual([]);
+  });
+
+  test("the first turn clears the flag after a launch in flight", () => {
+    const flight = startFlatFlight(createCasePlan("baseline", 5), 0, true);
+    flight.flyUntil(35);
+
+    expect(listFaults(flight.flyUntil(45))).toEqual([]);
+  });
 });

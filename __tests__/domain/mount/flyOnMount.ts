@@ -11,7 +11,7 @@ const IMU_RATE_HZ = 30;
 /** `flyUntil` continues the flight, and returns the pipeline's output and its errors for that leg. */
 export function startFlight(
   plan,
-  { mountType = "fixed", offset = { pitchDeg: 0, rollDeg: 0 } } = {}
+  { mountType = "fixed", offset = { pitchDeg: 0, rollDeg: 0 }, isRotationGuessed = false } = {}
 ) {
   const mount = createMountMonitor();
   mount.setType(mountType);
@@ -32,7 +32,10 @@ export function startFlight(
       if (fix) {
         pipeline.addGpsMeasurement(fix, 1000 * timeS);
       }
-      const values = pipeline.addReading({ ...imu, screenRotationDeg: 90 }, 1000 * timeS);
+      const values = pipeline.addReading(
+        { ...imu, screenRotationDeg: 90, isRotationGuessed },
+        1000 * timeS
+      );
       const truth = calculateRollAndPitch(aircraftAttitude);
       rows.push({
         ...values,
@@ -53,6 +56,16 @@ export function startFlight(
 
 export function findPeak(rows, field) {
   return Math.max(...rows.map((row) => Math.abs(row[field])));
+}
+
+/** Returns the rows that show an error of more than 10° without a flag. */
+export function listMisleadingRows(rows) {
+  return rows.filter(
+    ({ attitudeStatus, mountFault, rollErrorDeg, pitchErrorDeg }) =>
+      attitudeStatus === "aided" &&
+      mountFault === null &&
+      Math.hypot(rollErrorDeg, pitchErrorDeg) > 10
+  );
 }
 
 /** Returns each fault that occurs in `rows`, in order of first occurrence. */

@@ -61,3 +61,64 @@ test("measures the pose within 1.5° in level flight that rocks by 3°", () => {
 
   expect(Math.hypot(pitchDeg + 20, rollDeg)).toBeLessThan(1.5);
 });
+
+test("measures the new pose of a device that was remounted in flight", () => {
+  const getDevicePose = (timeS) => createRotationDeg([0, -20 * calculateRamp(timeS, 20, 1), 0]);
+  const flight = startFlight({ ...CRUISE, getDevicePose });
+  flight.flyUntil(28);
+
+  const { offset } = flight.measureOffset("airborne");
+
+  expect(Math.abs(offset.pitchDeg + 20)).toBeLessThan(1.5);
+});
+
+test("refuses in a straight slip", () => {
+  // The pitch holds the altitude.
+  const controls = { bankDeg: 13, sideslipDeg: 15, pitchDeg: 3.4 };
+
+  expect(measureInManoeuvre(controls)).toEqual({ status: "slipping" });
+});
+
+test("accepts a mount that has been crooked for longer than a slip", () => {
+  const getDevicePose = (timeS) => createRotationDeg([10 * calculateRamp(timeS, 10, 1), 0, 0]);
+  const flight = startFlight({ ...CRUISE, getDevicePose });
+  flight.flyUntil(45);
+
+  expect(flight.measureOffset("airborne").status).toBe("measured");
+});
+
+test("accepts a crooked mount at once after a launch in flight", () => {
+  const flight = startFlight({ ...CRUISE, devicePose: createRotationDeg([10, 0, 0]) });
+  flight.flyUntil(12);
+
+  expect(flight.measureOffset("airborne").status).toBe("measured");
+});
+
+describe("before the flight phase is airborne", () => {
+  const NO_GPS = { hasGps: () => false };
+
+  function measureAfterLaunch(plan) {
+    const flight = startFlight(plan);
+    flight.flyUntil(10);
+    return flight.measureOffset("parked");
+  }
+
+  test.each([
+    ["a 5° bank", { bankDeg: 5 }],
+    ["a steady 7° climb", { pitchDeg: 7 }],
+  ])("refuses in %s without GPS", (_description, controls) => {
+    const plan = { ...CRUISE, ...NO_GPS, getControls: () => controls };
+
+    expect(measureAfterLaunch(plan)).toEqual({ status: "vibrating" });
+  });
+
+  test("accepts a parked aircraft without GPS when the engine is stopped", () => {
+    const plan = { airspeedMps: 0, ...NO_GPS, sensorErrors: { accelerometerNoiseMps2: 0.05 } };
+
+    expect(measureAfterLaunch(plan).status).toBe("measured");
+  });
+
+  test("accepts a parked aircraft with GPS when the engine is running", () => {
+    expect(measureAfterLaunch({ airspeedMps: 0 }).status).toBe("measured");
+  });
+});

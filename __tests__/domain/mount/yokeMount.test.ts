@@ -7,8 +7,14 @@ import {
 } from "@/benchmarks/attitude/faultModels";
 import { createRandom } from "@/benchmarks/attitude/random";
 import { calculatePulse, calculateRamp } from "@/benchmarks/attitude/randomFlights";
+import { calculateRms } from "@/benchmarks/support/statistics";
 
 const YOKE_MODE = { mountType: "yoke" };
+/**
+ * Half of the 10° that counts as misleading. The lead of the lift filter cancels its delay only at
+ * a constant roll rate, so an abrupt roll lags by up to 3°, and vibration adds up to 2°.
+ */
+const MAX_PEAK_BANK_ERROR_DEG = 5;
 
 /** Holds 30° of bank from 20 s to 35 s. */
 function createTurn(createMount = createYokeMount) {
@@ -33,7 +39,16 @@ describe("with Yoke selected", () => {
     const flight = startFlight(createTurn(), YOKE_MODE);
     flight.flyUntil(15);
 
-    expect(findPeak(flight.flyUntil(45), "rollErrorDeg")).toBeLessThan(5);
+    expect(findPeak(flight.flyUntil(45), "rollErrorDeg")).toBeLessThan(MAX_PEAK_BANK_ERROR_DEG);
+  });
+
+  test("holds the bank within 2° RMS through a turn", () => {
+    const flight = startFlight(createTurn(), YOKE_MODE);
+    flight.flyUntil(15);
+
+    const errorsDeg = flight.flyUntil(45).map(({ rollErrorDeg }) => rollErrorDeg);
+
+    expect(calculateRms(errorsDeg)).toBeLessThan(2);
   });
 
   test("raises no flag for the deflection of a long roll", () => {

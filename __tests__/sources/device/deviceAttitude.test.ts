@@ -123,6 +123,17 @@ describe("with a wrong report of the iOS screen orientation", () => {
     expect(getAttitudeErrorDeg(device, { rollDeg: 0, pitchDeg: 0 })).toBeLessThan(1);
   });
 
+  test("a flat iPhone in straight flight is flagged", async () => {
+    const mountPose = { pitchDeg: -90, rollDeg: 0 };
+    const device = await subscribeToSimulatedDevice({ mountPose, profile: createTurnProfile(0) });
+    device.flightSource.setMountOffset(mountPose);
+
+    device.orientationModule.setOrientation(ORIENTATIONS.LANDSCAPE_LEFT);
+    device.advanceFlight(5);
+
+    expect(device.samples.at(-1).mountFault).toBe("mayBeReversed");
+  });
+
   test("a flat iPhone reads a right turn as a right bank", async () => {
     const mountPose = { pitchDeg: -90, rollDeg: 0 };
     const device = await subscribeToSimulatedDevice({ mountPose, profile: createTurnProfile(20) });
@@ -146,4 +157,30 @@ test("CHECK LEVEL stays after the sensors restart, as they do after the backgrou
   device.emitFrame();
 
   expect(onSample.mock.lastCall[0].mountFault).toBe("checkLevel");
+});
+
+test("a flat Android device, which knows its rotation, has no flag in straight flight", async () => {
+  const mountPose = { pitchDeg: -90, rollDeg: 0 };
+  const profile = createTurnProfile(0);
+  const device = await subscribeToSimulatedDevice({ platform: "android", mountPose, profile });
+  device.flightSource.setMountOffset(mountPose);
+
+  device.advanceFlight(5);
+
+  expect(device.samples.at(-1).mountFault).toBeNull();
+});
+
+test("ATT FAIL for a reversed gyro axis stays after the sensors restart", async () => {
+  const device = await subscribeToSimulatedDevice({ profile: createTurnProfile(30) });
+  const { emitPayload } = device.motionModule;
+  device.motionModule.emitPayload = ({ rotationRate, ...payload }) =>
+    emitPayload({ ...payload, rotationRate: { ...rotationRate, alpha: -rotationRate.alpha } });
+  device.advanceFlight(30);
+  device.unsubscribe();
+  const onSample = jest.fn();
+
+  device.flightSource.subscribe({ onSample, onLocationAccess: jest.fn() });
+  device.advanceFlight(0.5);
+
+  expect(onSample.mock.lastCall[0].attitudeStatus).toBe("failed");
 });
