@@ -20,31 +20,43 @@ function measureBand(canvas, color, inset) {
   return [convertRowToSpeed(bottom), convertRowToSpeed(top)];
 }
 
-test("acceptance check 3: the demo's speed tape draws white 40–70, green 45–100, yellow 100–120 and red at 120", async () => {
-  const aircraft = createSampleAircraft({ vs0: 40, vs1: 45, vfe: 70, vno: 100, vne: 120 });
-  await renderApp({ storedData: { aircraftList: [aircraft], settings: { demoMode: true } } });
-  await advanceTime(2500);
-
-  const canvas = captureFlightCanvas();
+describe("acceptance check 3: the demo's speed tape", () => {
   const { flapBand, overlayNormalBand, overlayCautionBand, overlayWarningBand } = PALETTES.dark;
-  const belowReadout = {
-    ...TAPE_WINDOW,
-    x: TAPE_WINDOW.x + TAPE_WINDOW.width - 14,
-    width: 1,
-    y: FLIGHT_LAYOUT.center.y + 10,
-  };
-  const whiteBounds = canvas.findColorBounds(flapBand, {
-    ...belowReadout,
-    height: TAPE_WINDOW.height / 2 - 10,
-  });
-  const [yellowFromKt, yellowToKt] = measureBand(canvas, overlayCautionBand, 6);
-  const [redFromKt, redToKt] = measureBand(canvas, overlayWarningBand, 6);
+  let canvas = null;
 
-  expect([whiteBounds.bottom, whiteBounds.top].map(convertRowToSpeed).map(Math.round)).toEqual([
-    40, 70,
-  ]);
-  expect(measureBand(canvas, overlayNormalBand, 6).map(Math.round)).toEqual([45, 100]);
-  expect(yellowFromKt).toBeCloseTo(100, 0);
-  expect(yellowToKt).toBeCloseTo(redFromKt, 0);
-  expect((redFromKt + redToKt) / 2).toBeCloseTo(120, 0);
+  beforeEach(async () => {
+    const aircraft = createSampleAircraft({ vs0: 40, vs1: 45, vfe: 70, vno: 100, vne: 120 });
+    await renderApp({ storedData: { aircraftList: [aircraft], settings: { demoMode: true } } });
+    await advanceTime(2500);
+    canvas = captureFlightCanvas();
+  });
+
+  test("is white from 40 to 70 kt", () => {
+    const { top, bottom } = canvas.findColorBounds(flapBand, {
+      x: TAPE_WINDOW.x + TAPE_WINDOW.width - 14,
+      y: FLIGHT_LAYOUT.center.y + 10,
+      width: 1,
+      height: TAPE_WINDOW.height / 2 - 10,
+    });
+
+    expect([bottom, top].map(convertRowToSpeed).map(Math.round)).toEqual([40, 70]);
+  });
+
+  test("is green from 45 to 100 kt", () => {
+    expect(measureBand(canvas, overlayNormalBand, 6).map(Math.round)).toEqual([45, 100]);
+  });
+
+  test("is yellow from 100 kt to the red line", () => {
+    const [yellowFromKt, yellowToKt] = measureBand(canvas, overlayCautionBand, 6);
+    const [redFromKt] = measureBand(canvas, overlayWarningBand, 6);
+
+    expect(yellowFromKt).toBeCloseTo(100, 0);
+    expect(yellowToKt).toBeCloseTo(redFromKt, 0);
+  });
+
+  test("has a red line at 120 kt", () => {
+    const [redFromKt, redToKt] = measureBand(canvas, overlayWarningBand, 6);
+
+    expect((redFromKt + redToKt) / 2).toBeCloseTo(120, 0);
+  });
 });

@@ -9,17 +9,28 @@ import { createManualLifecycle } from "@/dev/manualLifecycle";
 import { createSimulatedFlightSource } from "@/dev/sensors/simulatedFlightSource";
 import { systemClock } from "@/utils/systemClock";
 
-test("acceptance check 9: denied permission shows NO GPS, dashes and a link to system settings", async () => {
-  const environment = { clock: systemClock, lifecycle: createManualLifecycle() };
-  const app = await renderApp({
-    flightSource: createSimulatedFlightSource(environment, { locationAccess: "denied" }),
+describe("acceptance check 9: denied permission", () => {
+  let app = null;
+
+  beforeEach(async () => {
+    const environment = { clock: systemClock, lifecycle: createManualLifecycle() };
+    app = await renderApp({
+      flightSource: createSimulatedFlightSource(environment, { locationAccess: "denied" }),
+    });
+    await advanceTime(3000);
   });
-  await advanceTime(3000);
 
-  await pressButton("Open settings");
+  test("shows NO GPS", () => {
+    expect(screen.getByText("NO GPS")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("NO GPS")).toBeOnTheScreen();
-  expect(getAccessibilityValue("Groundspeed")).toBe("—");
-  expect(getAccessibilityValue("GPS altitude")).toBe("—");
-  expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
+  test("shows a dash on both tapes", () => {
+    expect(["Groundspeed", "GPS altitude"].map(getAccessibilityValue)).toEqual(["—", "—"]);
+  });
+
+  test("links to the system settings", async () => {
+    await pressButton("Open settings");
+
+    expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
 });

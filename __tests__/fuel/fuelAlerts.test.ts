@@ -4,13 +4,13 @@ import {
   getFuel,
   launchAirborne,
   launchWithFuel,
-  MINUTE_MS,
   RIGHT_ID,
   takeOff,
 } from "@/__tests__/fuel/launchFuel";
 import { CRUISE, launchFlight, PARKED } from "@/__tests__/support/launchFlight";
+import { MS_PER_MINUTE } from "@/utils/units";
 
-const SWITCH_DUE = { reminderMin: 30, timeOnTankMs: 30 * MINUTE_MS };
+const SWITCH_DUE = { reminderMin: 30, timeOnTankMs: 30 * MS_PER_MINUTE };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -83,7 +83,7 @@ test("acknowledging one low tank does not silence the next", async () => {
 test("an estimate that turns unconfirmed in flight sounds once", async () => {
   const app = await launchAirborne();
 
-  await app.visitBackground(0, -MINUTE_MS);
+  await app.visitBackground(0, -MS_PER_MINUTE);
   await app.fly(CRUISE, 30_000);
 
   expect(app.playAlertSound.mock.calls).toEqual([["caution"]]);

@@ -6,16 +6,15 @@ import {
   LEFT_ID,
   launchAirborne,
   launchWithFuel,
-  MINUTE_MS,
   RIGHT_ID,
   takeOff,
 } from "@/__tests__/fuel/launchFuel";
 import { CRUISE, PARKED, stepWallClock } from "@/__tests__/support/launchFlight";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@/utils/units";
 
 const TAXI = { ...PARKED, groundSpeedKt: 10 };
-const TEN_MINUTES_MS = 10 * MINUTE_MS;
-const HOUR_MS = 60 * MINUTE_MS;
+const TEN_MINUTES_MS = 10 * MS_PER_MINUTE;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -31,7 +30,7 @@ async function visitBackground(app, durationMs) {
 
 async function landAircraft(app) {
   await app.fly(TAXI, 5000);
-  await app.fly(PARKED, 2 * MINUTE_MS);
+  await app.fly(PARKED, 2 * MS_PER_MINUTE);
 }
 
 test("publishes no summary until fuel is set", async () => {
@@ -43,11 +42,11 @@ test("publishes no summary until fuel is set", async () => {
 test("72 L at 18 L/h reads 3:30 when set, and 2:40 in the 50th minute from the taxi", async () => {
   const app = await launchWithFuel(null);
   await getFuel(app).setFuel("kitfox", createEntry());
-  await app.fly(PARKED, 5 * MINUTE_MS);
+  await app.fly(PARKED, 5 * MS_PER_MINUTE);
   const parkedTime = getFuel(app).summary.timeToReserveText;
 
-  await app.fly(TAXI, 5 * MINUTE_MS);
-  await app.fly(CRUISE, 45 * MINUTE_MS);
+  await app.fly(TAXI, 5 * MS_PER_MINUTE);
+  await app.fly(CRUISE, 45 * MS_PER_MINUTE);
 
   expect([parkedTime, getFuel(app).summary.timeToReserveText]).toEqual(["3:30", "2:40"]);
 });
@@ -72,7 +71,7 @@ describe("10 minutes in flight burn 3 L and leave the estimate confirmed", () =>
       return app;
     },
     "with the clock stepped forward an hour": async (app) => {
-      stepWallClock(60 * MINUTE_MS);
+      stepWallClock(60 * MS_PER_MINUTE);
       await app.fly(CRUISE, TEN_MINUTES_MS);
       return app;
     },
@@ -93,7 +92,7 @@ describe("10 minutes in flight burn 3 L and leave the estimate confirmed", () =>
 test("a clock step just before a restart does not count as flight time", async () => {
   const app = await launchAirborne();
   const initialL = getRemainingL(app);
-  stepWallClock(60 * MINUTE_MS);
+  stepWallClock(60 * MS_PER_MINUTE);
   await app.fly(CRUISE, 2000);
 
   const nextApp = await app.restart(TEN_MINUTES_MS - 2000, { flight: CRUISE });
@@ -114,10 +113,10 @@ test("stops burning after the landing", async () => {
 test("reports the fuel used by a landed flight, also after a restart", async () => {
   const app = await launchAirborne();
   const flightId = app.getFlightState().flight.id;
-  await app.fly(CRUISE, 20 * MINUTE_MS);
+  await app.fly(CRUISE, 20 * MS_PER_MINUTE);
   await landAircraft(app);
 
-  const nextApp = await app.restart(MINUTE_MS);
+  const nextApp = await app.restart(MS_PER_MINUTE);
 
   expect(getFuel(nextApp).getFuelUsedL(flightId)).toBeCloseTo(6.2, 0);
 });
@@ -125,7 +124,7 @@ test("reports the fuel used by a landed flight, also after a restart", async () 
 test("reports no fuel used for a flight in which fuel was first set", async () => {
   const app = await launchAirborne(null);
   await getFuel(app).setFuel("kitfox", createEntry());
-  await app.fly(CRUISE, MINUTE_MS);
+  await app.fly(CRUISE, MS_PER_MINUTE);
 
   expect(getFuel(app).getFuelUsedL(app.getFlightState().flight.id)).toBeNull();
 });
@@ -168,7 +167,7 @@ describe("selecting another aircraft in flight", () => {
 
 describe("the estimate turns unconfirmed", () => {
   const causes = {
-    longStop: async () => (await launchWithFuel()).restart(12 * 60 * MINUTE_MS),
+    longStop: async () => (await launchWithFuel()).restart(12 * 60 * MS_PER_MINUTE),
     missedTakeoff: async () => {
       const app = await launchWithFuel({}, { flight: CRUISE });
       await app.fly(CRUISE, 10_000);
@@ -176,15 +175,15 @@ describe("the estimate turns unconfirmed", () => {
     },
     missedLanding: async () => {
       const app = await (await launchAirborne()).restart(TEN_MINUTES_MS);
-      await app.fly(PARKED, 2 * MINUTE_MS);
+      await app.fly(PARKED, 2 * MS_PER_MINUTE);
       return app;
     },
     lastSeenTaxiing: async () => {
       const app = await launchWithFuel();
-      await app.fly(TAXI, MINUTE_MS);
-      return visitBackground(app, 60 * MINUTE_MS);
+      await app.fly(TAXI, MS_PER_MINUTE);
+      return visitBackground(app, 60 * MS_PER_MINUTE);
     },
-    clockBackwards: async () => visitBackground(await launchWithFuel(), -MINUTE_MS),
+    clockBackwards: async () => visitBackground(await launchWithFuel(), -MS_PER_MINUTE),
     tanksChanged: async () => {
       const app = await launchWithFuel();
       await app.stores.aircraft.getState().saveTanks("kitfox", KITFOX.tanks.slice(0, 1));
@@ -193,7 +192,7 @@ describe("the estimate turns unconfirmed", () => {
   };
 
   test.each(Object.keys(causes))("for %s, and stays so across a restart", async (reason) => {
-    const app = await (await causes[reason]()).restart(2 * MINUTE_MS);
+    const app = await (await causes[reason]()).restart(2 * MS_PER_MINUTE);
 
     expect(getFuel(app).summary).toMatchObject({
       unconfirmedReason: reason,
@@ -205,20 +204,20 @@ describe("the estimate turns unconfirmed", () => {
 describe("over 10 minutes without fixes after the taxi out leave the estimate unconfirmed", () => {
   const interruptions = {
     "in the background, from the holding point": async (app) => {
-      await app.fly(PARKED, MINUTE_MS);
-      await visitBackground(app, HOUR_MS);
+      await app.fly(PARKED, MS_PER_MINUTE);
+      await visitBackground(app, MS_PER_HOUR);
     },
-    "without GPS": (app) => app.fly(NO_FIX_FIELDS, 11 * MINUTE_MS),
+    "without GPS": (app) => app.fly(NO_FIX_FIELDS, 11 * MS_PER_MINUTE),
     "in the demo": async (app) => {
       await app.setDemoMode(true);
-      await visitBackground(app, HOUR_MS);
+      await visitBackground(app, MS_PER_HOUR);
       await app.setDemoMode(false);
     },
   };
 
   test.each(Object.keys(interruptions))("%s", async (name) => {
     const app = await launchWithFuel();
-    await app.fly(TAXI, MINUTE_MS);
+    await app.fly(TAXI, MS_PER_MINUTE);
 
     await interruptions[name](app);
     await app.fly(PARKED, 5000);
@@ -230,28 +229,28 @@ describe("over 10 minutes without fixes after the taxi out leave the estimate un
 describe("the background, entered before a probable landing is confirmed", () => {
   async function leaveDuringRollout(durationMs, fieldsOnReturn = PARKED) {
     const app = await launchAirborne();
-    await app.fly(CRUISE, 10 * MINUTE_MS);
+    await app.fly(CRUISE, 10 * MS_PER_MINUTE);
     await app.fly(PARKED, 15_000);
     app.flightSource.script = () => fieldsOnReturn;
     return visitBackground(app, durationMs);
   }
 
   test.each([25, 600])("burns 10 of %d minutes", async (durationMin) => {
-    const app = await leaveDuringRollout(durationMin * MINUTE_MS);
-    await app.fly(PARKED, MINUTE_MS);
+    const app = await leaveDuringRollout(durationMin * MS_PER_MINUTE);
+    await app.fly(PARKED, MS_PER_MINUTE);
 
     expect(getRemainingL(app)).toBeCloseTo(66, 0);
   });
 
   test("does not count towards the fuel used by the flight", async () => {
-    const app = await leaveDuringRollout(25 * MINUTE_MS);
-    await app.fly(PARKED, MINUTE_MS);
+    const app = await leaveDuringRollout(25 * MS_PER_MINUTE);
+    await app.fly(PARKED, MS_PER_MINUTE);
 
     expect(getFuel(app).getFuelUsedL(app.getFlightState().lastLanding.id)).toBeCloseTo(3, 0);
   });
 
   test("burns in full if the aircraft is then found in the air", async () => {
-    const app = await leaveDuringRollout(20 * MINUTE_MS, CRUISE);
+    const app = await leaveDuringRollout(20 * MS_PER_MINUTE, CRUISE);
     await app.fly(CRUISE, 6000);
 
     expect(getRemainingL(app)).toBeCloseTo(63, 0);
@@ -259,7 +258,7 @@ describe("the background, entered before a probable landing is confirmed", () =>
 });
 
 test("a confirmation after 45 minutes in the background gives the remaining fuel", async () => {
-  const app = await visitBackground(await launchAirborne(), 45 * MINUTE_MS);
+  const app = await visitBackground(await launchAirborne(), 45 * MS_PER_MINUTE);
   await app.fly(CRUISE, 20_000);
 
   getFuel(app).confirmFuel();
@@ -307,7 +306,7 @@ describe("the demo on the ground", () => {
   async function runDemo() {
     const app = await launchWithFuel();
     app.updateSettings({ demoMode: true });
-    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(2 * MS_PER_MINUTE);
     return app;
   }
 

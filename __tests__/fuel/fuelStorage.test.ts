@@ -7,11 +7,11 @@ import {
   getToastText,
   launchAirborne,
   launchWithFuel,
-  MINUTE_MS,
   RIGHT_ID,
   takeOff,
 } from "@/__tests__/fuel/launchFuel";
 import { CRUISE, launchFlight, PARKED } from "@/__tests__/support/launchFlight";
+import { MS_PER_MINUTE } from "@/utils/units";
 
 beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 5, 1, 13) }));
 afterEach(() => jest.clearAllTimers());
@@ -47,7 +47,7 @@ describe("writes", () => {
   test("none occurs while parked", async () => {
     const app = await launchWithFuel();
 
-    await app.fly(PARKED, 5 * MINUTE_MS);
+    await app.fly(PARKED, 5 * MS_PER_MINUTE);
 
     expect(countFuelWrites(app)).toBe(0);
   });
@@ -55,7 +55,7 @@ describe("writes", () => {
   test("fewer than 4 a minute occur in cruise at 18 L/h", async () => {
     const app = await launchAirborne();
 
-    await app.fly(CRUISE, 20 * MINUTE_MS);
+    await app.fly(CRUISE, 20 * MS_PER_MINUTE);
 
     expect(countFuelWrites(app) / 20).toBeLessThan(4);
   });
@@ -94,10 +94,10 @@ describe("a rejected write", () => {
   test("is reported once, however many follow", async () => {
     const app = await launchAirborne();
     rejectOperation(app.storage, "set");
-    await app.fly(CRUISE, 2 * MINUTE_MS);
+    await app.fly(CRUISE, 2 * MS_PER_MINUTE);
     app.stores.toast.getState().dismissToast();
 
-    await app.fly(CRUISE, 5 * MINUTE_MS);
+    await app.fly(CRUISE, 5 * MS_PER_MINUTE);
 
     expect(getToastText(app)).toBeUndefined();
   });
@@ -188,7 +188,7 @@ describe("deleting an aircraft", () => {
     const app = await launchAirborne();
 
     await app.stores.aircraft.getState().deleteProfile("kitfox");
-    await app.fly(CRUISE, 2 * MINUTE_MS);
+    await app.fly(CRUISE, 2 * MS_PER_MINUTE);
 
     expect([...app.storage.entries.keys()].filter((key) => key.startsWith("fuel:"))).toEqual([
       "fuel:zenith",

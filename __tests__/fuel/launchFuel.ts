@@ -5,7 +5,6 @@ import { createFuelEntries } from "@/dev/sampleFuel";
 import { createStorageEntries } from "@/dev/storedData";
 import { calculateRemainingL } from "@/domain/fuel/tankLevels";
 
-export const MINUTE_MS = 60_000;
 export const FUEL_KEY = "fuel:kitfox";
 export const KITFOX = createSampleAircraft();
 export const ZENITH = createSampleAircraft({ id: "zenith", name: "Zenith" });

@@ -3,7 +3,7 @@ import { advanceTime, getAccessibilityValue, renderApp } from "@/__tests__/suppo
 import { createPosition, FIX_EPOCH_MS } from "@/__tests__/support/sensorFixtures";
 import { advanceSimulation } from "@/__tests__/support/subscribeToSimulatedDevice";
 import { createManualLifecycle } from "@/dev/manualLifecycle";
-import { createTurnProfile } from "@/dev/sensors/flightProfiles";
+import { createTurnProfile, getParkedCondition } from "@/dev/sensors/flightProfiles";
 import { createSimulatedDevice } from "@/dev/sensors/simulatedDevice";
 import { systemClock } from "@/utils/systemClock";
 
@@ -66,8 +66,7 @@ describe.each(["ios", "android"])("raw %s payloads", (platform) => {
 
 test("a device levelled on a mount tilted 30° reads level after a relaunch", async () => {
   const mountPose = { pitchDeg: -30, rollDeg: 0 };
-  const profile = () => ({ speedKt: 0, rollDeg: 0, pitchDeg: 0 });
-  const app = await renderAppOnDevice({ mountPose, profile });
+  const app = await renderAppOnDevice({ mountPose, profile: getParkedCondition });
   await app.advanceFlight(4);
   expect(getAccessibilityValue("Attitude")).toBe("pitch 30° down, bank 0°");
 

@@ -6,8 +6,8 @@ import {
   stepWallClock,
 } from "@/__tests__/support/launchFlight";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
+import { MS_PER_MINUTE } from "@/utils/units";
 
-const MINUTE_MS = 60_000;
 const HIGHER_FIELD = { ...PARKED, altitudeFt: 2000 };
 const LOW_CRUISE = { ...CRUISE, altitudeFt: CRUISE.altitudeFt - 300 };
 
@@ -38,51 +38,53 @@ describe.each(Object.entries(INTERRUPTIONS))("after %s", (_cause, interrupt) => 
   }
 
   test("the time continues once a fix shows flight", async () => {
-    expect(await resumeFlight(10 * MINUTE_MS, CRUISE)).toMatchObject({
+    expect(await resumeFlight(10 * MS_PER_MINUTE, CRUISE)).toMatchObject({
       flightTimeS: 661,
       isTimerRunning: true,
     });
   });
 
   test("the altitude alert is still armed", async () => {
-    expect((await resumeFlight(MINUTE_MS, LOW_CRUISE)).altitudeBugState).toBe("low");
+    expect((await resumeFlight(MS_PER_MINUTE, LOW_CRUISE)).altitudeBugState).toBe("low");
   });
 
   test("the take-off point remains", async () => {
-    expect((await resumeFlight(MINUTE_MS, CRUISE)).flight.takeoffPoint).toEqual(FIELD_POSITION);
+    expect((await resumeFlight(MS_PER_MINUTE, CRUISE)).flight.takeoffPoint).toEqual(FIELD_POSITION);
   });
 
   test("the flight is unconfirmed without a fix", async () => {
-    expect(await resumeFlight(MINUTE_MS, NO_FIX_FIELDS)).toMatchObject({
+    expect(await resumeFlight(MS_PER_MINUTE, NO_FIX_FIELDS)).toMatchObject({
       flightPhase: "airborne",
       isTimerRunning: false,
     });
   });
 
   test("fixes on the ground end the flight at its last observation", async () => {
-    expect((await resumeFlight(10 * MINUTE_MS, PARKED, 31_000)).lastLanding).toMatchObject({
+    expect((await resumeFlight(10 * MS_PER_MINUTE, PARKED, 31_000)).lastLanding).toMatchObject({
       durationMs: expect.closeTo(60_500, -3),
       isLandingObserved: false,
     });
   });
 
   test("fixes on the ground at a higher field end the flight within 31 s", async () => {
-    expect((await resumeFlight(10 * MINUTE_MS, HIGHER_FIELD, 31_000)).flightPhase).toBe("parked");
+    expect((await resumeFlight(10 * MS_PER_MINUTE, HIGHER_FIELD, 31_000)).flightPhase).toBe(
+      "parked"
+    );
   });
 
   test("fixes on the ground raise no altitude alert while the landing is unconfirmed", async () => {
-    expect((await resumeFlight(MINUTE_MS, PARKED, 10_000)).altitudeBugState).not.toBe("low");
+    expect((await resumeFlight(MS_PER_MINUTE, PARKED, 10_000)).altitudeBugState).not.toBe("low");
   });
 
   test("a gap of over 30 minutes ends the flight at its last observation", async () => {
-    expect((await resumeFlight(31 * MINUTE_MS, CRUISE)).lastLanding).toMatchObject({
+    expect((await resumeFlight(31 * MS_PER_MINUTE, CRUISE)).lastLanding).toMatchObject({
       durationMs: expect.closeTo(60_500, -3),
       isLandingObserved: false,
     });
   });
 
   test("a gap of a day clears the flight time and disarms the bug", async () => {
-    expect(await resumeFlight(24 * 60 * MINUTE_MS, PARKED, 0)).toMatchObject({
+    expect(await resumeFlight(24 * 60 * MS_PER_MINUTE, PARKED, 0)).toMatchObject({
       flightPhase: "parked",
       flightTimeS: null,
       altitudeBugState: "approaching",
@@ -118,7 +120,7 @@ test("a backward clock step in the background loses no monotonic time", async ()
 test("locking the device during the rollout counts as an observed landing", async () => {
   const app = await launchAndTakeOff(60);
   await app.fly(PARKED, 10_000);
-  await app.visitBackground(0, 120 * MINUTE_MS);
+  await app.visitBackground(0, 120 * MS_PER_MINUTE);
   expect(app.getFlightState()).toMatchObject({
     flightTimeS: 60,
     lastLanding: { isLandingObserved: true },
@@ -129,7 +131,7 @@ test("a stop in the background, 40 s after parking at a higher field, keeps the 
   const app = await launchAndTakeOff(60);
   await app.fly(HIGHER_FIELD, 40_000);
   app.lifecycle.setState("background");
-  const restartedApp = await app.restart(120 * MINUTE_MS);
+  const restartedApp = await app.restart(120 * MS_PER_MINUTE);
   expect(restartedApp.getFlightState()).toMatchObject({
     flightTimeS: 60,
     lastLanding: { isLandingObserved: true },
@@ -139,7 +141,7 @@ test("a stop in the background, 40 s after parking at a higher field, keeps the 
 test("20 minutes in the background after the rollout are not added to the next flight", async () => {
   const app = await launchAndTakeOff(60);
   await app.fly(PARKED, 10_000);
-  await app.visitBackground(0, 20 * MINUTE_MS);
+  await app.visitBackground(0, 20 * MS_PER_MINUTE);
   await app.fly(CRUISE, 15_500);
   expect(app.getFlightState().flightTimeS).toBe(10);
 });

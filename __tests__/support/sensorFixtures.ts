@@ -1,5 +1,6 @@
 export const GRAVITY = 9.806_65;
 export const FIX_EPOCH_MS = Date.UTC(2027, 0, 15);
+export const GPS_WEEK_ROLLOVER_MS = 1024 * 7 * 24 * 3_600_000;
 
 export function createPosition(overrides = {}) {
   return {

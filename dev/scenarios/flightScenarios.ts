@@ -85,8 +85,8 @@ export const FLIGHT_SCENARIOS: Record<string, Scenario> = {
     storedData: { ...HOME_DATA, settings: { speedUnit: "mph" } },
     createServices({ clock }) {
       const lastFixMs = clock.getMonotonicMs() + 2000;
-      const script = () => ({ fixTimeMs: Math.min(clock.getMonotonicMs(), lastFixMs) });
-      return { flightSource: createScriptedFlightSource(clock, script) };
+      const getFields = () => ({ fixTimeMs: Math.min(clock.getMonotonicMs(), lastFixMs) });
+      return { flightSource: createScriptedFlightSource(clock, getFields) };
     },
   },
   "long-flight": createScriptedScenario(

@@ -1,22 +1,21 @@
 import { expect } from "@playwright/test";
 import { test } from "@/e2e/previewTest";
 import {
+  advancePausedClock,
+  CLOCK_STEP_MS,
   openOnPausedClock,
+  scrollPagerTo,
   tapButtons,
   tapOnPausedClock,
 } from "@/e2e/screenshots/pausedClockSteps";
 import { fillInputs, getButton } from "@/e2e/setupSteps";
 
-/** Shorter than the motion timeout, so the attitude stays valid between two steps. */
-const CLOCK_STEP_MS = 500;
 const PAGE_INDEXES = { "Flight display": 0, "Engine panel": 1, Settings: 2 };
 
 /** Advances the paused clock until it is `timeS` after `startEpochMs`. */
 async function flyUntil(page, startEpochMs, timeS) {
   const remainingMs = startEpochMs + timeS * 1000 - (await page.evaluate(() => Date.now()));
-  for (let elapsedMs = 0; elapsedMs < remainingMs; elapsedMs += CLOCK_STEP_MS) {
-    await page.clock.fastForward(CLOCK_STEP_MS);
-  }
+  await advancePausedClock(page, remainingMs);
 }
 
 /** Opens `scenario`, and returns the wall-clock time at which its flight starts. */
@@ -31,10 +30,7 @@ async function reloadApp(page) {
 }
 
 async function showPage(page, pageName) {
-  await page.getByTestId("pager").evaluate((pager, pageIndex) => {
-    pager.scrollLeft = pageIndex * pager.clientWidth;
-    return new Promise((resolve) => pager.addEventListener("scroll", () => resolve()));
-  }, PAGE_INDEXES[pageName]);
+  await scrollPagerTo(page, PAGE_INDEXES[pageName]);
   await page.clock.runFor(CLOCK_STEP_MS);
   await expect(page.getByLabel("Page", { exact: true })).toHaveAttribute(
     "aria-valuetext",

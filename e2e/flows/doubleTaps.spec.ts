@@ -1,10 +1,11 @@
 import { expect } from "@playwright/test";
 import { test } from "@/e2e/previewTest";
 import { openOnPausedClock, tapButtons } from "@/e2e/screenshots/pausedClockSteps";
+import { ENGINE_PAGE_INDEX, SETTINGS_PAGE_INDEX } from "@/e2e/screenshots/screenState";
 import { fillInputs, getButton } from "@/e2e/setupSteps";
 import { dragFinger } from "@/e2e/touchInput";
 
-const SETTINGS = { scenario: "settings", pageIndex: 2 };
+const SETTINGS = { scenario: "settings", pageIndex: SETTINGS_PAGE_INDEX };
 const MENU = /^Options for Kitfox/;
 
 /** `target` is tapped twice, after `prepare`. */
@@ -29,7 +30,12 @@ const CASES = [
     path: "/aircraft/kitfox/tanks",
     target: "Delete tank 1",
   },
-  { name: "Set limits", scenario: "engine-no-limits", pageIndex: 1, target: "Set limits" },
+  {
+    name: "Set limits",
+    scenario: "engine-no-limits",
+    pageIndex: ENGINE_PAGE_INDEX,
+    target: "Set limits",
+  },
   { name: "the track box", scenario: "on-course", target: "Track" },
   { name: "Done", scenario: "on-course", prepare: tapButtons("Track"), target: "Done" },
   { name: "the red engine alert", scenario: "engine-all-warnings", target: /RPM|OIL/ },

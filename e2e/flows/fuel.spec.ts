@@ -1,10 +1,24 @@
 import { expect } from "@playwright/test";
-import { setFuel } from "@/e2e/fuelSteps";
 import { test } from "@/e2e/previewTest";
-import { fillInputs, getButton, getInput, tapButton } from "@/e2e/setupSteps";
+import {
+  fillInputs,
+  getButton,
+  getInput,
+  saveEditor,
+  tapAndWait,
+  tapButton,
+} from "@/e2e/setupSteps";
 import { dragFinger, swipeToPage } from "@/e2e/touchInput";
 
 const SHEET_URL = "/aircraft/kitfox/fuel?scenario=fuel-parked";
+
+/** Sets 72 L at 18 L/h in tanks named Left and Right. Starts and ends on the engine page. */
+async function setFuel(page) {
+  await tapButton(page, "Set fuel");
+  await fillInputs(page, { "Fuel in Left": "32", "Fuel in Right": "40", "Cruise burn": "18" });
+  await tapAndWait(page.getByRole("radio", { name: "Left", exact: true }));
+  await saveEditor(page);
+}
 
 async function getSliderPoint(page, widthFraction) {
   const { x, y, width, height } = await page

@@ -1,6 +1,4 @@
-import type { ScreenState } from "@/e2e/screenshots/screenState";
-
-const ENGINE_PAGE_INDEX = 1;
+import { ENGINE_PAGE_INDEX, type ScreenState } from "@/e2e/screenshots/screenState";
 
 const PANEL_SCENARIOS = [
   "engine-normal",

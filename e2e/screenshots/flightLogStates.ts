@@ -1,8 +1,7 @@
 import { tapButtons, tapOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
-import type { ScreenState } from "@/e2e/screenshots/screenState";
+import { type ScreenState, SETTINGS_PAGE_INDEX } from "@/e2e/screenshots/screenState";
 
 const LOG_PATH = "/aircraft/kitfox/flights";
-const SETTINGS_PAGE_INDEX = 2;
 
 const LOG_SCENARIOS = [
   "flights",

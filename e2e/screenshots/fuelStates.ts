@@ -1,8 +1,7 @@
 import { tapButtons } from "@/e2e/screenshots/pausedClockSteps";
-import type { ScreenState } from "@/e2e/screenshots/screenState";
+import { ENGINE_PAGE_INDEX, type ScreenState } from "@/e2e/screenshots/screenState";
 import { fillInputs } from "@/e2e/setupSteps";
 
-const ENGINE_PAGE_INDEX = 1;
 const SHEET_PATH = "/aircraft/kitfox/fuel";
 /** The scenarios are airborne after this time. */
 const TAKEOFF_MS = 8000;

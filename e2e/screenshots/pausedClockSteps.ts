@@ -2,7 +2,22 @@ import { REPEAT_TAP_WINDOW_MS } from "@/domain/input/tapRules";
 import { getButton } from "@/e2e/setupSteps";
 
 const START_TIME = new Date("2027-06-01T12:00:00Z");
-const CLOCK_STEP_MS = 500;
+/** Shorter than the motion timeout, so the attitude stays valid between two steps. */
+export const CLOCK_STEP_MS = 500;
+
+/** Advances the paused clock by `durationMs`, rounded up to whole steps. */
+export async function advancePausedClock(page, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+    await page.clock.fastForward(CLOCK_STEP_MS);
+  }
+}
+
+export function scrollPagerTo(page, pageIndex) {
+  return page.getByTestId("pager").evaluate((pager, index) => {
+    pager.scrollLeft = index * pager.clientWidth;
+    return new Promise((resolve) => pager.addEventListener("scroll", () => resolve()));
+  }, pageIndex);
+}
 
 /** Opens the scenario, route and page of `state`, and runs its `elapsedMs`. */
 export async function openOnPausedClock(page, state, extraQuery = "") {
@@ -11,14 +26,9 @@ export async function openOnPausedClock(page, state, extraQuery = "") {
   await page.goto(`${state.path ?? "/"}?scenario=${state.scenario}${extraQuery}`);
   await page.locator("[role=button]").first().waitFor({ state: "attached" });
   if (state.pageIndex) {
-    await page.getByTestId("pager").evaluate((pager, pageIndex) => {
-      pager.scrollLeft = pageIndex * pager.clientWidth;
-      return new Promise((resolve) => pager.addEventListener("scroll", () => resolve()));
-    }, state.pageIndex);
+    await scrollPagerTo(page, state.pageIndex);
   }
-  for (let elapsedMs = 0; elapsedMs < (state.elapsedMs ?? 1500); elapsedMs += CLOCK_STEP_MS) {
-    await page.clock.fastForward(CLOCK_STEP_MS);
-  }
+  await advancePausedClock(page, state.elapsedMs ?? 1500);
 }
 
 /** Taps `locator`, then advances the paused clock until the tap guard accepts any next tap. */

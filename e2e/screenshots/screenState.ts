@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+export const ENGINE_PAGE_INDEX = 1;
+export const SETTINGS_PAGE_INDEX = 2;
+
 export interface ScreenState {
   name: string;
   scenario: string;

@@ -1,6 +1,10 @@
 import type { Page } from "@playwright/test";
 import { tapButtons } from "@/e2e/screenshots/pausedClockSteps";
-import type { ScreenState } from "@/e2e/screenshots/screenState";
+import {
+  ENGINE_PAGE_INDEX,
+  type ScreenState,
+  SETTINGS_PAGE_INDEX,
+} from "@/e2e/screenshots/screenState";
 
 const RENDER_DELAY_MS = 200;
 const AFTER_TOAST_MS = 8000;
@@ -89,7 +93,7 @@ const SETTINGS_PAGE_STATES: ScreenState[] = [
 
 export const SETTINGS_STATES: ScreenState[] = [
   { name: "first-launch", scenario: "first-launch" },
-  ...SETTINGS_PAGE_STATES.map((state) => ({ ...state, pageIndex: 2 })),
+  ...SETTINGS_PAGE_STATES.map((state) => ({ ...state, pageIndex: SETTINGS_PAGE_INDEX })),
   {
     name: "settings-unread",
     scenario: "unread-settings",
@@ -100,7 +104,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   {
     name: "engine-unread-records",
     scenario: "unread-records",
-    pageIndex: 1,
+    pageIndex: ENGINE_PAGE_INDEX,
     elapsedMs: AFTER_TOAST_MS,
   },
   { name: "prompt-none-active", scenario: "settings-none-active" },

@@ -3,6 +3,7 @@ import { createDrawingTools, recordPicture } from "@/components/drawing/drawingT
 import { drawGauges } from "@/components/engine/drawing/drawGauges";
 import { PANEL_GAUGE_COLORS } from "@/components/engine/drawing/gaugeColors";
 import { recordGaugeScene } from "@/components/engine/drawing/gaugeScene";
+import { CAP_HEIGHT_RATIO } from "@/components/engine/layout/layoutParts";
 import { layOutPanel } from "@/components/engine/layout/panelLayout";
 import {
   layOutEngineSideCard,
@@ -14,7 +15,6 @@ import { createSampleAircraft, LYCOMING_LIMITS, ROTAX_LIMITS } from "@/dev/sampl
 import { NO_ALERTS, updateEngineAlerts } from "@/domain/engine/alerts";
 import { createGaugeConfiguration, createGaugeReadings } from "@/domain/engine/gaugeReadings";
 
-const CAP_HEIGHT_RATIO = 0.711;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const UNIT_CHOICES = [
   DEFAULT_SETTINGS,

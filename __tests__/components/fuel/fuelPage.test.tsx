@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { renderFuelPage, TIME_LABEL } from "@/__tests__/components/fuel/renderFuel";
 import {
   advanceTime,
-  getSpokenValue,
+  getAccessibilityValue,
   pressButton,
   swipeLeft,
   swipeRight,
@@ -15,8 +15,7 @@ import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 import { createStorageEntries } from "@/dev/storedData";
 import { systemClock } from "@/utils/systemClock";
-
-const MINUTE_MS = 60_000;
+import { MS_PER_MINUTE } from "@/utils/units";
 
 function queryButton(name) {
   return screen.queryByRole("button", { name });
@@ -27,7 +26,7 @@ describe("before fuel is set", () => {
     await renderFuelPage({ fuel: null });
 
     expect(screen.queryByLabelText(TIME_LABEL)).toBeNull();
-    expect(getSpokenValue("Left tank estimate")).toBe("not set");
+    expect(getAccessibilityValue("Left tank estimate")).toBe("not set");
   });
 
   test.each([
@@ -45,7 +44,7 @@ describe("before fuel is set", () => {
 
 describe("with an estimate", () => {
   test("the time, the total, the time on the tank and each tank are shown", async () => {
-    await renderFuelPage({ fuel: { levelsL: [26, 31], timeOnTankMs: 20 * MINUTE_MS } });
+    await renderFuelPage({ fuel: { levelsL: [26, 31], timeOnTankMs: 20 * MS_PER_MINUTE } });
 
     expect(
       [
@@ -54,14 +53,14 @@ describe("with an estimate", () => {
         "Time on this tank",
         "Left tank estimate",
         "Switch to Right",
-      ].map(getSpokenValue)
+      ].map(getAccessibilityValue)
     ).toEqual(["2:40 to reserve", "57 L", "20 min", "26 L, 65%, feeding", "31 L, 77%"]);
   });
 
   test("the values follow the volume unit", async () => {
     await renderFuelPage({ settings: { volumeUnit: "usGallon" } });
 
-    expect(["Estimated total fuel", "Burn rate"].map(getSpokenValue)).toEqual([
+    expect(["Estimated total fuel", "Burn rate"].map(getAccessibilityValue)).toEqual([
       "19.0 gal",
       "4.8 gal/h",
     ]);
@@ -72,7 +71,7 @@ describe("with an estimate", () => {
 
     await pressButton("Switch to Right");
 
-    expect(getSpokenValue("Right tank estimate")).toBe("40 L, 100%, feeding");
+    expect(getAccessibilityValue("Right tank estimate")).toBe("40 L, 100%, feeding");
   });
 
   test("Undo restores the previous tank", async () => {
@@ -81,7 +80,7 @@ describe("with an estimate", () => {
 
     await pressButton("Undo");
 
-    expect(getSpokenValue("Left tank estimate")).toBe("32 L, 80%, feeding");
+    expect(getAccessibilityValue("Left tank estimate")).toBe("32 L, 80%, feeding");
   });
 
   test("tanks that feed together offer no switch", async () => {
@@ -93,11 +92,11 @@ describe("with an estimate", () => {
   test("an empty feeding tank prompts for a tank, from which the excess is subtracted", async () => {
     await renderFuelPage({ fuel: { levelsL: [0, 31], excessL: 2 } });
     expect(screen.getByText("Which tank feeds?")).toBeOnTheScreen();
-    expect(getSpokenValue("Switch to Right")).toBe("unknown");
+    expect(getAccessibilityValue("Switch to Right")).toBe("unknown");
 
     await pressButton("Switch to Right");
 
-    expect(getSpokenValue("Right tank estimate")).toBe("29 L, 72%, feeding");
+    expect(getAccessibilityValue("Right tank estimate")).toBe("29 L, 72%, feeding");
   });
 
   test("nothing renders while the displayed values stay the same", async () => {
@@ -122,7 +121,7 @@ describe("while unconfirmed", () => {
   test("Confirm restores the time", async () => {
     await pressButton("Confirm");
 
-    expect(getSpokenValue(TIME_LABEL)).toBe("3:30 to reserve");
+    expect(getAccessibilityValue(TIME_LABEL)).toBe("3:30 to reserve");
   });
 });
 
@@ -136,7 +135,7 @@ test("Try again shows an unread estimate, unconfirmed", async () => {
 
   await pressButton("Try again");
 
-  expect(getSpokenValue("Left tank estimate")).toBe("32 L, 80%, feeding, unconfirmed");
+  expect(getAccessibilityValue("Left tank estimate")).toBe("32 L, 80%, feeding, unconfirmed");
 });
 
 describe("the banner", () => {
@@ -145,7 +144,7 @@ describe("the banner", () => {
 
     expect(screen.getByText("No engine data")).toBeOnTheScreen();
     expect(screen.getAllByText("—")).toHaveLength(7);
-    expect(getSpokenValue("RPM")).toBe("no data");
+    expect(getAccessibilityValue("RPM")).toBe("no data");
   });
 
   test("opens Sensor source", async () => {
@@ -195,7 +194,7 @@ describe("the banner", () => {
     await advanceTime(4000);
 
     expect(screen.getByRole("alert")).toHaveTextContent(/^OIL PRESS LOW/);
-    expect(getSpokenValue("Oil pressure")).toBe("no data, low warning");
+    expect(getAccessibilityValue("Oil pressure")).toBe("no data, low warning");
   });
 
   test("does not show the estimate's own warning as a lost measurement", async () => {
@@ -226,7 +225,7 @@ describe("with engine data that has no tank levels", () => {
 
     await pressButton("Switch to Right");
 
-    expect(getSpokenValue("Right tank estimate")).toBe("40 L, 100%, feeding");
+    expect(getAccessibilityValue("Right tank estimate")).toBe("40 L, 100%, feeding");
   });
 
   test("the estimate closes when measured levels arrive", async () => {
@@ -235,7 +234,7 @@ describe("with engine data that has no tank levels", () => {
     engineModuleSource.script = () => ({});
     await advanceTime(1000);
 
-    expect(getSpokenValue("Page")).toBe("Engine panel");
+    expect(getAccessibilityValue("Page")).toBe("Engine panel");
   });
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fillFields, isEditorOpen } from "@/__tests__/components/forms/editorActions";
 import { renderFuelPage, TIME_LABEL } from "@/__tests__/components/fuel/renderFuel";
+import { pressControl } from "@/__tests__/components/settings/settingsActions";
 import {
   advanceTime,
   getAccessibilityValue,
@@ -16,11 +17,6 @@ async function openSheet(options = {}) {
   const app = await renderFuelPage(options);
   await pressButton("Set fuel");
   return app;
-}
-
-async function selectOption(name) {
-  await fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceTime(0);
 }
 
 function getText(label) {
@@ -40,7 +36,7 @@ test("the header shows the total and the time to reserve before saving", async (
 test("Save shows the entry on the engine page", async () => {
   await openSheet({ fuel: null });
   await fillFields(WORKED_CASE_TEXTS);
-  await selectOption("Right");
+  await pressControl("radio", "Right");
 
   await pressButton("Save");
 
@@ -55,7 +51,7 @@ test.each([
   ["45", { reminderMin: 45 }],
 ])("the option %s is stored as %j", async (option, expectedFields) => {
   const app = await openSheet();
-  await selectOption(option);
+  await pressControl("radio", option);
 
   await pressButton("Save");
 
@@ -67,9 +63,17 @@ test("Save requires a feeding tank", async () => {
   await fillFields(WORKED_CASE_TEXTS);
 
   await pressButton("Save");
-  expect(screen.getByRole("alert")).toHaveTextContent("Choose which tank feeds.");
 
-  await selectOption("Left");
+  expect(screen.getByRole("alert")).toHaveTextContent("Choose which tank feeds.");
+});
+
+test("selecting a feeding tank clears its error", async () => {
+  await openSheet({ fuel: null });
+  await fillFields(WORKED_CASE_TEXTS);
+  await pressButton("Save");
+
+  await pressControl("radio", "Left");
+
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
@@ -98,7 +102,7 @@ test("a screen reader adjusts the slider by one step", async () => {
 test("invalid input gets an inline error, and nothing is lost or saved", async () => {
   const app = await openSheet({ fuel: null });
   await fillFields({ ...WORKED_CASE_TEXTS, "Fuel in Left": "45" });
-  await selectOption("Left");
+  await pressControl("radio", "Left");
 
   await pressButton("Save");
 

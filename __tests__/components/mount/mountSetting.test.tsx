@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { pressControl, renderSettings } from "@/__tests__/components/settings/settingsActions";
 import { tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
@@ -6,7 +7,6 @@ import {
   readStoredValue,
   relaunchApp,
   renderApp,
-  swipeLeft,
 } from "@/__tests__/support/renderApp";
 
 const MOVING_MOUNT = { mountFault: "mountMoving" };
@@ -20,11 +20,9 @@ async function flyWithDetectedYoke() {
 }
 
 test("selecting Yoke in Settings stores it and passes it to the flight source", async () => {
-  const app = await renderApp();
-  await swipeLeft(2);
+  const app = await renderSettings();
 
-  await fireEvent.press(screen.getByRole("radio", { name: "Yoke" }));
-  await advanceTime(0);
+  await pressControl("radio", "Yoke");
 
   expect(readStoredValue(app, "settings").mountType).toBe("yoke");
   expect(app.flightSource.mountType).toBe("yoke");

@@ -2,9 +2,7 @@ import {
   AIRBORNE,
   createEstimate,
   FOUND_AIRBORNE,
-  HOUR_MS,
   LANDED,
-  MINUTE_MS,
   NO_FIX,
   PARKED,
   runSteps,
@@ -15,6 +13,7 @@ import {
 import { advanceAcrossGap } from "@/domain/fuel/fuelBurn";
 import { confirmEstimate } from "@/domain/fuel/fuelEstimate";
 import { calculateRemainingL } from "@/domain/fuel/tankLevels";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@/utils/units";
 
 /** Returns the minutes of burn that separate `estimate` from the initial 72 L. */
 function getBurnMin(estimate) {
@@ -126,21 +125,23 @@ describe("burn time", () => {
 
 describe("a gap", () => {
   test("burns in full while airborne", () => {
-    expect(getBurnMin(addGap(runFromStart([AIRBORNE, 10]), 25 * MINUTE_MS))).toBe(35);
+    expect(getBurnMin(addGap(runFromStart([AIRBORNE, 10]), 25 * MS_PER_MINUTE))).toBe(35);
   });
 
   test("burns 10 minutes at most on the ground", () => {
-    expect(getBurnMin(addGap(runFromStart([TAXIING, 2], [PARKED, 4]), HOUR_MS))).toBe(12);
+    expect(getBurnMin(addGap(runFromStart([TAXIING, 2], [PARKED, 4]), MS_PER_HOUR))).toBe(12);
   });
 
   test("burns in full if it began with the engine running and ends in the air", () => {
-    const estimate = addGap(runFromStart([TAXIING, 2]), 45 * MINUTE_MS);
+    const estimate = addGap(runFromStart([TAXIING, 2]), 45 * MS_PER_MINUTE);
 
     expect(getBurnMin(runSteps(estimate, [FOUND_AIRBORNE, 0]))).toBe(47);
   });
 
   test("burns the monotonic time if the wall clock went back", () => {
-    expect(getBurnMin(addGap(runFromStart([AIRBORNE, 10]), -HOUR_MS, 5 * MINUTE_MS))).toBe(15);
+    expect(getBurnMin(addGap(runFromStart([AIRBORNE, 10]), -MS_PER_HOUR, 5 * MS_PER_MINUTE))).toBe(
+      15
+    );
   });
 
   test("burns the time between a flight that timed out and the next fix in the air", () => {
@@ -184,23 +185,25 @@ describe("unconfirmedReason", () => {
   });
 
   test("is clockBackwards after a negative gap", () => {
-    expect(addGap(createEstimate(), -MINUTE_MS).unconfirmedReason).toBe("clockBackwards");
+    expect(addGap(createEstimate(), -MS_PER_MINUTE).unconfirmedReason).toBe("clockBackwards");
   });
 
   test("is clockBackwards if the wall clock advanced less than the monotonic clock", () => {
-    expect(addGap(createEstimate(), MINUTE_MS, 3 * MINUTE_MS).unconfirmedReason).toBe(
+    expect(addGap(createEstimate(), MS_PER_MINUTE, 3 * MS_PER_MINUTE).unconfirmedReason).toBe(
       "clockBackwards"
     );
   });
 
   test("is lastSeenTaxiing after a long gap that began during the taxi out", () => {
-    expect(addGap(runFromStart([TAXIING, 2]), HOUR_MS).unconfirmedReason).toBe("lastSeenTaxiing");
+    expect(addGap(runFromStart([TAXIING, 2]), MS_PER_HOUR).unconfirmedReason).toBe(
+      "lastSeenTaxiing"
+    );
   });
 
   test("is null after a long gap that began during the taxi in", () => {
     const estimate = runFromStart([AIRBORNE, 30], [TAXIING_IN, 1]);
 
-    expect(addGap(estimate, HOUR_MS).unconfirmedReason).toBeNull();
+    expect(addGap(estimate, MS_PER_HOUR).unconfirmedReason).toBeNull();
   });
 
   test("stays null for the rest of a flight that the pilot confirmed", () => {

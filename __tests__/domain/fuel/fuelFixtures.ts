@@ -2,9 +2,8 @@ import { createSampleAircraft } from "@/dev/sampleAircraft";
 import { createSampleEstimate } from "@/dev/sampleFuel";
 import { advanceTime, applyActivity } from "@/domain/fuel/fuelBurn";
 import { summarizeFuel } from "@/domain/fuel/fuelSummary";
+import { MS_PER_MINUTE } from "@/utils/units";
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 export const AIRCRAFT = createSampleAircraft();
 export const [LEFT_ID, RIGHT_ID] = AIRCRAFT.tanks.map(({ id }) => id);
 
@@ -28,7 +27,7 @@ export function createEstimate(fields = {}, aircraft = AIRCRAFT) {
 /** Each step is an activity and its duration in minutes. */
 export function runSteps(initialEstimate, ...steps) {
   return steps.reduce((estimate, [activity, durationMin]) => {
-    const durationMs = durationMin * MINUTE_MS;
+    const durationMs = durationMin * MS_PER_MINUTE;
     const epochMs = estimate.updatedEpochMs + durationMs;
     return advanceTime(applyActivity(estimate, activity), durationMs, epochMs);
   }, initialEstimate);

@@ -1,7 +1,8 @@
-import { createEstimate, MINUTE_MS, summarizeEstimate } from "@/__tests__/domain/fuel/fuelFixtures";
+import { createEstimate, summarizeEstimate } from "@/__tests__/domain/fuel/fuelFixtures";
+import { MS_PER_MINUTE } from "@/utils/units";
 
 const NO_ALERTS = { isSwitchDue: false, isReserveReached: false, isFeedLow: false };
-const SWITCH_DUE = { isBurning: true, reminderMin: 30, timeOnTankMs: 30 * MINUTE_MS };
+const SWITCH_DUE = { isBurning: true, reminderMin: 30, timeOnTankMs: 30 * MS_PER_MINUTE };
 
 function summarizeSample(fields, unit?) {
   return summarizeEstimate(createEstimate(fields), unit);
@@ -63,7 +64,7 @@ describe("isReserveReached", () => {
 describe("isSwitchDue", () => {
   test.each([
     ["is true at the reminder's time", {}, true],
-    ["is false a second earlier", { timeOnTankMs: 30 * MINUTE_MS - 1000 }, false],
+    ["is false a second earlier", { timeOnTankMs: 30 * MS_PER_MINUTE - 1000 }, false],
     ["is false with the reminder off", { reminderMin: null }, false],
     ["is false while no fuel burns", { isBurning: false }, false],
     ["is false while all tanks feed", { feedingTankId: null }, false],

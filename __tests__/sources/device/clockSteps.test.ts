@@ -1,9 +1,11 @@
-import { createPosition, FIX_EPOCH_MS } from "@/__tests__/support/sensorFixtures";
+import {
+  createPosition,
+  FIX_EPOCH_MS,
+  GPS_WEEK_ROLLOVER_MS,
+} from "@/__tests__/support/sensorFixtures";
 import { subscribeToSimulatedDevice } from "@/__tests__/support/subscribeToSimulatedDevice";
 import { createTurnProfile } from "@/dev/sensors/flightProfiles";
 import { assessAttitudeStatus, assessGpsQuality } from "@/domain/flight/dataQuality";
-
-const GPS_WEEK_ROLLOVER_MS = 1024 * 7 * 24 * 3_600_000;
 
 beforeEach(() => jest.useFakeTimers({ now: FIX_EPOCH_MS }));
 afterEach(() => jest.useRealTimers());

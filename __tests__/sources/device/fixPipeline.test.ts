@@ -1,7 +1,6 @@
-import { createFix, FIX_EPOCH_MS } from "@/__tests__/support/sensorFixtures";
+import { createFix, FIX_EPOCH_MS, GPS_WEEK_ROLLOVER_MS } from "@/__tests__/support/sensorFixtures";
 import { createFixPipeline, createGpsMeasurement } from "@/sources/device/fixPipeline";
 
-const GPS_WEEK_ROLLOVER_MS = 1024 * 7 * 24 * 3_600_000;
 const VELOCITY = {
   speedMps: 47.3,
   trueTrackDeg: 73,
