@@ -6,12 +6,12 @@ import { STANDARD_GRAVITY_MPS2 } from "@/utils/units";
 
 /** Reached when the device is raised 30° from flat. */
 const MIN_UPRIGHT_GRAVITY_MPS2 = STANDARD_GRAVITY_MPS2 / 2;
-/** A device that leans further is between two rotations, and indicates neither. */
+/** At a larger tilt the pose is between two rotations, and selects neither. */
 const MAX_LEAN_DEG = 30;
-/** Longer than a pose that a device passes through on its way into the mount. */
+/** Exceeds the duration of a transient pose during mounting. */
 const SUSTAINED_GRAVITY_S = 1.5;
 
-/** Returns the rotation whose picture is upright, or null when none clearly is. */
+/** Returns the rotation whose screen content is upright, or null if the pose is ambiguous. */
 function findUprightRotation({ acceleration, accelerationIncludingGravity }: MotionPayload) {
   if (!(acceleration && accelerationIncludingGravity)) {
     return null;
@@ -28,9 +28,9 @@ function findUprightRotation({ acceleration, accelerationIncludingGravity }: Mot
 }
 
 /**
- * expo-screen-orientation guesses the landscape direction at launch and for a flat device, and
- * reports landscape even in a portrait window. Sustained gravity therefore corrects the report,
- * except where the aircraft and not the device may have turned over.
+ * expo-screen-orientation reports an arbitrary landscape direction at launch and for a flat device,
+ * and reports landscape even in a portrait window. Sustained gravity therefore corrects the report,
+ * except where the aircraft and not the device may have rolled.
  */
 export function createScreenRotationTracker() {
   let reportedDeg: ScreenRotationDeg | null = null;
@@ -54,7 +54,7 @@ export function createScreenRotationTracker() {
       if (isConfirmed) {
         return isSustained && movement === "slow";
       }
-      // An unconfirmed landscape direction is only a guess, so it yields at once.
+      // An unconfirmed landscape direction is unreliable, so it is replaced without a delay.
       return isSustained || (isLandscape && movement !== "fast");
     }
     // At speed a quarter turn is a bank, except for the first pose after a launch in flight, and

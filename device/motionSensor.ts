@@ -54,7 +54,10 @@ function createConvertingSensor(
   };
 }
 
-/** The payload's `orientation` is the physical pose on iOS, which can differ from the picture's. */
+/**
+ * The payload's `orientation` is the physical pose on iOS, which can differ from the screen
+ * rotation.
+ */
 function createIosMotionSensor(
   motionModule: MotionModule,
   orientationModule: OrientationModule
@@ -66,7 +69,8 @@ function createIosMotionSensor(
     [Orientation.PORTRAIT_DOWN, 180],
     [Orientation.LANDSCAPE_LEFT, -90],
   ]);
-  // Outlives a subscription, because the module reports UNKNOWN until the next screen rotation.
+  // Persists across subscriptions, because the module reports UNKNOWN until the next screen
+  // rotation.
   const rotationTracker = createScreenRotationTracker();
   let lastOrientation: number | null = null;
 

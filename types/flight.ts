@@ -3,7 +3,7 @@ import type { FlightPhase } from "@/types/currentFlight";
 import type { MountType } from "@/types/settings";
 import type { Unsubscribe } from "@/types/subscription";
 
-/** A reason to distrust the horizon that lies in the mount or its levelling; see docs/mount.md. */
+/** A fault of the mount or its levelling that makes the attitude unreliable; see docs/mount.md. */
 export type MountFault =
   | "needsLevelling"
   | "mayBeReversed"

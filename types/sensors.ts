@@ -4,7 +4,10 @@ import type { Unsubscribe } from "@/types/subscription";
 
 export type SensorPlatform = "ios" | "android";
 
-/** Rotation of the picture from the device's natural orientation; at 90 the top edge is on the left. */
+/**
+ * Rotation of the screen content from the device's natural orientation; at 90 the top edge is on
+ * the left.
+ */
 export type ScreenRotationDeg = 0 | 90 | 180 | -90;
 
 /** In screen axes: x into the screen, y right, z down. Every value is finite. */
@@ -18,7 +21,7 @@ export interface MotionReading {
   isRotationGuessed?: boolean;
 }
 
-/** `slow` is at most taxi speed. `unknown` is without a fix, and not last seen `fast`. */
+/** `slow` is at most taxi speed. `unknown` is without a fix, unless the last fix was `fast`. */
 export type AircraftMovement = "slow" | "fast" | "unknown";
 
 export interface MotionSensor {

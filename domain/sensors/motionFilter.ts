@@ -26,7 +26,7 @@ export interface MotionFilter {
   getVibrationMps2: () => number;
 }
 
-/** Removes engine vibration from the values that come straight from the IMU. */
+/** Removes engine vibration from the values that derive directly from the IMU. */
 export function createMotionFilter(): MotionFilter {
   const slipFilter = createVectorLowPassFilter(SLIP_TIME_CONSTANT_S, LEVEL_SPECIFIC_FORCE_MPS2);
   const loadFactorFilter = createVectorLowPassFilter(

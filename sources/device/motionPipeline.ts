@@ -71,7 +71,10 @@ export function createMotionPipeline(
     return nowMs - arrivalTimeMs >= MOTION_TIMEOUT_MS;
   }
 
-  /** Carries the estimator and the filter over a change of the mount or of the screen rotation. */
+  /**
+   * Rotates the state of the estimator and the filter at a change of the mount or of the screen
+   * rotation.
+   */
   function updateAxes({ screenRotationDeg, isRotationGuessed = false }: MotionReading): void {
     mount.setScreenRotation(screenRotationDeg, isRotationGuessed);
     const nextRotation = mount.getRotation();

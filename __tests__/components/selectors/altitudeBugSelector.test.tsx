@@ -13,7 +13,7 @@ async function openAltitudeSelector(flight = {}) {
   return app;
 }
 
-test("is off by default and says that it uses GPS altitude", async () => {
+test("is off by default and labelled as GPS altitude", async () => {
   await openAltitudeSelector();
 
   expect(screen.getByText("Off")).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test("keeps the bug across a relaunch", async () => {
   expect(getAccessibilityValue("GPS altitude")).toBe("1000 feet, bug 4200");
 });
 
-test("steps from the displayed altitude while that is grey", async () => {
+test("steps from the displayed altitude while that is unreliable", async () => {
   const app = await openAltitudeSelector({ verticalAccuracyM: 80 });
 
   await tapTargets("+100");

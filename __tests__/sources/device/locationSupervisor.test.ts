@@ -149,7 +149,7 @@ test("keeps a watch that delivers fixes", async () => {
   expect(watchPosition).toHaveBeenCalledTimes(1);
 });
 
-test("notices that services were switched off, with no lifecycle event", async () => {
+test("detects that services were switched off, with no lifecycle event", async () => {
   const { locationModule, accesses } = await startSupervisor();
 
   locationModule.setAccess("servicesOff");
@@ -159,7 +159,7 @@ test("notices that services were switched off, with no lifecycle event", async (
   expect(locationModule.getWatchCount()).toBe(0);
 });
 
-test("notices that services were switched on, with no lifecycle event", async () => {
+test("detects that services were switched on, with no lifecycle event", async () => {
   const { locationModule, accesses } = await startSupervisor("servicesOff");
 
   locationModule.setAccess("granted");
