@@ -50,6 +50,7 @@ export function createPreviewServices(scenario: Scenario, theme: ThemeName): App
     acquireWakeLock: () => ignoreCall,
     triggerHapticPulse: ignoreCall,
     shareCsvFile: downloadCsvFile,
+    removeCsvFile: () => undefined,
     playAlertSound: playBrowserSound,
     readBatteryStatus: () => Promise.resolve({ levelFraction: 0.82, isCharging: false }),
     openSystemSettings: ignoreCall,

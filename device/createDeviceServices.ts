@@ -3,18 +3,20 @@ import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { BatteryState, getPowerStateAsync } from "expo-battery";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
 import {
   addOrientationChangeListener,
   getOrientationAsync,
   Orientation,
 } from "expo-screen-orientation";
 import { DeviceMotion } from "expo-sensors";
+import { shareAsync } from "expo-sharing";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { Platform } from "react-native";
 import { createAlertPlayer } from "@/device/alertPlayer";
 import { appLifecycle } from "@/device/appLifecycle";
 import { createBatteryReader } from "@/device/battery";
-import { shareCsvFile } from "@/device/csvSharing";
+import { createCsvSharing } from "@/device/csvSharing";
 import { enterFullScreen } from "@/device/fullScreen";
 import { triggerHapticPulse } from "@/device/haptics";
 import { ignoreRejection } from "@/device/ignoreRejection";
@@ -61,7 +63,7 @@ export function createDeviceServices(): AppServices {
     createUuid: randomUUID,
     acquireWakeLock,
     triggerHapticPulse,
-    shareCsvFile,
+    ...createCsvSharing({ Directory, File, Paths, shareAsync }),
     playAlertSound: createAlertPlayer({ createAudioPlayer, setAudioModeAsync }),
     readBatteryStatus: createBatteryReader({ BatteryState, getPowerStateAsync }),
     openSystemSettings,

@@ -24,6 +24,11 @@ export const ALERT_SLOT_TEXT = {
   hints: { engine: "Silences the alert and opens the engine panel", none: "Silences the alert" },
 };
 
+export const SILENCE_BUTTON_TEXT = {
+  caption: "Tap to silence",
+  formatLabel: (alertText: string) => `Silence ${alertText}`,
+};
+
 export const SOUND_TEXT = {
   heading: "Alerts",
   title: "Sound",

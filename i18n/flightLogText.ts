@@ -102,6 +102,7 @@ export const FLIGHT_LOG_TEXT = {
     title: `${formatFlightCount(count)} not logged yet`,
     detail: "KitGlass tries again at each launch and each landing.",
   }),
+  noAircraftToast: "This flight was not logged. Select an aircraft in Settings before you fly.",
   blockedToasts: {
     logFull: "The flight log is full. Your flight waits until you delete an old one.",
     storageFailure: "Could not log your flight yet. Open Flights to try again.",

@@ -4,6 +4,7 @@ import type { AlertInputs } from "@/domain/alerts/alertDefinition";
 import {
   type AlertMonitor,
   clearAlerts,
+  findRepeatingAlertId,
   INITIAL_ALERT_MONITOR,
   markAcknowledged,
   rankAlerts,
@@ -25,6 +26,8 @@ export interface AlertsState {
   rankedAlerts: readonly RankedAlert[];
   /** A new object for each sound that is due. The demo's alerts never change it. */
   lastSound: AlertMonitor["lastSound"];
+  /** The most urgent alert whose sound repeats. Null in the demo, which is silent. */
+  repeatingAlertId: string | null;
   /** Silences the alert, which stays ranked until it clears. */
   acknowledgeAlert: (id: string) => void;
 }
@@ -107,6 +110,10 @@ export function createAlertsStore(sources: AlertSources): AlertsStore {
     if (!areAlertsEqual(rankedAlerts, store.getState().rankedAlerts)) {
       store.setState({ rankedAlerts });
     }
+    const repeatingAlertId = findRepeatingAlertId(realMonitor, inputs);
+    if (repeatingAlertId !== store.getState().repeatingAlertId) {
+      store.setState({ repeatingAlertId });
+    }
     if (realMonitor.lastSound !== store.getState().lastSound) {
       store.setState({ lastSound: realMonitor.lastSound });
     }
@@ -115,6 +122,7 @@ export function createAlertsStore(sources: AlertSources): AlertsStore {
   const store = createStore<AlertsState>(() => ({
     rankedAlerts: [],
     lastSound: null,
+    repeatingAlertId: null,
     acknowledgeAlert(id) {
       if (demoMonitor === null) {
         realMonitor = markAcknowledged(realMonitor, id);

@@ -92,6 +92,7 @@ export async function loadAppStores({
     records,
     aircraft,
     currentFlight,
+    getActiveProfileId: () => preferences.getState().settings.activeProfileId,
     getFuelUsedL: fuel.getState().getFuelUsedL,
     showToast,
     reportReadFailures,

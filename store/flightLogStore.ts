@@ -39,6 +39,7 @@ interface FlightLogOptions {
   records: RecordStorage;
   aircraft: AircraftStore;
   currentFlight: CurrentFlightStore;
+  getActiveProfileId: () => string | null;
   getFuelUsedL: (flightId: string) => number | null;
   showToast: ShowToast;
   reportReadFailures: (recordNames: readonly string[]) => void;
@@ -94,9 +95,11 @@ export async function loadFlightLogStore(options: FlightLogOptions): Promise<Fli
 
   /** Confirms `landedFlight` only after its page is stored. Returns the cause if that failed. */
   async function logFlight(landedFlight: LandedFlight): Promise<BlockingCause | null> {
-    const { id, profileId } = landedFlight;
-    if (profileId !== null && !isProfileDeleted(profileId)) {
-      const flight = createLoggedFlight(landedFlight, getFuelUsedL(id));
+    const profileId = landedFlight.profileId ?? options.getActiveProfileId();
+    if (profileId === null) {
+      showToast({ kind: "info", text: TEXT.noAircraftToast });
+    } else if (!isProfileDeleted(profileId)) {
+      const flight = createLoggedFlight(landedFlight, getFuelUsedL(landedFlight.id));
       try {
         await repository.updatePage(profileId, getPageYear(flight), (page) =>
           addFlight(page, flight)

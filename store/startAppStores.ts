@@ -7,6 +7,8 @@ import type { Unsubscribe } from "@/types/subscription";
 
 /** Starts the sources, timers and outputs that keep `stores` current. */
 export function startAppStores(stores: AppStores, services: AppServices): Unsubscribe {
+  // The exported file can contain the deleted aircraft's flights.
+  stores.aircraft.getState().addDeletionListener(async () => services.removeCsvFile());
   const subscriptions = [
     // Before the sources, because their first sample can raise an alert.
     startAlertSound(stores, services),

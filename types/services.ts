@@ -59,6 +59,8 @@ export interface AppServices {
   triggerHapticPulse: () => void;
   /** Opens the system's share sheet for a file with `text`. A cancelled sheet also resolves. */
   shareCsvFile: (fileName: string, text: string) => Promise<void>;
+  /** Deletes the file of the latest `shareCsvFile`, if any. It can throw. */
+  removeCsvFile: () => void;
   /** Resolves when the sound has started. */
   playAlertSound: (level: AlertLevel) => Promise<void>;
   readBatteryStatus: () => Promise<BatteryStatus>;

@@ -39,6 +39,7 @@ export async function launchFlight({
     engineModuleSource: createScriptedEngineSource(systemClock, () => engine),
     createUuid: randomUUID,
     triggerHapticPulse: jest.fn(),
+    removeCsvFile: jest.fn(),
     playAlertSound: jest.fn(() => Promise.resolve()),
     readBatteryStatus: () => Promise.resolve({ levelFraction: 0.82, isCharging: false }),
     ...serviceOverrides,

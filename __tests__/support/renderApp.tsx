@@ -61,6 +61,7 @@ export async function renderApp({
       return releaseWakeLock;
     },
     triggerHapticPulse: jest.fn(),
+    removeCsvFile: jest.fn(),
     shareCsvFile: jest.fn(() => Promise.resolve()),
     playAlertSound: jest.fn(() => Promise.resolve()),
     readBatteryStatus: () => Promise.resolve({ levelFraction: 0.82, isCharging: false }),

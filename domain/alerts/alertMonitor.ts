@@ -128,6 +128,14 @@ function compareUrgency(first: AlertOccurrence, second: AlertOccurrence): number
   );
 }
 
+/** Returns the id of the most urgent alert that will sound again unless it is acknowledged. */
+export function findRepeatingAlertId(monitor: AlertMonitor, inputs: AlertInputs): string | null {
+  const [occurrence] = monitor.occurrences
+    .filter((entry) => entry.definition.repeat !== "once" && isAudible(entry, inputs))
+    .sort(compareUrgency);
+  return occurrence?.definition.id ?? null;
+}
+
 /** Returns the active alerts that have a text: unacknowledged first, then by level and priority. */
 export function rankAlerts(monitor: AlertMonitor, inputs: AlertInputs): RankedAlert[] {
   return monitor.occurrences

@@ -80,6 +80,29 @@ test("a fast taxi that never climbs adds nothing", async () => {
   expect(await readFlights(app)).toEqual([]);
 });
 
+describe("a flight that took off without an active aircraft", () => {
+  const options = { settings: { activeProfileId: null } };
+
+  test("is logged for the aircraft that is active at the landing", async () => {
+    const app = await launchAndTakeOff(60, options);
+    await app.updateSettings({ activeProfileId: PROFILE_ID });
+    await app.fly(PARKED, LANDING_DURATION_MS);
+    expect(await readFlights(app)).toHaveLength(1);
+  });
+
+  test("is reported as not logged if none is active at the landing", async () => {
+    const app = await launchAndTakeOff(60, options);
+    await app.fly(PARKED, LANDING_DURATION_MS);
+    expect(bindFlightLog(app.stores).getToastText()).toMatch(/^This flight was not logged/);
+  });
+});
+
+test("deleting an aircraft removes the exported file", async () => {
+  const app = await launchFlight();
+  await app.stores.aircraft.getState().deleteProfile(PROFILE_ID);
+  expect(app.removeCsvFile).toHaveBeenCalledTimes(1);
+});
+
 test("the demo adds nothing", async () => {
   const app = await launchFlight({ settings: { demoMode: true } });
   await app.fly(PARKED, 130_000);
