@@ -1,10 +1,12 @@
 import { StyleSheet, View } from "react-native";
+import { getSafeRect } from "@/components/engine/layout/panelGrid";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { InstrumentText } from "@/components/ui/InstrumentText";
 import { TapTarget } from "@/components/ui/TapTarget";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { CORNER_RADII, GAPS, TOUCH_TARGETS } from "@/constants/layout";
 import { useAlerts } from "@/hooks/useAlerts";
+import { useHasEngineData } from "@/hooks/useEngineTelemetry";
 import { usePalette } from "@/hooks/usePalette";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
@@ -12,10 +14,20 @@ import { SILENCE_BUTTON_TEXT as TEXT } from "@/i18n/alertText";
 
 const BUTTON_HEIGHT = 44;
 
+/** Covers no reading: either the dash gauges above the fuel estimate, or the bottom left corner. */
+function useButtonPosition(page: "engine" | "settings") {
+  const viewport = useViewport();
+  const hasEngineData = useHasEngineData();
+  const { x, y } = getSafeRect(viewport);
+  return page === "engine" && !hasEngineData
+    ? ({ top: y, alignSelf: "center" } as const)
+    : { left: x, bottom: Math.max(viewport.insets.bottom, GAPS.xs) };
+}
+
 /** Names and acknowledges the warning that is sounding, on the pages that have no alert slot. */
-export function SilenceButton() {
+export function SilenceButton({ page }: { page: "engine" | "settings" }) {
   const palette = usePalette();
-  const { insets } = useViewport();
+  const position = useButtonPosition(page);
   const isSoundEnabled = usePreferences((state) => state.settings.isSoundEnabled);
   const acknowledgeAlert = useAlerts((state) => state.acknowledgeAlert);
   const alert = useAlerts(({ rankedAlerts, repeatingAlertId }) =>
@@ -26,7 +38,6 @@ export function SilenceButton() {
   }
 
   const alertText = alert.text.replace("\n", " ");
-  const position = { left: Math.max(insets.left, GAPS.sm), bottom: insets.bottom };
   const colors = { backgroundColor: palette.warningFill, borderColor: palette.screen };
   return (
     <View aria-live="assertive" style={[styles.frame, position]}>

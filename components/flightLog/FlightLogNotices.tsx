@@ -50,7 +50,7 @@ export function FlightLogNotices({ profileId, damagedYears }: FlightLogNoticesPr
   const isBlocked = useFlightLog((state) => state.blockingCause !== null);
   const waitingCount = useCurrentFlight(
     ({ unloggedFlights }) =>
-      unloggedFlights.filter((flight) => flight.profileId === profileId).length
+      unloggedFlights.filter((flight) => (flight.profileId ?? profileId) === profileId).length
   );
   return (
     <>

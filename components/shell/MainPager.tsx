@@ -85,7 +85,7 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
         </PagerPage>
       </Pager>
       <PageDots currentPage={currentPage} />
-      {currentPage !== "flight" && <SilenceButton />}
+      {currentPage !== "flight" && <SilenceButton page={currentPage} />}
       {/* The selectors stay outside the pager, where a drag on the dial cannot turn the page. */}
       {openSelector === "course" && <CourseSelector onClose={closeSelector} />}
       {openSelector === "altitudeBug" && <AltitudeBugSelector onClose={closeSelector} />}

@@ -7,7 +7,7 @@ const LIT_FILL_MS = 1000;
 export const ALERT_STATES: ScreenState[] = [
   { name: "alert-warning", scenario: "alert-oil-pressure", elapsedMs: LIT_FILL_MS },
   { name: "alert-silence-engine", scenario: "alert-fuel-low", pageIndex: 1 },
-  { name: "alert-silence-fuel", scenario: "fuel-tank-empty", pageIndex: 1 },
+  { name: "alert-silence-fuel", scenario: "fuel-tank-empty", pageIndex: 1, elapsedMs: 8000 },
   { name: "alert-long-tank-name", scenario: "alert-fuel-low" },
   { name: "alert-caution", scenario: "alert-engine-lost", elapsedMs: 4500 },
   {
