@@ -5,76 +5,77 @@ import { InstrumentText } from "@/components/ui/InstrumentText";
 import { TapTarget } from "@/components/ui/TapTarget";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { CORNER_RADII, GAPS, TOUCH_TARGETS } from "@/constants/layout";
-import { useAlerts } from "@/hooks/useAlerts";
+import { isFuelEstimateAlert } from "@/domain/fuel/fuelAlerts";
+import { useAlerts, useSoundingWarning } from "@/hooks/useAlerts";
 import { useHasEngineData } from "@/hooks/useEngineTelemetry";
+import type { PageName } from "@/hooks/usePager";
 import { usePalette } from "@/hooks/usePalette";
-import { usePreferences } from "@/hooks/usePreferences";
 import { useViewport } from "@/hooks/useViewport";
 import { SILENCE_BUTTON_TEXT as TEXT } from "@/i18n/alertText";
+import type { RankedAlert } from "@/types/alerts";
 
-const BUTTON_HEIGHT = 44;
+/** Layout units. The touch target extends beyond the button. */
+const BUTTON_HEIGHT = 42;
+const LINE_HEIGHT = 16;
 
-/** Covers no reading: either the dash gauges above the fuel estimate, or the bottom left corner. */
-function useButtonPosition(page: "engine" | "settings") {
-  const viewport = useViewport();
-  const hasEngineData = useHasEngineData();
-  const { x, y } = getSafeRect(viewport);
-  return page === "engine" && !hasEngineData
-    ? ({ top: y, alignSelf: "center" } as const)
-    : { left: x, bottom: Math.max(viewport.insets.bottom, GAPS.xs) };
+/** Names and acknowledges `warning`, on the pages that have no alert slot. */
+export function SilenceButton({ warning, scale }: { warning: RankedAlert; scale: number }) {
+  const palette = usePalette();
+  const acknowledgeAlert = useAlerts((state) => state.acknowledgeAlert);
+  const warningText = warning.text.replace("\n", " ");
+  const buttonStyle = {
+    height: BUTTON_HEIGHT * scale,
+    gap: GAPS.sm * scale,
+    paddingHorizontal: GAPS.md * scale,
+    borderRadius: CORNER_RADII.control * scale,
+    backgroundColor: palette.warningFill,
+  };
+  const textProps = { color: "textOnWarning", style: { lineHeight: LINE_HEIGHT * scale } } as const;
+  return (
+    <TapTarget
+      aria-live="assertive"
+      key={warning.id}
+      label={TEXT.formatLabel(warningText)}
+      onTap={() => acknowledgeAlert(warning.id)}
+      pressedStyle={PRESSED_STYLE}
+      style={styles.target}
+    >
+      <View style={[styles.button, buttonStyle]}>
+        <AppIcon color="textOnWarning" name="volume-mute" size={22 * scale} />
+        <View>
+          <InstrumentText {...textProps} size={14 * scale}>
+            {warningText}
+          </InstrumentText>
+          <InstrumentText {...textProps} size={12 * scale} weight="medium">
+            {TEXT.caption}
+          </InstrumentText>
+        </View>
+      </View>
+    </TapTarget>
+  );
 }
 
-/** Names and acknowledges the warning that is sounding, on the pages that have no alert slot. */
-export function SilenceButton({ page }: { page: "engine" | "settings" }) {
-  const palette = usePalette();
-  const position = useButtonPosition(page);
-  const isSoundEnabled = usePreferences((state) => state.settings.isSoundEnabled);
-  const acknowledgeAlert = useAlerts((state) => state.acknowledgeAlert);
-  const alert = useAlerts(({ rankedAlerts, repeatingAlertId }) =>
-    rankedAlerts.find(({ id }) => id === repeatingAlertId)
-  );
-  if (alert === undefined || !isSoundEnabled) {
+/** In the bottom left corner, unless `NoDataBanner` has the button above the fuel estimate. */
+export function FloatingSilenceButton({ currentPage }: { currentPage: PageName }) {
+  const viewport = useViewport();
+  const warning = useSoundingWarning();
+  const hasEngineData = useHasEngineData();
+  if (warning === null || currentPage === "flight") {
     return null;
   }
-
-  const alertText = alert.text.replace("\n", " ");
-  const colors = { backgroundColor: palette.warningFill, borderColor: palette.screen };
+  if (currentPage === "engine" && !hasEngineData && isFuelEstimateAlert(warning.id)) {
+    return null;
+  }
+  const position = { left: getSafeRect(viewport).x, bottom: viewport.insets.bottom };
   return (
-    <View aria-live="assertive" style={[styles.frame, position]}>
-      <TapTarget
-        key={alert.id}
-        label={TEXT.formatLabel(alertText)}
-        onTap={() => acknowledgeAlert(alert.id)}
-        pressedStyle={PRESSED_STYLE}
-        style={styles.target}
-      >
-        <View style={[styles.button, colors]}>
-          <AppIcon color="textOnWarning" name="volume-mute" />
-          <View>
-            <InstrumentText color="textOnWarning" size={14} style={styles.line}>
-              {alertText}
-            </InstrumentText>
-            <InstrumentText color="textOnWarning" size={12} style={styles.line} weight="medium">
-              {TEXT.caption}
-            </InstrumentText>
-          </View>
-        </View>
-      </TapTarget>
+    <View style={[styles.floating, position]}>
+      <SilenceButton scale={1} warning={warning} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute" },
-  target: { minHeight: TOUCH_TARGETS.inFlight, justifyContent: "flex-end" },
-  button: {
-    height: BUTTON_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAPS.sm,
-    paddingHorizontal: GAPS.md,
-    borderRadius: CORNER_RADII.control,
-    borderWidth: 2,
-  },
-  line: { lineHeight: 16 },
+  floating: { position: "absolute" },
+  target: { minHeight: TOUCH_TARGETS.inFlight, justifyContent: "center" },
+  button: { flexDirection: "row", alignItems: "center" },
 });

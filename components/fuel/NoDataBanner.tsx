@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
+import { SilenceButton } from "@/components/alerts/SilenceButton";
 import { DashGauge, GAUGE_CHANNELS } from "@/components/fuel/DashGauge";
 import { FuelCaption, FuelText } from "@/components/fuel/FuelText";
 import { useFuelLayout } from "@/components/fuel/useFuelLayout";
@@ -11,7 +12,7 @@ import { Panel } from "@/components/ui/Panel";
 import { PRESSED_STYLE } from "@/constants/controlStates";
 import { CORNER_RADII, GAPS, OUTLINE_WIDTH } from "@/constants/layout";
 import { isFuelEstimateAlert } from "@/domain/fuel/fuelAlerts";
-import { useAlerts } from "@/hooks/useAlerts";
+import { useAlerts, useSoundingWarning } from "@/hooks/useAlerts";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDemoGuard } from "@/hooks/useDemoGuard";
 import { useOpenScreen } from "@/hooks/useOpenScreen";
@@ -120,6 +121,8 @@ export function NoDataBanner({ aircraft }: { aircraft: Aircraft }) {
         .find(({ id, level }) => level === "warning" && !isFuelEstimateAlert(id))
         ?.text.replace("\n", " ") ?? null
   );
+  const soundingWarning = useSoundingWarning();
+  const isVisible = useIsPageVisible("engine");
   const isMissingLimits = aircraft.limits === null;
   const hasTwoRows = arrangement === "portrait";
   const rowFrame = { height: BANNER_HEIGHT * scale - 2 * OUTLINE_WIDTH };
@@ -131,9 +134,13 @@ export function NoDataBanner({ aircraft }: { aircraft: Aircraft }) {
   const isShort = isNarrow || isMissingLimits || warningText !== null;
   const gauges = (
     <View style={[styles.gauges, rowFrame]}>
-      {GAUGE_CHANNELS.map((channel) => (
-        <DashGauge channel={channel} isShort={isShort} key={channel} />
-      ))}
+      {isVisible && soundingWarning !== null && isFuelEstimateAlert(soundingWarning.id) ? (
+        <SilenceButton scale={scale} warning={soundingWarning} />
+      ) : (
+        GAUGE_CHANNELS.map((channel) => (
+          <DashGauge channel={channel} isShort={isShort} key={channel} />
+        ))
+      )}
     </View>
   );
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { SilenceButton } from "@/components/alerts/SilenceButton";
+import { FloatingSilenceButton } from "@/components/alerts/SilenceButton";
 import { EnginePage } from "@/components/engine/EnginePage";
 import { FlightPage } from "@/components/flight/FlightPage";
 import { AltitudeBugSelector } from "@/components/selectors/AltitudeBugSelector";
@@ -85,7 +85,7 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
         </PagerPage>
       </Pager>
       <PageDots currentPage={currentPage} />
-      {currentPage !== "flight" && <SilenceButton page={currentPage} />}
+      <FloatingSilenceButton currentPage={currentPage} />
       {/* The selectors stay outside the pager, where a drag on the dial cannot turn the page. */}
       {openSelector === "course" && <CourseSelector onClose={closeSelector} />}
       {openSelector === "altitudeBug" && <AltitudeBugSelector onClose={closeSelector} />}

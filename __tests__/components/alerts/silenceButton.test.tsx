@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { renderFuelPage } from "@/__tests__/components/fuel/renderFuel";
 import { tapTargets } from "@/__tests__/support/gestures";
 import { advanceTime, renderApp, swipeLeft } from "@/__tests__/support/renderApp";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
@@ -24,6 +25,16 @@ test.each([
   const app = await renderWarning({ pageIndex });
 
   await tapTargets(BUTTON_LABEL);
+  await advanceTime(11_000);
+
+  expect(app.playAlertSound).toHaveBeenCalledTimes(1);
+});
+
+test("a tap above the fuel estimate silences its warning", async () => {
+  const app = await renderFuelPage({ fuel: { levelsL: [3, 40] }, flight: { groundSpeedKt: 8 } });
+  await advanceTime(4000);
+
+  await tapTargets("Silence LEFT FUEL LOW EST");
   await advanceTime(11_000);
 
   expect(app.playAlertSound).toHaveBeenCalledTimes(1);
