@@ -4,7 +4,10 @@ import { createSampleAircraft } from "@/dev/sampleAircraft";
 import { createFuelEntries } from "@/dev/sampleFuel";
 import { createStorageEntries } from "@/dev/storedData";
 import { calculateRemainingL } from "@/domain/fuel/tankLevels";
+import { MS_PER_MINUTE } from "@/utils/units";
 
+export const TAXI = { ...PARKED, groundSpeedKt: 10 };
+export const TEN_MINUTES_MS = 10 * MS_PER_MINUTE;
 export const FUEL_KEY = "fuel:kitfox";
 export const KITFOX = createSampleAircraft();
 export const ZENITH = createSampleAircraft({ id: "zenith", name: "Zenith" });

@@ -1,5 +1,5 @@
 import { tapButtons } from "@/e2e/screenshots/pausedClockSteps";
-import type { ScreenState } from "@/e2e/screenshots/screenState";
+import { type ScreenState, SETTINGS_PAGE_INDEX } from "@/e2e/screenshots/screenState";
 
 const FLAT = { scenario: "mount-flat", elapsedMs: 5000 };
 const CHECK_LEVEL = { scenario: "mount-check-level", elapsedMs: 25_000 };
@@ -13,7 +13,7 @@ export const MOUNT_STATES: ScreenState[] = [
   {
     name: "mount-levelling-refused",
     scenario: "simulated-ios",
-    pageIndex: 2,
+    pageIndex: SETTINGS_PAGE_INDEX,
     elapsedMs: 16_000,
     prepare: tapButtons("Level now"),
   },

@@ -1,6 +1,6 @@
 import { subscribeToSimulatedDevice } from "@/__tests__/support/subscribeToSimulatedDevice";
 import { ORIENTATIONS } from "@/dev/sensors/fakeOrientationModule";
-import { createTurnProfile } from "@/dev/sensors/flightProfiles";
+import { createTurnProfile, getParkedCondition } from "@/dev/sensors/flightProfiles";
 
 function findPeakError(samples, field, expected) {
   return Math.max(...samples.map((sample) => Math.abs(sample[field] - expected)));
@@ -114,8 +114,10 @@ test("refuses to level in a turn with no GPS", async () => {
 
 describe("with a wrong report of the iOS screen orientation", () => {
   test("a parked iPad in a portrait window reads level", async () => {
-    const profile = () => ({ speedKt: 0, rollDeg: 0, pitchDeg: 0 });
-    const device = await subscribeToSimulatedDevice({ screenRotationDeg: 0, profile });
+    const device = await subscribeToSimulatedDevice({
+      screenRotationDeg: 0,
+      profile: getParkedCondition,
+    });
 
     device.orientationModule.setOrientation(ORIENTATIONS.LANDSCAPE_LEFT);
     device.advanceFlight(3);
