@@ -1,5 +1,6 @@
 import { useAppContext } from "@/hooks/useAppContext";
 import { useShowToast } from "@/hooks/useShowToast";
+import { COMMON_TEXT } from "@/i18n/commonText";
 import { MOUNT_TEXT } from "@/i18n/mountText";
 import type { MountOffset } from "@/types/attitude";
 
@@ -34,7 +35,7 @@ export function useLevelAttitude() {
       showToast({
         kind: "error",
         text: MOUNT_TEXT.levellingRefusals[measurement.status],
-        action: { label: MOUNT_TEXT.tryAgain, onPress: levelAttitude },
+        action: { label: COMMON_TEXT.retry, onPress: levelAttitude },
       });
     }
   }

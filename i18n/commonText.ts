@@ -5,6 +5,7 @@ export const COMMON_TEXT = {
   close: "Close",
   dismissMessage: "Dismiss message",
   done: "Done",
+  retry: "Try again",
   demoWatermark: "DEMO",
   createAircraftPrompt: "Create an aircraft in Settings",
   selectAircraftPrompt: "Or select one of your aircraft there. None is active.",
@@ -17,6 +18,5 @@ export const COMMON_TEXT = {
     formatPageTitle: (pageName: string) => `${pageName} stopped working`,
     appDetail: "Fly by your primary instruments.\nYour aircraft and settings are still saved.",
     pageDetail: "Fly by your primary instruments.\nSwipe to use the other pages.",
-    retry: "Try again",
   },
 } as const;

@@ -1,12 +1,14 @@
+import { COMMON_TEXT } from "@/i18n/commonText";
+import { ENGINE_TEXT } from "@/i18n/engineText";
 import type { VolumeUnit } from "@/types/settings";
 
-const VOLUME_SYMBOLS: Record<VolumeUnit, string> = { litre: "L", usGallon: "gal" };
+const VOLUME_SYMBOLS: Record<VolumeUnit, string> = ENGINE_TEXT.shortVolumeSymbols;
 const MAX_SUFFIXED_NAME_LENGTH = 6;
 const TANK_WORD = /tank/i;
 
 export const FUEL_TEXT = {
   volumeSymbols: VOLUME_SYMBOLS,
-  formatFlowSymbol: (unit: VolumeUnit) => `${VOLUME_SYMBOLS[unit]}/h`,
+  formatFlowSymbol: (unit: VolumeUnit) => ENGINE_TEXT.formatFlowSymbol(VOLUME_SYMBOLS[unit]),
   estimate: "EST",
   setFuel: "Set fuel",
   confirm: "Confirm",
@@ -85,7 +87,7 @@ export const FUEL_TEXT = {
     rejected: {
       title: "Could not read your fuel",
       detail: "It is still stored, but no fuel is being counted.",
-      action: "Try again",
+      action: COMMON_TEXT.retry,
     },
     corrupt: {
       title: "Could not read your fuel",
@@ -110,15 +112,8 @@ export const FUEL_TEXT = {
     latchedWarning: "when data was lost",
     noData: "no data",
     noDataWithWarning: { low: "no data, low warning", high: "no data, high warning" },
-    gauges: {
-      rpm: { name: "RPM", title: "RPM", shortTitle: "RPM" },
-      oilPress: { name: "Oil pressure", title: "OIL PRESS", shortTitle: "OIL P" },
-      oilTemp: { name: "Oil temperature", title: "OIL TEMP", shortTitle: "OIL T" },
-      coolant: { name: "Coolant temperature", title: "COOLANT", shortTitle: "COOL" },
-      fuelFlow: { name: "Fuel flow", title: "FLOW", shortTitle: "FLOW" },
-      egt: { name: "Exhaust gas temperature", title: "EGT", shortTitle: "EGT" },
-      cht: { name: "Cylinder head temperature", title: "CHT", shortTitle: "CHT" },
-    },
+    gaugeTitles: { ...ENGINE_TEXT.titles, fuelFlow: ENGINE_TEXT.shortTitles.fuelFlow },
+    shortGaugeTitles: { ...ENGINE_TEXT.titles, ...ENGINE_TEXT.shortTitles, coolant: "COOL" },
   },
 
   field: {

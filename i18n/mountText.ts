@@ -8,7 +8,6 @@ export const MOUNT_TEXT = {
   undo: "Undo",
   useYoke: "Use Yoke",
   levelNow: "Level now",
-  tryAgain: "Try again",
   levelled: "Horizon levelled to this mount.",
   reset: "Attitude level reset.",
   /** `title` is on the flag. A tap on the flag shows `help`. */

@@ -59,7 +59,6 @@ export const SETTINGS_TEXT = {
     attitudeLevel: "Attitude level",
     noOffset: "Set for an upright mount",
     formatOffset: (pitch: string, roll: string) => `Pitch ${pitch}° · roll ${roll}°`,
-    levelNow: "Level now",
     reset: "Reset",
   },
   engineUnits: {

@@ -51,7 +51,6 @@ export const STORAGE_TEXT = {
     tanks: "Could not save the tanks. Check this device's free space and try again.",
   },
   settingsRecovered: "Your saved settings are back in use.",
-  retry: "Try again",
   unread: {
     settings: {
       title: "Could not read your settings",

@@ -18,7 +18,7 @@ interface MountSupervisorDependencies {
 /**
  * Applies the mount settings to `flightSource`, and selects Yoke when the source detects one. After
  * a change back to Fixed in flight, a detection in that flight only raises the flag. A level error
- * that the takeoff run proved is stored, so that it outlasts a restart in flight.
+ * that the takeoff run proved is stored, so that it persists across a restart in flight.
  */
 export function startMountSupervisor({
   flightSource,

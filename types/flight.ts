@@ -104,7 +104,7 @@ export interface DeviceFlightSource extends FlightSource {
   setMountType: (mountType: MountType) => void;
   /** A takeoff run has proved the mount offset wrong. False again after the offset changes. */
   hasTakeoffLevelError: () => boolean;
-  /** Reinstates that finding after a restart. */
+  /** Restores the level error after a restart. */
   restoreTakeoffLevelError: () => void;
   /** Returns the offset at which the current device pose reads level, without applying it. */
   measureMountOffset: (flightPhase: FlightPhase) => MountMeasurement;

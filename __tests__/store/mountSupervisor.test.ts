@@ -9,7 +9,7 @@ const TAKEOFF_RUN = {
   airspeedMps: 0,
   getControls: (timeS) => ({ accelerationMps2: 2 * calculatePulse(timeS, 3, 15, 1) }),
 };
-/** The angle of attack of the climb hides half of that error. */
+/** The angle of attack of the climb cancels half of that error. */
 const CLIMB = { airspeedMps: 32, getControls: () => ({ pitchDeg: 12, angleOfAttackDeg: 6 }) };
 
 function createPreferences() {
@@ -48,12 +48,12 @@ describe("after a takeoff run has proved the offset wrong", () => {
     expect(flySupervised(CLIMB, flyTakeoff(), "flight-1")).toBe("checkLevel");
   });
 
-  test("another flight does not inherit the finding", () => {
+  test("another flight does not inherit the level error", () => {
     expect(flySupervised(CLIMB, flyTakeoff(), "flight-2")).toBeNull();
   });
 });
 
-test("levelling clears the stored finding", () => {
+test("levelling clears the stored level error", () => {
   const preferences = createPreferences();
   preferences.getState().updateSettings({ levelErrorFlightId: "flight-1" });
   startMountSupervisor({

@@ -5,6 +5,7 @@ import { useFuelLayout } from "@/components/fuel/useFuelLayout";
 import type { EngineAlerts } from "@/domain/engine/alerts";
 import { useEngineTelemetry } from "@/hooks/useEngineTelemetry";
 import { usePalette } from "@/hooks/usePalette";
+import { ENGINE_TEXT } from "@/i18n/engineText";
 import { FUEL_TEXT } from "@/i18n/fuelText";
 import { MISSING_VALUE } from "@/utils/format";
 
@@ -39,7 +40,9 @@ export function DashGauge({ channel, isShort }: { channel: GaugeChannel; isShort
   const warningSide = useEngineTelemetry(({ alerts }) => findWarningSide(alerts, channel));
   const hasWarning = warningSide !== null;
   const color = hasWarning ? "warningText" : "staleText";
-  const { name, title, shortTitle } = TEXT.gauges[channel];
+  const name = ENGINE_TEXT.accessibility.labels[channel];
+  const title = TEXT.gaugeTitles[channel];
+  const shortTitle = TEXT.shortGaugeTitles[channel];
   return (
     <View
       accessible

@@ -4,6 +4,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { GAPS } from "@/constants/layout";
 import { useLevelAttitude } from "@/hooks/useLevelAttitude";
 import { usePreferences } from "@/hooks/usePreferences";
+import { MOUNT_TEXT } from "@/i18n/mountText";
 import { SETTINGS_TEXT } from "@/i18n/settingsText";
 import { formatSignedNumber } from "@/utils/format";
 
@@ -21,7 +22,7 @@ export function AttitudeLevelRow() {
     <View>
       <ListRow detail={detail} icon="locate-outline" title={TEXT.attitudeLevel} />
       <View style={styles.actions}>
-        <ActionButton label={TEXT.levelNow} onPress={levelAttitude} style={styles.button} />
+        <ActionButton label={MOUNT_TEXT.levelNow} onPress={levelAttitude} style={styles.button} />
         <ActionButton
           isDisabled={!hasOffset}
           label={TEXT.reset}

@@ -18,7 +18,7 @@ function CrashScreen({ title, detail, onRetry }: CrashMessage & { onRetry: () =>
       <EmptyState detail={detail} icon="warning-outline" title={title}>
         <ActionButton
           icon="refresh"
-          label={COMMON_TEXT.crash.retry}
+          label={COMMON_TEXT.retry}
           onPress={onRetry}
           style={styles.retryButton}
           variant="primary"

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ActionButton, type ButtonVariant } from "@/components/ui/ActionButton";
 import { useAppContext } from "@/hooks/useAppContext";
-import { STORAGE_TEXT } from "@/i18n/storageText";
+import { COMMON_TEXT } from "@/i18n/commonText";
 
 /** Repeats the rejected reads of the settings and the aircraft. */
 export function RetryReadButton({ variant }: { variant?: ButtonVariant }) {
@@ -18,7 +18,7 @@ export function RetryReadButton({ variant }: { variant?: ButtonVariant }) {
     <ActionButton
       icon="refresh"
       isBusy={isReading}
-      label={STORAGE_TEXT.retry}
+      label={COMMON_TEXT.retry}
       onPress={retryReads}
       variant={variant}
     />

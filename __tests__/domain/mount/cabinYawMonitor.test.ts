@@ -71,11 +71,14 @@ test("a screen rotation replaces the correction", () => {
 });
 
 describe("with a guessed screen rotation", () => {
-  test.each([180, 90, -90])("a device turned by %d° never misleads in flight", (yawDeg) => {
-    const rows = startFlatFlight(createCasePlan("baseline", 5), yawDeg, true).flyUntil(60);
+  test.each([180, 90, -90])(
+    "a device turned by %d° has no large unflagged error in flight",
+    (yawDeg) => {
+      const rows = startFlatFlight(createCasePlan("baseline", 5), yawDeg, true).flyUntil(60);
 
-    expect(listMisleadingRows(rows)).toHaveLength(0);
-  });
+      expect(listMisleadingRows(rows)).toHaveLength(0);
+    }
+  );
 
   test("a parked device has no flag", () => {
     expect(listFaults(startFlatFlight(DEPARTURE, 0, true).flyUntil(5))).toEqual([]);

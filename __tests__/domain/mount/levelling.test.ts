@@ -79,7 +79,7 @@ test("refuses in a straight slip", () => {
   expect(measureInManoeuvre(controls)).toEqual({ status: "slipping" });
 });
 
-test("accepts a mount that has been crooked for longer than a slip", () => {
+test("accepts a mount whose roll offset has lasted longer than a slip", () => {
   const getDevicePose = (timeS) => createRotationDeg([10 * calculateRamp(timeS, 10, 1), 0, 0]);
   const flight = startFlight({ ...CRUISE, getDevicePose });
   flight.flyUntil(45);
@@ -87,7 +87,7 @@ test("accepts a mount that has been crooked for longer than a slip", () => {
   expect(flight.measureOffset("airborne").status).toBe("measured");
 });
 
-test("accepts a crooked mount at once after a launch in flight", () => {
+test("accepts a mount with a roll offset immediately after a launch in flight", () => {
   const flight = startFlight({ ...CRUISE, devicePose: createRotationDeg([10, 0, 0]) });
   flight.flyUntil(12);
 

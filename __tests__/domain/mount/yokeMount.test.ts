@@ -11,8 +11,8 @@ import { calculateRms } from "@/benchmarks/support/statistics";
 
 const YOKE_MODE = { mountType: "yoke" };
 /**
- * Half of the 10° that counts as misleading. The lead of the lift filter cancels its delay only at
- * a constant roll rate, so an abrupt roll lags by up to 3°, and vibration adds up to 2°.
+ * Half of the 10° limit for an unflagged error. The lead of the lift filter cancels its delay only
+ * at a constant roll rate, so an abrupt roll lags by up to 3°, and vibration adds up to 2°.
  */
 const MAX_PEAK_BANK_ERROR_DEG = 5;
 

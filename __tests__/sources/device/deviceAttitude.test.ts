@@ -161,7 +161,7 @@ test("CHECK LEVEL stays after the sensors restart, as they do after the backgrou
   expect(onSample.mock.lastCall[0].mountFault).toBe("checkLevel");
 });
 
-test("a flat Android device, which knows its rotation, has no flag in straight flight", async () => {
+test("a flat Android device, which reports its rotation, has no flag in straight flight", async () => {
   const mountPose = { pitchDeg: -90, rollDeg: 0 };
   const profile = createTurnProfile(0);
   const device = await subscribeToSimulatedDevice({ platform: "android", mountPose, profile });
