@@ -12,7 +12,7 @@ export const ALERT_TEXT = {
   altitudeHigh: "ALT HIGH",
   altitudeLow: "ALT LOW",
   engineDataLost: "ENGINE\nDATA LOST",
-  // "DEVICE" tells it apart from the aircraft's battery.
+  // "DEVICE" distinguishes it from the aircraft's battery.
   formatBatteryLow: (percent: number) => `DEVICE\nBATTERY ${percent}%`,
 };
 

@@ -54,12 +54,12 @@ export const FLIGHT_LOG_TEXT = {
   correctLabel: "Correct duration",
   delete: "Delete",
   deleteLabel: "Delete flight",
-  unseenNotes: {
+  unobservedNotes: {
     takeoff: "Take-off not seen",
     landing: "Landing not seen",
     both: "Take-off and landing not seen",
   },
-  formatUnseenAdvice: (note: string) => `${note}, so it may be longer.`,
+  formatUnobservedAdvice: (note: string) => `${note}, so it may be longer.`,
   formatCorrection: (recordedDuration: string) => `Corrected from ${recordedDuration}`,
   formatDeleteTitle: (flightNumber: number) => `Delete flight ${flightNumber}?`,
   formatDeleteDetail: (date: string, duration: string) =>
@@ -83,7 +83,6 @@ export const FLIGHT_LOG_TEXT = {
     detail: "They are still on this device, and nothing replaces them.",
   },
   loading: "Reading flights",
-  tryAgain: "Try again",
   formatDamaged: (year: number) => ({
     title: `The flights of ${year} are damaged`,
     detail: `They cannot be shown or exported, and new flights of ${year} wait until you delete them.`,

@@ -133,7 +133,7 @@ export function createAlertsStore(sources: AlertSources): AlertsStore {
     },
   }));
 
-  // The current flight publishes ten times a second, which also picks up the slower sources.
+  // The current flight publishes ten times a second, which also samples the slower sources.
   currentFlight.subscribe(updateAlerts);
   engineTelemetry.subscribe(updateAlerts);
   sources.fuel.subscribe(updateAlerts);

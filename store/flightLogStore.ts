@@ -18,7 +18,7 @@ import type { LandedFlight } from "@/types/currentFlight";
 import type { AircraftFlightLog, HourSettings, LoggedFlight } from "@/types/flightLog";
 import type { ShowToast } from "@/types/toast";
 
-/** Why landed flights remain in the current flight's `unloggedFlights`. */
+/** The reason that landed flights remain in the current flight's `unloggedFlights`. */
 type BlockingCause = "logFull" | "storageFailure";
 
 /** Operations run one at a time and never reject. A change resolves to false after an error toast. */

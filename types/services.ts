@@ -42,7 +42,7 @@ export interface PagerProps {
   children: ReactNode;
 }
 
-/** Everything that the app needs from its platform. An entry point passes one to `AppRoot`. */
+/** The platform dependencies of the app. An entry point passes one to `AppRoot`. */
 export interface AppServices {
   appVersion: string;
   clock: Clock;

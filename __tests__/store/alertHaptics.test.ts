@@ -1,4 +1,4 @@
-import { CRUISE, launchAndTakeOff, launchFlight } from "@/__tests__/support/launchFlight";
+import { LOW_CRUISE, launchAndTakeOff, launchFlight } from "@/__tests__/support/launchFlight";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
 beforeEach(() => {
@@ -28,8 +28,6 @@ describe("the redline pulse", () => {
 });
 
 describe("the altitude pulse", () => {
-  const LOW_CRUISE = { ...CRUISE, altitudeFt: 2700 };
-
   async function deviateFromBug() {
     const app = await launchAndTakeOff(5, { settings: { altitudeBugFt: 3000 } });
     await app.fly(LOW_CRUISE, 1000);

@@ -1,9 +1,14 @@
-import { CRUISE, launchAndTakeOff, launchFlight } from "@/__tests__/support/launchFlight";
+import {
+  acknowledgeFirstAlert,
+  CRUISE,
+  LOW_CRUISE,
+  launchAndTakeOff,
+  launchFlight,
+} from "@/__tests__/support/launchFlight";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
 const LOW_OIL_PRESSURE = { oilPress: 5 };
 const STOPPED_ENGINE = { rpm: 0, oilPress: 0 };
-const LOW_CRUISE = { ...CRUISE, altitudeFt: CRUISE.altitudeFt - 300 };
 /** An engine alert clears after 2 s inside its limits. */
 const CLEAR_DELAY_MS = 2000;
 
@@ -20,11 +25,6 @@ function launchInFlight(settings = {}) {
 
 function listSounds(app) {
   return app.playAlertSound.mock.calls.flat();
-}
-
-function acknowledgeFirstAlert(app) {
-  const { rankedAlerts, acknowledgeAlert } = app.stores.alerts.getState();
-  acknowledgeAlert(rankedAlerts[0].id);
 }
 
 describe("a warning", () => {

@@ -1,4 +1,9 @@
-import { CRUISE, launchAndTakeOff, launchFlight } from "@/__tests__/support/launchFlight";
+import {
+  acknowledgeFirstAlert,
+  CRUISE,
+  launchAndTakeOff,
+  launchFlight,
+} from "@/__tests__/support/launchFlight";
 import { createSampleAircraft } from "@/dev/sampleAircraft";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 
@@ -8,11 +13,6 @@ beforeEach(() => {
 
 function listAlertTexts(app) {
   return app.stores.alerts.getState().rankedAlerts.map(({ text }) => text.replace("\n", " "));
-}
-
-function acknowledgeFirstAlert(app) {
-  const { rankedAlerts, acknowledgeAlert } = app.stores.alerts.getState();
-  acknowledgeAlert(rankedAlerts[0].id);
 }
 
 async function launchWithBattery(levelFraction, isCharging = false, options = {}) {

@@ -1,6 +1,7 @@
 import {
   CRUISE,
   FIELD_POSITION,
+  LOW_CRUISE,
   launchAndTakeOff,
   PARKED,
   stepWallClock,
@@ -9,7 +10,6 @@ import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 import { MS_PER_MINUTE } from "@/utils/units";
 
 const HIGHER_FIELD = { ...PARKED, altitudeFt: 2000 };
-const LOW_CRUISE = { ...CRUISE, altitudeFt: CRUISE.altitudeFt - 300 };
 
 beforeEach(() => {
   jest.useFakeTimers();

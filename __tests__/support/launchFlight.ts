@@ -17,6 +17,7 @@ export const CRUISE = {
   groundSpeedKt: 96,
   altitudeFt: 3000,
 };
+export const LOW_CRUISE = { ...CRUISE, altitudeFt: CRUISE.altitudeFt - 300 };
 
 /**
  * Starts the app's stores and scripted sources on jest's fake timers, without any view.
@@ -66,7 +67,7 @@ export async function launchFlight({
       await app.updateSettings({ demoMode });
       await jest.advanceTimersByTimeAsync(100);
     },
-    /** The monotonic clock stands still for `sleepMs`, as while the device sleeps. */
+    /** The monotonic clock pauses for `sleepMs`, as while the device sleeps. */
     async visitBackground(awakeMs, sleepMs = 0) {
       services.lifecycle.setState("background");
       await jest.advanceTimersByTimeAsync(awakeMs);
@@ -96,4 +97,9 @@ export async function launchAndTakeOff(flightTimeS = 60, options = {}) {
 
 export function stepWallClock(stepMs) {
   jest.setSystemTime(Date.now() + stepMs);
+}
+
+export function acknowledgeFirstAlert(app) {
+  const { rankedAlerts, acknowledgeAlert } = app.stores.alerts.getState();
+  acknowledgeAlert(rankedAlerts[0].id);
 }

@@ -118,10 +118,8 @@ export function readStoredValue(app, key) {
   return text === undefined ? undefined : JSON.parse(text);
 }
 
-/** Returns what a screen reader announces as the value of the instrument named `label`. */
+/** Returns the accessibility value of the instrument with `label`. */
 export function getAccessibilityValue(label) {
   const { props } = screen.getByLabelText(label);
   return props["aria-valuetext"] ?? props.accessibilityValue.text;
 }
-
-export const getSpokenValue = getAccessibilityValue;

@@ -58,7 +58,7 @@ export function FlightLogNotices({ profileId, damagedYears }: FlightLogNoticesPr
       {isBlocked && waitingCount > 0 ? (
         <CautionPanel {...TEXT.formatWaiting(waitingCount)}>
           {isFull ? null : (
-            <ActionButton label={TEXT.tryAgain} onPress={() => openLog(profileId)} />
+            <ActionButton label={COMMON_TEXT.retry} onPress={() => openLog(profileId)} />
           )}
         </CautionPanel>
       ) : null}

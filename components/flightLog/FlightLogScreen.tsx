@@ -10,6 +10,7 @@ import { useFlightLog, useOpenedFlightLog } from "@/hooks/useFlightLog";
 import { useOpenScreen } from "@/hooks/useOpenScreen";
 import { usePalette } from "@/hooks/usePalette";
 import { useShowToast } from "@/hooks/useShowToast";
+import { COMMON_TEXT } from "@/i18n/commonText";
 import { FLIGHT_LOG_TEXT as TEXT } from "@/i18n/flightLogText";
 import type { AircraftProfile } from "@/types/aircraft";
 
@@ -25,7 +26,12 @@ function UnreadLog({ profileId }: { profileId: string }) {
 
   return (
     <EmptyState {...TEXT.unread} icon="alert-circle-outline" isCaution>
-      <ActionButton icon="refresh" label={TEXT.tryAgain} onPress={repeatRead} variant="primary" />
+      <ActionButton
+        icon="refresh"
+        label={COMMON_TEXT.retry}
+        onPress={repeatRead}
+        variant="primary"
+      />
     </EmptyState>
   );
 }

@@ -62,7 +62,7 @@ function DurationNote({ flight }: { flight: LoggedFlight }) {
   const unobservedNote = formatUnobservedNote(flight);
   const text = isCorrected
     ? listFlightNotes(flight).join(" · ")
-    : unobservedNote && TEXT.formatUnseenAdvice(unobservedNote);
+    : unobservedNote && TEXT.formatUnobservedAdvice(unobservedNote);
   if (text === null) {
     return null;
   }

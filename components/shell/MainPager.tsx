@@ -58,7 +58,7 @@ export function MainPager({ initialPage }: { initialPage: PageName }) {
     setOpenSelector(null);
   }
 
-  // A page that slides in must already be live, or it would show the values it had when it left.
+  // An adjacent page subscribes during the swipe; otherwise it would show stale values.
   const exposedPages = isScrolling ? PAGE_NAMES : [currentPage];
   const isSelectorOpen = openSelector !== null;
 

@@ -4,7 +4,7 @@ import type { AlertLevel, RankedAlert } from "@/types/alerts";
 const REPEAT_INTERVAL_MS = 10_000;
 /** An alert that returns within this time continues its previous occurrence. */
 const RETURN_TIMEOUT_MS = 60_000;
-/** A chime waits for the previous sound to end. A warning tone never waits. */
+/** A chime is deferred until the previous sound ends. A warning tone is never deferred. */
 const CHIME_DELAY_MS = 2000;
 
 const LEVEL_RANKS: Record<AlertLevel, number> = { warning: 0, caution: 1 };
@@ -71,7 +71,9 @@ function isSoundDue({ definition, onsetMs, lastSoundMs }: AlertOccurrence, nowMs
   return definition.repeat !== "once" && nowMs - intervalStartMs >= REPEAT_INTERVAL_MS;
 }
 
-/** One sound serves every audible alert of its level, so several warnings share one rhythm. */
+/**
+ * One sound serves every audible alert of its level, so several warnings share one repeat interval.
+ */
 function scheduleSound(monitor: AlertMonitor, inputs: AlertInputs, nowMs: number): AlertMonitor {
   const audibleOccurrences = monitor.occurrences.filter((entry) => isAudible(entry, inputs));
   const dueLevels = audibleOccurrences

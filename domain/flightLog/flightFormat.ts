@@ -39,9 +39,9 @@ export function formatFlightDates({ takeoffEpochMs }: LoggedFlight) {
 /** Returns null if both the take-off and the landing were observed. */
 export function formatUnobservedNote({ isTakeoffObserved, isLandingObserved }: LoggedFlight) {
   if (isTakeoffObserved) {
-    return isLandingObserved ? null : TEXT.unseenNotes.landing;
+    return isLandingObserved ? null : TEXT.unobservedNotes.landing;
   }
-  return isLandingObserved ? TEXT.unseenNotes.takeoff : TEXT.unseenNotes.both;
+  return isLandingObserved ? TEXT.unobservedNotes.takeoff : TEXT.unobservedNotes.both;
 }
 
 /** Returns the notes that qualify the duration of `flight`. */

@@ -1,7 +1,7 @@
 import { tapButtons, tapOnPausedClock } from "@/e2e/screenshots/pausedClockSteps";
-import type { ScreenState } from "@/e2e/screenshots/screenState";
+import { type ScreenState, SETTINGS_PAGE_INDEX } from "@/e2e/screenshots/screenState";
 
-/** A warning's fill is lit then. At the default time it is dimmed. */
+/** A warning's fill is at full opacity at this time. At the default time it is dimmed. */
 const LIT_FILL_MS = 1000;
 
 export const ALERT_STATES: ScreenState[] = [
@@ -18,13 +18,13 @@ export const ALERT_STATES: ScreenState[] = [
   {
     name: "settings-sound",
     scenario: "alert-battery",
-    pageIndex: 2,
+    pageIndex: SETTINGS_PAGE_INDEX,
     prepare: (page) => page.getByLabel("Test warning sound").scrollIntoViewIfNeeded(),
   },
   {
     name: "settings-demo-while-moving",
     scenario: "alert-battery",
-    pageIndex: 2,
+    pageIndex: SETTINGS_PAGE_INDEX,
     prepare: (page) => tapOnPausedClock(page.getByRole("switch", { name: "Demo mode" })),
   },
 ];
