@@ -2,6 +2,7 @@ import { createToastHook } from "@gluestack-ui/toast";
 import { type PropsWithChildren, useEffect } from "react";
 import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import { useStore } from "zustand";
+import { useFlightLayout } from "@/components/flight/useFlightLayout";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
@@ -29,13 +30,14 @@ const useGluestackToast = createToastHook(StaticWrapper, StaticWrapper);
 
 function ToastContent({ message, onDismiss }: { message: ToastMessage; onDismiss: () => void }) {
   const { kind, text, action } = message;
+  const { toastArea, scale } = useFlightLayout();
   const isError = kind === "error";
   return (
     <Panel
       border={isError ? "warningText" : "accent"}
       fill="raisedPanel"
       role="alert"
-      style={styles.toast}
+      style={[styles.toast, { width: toastArea.width * scale }]}
     >
       <AppIcon
         color={isError ? "warningText" : "accent"}
@@ -93,7 +95,7 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: 423,
+    maxWidth: 520,
     minHeight: TOUCH_TARGETS.inFlight,
     flexDirection: "row",
     alignItems: "center",
@@ -103,6 +105,6 @@ const styles = StyleSheet.create({
     paddingLeft: GAPS.md,
     borderRadius: CORNER_RADII.control,
   },
-  text: { flexShrink: 1, paddingVertical: GAPS.xs, paddingRight: GAPS.md },
+  text: { flex: 1, paddingVertical: GAPS.xs, paddingRight: GAPS.md },
   action: { alignSelf: "stretch", minWidth: 88, margin: -OUTLINE_WIDTH },
 });

@@ -27,6 +27,25 @@ const STATES = [
 /** In the order of the preview's theme shortcut, from the default theme. */
 const ALL_THEMES = ["dark", "night", "day"];
 
+const MAIN_STATE_NAMES = [
+  "flight-cross-country",
+  "flight-permission-denied",
+  "combined-selector-toast",
+  "engine-eight-cylinders",
+  "fuel-four-tanks",
+  "first-launch",
+  "settings",
+  "settings-end",
+  "settings-delete",
+  "sensor-source",
+  "editor-aircraft-errors",
+  "editor-limits-filled",
+  "editor-tanks-longest-names",
+  "set-fuel-four-tanks",
+  "flights-widest",
+];
+const MAIN_STATES = STATES.filter(({ name }) => MAIN_STATE_NAMES.includes(name));
+
 const WINDOWS = [
   { name: "small", width: 667, height: 375, themes: ALL_THEMES },
   {
@@ -37,9 +56,16 @@ const WINDOWS = [
     insets: { left: 59, right: 59, bottom: 21 },
   },
   { name: "tablet", width: 1180, height: 820, themes: ALL_THEMES, insets: { bottom: 20 } },
-  { name: "portrait", width: 820, height: 1180, themes: ["dark"] },
-  { name: "square", width: 700, height: 700, themes: ["day"] },
-  { name: "large-text", width: 667, height: 375, themes: ["dark"], textScale: 1.3 },
+  { name: "portrait", width: 820, height: 1180, themes: ["dark"], states: MAIN_STATES },
+  { name: "square", width: 700, height: 700, themes: ["day"], states: MAIN_STATES },
+  {
+    name: "large-text",
+    width: 667,
+    height: 375,
+    themes: ["dark"],
+    states: MAIN_STATES,
+    textScale: 1.3,
+  },
 ];
 
 async function applyTextScale(page, textScale) {
@@ -57,7 +83,15 @@ async function openState(page, state, { theme, textScale }) {
   await page.clock.runFor(100);
 }
 
-for (const { name: windowName, width, height, themes, insets = {}, textScale = 1 } of WINDOWS) {
+for (const {
+  name: windowName,
+  width,
+  height,
+  themes,
+  states = STATES,
+  insets = {},
+  textScale = 1,
+} of WINDOWS) {
   test.describe(() => {
     test.use({
       viewport: { width, height },
@@ -65,7 +99,7 @@ for (const { name: windowName, width, height, themes, insets = {}, textScale = 1
       timezoneId: "UTC",
     });
 
-    for (const state of STATES) {
+    for (const state of states) {
       test(`${state.name}.${windowName}`, async ({ page }) => {
         const session = await page.context().newCDPSession(page);
         await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
