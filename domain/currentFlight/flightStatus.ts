@@ -24,7 +24,7 @@ export interface AircraftStatus {
   isLandingProbable: boolean;
   /** The latest flight that ended since launch, even if it never climbed. */
   lastLanding: LandedFlight | null;
-  /** Flights that climbed and that the log has not confirmed. A continued flight appears again. */
+  /** Flights that the log has not confirmed, except fast taxis. A continued flight appears again. */
   unloggedFlights: readonly LandedFlight[];
 }
 

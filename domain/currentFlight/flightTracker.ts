@@ -11,7 +11,7 @@ import {
 } from "@/domain/currentFlight/flightObservation";
 import {
   assessLanding,
-  hasClimbed,
+  isFastTaxi,
   LANDING_DELAY_MS,
   type SteadyInterval,
   updateSteadyInterval,
@@ -110,7 +110,7 @@ export function endFlight(tracker: FlightTracker): FlightTracker {
         ? { flight, takeoffPoint, groundTimeMs }
         : null,
     lastLanding: flight,
-    unloggedFlights: hasClimbed(flight) ? [...otherFlights, flight] : tracker.unloggedFlights,
+    unloggedFlights: isFastTaxi(flight) ? tracker.unloggedFlights : [...otherFlights, flight],
   };
 }
 

@@ -1,10 +1,11 @@
 import type { FlightObservation } from "@/domain/currentFlight/flightObservation";
-import type { CurrentFlight, FlightExtremes } from "@/types/currentFlight";
+import type { CurrentFlight, LandedFlight } from "@/types/currentFlight";
 
 export const LANDING_SPEED_KT = 10;
 export const LANDING_DELAY_MS = 30_000;
 /** A smaller altitude change can be GPS error or the slope of a runway. */
 const MIN_CLIMB_FT = 150;
+const MAX_FAST_TAXI_MS = 300_000;
 
 /** The steady time after which a landing is probable, and after which it is confirmed. */
 const NORMAL_DELAYS = { probableMs: 5000, confirmedMs: LANDING_DELAY_MS };
@@ -20,8 +21,12 @@ export interface SteadyInterval extends Pick<FlightObservation, "altitudeFt" | "
   startMs: number;
 }
 
-export function hasClimbed({ minAltitudeFt, maxAltitudeFt }: FlightExtremes): boolean {
-  return (maxAltitudeFt ?? 0) - (minAltitudeFt ?? 0) >= MIN_CLIMB_FT;
+/** A fast taxi never climbs. Where a climb could not have been observed, the duration decides. */
+export function isFastTaxi(flight: LandedFlight): boolean {
+  const { minAltitudeFt, maxAltitudeFt, isTakeoffObserved, durationMs } = flight;
+  const hasClimbed = (maxAltitudeFt ?? 0) - (minAltitudeFt ?? 0) >= MIN_CLIMB_FT;
+  const isClimbObservable = isTakeoffObserved && maxAltitudeFt !== null;
+  return !hasClimbed && (isClimbObservable || durationMs <= MAX_FAST_TAXI_MS);
 }
 
 function isAltitudeSteady(firstFt: number | null, latestFt: number | null, maxChangeFt: number) {

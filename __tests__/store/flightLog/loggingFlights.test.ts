@@ -80,6 +80,25 @@ test("a fast taxi that never climbs adds nothing", async () => {
   expect(await readFlights(app)).toEqual([]);
 });
 
+test("level cruise is logged if neither its take-off nor its landing was observed", async () => {
+  const app = await launchFlight({ flight: CRUISE });
+  await app.fly(CRUISE, 360_000);
+  expect(await readFlights(await app.restart(3_600_000))).toHaveLength(1);
+});
+
+test("a flight without any reliable altitude is logged", async () => {
+  const app = await launchFlight({ flight: { ...PARKED, verticalAccuracyM: 80 } });
+  await app.fly({ ...CRUISE, verticalAccuracyM: 80 }, 360_000);
+  expect(await readFlights(await app.restart(3_600_000))).toHaveLength(1);
+});
+
+test("6 minutes of fast taxi runs add nothing", async () => {
+  const app = await launchFlight();
+  await app.fly(TAKEOFF_ROLL, 360_000);
+  await app.fly(PARKED, LANDING_DURATION_MS);
+  expect(await readFlights(app)).toEqual([]);
+});
+
 describe("a flight that took off without an active aircraft", () => {
   const options = { settings: { activeProfileId: null } };
 
