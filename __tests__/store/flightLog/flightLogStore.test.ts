@@ -50,8 +50,13 @@ describe("at launch", () => {
     expect([app.getLog().summary.flightCount, app.countUnloggedFlights()]).toEqual([4, 0]);
   });
 
-  test.each([null, "deleted"])("a flight with profileId %s is discarded", async (profileId) => {
-    const storage = createLogStorage(createUnloggedFlightEntries([NEW_FLIGHT], profileId));
+  test.each([
+    ["of a deleted aircraft", "deleted", PROFILE_ID],
+    ["without an aircraft, while none is active,", null, null],
+  ])("a flight %s is discarded", async (_description, profileId, activeProfileId) => {
+    const storage = createLogStorage(createUnloggedFlightEntries([NEW_FLIGHT], profileId), {
+      settings: { activeProfileId },
+    });
     const app = await launchFlightLog(storage);
     expect([listLogKeys(storage), app.countUnloggedFlights()]).toEqual([[], 0]);
   });
