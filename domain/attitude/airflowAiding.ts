@@ -129,7 +129,7 @@ function constrainAirflow(filter: KalmanFilter, cabinAxes: Quaternion, airflow: 
 
 /**
  * Uses the fact that an aircraft flies nose first. That holds the heading in straight flight,
- * reveals the mount yaw and, with the last known airspeed, bounds the tilt error without GPS.
+ * makes the mount yaw observable and, with the last known airspeed, bounds the tilt error without GPS.
  */
 export function createAirflowAiding(filter: KalmanFilter, isGroundStart: boolean): AirflowAiding {
   /** Maps cabin axes to body axes. */

@@ -18,7 +18,7 @@ const ALTITUDE_GATE_SIGMAS = 4;
 const RESET_ALTITUDE_SIGMA_M = 20;
 /** Outliers may also come from a wrong vertical speed. */
 const OUTLIER_SINK_RATE_SIGMA_MPS = 0.5;
-/** A spike is skipped. An altitude that stays away for this many fixes has stepped. */
+/** A spike is skipped. This many consecutive outliers are a step. */
 const STEP_OUTLIER_COUNT = 3;
 /** About 100 ft/min. A receiver with a resolution of 1 m can repeat its altitude at a lower rate. */
 const MAX_LEVEL_SINK_RATE_MPS = 0.5;

@@ -12,7 +12,7 @@ import type { GpsMeasurement, Vector3 } from "@/types/attitude";
 const MIN_MEASUREMENT_INTERVAL_S = 1;
 /** A briefer motion may itself be the false one, as when a parked receiver reports a spike. */
 const MIN_MOVING_FIX_COUNT = 4;
-/** A fix this close to the inertial velocity is plausible, and the filter's gate judges it. */
+/** A fix this close to the inertial velocity is plausible, and the filter's gate tests it. */
 const MAX_AGREEING_ERROR_MPS = 6;
 /** A false velocity that the aircraft's own crosses in a turn agrees for fewer fixes. */
 const MIN_AGREEING_FIX_COUNT = 5;

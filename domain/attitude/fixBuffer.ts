@@ -17,7 +17,7 @@ export const MIN_FIX_INTERVAL_S = 0.6;
 const MAX_DELIVERY_AFTER_GAP_S = 0.05;
 
 export interface BufferedFix extends GpsMeasurement {
-  /** Uncertainty of `timeS`. It is 0 unless a stalled thread has held the fix back. */
+  /** Uncertainty of `timeS`. It is 0 unless a stalled thread has delayed the fix. */
   timeSigmaS: number;
 }
 

@@ -29,7 +29,7 @@ export interface GravityAiding {
   correctFilter: (interval: ImuInterval, speedMps: number | null) => void;
   /**
    * Duration of the current disagreement with gravity, weighted by its square: 1 s at 30° counts
-   * as much as 9 s at the 10° that a takeoff run imitates.
+   * as much as 9 s at the apparent 10° of a takeoff run.
    */
   getDisagreementS: () => number;
   /** The device is in a banked turn, which the speed of the fixes rules out. */

@@ -99,7 +99,7 @@ export function createGyroSignMonitor(): GyroSignMonitor {
   let previousFix: GpsMeasurement | null = null;
   /** The two intervals before the current one, oldest first. Two halve the effect of GPS noise. */
   let history: { bankRad: number; rollRad: number }[] = [];
-  /** A sign that was found right stays so, because false fixes could imitate a reversal. */
+  /** A positive sign is latched, because false fixes are indistinguishable from a reversal. */
   let signs = ZERO_VECTOR;
 
   function compareRotations(startFix: GpsMeasurement, endFix: GpsMeasurement): void {
@@ -150,7 +150,7 @@ export function createGyroSignMonitor(): GyroSignMonitor {
     },
     isAxisReversed() {
       const [rollSign, pitchSign, yawSign] = signs;
-      // Roll and pitch are both reversed on a sound device that faces backward.
+      // Roll and pitch are both reversed on a fault-free device that faces backward.
       return rollSign * pitchSign < 0 || yawSign < 0;
     },
     isAxisSuspect: () => signs[0] + signs[1] === -1,

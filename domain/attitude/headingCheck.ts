@@ -26,7 +26,7 @@ const MIN_PAIR_COUNT = 5;
 const MAX_PAIR_COUNT = 10;
 /** Summed squared change, in (m/s²)², of a manoeuvre that is well above GPS noise. */
 const MIN_CHANGE_ENERGY = 0.8;
-/** Vibration makes the gyro axes wander. A change must exceed its effect by this factor. */
+/** Vibration makes the gyro axes drift. A change must exceed its effect by this factor. */
 const GYRO_NOISE_MARGIN = 10;
 /** The correlation is 1 when both sensors show the same changes apart from a rotation. */
 const MIN_CORRELATION = 0.85;

@@ -5,7 +5,7 @@ import { convertToRadians } from "@/utils/angles";
 
 const FAULT_SCORE_CHANGES = {
   consistent: -0.25,
-  /** The track has stalled in a turn that the gyro confirms, which casts no doubt on the filter. */
+  /** The track has stalled in a turn that the gyro confirms, which indicates no filter fault. */
   lagging: 0,
   inconsistent: 1,
   /** Most likely a fault of the receiver, so the filter may coast through nine of these. */

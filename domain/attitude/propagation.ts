@@ -38,14 +38,14 @@ const WIND_WALK_MPS = 0.1;
 const ANGLE_OF_ATTACK_WALK_RAD = 0.003;
 /** About 0.1 s in 10 minutes: the latency varies with the load on the device. */
 const GPS_LATENCY_WALK_S = 0.005;
-/** Only acceleration reveals the latency. With less than this, a walk would let noise move it. */
+/** The latency is observable only under acceleration. Below this, its estimate would follow noise. */
 const MIN_MANOEUVRE_ACCELERATION_MPS2 = 2;
 /** About 1° in 2 hours, so that the filter can still revise an early estimate. */
 const MOUNT_YAW_WALK_RAD = 2e-4;
 /** About 6 kt in a minute without GPS. */
 const AIRSPEED_WALK_MPS = 0.4;
 
-/** GPS altitude wanders by this much, with this correlation time. */
+/** GPS altitude drifts by this much, with this correlation time. */
 export const ALTITUDE_DRIFT_SIGMA_M = 4;
 const ALTITUDE_DRIFT_TIME_CONSTANT_S = 60;
 

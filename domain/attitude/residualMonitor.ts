@@ -4,7 +4,7 @@ const SMOOTHING_WEIGHT = 0.1;
 const MAX_COUNTED_RESIDUAL_MPS = 3;
 /** The residual of a tilt error of 8°, and four times that of a healthy phone. */
 const MAX_RMS_MPS = 1.3;
-/** Lower than `MAX_RMS_MPS`, so that a quiet moment of a lasting fault does not clear the flag. */
+/** Lower than `MAX_RMS_MPS`, so that a few small residuals in a persistent fault do not clear the flag. */
 const RECOVERED_RMS_MPS = 1;
 
 export interface ResidualMonitor {

@@ -26,7 +26,7 @@ export interface TrackLagMonitor {
 
 /**
  * Recognizes a receiver whose track stalls in a turn: the track lies between the last accepted one
- * and the prediction, the speed is right, and the gyro confirms the turn.
+ * and the prediction, the speed is correct, and the gyro confirms the turn.
  */
 export function createTrackLagMonitor(): TrackLagMonitor {
   let referenceVelocityMps = ZERO_VECTOR;

@@ -18,7 +18,7 @@ const MIN_EXPLAINING_RATE_DEG_PER_S = 4;
 interface DisplayedBank {
   rollDeg: number;
   /** Has meaning only in yoke mode. */
-  isDoubtful: boolean;
+  isSuspect: boolean;
 }
 
 /** Returns a function that selects the bank to display, and checks it against the device's roll. */
@@ -62,7 +62,7 @@ export function createBankSelector(): (
         liftWeight > 0
           ? normalizeSignedAngle(estimate.rollDeg + liftWeight * differenceDeg)
           : estimate.rollDeg,
-      isDoubtful:
+      isSuspect:
         !hasLift ||
         blendErrorDeg > MIN_RAISING_DISAGREEMENT_DEG ||
         disagreementS >= SUSTAINED_DISAGREEMENT_S,

@@ -5,7 +5,7 @@ import { roundToStep } from "@/utils/numbers";
 
 /** Of each of two stages. Spans the interval between fixes. */
 const TIME_CONSTANT_S = 0.7;
-/** A turn at 4° of bank, or a weak takeoff run. A tilt error of 2° imitates half of it. */
+/** A turn at 4° of bank, or a weak takeoff run. A tilt error of 2° produces half of it. */
 const MIN_ACCELERATION_MPS2 = 0.7;
 /** Faster than an aircraft is pushed backward by hand. */
 const MIN_SPEED_MPS = 3;
@@ -18,9 +18,9 @@ const PERSISTENCE_S = 2;
 
 /**
  * Returns a function that finds a flat device whose assumed top edge does not point forward, which
- * gravity cannot reveal. It compares the horizontal force with that of an aircraft that moves
+ * gravity cannot detect. It compares the horizontal force with that of an aircraft that moves
  * forward, and returns the rotation about the vertical that corrects the axes: 0, ±90 or 180°,
- * or null while the aircraft does not accelerate enough to tell.
+ * or null while the acceleration is too small to determine it.
  */
 export function createCabinYawMonitor(): (observation: MountObservation) => number | null {
   const measured = createVectorLowPassFilter(TIME_CONSTANT_S, [0, 0, 0]);
@@ -75,7 +75,7 @@ export function createCabinYawMonitor(): (observation: MountObservation) => numb
     const yawDeg = measureYawDeg(groundSpeedMps);
     candidateS = yawDeg === candidateDeg ? candidateS + stepS : 0;
     candidateDeg = yawDeg;
-    // An unaided tilt error imitates a horizontal force, and carries its own flag meanwhile.
+    // An unaided tilt error reads as a horizontal force, and carries its own flag meanwhile.
     return candidateS >= PERSISTENCE_S && estimate.status === "aided" ? candidateDeg : null;
   };
 }

@@ -109,9 +109,9 @@ export function createLevelMonitor(): (
 
   return (observation, isYokeMode) => {
     const hasPitchError = checkAngleOfAttack(observation);
-    const isCrooked = checkBall(observation);
-    const isRolled = checkSlowRoll(observation);
+    const hasRollOffset = checkBall(observation);
+    const isDisplaced = checkSlowRoll(observation);
     // In yoke mode the roll of the device does not reach the display.
-    return hasPitchError || (!isYokeMode && (isCrooked || isRolled));
+    return hasPitchError || (!isYokeMode && (hasRollOffset || isDisplaced));
   };
 }

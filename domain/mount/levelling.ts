@@ -20,7 +20,7 @@ const MAX_PLUMB_LINE_ERROR_DEG = 5;
  */
 const MAX_RESTING_VIBRATION_MPS2 = 0.35;
 
-/** Flight is judged and averaged over this window, which evens out light turbulence. */
+/** Flight is checked and averaged over this window, which filters out light turbulence. */
 const FLIGHT_WINDOW_S = 4;
 /** Spans at least one fix, when the aiding has only just begun. */
 const MIN_FLIGHT_WINDOW_S = 1.5;
@@ -81,7 +81,7 @@ function measureParked(
     : { status: "notGravity" };
 }
 
-/** Judges by the velocity alone, because the displayed attitude is what may be wrong. */
+/** Uses the velocity alone, because the displayed attitude is what may be wrong. */
 function findManoeuvre(
   first: FlightRecord,
   last: FlightRecord,

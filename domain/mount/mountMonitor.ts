@@ -138,7 +138,7 @@ export function createMountMonitor(): MountMonitor {
         mayBeReversed: isMovingOnGuessedAxes(observation),
         mountMoving: yokeFinding === "detected" && !isYokeMode,
         checkLevel: detectLevelError(observation, isYokeMode) || hasTakeoffLevelError,
-        checkBank: isYokeMode ? bank.isDoubtful : yokeFinding === "suspected",
+        checkBank: isYokeMode ? bank.isSuspect : yokeFinding === "suspected",
       };
       updateCabinYaw(observation);
       const yokeLoadFactorG = isYokeMode ? lift.liftG : null;

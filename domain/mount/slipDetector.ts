@@ -13,7 +13,7 @@ const MAX_SLIP_DURATION_S = 30;
 
 /**
  * Returns a function that is true for 30 s after the ball has left the centre. A straight slip and
- * a crooked mount read the same at any instant, but only the mount stays that way.
+ * a roll offset of the mount read the same at any instant, but only the offset persists.
  */
 export function createSlipDetector(): (observation: MountObservation) => boolean {
   let ballDeg: number | null = null;

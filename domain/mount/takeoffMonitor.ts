@@ -3,7 +3,7 @@ import { MAX_TAXI_SPEED_MPS, type MountObservation } from "@/domain/mount/mountO
 
 /** No aircraft rolls this far nose down, but a raised tail reads so after a three-point levelling. */
 const MIN_RUNWAY_PITCH_DEG = -5.5;
-/** Beyond any three-point attitude. The device is off its mount, and the offset may be right. */
+/** Beyond any three-point attitude. The device is off its mount, and the offset may be correct. */
 const MIN_MOUNTED_PITCH_DEG = -18;
 /** A 3% runway slope at lift-off speed. */
 const MAX_RUNWAY_VERTICAL_SPEED_MPS = 0.8;

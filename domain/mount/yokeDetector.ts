@@ -35,7 +35,7 @@ interface RollEvidence {
 
 /**
  * Returns a function that finds a device that turns with the controls. A detection needs a
- * deflection into the roll in both directions: a slip or a crooked mount deflects in only one.
+ * deflection into the roll in both directions: a slip or a roll offset deflects in only one.
  */
 export function createYokeDetector(): (
   observation: MountObservation,
