@@ -21,7 +21,7 @@ const STANDSTILL_REJECTION_TIMEOUT_S = 600;
 /** Shorter, because the fixes before the jump may have been the false ones. */
 const MOTION_REJECTION_TIMEOUT_S = 90;
 
-export interface InertialReference {
+interface InertialReference {
   /** Horizontal, at the time when the fix was measured. Null unless the filter is navigating. */
   velocityMps: Vector3 | null;
   /** The fixes before this one agreed with the motion sensors. */

@@ -9,7 +9,7 @@ import { calculateLowPassWeight } from "@/domain/sensors/lowPassFilter";
 import type { ImuSample, Quaternion, Vector3 } from "@/types/attitude";
 
 /** One sensor over the time between two samples, in body axes. */
-export interface SensorStep {
+interface SensorStep {
   mean: Vector3;
   /** Low-pass filtered over `SMOOTHING_TIME_CONSTANT_S`. */
   smoothed: Vector3;
