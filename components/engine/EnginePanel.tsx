@@ -11,6 +11,8 @@ import { TankOverlay } from "@/components/engine/TankOverlay";
 import { FuelEstimateLink } from "@/components/fuel/FuelEstimateLink";
 import { getTanksEditorHref } from "@/components/shell/routeHrefs";
 import { DemoWatermark } from "@/components/ui/DemoWatermark";
+import { Panel } from "@/components/ui/Panel";
+import { CORNER_RADII } from "@/constants/layout";
 import type { GaugeConfiguration } from "@/domain/engine/gaugeReadings";
 import { hasTankCapacities } from "@/domain/fuel/fuelEntry";
 import { useEngineTelemetry } from "@/hooks/useEngineTelemetry";
@@ -52,6 +54,12 @@ export function EnginePanel({ configuration }: { configuration: GaugeConfigurati
       {aircraft.limits === null && (
         <NoLimitsBanner aircraft={aircraft} rect={bannerRect} scale={scale} />
       )}
+      {group.cards.map((rect) => (
+        <Panel
+          key={`${rect.x},${rect.y}`}
+          style={[getAbsoluteStyle(rect, scale), { borderRadius: CORNER_RADII.panel * scale }]}
+        />
+      ))}
       <LiveGauges
         colors={PANEL_GAUGE_COLORS}
         configuration={configuration}

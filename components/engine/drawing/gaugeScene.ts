@@ -1,15 +1,11 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 import { type DrawingTools, type Painter, recordPicture } from "@/components/drawing/drawingTools";
-import { drawCircle, drawLine, drawRect } from "@/components/drawing/shapes";
+import { drawCircle, drawLine } from "@/components/drawing/shapes";
 import {
   type AlertFrameArtwork,
   recordAlertFrameArtwork,
 } from "@/components/engine/drawing/alertFrameArtwork";
-import {
-  drawLabel,
-  fillWithGradient,
-  type IndicatorArtwork,
-} from "@/components/engine/drawing/artworkParts";
+import { drawLabel, type IndicatorArtwork } from "@/components/engine/drawing/artworkParts";
 import {
   drawDialFace,
   drawDialTicks,
@@ -30,8 +26,6 @@ import type {
   LabelLayout,
   LineLayout,
 } from "@/components/engine/layout/gaugeLayout";
-import { CORNER_RADII, OUTLINE_WIDTH } from "@/constants/layout";
-import type { Rect } from "@/types/geometry";
 
 const LIMIT_DASH = { length: 4, period: 8, opacity: 0.85 };
 const HOTTEST_DISC_RADIUS = 9;
@@ -44,7 +38,7 @@ export interface SceneGauge extends GaugeLayout {
 /** Every part of a group of gauges that no sample changes. */
 export interface GaugeScene {
   colors: GaugeColors;
-  /** Cards, faces, tracks and inactive bands. */
+  /** Faces, tracks and inactive bands. */
   background: SkPicture;
   /** Ticks, labels and limit lines, which lie above the active bands and the bars. */
   markings: SkPicture;
@@ -52,23 +46,7 @@ export interface GaugeScene {
   alertFrames: (AlertFrameLayout & { artwork: AlertFrameArtwork })[];
 }
 
-function drawCard(painter: Painter, rect: Rect): void {
-  const cornerRadius = CORNER_RADII.panel;
-  fillWithGradient(
-    painter,
-    [
-      { point: { x: 0, y: rect.y }, color: "panelTop", opacity: 1 },
-      { point: { x: 0, y: rect.y + rect.height }, color: "panel", opacity: 1 },
-    ],
-    (paint) => painter.canvas.drawRRect({ rect, rx: cornerRadius, ry: cornerRadius }, paint)
-  );
-  drawRect(painter, rect, { color: "outline", cornerRadius, strokeWidth: OUTLINE_WIDTH });
-}
-
 function drawBackground(painter: Painter, group: GaugeGroup, colors: GaugeColors): void {
-  for (const card of group.cards) {
-    drawCard(painter, card);
-  }
   for (const line of group.lines.filter(({ isLimit }) => !isLimit)) {
     drawLine(painter, line.start, line.end, line);
   }

@@ -1,8 +1,7 @@
-import { BlendMode, PaintStyle, Skia, TileMode, VertexMode } from "@shopify/react-native-skia";
+import { BlendMode, Skia, VertexMode } from "@shopify/react-native-skia";
 import type { Painter } from "@/components/drawing/drawingTools";
 import { drawLine } from "@/components/drawing/shapes";
 import type { FlightLayout } from "@/components/flight/flightLayout";
-import { ORIGIN } from "@/utils/geometry";
 
 /** Rows of colour and distance below the horizon, as a ratio of the gradient's depth. */
 const GRADIENT_STOPS = [
@@ -20,6 +19,7 @@ const GRADIENT_STOPS = [
 /** Horizontal run of each ground line per unit of drop. */
 const GROUND_LINE_SLOPES = [0.35, 1.1, 2.2, 4, 8];
 const GROUND_LINE_FADE_RATIO = 0.3;
+const GROUND_LINE_SEGMENT_COUNT = 4;
 
 /** A distance from the aircraft symbol that is beyond the window at any bank. */
 export function getHorizonExtent({ size }: FlightLayout): number {
@@ -54,26 +54,23 @@ function drawGradient(painter: Painter, extent: number, depth: number) {
   );
 }
 
+/** Each line fades towards the horizon in flat segments, which need no gradient shader. */
 function drawGroundLines(painter: Painter, extent: number, depth: number) {
-  const { groundLine } = painter.colors;
-  const transparentLine = Float32Array.of(...groundLine.slice(0, 3), 0);
-  const fadeEnd = { x: 0, y: GROUND_LINE_FADE_RATIO * depth };
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeWidth(1);
-  paint.setShader(
-    Skia.Shader.MakeLinearGradient(
-      ORIGIN,
-      fadeEnd,
-      [transparentLine, groundLine],
-      null,
-      TileMode.Clamp
-    )
-  );
-  for (const slope of GROUND_LINE_SLOPES) {
-    const drop = extent / Math.hypot(slope, 1);
-    painter.canvas.drawLine(0, 0, slope * drop, drop, paint);
-    painter.canvas.drawLine(0, 0, -slope * drop, drop, paint);
+  const fullOpacity = painter.colors.groundLine[3] ?? 1;
+  const segmentDrop = (GROUND_LINE_FADE_RATIO * depth) / GROUND_LINE_SEGMENT_COUNT;
+  for (let index = 1; index <= GROUND_LINE_SEGMENT_COUNT; index += 1) {
+    const opacity = (fullOpacity * index) / GROUND_LINE_SEGMENT_COUNT;
+    for (const slope of GROUND_LINE_SLOPES.flatMap((magnitude) => [magnitude, -magnitude])) {
+      const startY = (index - 0.5) * segmentDrop;
+      const endY =
+        index < GROUND_LINE_SEGMENT_COUNT ? startY + segmentDrop : extent / Math.hypot(slope, 1);
+      drawLine(
+        painter,
+        { x: slope * startY, y: startY },
+        { x: slope * endY, y: endY },
+        { color: "groundLine", opacity, strokeWidth: 1 }
+      );
+    }
   }
 }
 
