@@ -33,7 +33,7 @@ const MAX_GROUND_TIME_MS = LANDING_DELAY_MS + MAX_TAXI_BACK_MS;
 const MAX_GPS_OUTAGE_MS = 60_000;
 
 /** A flight in progress. Its times are values of `flight.durationMs`. */
-export interface AirborneState {
+interface AirborneState {
   flight: CurrentFlight;
   lastObservedMs: number;
   /** The time of a probable landing that is not yet confirmed. */
