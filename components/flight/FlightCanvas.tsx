@@ -13,7 +13,7 @@ import { MOTION_TIMEOUT_MS } from "@/domain/flight/dataQuality";
 import type { FlightFrame } from "@/domain/flight/flightFrame";
 import { useHasEngineData } from "@/hooks/useEngineTelemetry";
 import { useFlightFrame } from "@/hooks/useFlightFrame";
-import { useIsPageVisible } from "@/hooks/usePager";
+import { useIsPageVisible, usePager } from "@/hooks/usePager";
 import { usePreferences } from "@/hooks/usePreferences";
 import type { VSpeeds } from "@/types/aircraft";
 
@@ -44,6 +44,7 @@ export function FlightCanvas({ layout, speeds }: { layout: FlightLayout; speeds:
   const speedUnit = usePreferences((state) => state.settings.speedUnit);
   const trackReference = usePreferences((state) => state.settings.trackReference);
   const hasEngineData = useHasEngineData();
+  const { isSelectorOpen } = usePager();
   const frame = useExpiringFlightFrame();
   const artwork = useMemo(
     () => createFlightArtwork(tools, layout, PixelRatio.get()),
@@ -58,8 +59,9 @@ export function FlightCanvas({ layout, speeds }: { layout: FlightLayout; speeds:
       speedUnit,
       trackReference,
       hasEngineData,
+      isSelectorOpen,
     }),
-    [layout, artwork, speeds, speedUnit, trackReference, hasEngineData]
+    [layout, artwork, speeds, speedUnit, trackReference, hasEngineData, isSelectorOpen]
   );
   return (
     <InstrumentCanvas

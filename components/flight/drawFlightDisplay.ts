@@ -18,7 +18,9 @@ export function drawFlightDisplay(painter: Painter, scene: FlightScene, frame: F
   drawSpeedTape(painter, artwork.speedTape, scene, frame);
   drawAltitudeTape(painter, artwork.altitudeTape, frame);
   drawVsi(painter, artwork.vsi, frame);
-  drawTurnCue(painter, artwork.turnCue, frame);
+  if (!scene.isSelectorOpen) {
+    drawTurnCue(painter, artwork.turnCue, frame);
+  }
 
   if (artwork.compassRose === null || frame.isUnusualAttitude) {
     painter.canvas.drawPicture(artwork.headingStrip.glass);

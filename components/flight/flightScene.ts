@@ -38,4 +38,6 @@ export interface FlightScene {
   trackReference: TrackReference;
   /** Engine values take the side card that otherwise holds the G-meter. */
   hasEngineData: boolean;
+  /** A selector can cover part of the turn cue, which would turn 92° into 2°. */
+  isSelectorOpen: boolean;
 }

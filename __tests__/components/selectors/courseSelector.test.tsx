@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
+import { captureFlightCanvas, FLIGHT_LAYOUT } from "@/__tests__/support/flightCanvas";
 import { tapTargetAt, tapTargets } from "@/__tests__/support/gestures";
 import {
   advanceTime,
@@ -8,6 +9,7 @@ import {
   renderApp,
   swipeLeft,
 } from "@/__tests__/support/renderApp";
+import { PALETTES } from "@/constants/palettes";
 import { createScriptedEngineSource } from "@/dev/scriptedEngineSource";
 import { NO_FIX_FIELDS } from "@/dev/scriptedFlightSource";
 import { systemClock } from "@/utils/systemClock";
@@ -192,4 +194,18 @@ test("a tap on a red engine alert closes the dial and opens the engine panel", a
 
   expect(screen.queryByLabelText("Course dial")).toBeNull();
   expect(getAccessibilityValue("Page")).toBe("Engine panel");
+});
+
+test.each([
+  [[], false],
+  [["Done"], true],
+])("after the keys %j, the turn cue's visibility is %p", async (keys, expected) => {
+  await openCourseDial();
+
+  await tapTargets(...keys);
+  await advanceTime(200);
+
+  const { overlayGuidance } = PALETTES.dark;
+  const bounds = captureFlightCanvas().findColorBounds(overlayGuidance, FLIGHT_LAYOUT.attitude);
+  expect(bounds !== null).toBe(expected);
 });
