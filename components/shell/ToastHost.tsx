@@ -8,13 +8,7 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import {
-  CORNER_RADII,
-  GAPS,
-  OUTLINE_WIDTH,
-  PAGE_DOTS_HEIGHT,
-  TOUCH_TARGETS,
-} from "@/constants/layout";
+import { CORNER_RADII, GAPS, OUTLINE_WIDTH, PAGE_DOTS_HEIGHT } from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppContext";
 import { COMMON_TEXT } from "@/i18n/commonText";
 import type { ToastMessage } from "@/types/toast";
@@ -37,7 +31,10 @@ function ToastContent({ message, onDismiss }: { message: ToastMessage; onDismiss
       border={isError ? "warningText" : "accent"}
       fill="raisedPanel"
       role="alert"
-      style={[styles.toast, { width: toastArea.width * scale }]}
+      style={[
+        styles.toast,
+        { width: toastArea.width * scale, minHeight: toastArea.height * scale },
+      ]}
     >
       <AppIcon
         color={isError ? "warningText" : "accent"}
@@ -95,8 +92,6 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: 520,
-    minHeight: TOUCH_TARGETS.inFlight,
     flexDirection: "row",
     alignItems: "center",
     gap: GAPS.sm,
